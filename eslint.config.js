@@ -1,0 +1,84 @@
+import vitest from '@vitest/eslint-plugin';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TOOLING_DIRECTORIES = ['./dev', './e2e', './bench'];
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.data', '**/test-results', 'apps/mobile/{android,ios}']),
+  expoConfig,
+  {
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': {
+        typescript: {
+          project: ['tsconfig.json', 'apps/mobile/tsconfig.json', 'dev/preview/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: {
+      // TypeScript performs these checks.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './packages', from: ['./apps', ...TOOLING_DIRECTORIES] },
+            { target: './apps/server', from: ['./apps/mobile', ...TOOLING_DIRECTORIES] },
+            { target: './apps/mobile', from: ['./apps/server', ...TOOLING_DIRECTORIES] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      'no-empty': 'error',
+    },
+  },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: HERMES_MESSAGE })),
+        ...['DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    plugins: { vitest },
+    rules: {
+      // Asymmetric matchers are typed `any`, and expect() takes unbound mock methods.
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/unbound-method': 'off',
+      'vitest/no-focused-tests': 'error',
+    },
+  },
+);
