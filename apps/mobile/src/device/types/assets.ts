@@ -1,0 +1,4 @@
+export interface AssetsAdapter {
+  /** Reads a bundled UTF-8 asset, offline too. `moduleId` is the result of its `require()`. */
+  readText: (moduleId: number) => Promise<string>;
+}

@@ -1,0 +1,4 @@
+export interface CachesAdapter {
+  /** Deletes cached images and every temporary file, so that the next account sees none of them. */
+  clearAll: () => Promise<void>;
+}

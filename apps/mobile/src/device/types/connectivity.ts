@@ -1,0 +1,13 @@
+import type { Subscribe } from './subscription';
+
+export interface ConnectivityState {
+  /** A network interface is connected; the server can still be unreachable. */
+  isOnline: boolean;
+  isCellular: boolean;
+}
+
+export interface ConnectivityAdapter {
+  getState: () => Promise<ConnectivityState>;
+  /** The listener can receive the same state twice in a row. */
+  subscribe: Subscribe<ConnectivityState>;
+}

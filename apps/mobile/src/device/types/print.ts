@@ -1,0 +1,11 @@
+export interface PdfRequest {
+  /** A complete document. Images and fonts must be `data:` URIs; margins come from its CSS. */
+  html: string;
+  /** The name that recipients see, with its extension. Reserved characters are replaced. */
+  fileName: string;
+}
+
+export interface PrintAdapter {
+  /** Renders an A4 PDF and returns the URI of the temporary file, for `share.shareFile`. */
+  createPdf: (request: PdfRequest) => Promise<string>;
+}

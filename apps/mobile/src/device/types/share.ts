@@ -1,0 +1,27 @@
+export interface SharedFile {
+  uri: string;
+  mimeType: 'application/pdf' | 'application/zip';
+  /** Title of the share sheet on Android. */
+  dialogTitle: string;
+}
+
+export interface SharedLink {
+  url: string;
+  /** Text sent with the link; it must not repeat `url`. */
+  message: string;
+}
+
+export interface DownloadRequest {
+  url: string;
+  /** The name that recipients see, with its extension. */
+  fileName: string;
+  headers?: Record<string, string>;
+}
+
+/** Closing the share sheet without choosing a target is not an error. */
+export interface ShareAdapter {
+  shareFile: (file: SharedFile) => Promise<void>;
+  shareLink: (link: SharedLink) => Promise<void>;
+  /** Returns the URI of a temporary file, for `shareFile`. Rejects on a non-2xx status. */
+  downloadFile: (request: DownloadRequest) => Promise<string>;
+}
