@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+
+export const MINIMUM_AGE = 13;
+export const CONSENT_AGE = 16;
+export const ADULT_AGE = 18;
+
+/** The UTC calendar date of an instant, which is the date that ages are computed on. */
+export function getUtcDate(time: Date): string {
+  return time.toISOString().slice(0, 10);
+}
+
+/** Whole years between two calendar dates. A 29 February birthday counts from 1 March. */
+export function calculateAge(birthDate: string, currentDate: string): number {
+  const yearDifference = Number(currentDate.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const isBeforeBirthday = currentDate.slice(5) < birthDate.slice(5);
+  return isBeforeBirthday ? yearDifference - 1 : yearDifference;
+}
+
+/** The latest birth date of a person who is at least `age` years old on `currentDate`. */
+export function getLatestBirthDate(age: number, currentDate: string): string {
+  return dayjs(currentDate).subtract(age, 'year').format('YYYY-MM-DD');
+}

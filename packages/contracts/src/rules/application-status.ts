@@ -1,0 +1,37 @@
+export const APPLICATION_STATUSES = [
+  'submitted',
+  'in_review',
+  'shortlisted',
+  'accepted',
+  'rejected',
+  'withdrawn',
+] as const;
+export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
+
+type Transitions = Partial<Record<ApplicationStatus, readonly ApplicationStatus[]>>;
+
+const TRANSITIONS: Record<'club' | 'player', Transitions> = {
+  club: {
+    submitted: ['in_review', 'shortlisted', 'accepted', 'rejected'],
+    in_review: ['shortlisted', 'accepted', 'rejected'],
+    shortlisted: ['accepted', 'rejected'],
+    accepted: ['rejected'],
+    rejected: ['shortlisted', 'accepted'],
+  },
+  player: {
+    submitted: ['withdrawn'],
+    in_review: ['withdrawn'],
+  },
+};
+
+export function isTransitionAllowed(
+  role: 'club' | 'player',
+  currentStatus: ApplicationStatus,
+  nextStatus: ApplicationStatus,
+): boolean {
+  return TRANSITIONS[role][currentStatus]?.includes(nextStatus) ?? false;
+}
+
+export function isWithdrawable(status: ApplicationStatus): boolean {
+  return isTransitionAllowed('player', status, 'withdrawn');
+}

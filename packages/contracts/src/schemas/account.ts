@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { createLineSchema } from '../validation/text-fields';
+import { cityIdSchema, geoSchema, timestampSchema } from './common';
+import { languageSchema, roleSchema } from './enums';
+
+export const MAX_NAME_LENGTH = 80;
+
+export const createAccountInputSchema = z.object({
+  role: roleSchema,
+  displayName: createLineSchema(MAX_NAME_LENGTH),
+  cityId: cityIdSchema,
+  language: languageSchema,
+});
+export type CreateAccountInput = z.output<typeof createAccountInputSchema>;
+
+export const updateAccountInputSchema = createAccountInputSchema.omit({ role: true }).partial();
+export type UpdateAccountInput = z.output<typeof updateAccountInputSchema>;
+
+export const accountSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  displayName: z.string(),
+  country: z.string(),
+  city: z.string(),
+  cityId: z.int(),
+  geo: geoSchema,
+  language: languageSchema,
+  createdAt: timestampSchema,
+});
+export type Account = z.infer<typeof accountSchema>;

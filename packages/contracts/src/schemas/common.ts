@@ -1,0 +1,40 @@
+import { isCountryCode } from '@lucarne/geo';
+import { z } from 'zod';
+
+import { withMessage } from '../validation/issues';
+import { createDecimalSchema, createIntegerSchema } from '../validation/number-fields';
+
+const MAX_POSTGRES_INTEGER = 2_147_483_647;
+
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const cityIdSchema = createIntegerSchema(1, MAX_POSTGRES_INTEGER);
+
+export const countryCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code): boolean => isCountryCode(code), withMessage({ key: 'country' }));
+
+/** `YYYY-MM-DD`, with no time zone. Two such strings compare in date order. */
+export const calendarDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900' && date < '2100', withMessage({ key: 'date' }));
+
+/** An ISO 8601 instant in a response. */
+export const timestampSchema = z.string().meta({ format: 'date-time' });
+
+export const latitudeSchema = createDecimalSchema(-90, 90);
+export const longitudeSchema = createDecimalSchema(-180, 180);
+
+export const geoSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Geo = z.infer<typeof geoSchema>;
+
+export function createUniqueListSchema<Item extends z.ZodType>(item: Item) {
+  return z
+    .array(item)
+    .refine((items) => new Set(items).size === items.length, withMessage({ key: 'duplicateItem' }));
+}

@@ -1,0 +1,154 @@
+import { z } from 'zod';
+
+import { MINIMUM_AGE } from '../rules/age';
+import { APPLICATION_STATUSES } from '../rules/application-status';
+import { INELIGIBILITY_REASONS } from '../rules/eligibility';
+import { withMessage } from '../validation/issues';
+import { createIntegerSchema, isOrdered } from '../validation/number-fields';
+import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
+import { clubSummarySchema } from './club';
+import {
+  calendarDateSchema,
+  cityIdSchema,
+  countryCodeSchema,
+  createUniqueListSchema,
+  geoSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
+import { genderCategorySchema, levelSchema, positionSchema } from './enums';
+import {
+  ageFilterSchema,
+  createMultiValueFilterSchema,
+  hasCompleteOrigin,
+  pageQuerySchema,
+  radiusFilterShape,
+} from './lists';
+
+export const MAX_OPPORTUNITY_TITLE_LENGTH = 120;
+export const MAX_OPPORTUNITY_TEXT_LENGTH = 4000;
+export const MAX_VENUE_ADDRESS_LENGTH = 200;
+export const MAX_CANCELLATION_REASON_LENGTH = 500;
+
+export const OPPORTUNITY_TYPES = ['trial', 'recruitment', 'event'] as const;
+export const opportunityTypeSchema = z.enum(OPPORTUNITY_TYPES);
+export type OpportunityType = z.infer<typeof opportunityTypeSchema>;
+
+export const opportunityStatusSchema = z.enum(['draft', 'open', 'closed']);
+export type OpportunityStatus = z.infer<typeof opportunityStatusSchema>;
+
+const ageSchema = makeOptional(createIntegerSchema(MINIMUM_AGE, 99));
+
+/** A draft needs only a title and a type. */
+export const opportunityInputSchema = z
+  .object({
+    title: createLineSchema(MAX_OPPORTUNITY_TITLE_LENGTH),
+    type: opportunityTypeSchema,
+    description: makeOptional(createTextSchema(MAX_OPPORTUNITY_TEXT_LENGTH)),
+    requirements: makeOptional(createTextSchema(MAX_OPPORTUNITY_TEXT_LENGTH)),
+    /** Empty means any position. */
+    positions: createUniqueListSchema(positionSchema)
+      .nullish()
+      .transform((positions) => positions ?? []),
+    levels: createUniqueListSchema(levelSchema)
+      .nullish()
+      .transform((levels) => levels ?? []),
+    genderCategory: makeOptional(genderCategorySchema),
+    minAge: ageSchema,
+    maxAge: ageSchema,
+    eventDate: makeOptional(calendarDateSchema),
+    startTime: makeOptional(z.iso.time({ precision: -1 })),
+    deadline: makeOptional(calendarDateSchema),
+    cityId: makeOptional(cityIdSchema),
+    /** The map pin. Without it, the venue has the coordinates of its city. */
+    geo: makeOptional(geoSchema),
+    venueAddress: makeOptional(createLineSchema(MAX_VENUE_ADDRESS_LENGTH)),
+    places: makeOptional(createIntegerSchema(1, 10_000)),
+  })
+  .refine(
+    (input) => isOrdered(input.minAge, input.maxAge),
+    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+  )
+  .refine(
+    (input) => isOrdered(input.deadline, input.eventDate),
+    withMessage({ key: 'deadlineOrder' }, 'deadline'),
+  );
+export type OpportunityInput = z.output<typeof opportunityInputSchema>;
+
+/** What publishing requires of a valid draft. `venueDate` is the current date at the venue. */
+export function createPublicationSchema(venueDate: string) {
+  const upcomingDateSchema = z
+    .string()
+    .refine((date) => date >= venueDate, withMessage({ key: 'pastDate' }));
+  return z.object({
+    description: z.string(),
+    levels: z.array(levelSchema).min(1),
+    genderCategory: genderCategorySchema,
+    eventDate: upcomingDateSchema,
+    deadline: upcomingDateSchema,
+    cityId: z.int(),
+  });
+}
+
+export const closeOpportunityInputSchema = z.object({
+  cancellationReason: makeOptional(createTextSchema(MAX_CANCELLATION_REASON_LENGTH)),
+});
+export type CloseOpportunityInput = z.output<typeof closeOpportunityInputSchema>;
+
+export const opportunityQuerySchema = pageQuerySchema
+  .extend({
+    ...radiusFilterShape,
+    type: createMultiValueFilterSchema(opportunityTypeSchema),
+    position: createMultiValueFilterSchema(positionSchema),
+    minAge: ageFilterSchema,
+    maxAge: ageFilterSchema,
+    level: createMultiValueFilterSchema(levelSchema),
+    genderCategory: createMultiValueFilterSchema(genderCategorySchema),
+    country: createMultiValueFilterSchema(countryCodeSchema),
+    clubId: idSchema.optional(),
+  })
+  .refine(
+    (query) => isOrdered(query.minAge, query.maxAge),
+    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+  )
+  .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
+export type OpportunityQuery = z.output<typeof opportunityQuerySchema>;
+
+/** An opportunity in a list. Fields that publishing requires are null only in a draft. */
+export const opportunitySummarySchema = z.object({
+  id: z.string(),
+  clubId: z.string(),
+  club: clubSummarySchema,
+  title: z.string(),
+  type: opportunityTypeSchema,
+  status: opportunityStatusSchema,
+  positions: z.array(positionSchema),
+  levels: z.array(levelSchema),
+  genderCategory: genderCategorySchema.nullable(),
+  minAge: z.int().nullable(),
+  maxAge: z.int().nullable(),
+  eventDate: z.string().nullable(),
+  startTime: z.string().nullable(),
+  deadline: z.string().nullable(),
+  isDeadlinePassed: z.boolean(),
+  places: z.int().nullable(),
+  country: z.string().nullable(),
+  city: z.string().nullable(),
+  cityId: z.int().nullable(),
+  geo: geoSchema.nullable(),
+  distanceKm: z.number().nullable(),
+  /** The calling player's application. */
+  application: z.object({ id: z.string(), status: z.enum(APPLICATION_STATUSES) }).nullable(),
+});
+export type OpportunitySummary = z.infer<typeof opportunitySummarySchema>;
+
+export const opportunitySchema = opportunitySummarySchema.extend({
+  description: z.string().nullable(),
+  requirements: z.string().nullable(),
+  venueAddress: z.string().nullable(),
+  cancellationReason: z.string().nullable(),
+  /** Why the calling player cannot apply. */
+  ineligibilityReason: z.enum(INELIGIBILITY_REASONS).nullable(),
+  createdAt: timestampSchema,
+});
+export type Opportunity = z.infer<typeof opportunitySchema>;

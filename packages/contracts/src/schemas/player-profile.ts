@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { calculateAge, MINIMUM_AGE } from '../rules/age';
+import { withMessage } from '../validation/issues';
+import { decimalSchema } from '../validation/number-fields';
+import {
+  createDefaultedTextSchema,
+  createLineSchema,
+  makeOptional,
+} from '../validation/text-fields';
+import { MAX_NAME_LENGTH } from './account';
+import { createCareerEntryInputSchema, MAX_CAREER_ENTRY_COUNT } from './career-entry';
+import {
+  calendarDateSchema,
+  countryCodeSchema,
+  createUniqueListSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
+import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
+import { playerDetailSchema } from './player';
+
+export const MAX_POSITION_COUNT = 3;
+export const MAX_OBJECTIVES_LENGTH = 1000;
+export const HEIGHT_RANGE_CM = { min: 120, max: 230 };
+export const WEIGHT_RANGE_KG = { min: 35, max: 150 };
+
+export const profileVisibilitySchema = z.enum(['public', 'hidden']);
+export type ProfileVisibility = z.infer<typeof profileVisibilitySchema>;
+
+function isHeightInMetres(height: number): boolean {
+  return height >= 1 && height < 3;
+}
+
+const heightSchema = decimalSchema
+  .refine((height) => !isHeightInMetres(height), withMessage({ key: 'heightUnit' }))
+  .overwrite(Math.round)
+  .refine(
+    (height) => height >= HEIGHT_RANGE_CM.min && height <= HEIGHT_RANGE_CM.max,
+    withMessage({ key: 'heightRange', ...HEIGHT_RANGE_CM }),
+  );
+
+const weightSchema = decimalSchema
+  .overwrite(Math.round)
+  .refine(
+    (weight) => weight >= WEIGHT_RANGE_KG.min && weight <= WEIGHT_RANGE_KG.max,
+    withMessage({ key: 'weightRange', ...WEIGHT_RANGE_KG }),
+  );
+
+/** The minimum age and the latest career year depend on `currentDate`, a UTC calendar date. */
+export function createPlayerProfileInputSchema(currentDate: string) {
+  return z.object({
+    photoId: makeOptional(idSchema),
+    birthDate: calendarDateSchema.refine(
+      (birthDate) => calculateAge(birthDate, currentDate) >= MINIMUM_AGE,
+      withMessage({ key: 'minimumAge', min: MINIMUM_AGE }),
+    ),
+    nationality: countryCodeSchema,
+    secondNationality: makeOptional(countryCodeSchema),
+    genderCategory: makeOptional(playerGenderCategorySchema),
+    positions: createUniqueListSchema(positionSchema).min(1).max(MAX_POSITION_COUNT),
+    strongFoot: strongFootSchema,
+    heightCm: makeOptional(heightSchema),
+    weightKg: makeOptional(weightSchema),
+    level: levelSchema,
+    objectives: createDefaultedTextSchema(MAX_OBJECTIVES_LENGTH),
+    available: z.boolean(),
+    visibility: profileVisibilitySchema,
+    careerEntries: z
+      .array(createCareerEntryInputSchema(currentDate))
+      .max(MAX_CAREER_ENTRY_COUNT)
+      .nullish()
+      .transform((entries) => entries ?? []),
+    /** Null withdraws the consent. When omitted, the stored consent is unchanged. */
+    guardianConsent: z.object({ guardianName: createLineSchema(MAX_NAME_LENGTH) }).nullish(),
+    expectedUpdatedAt: makeOptional(z.iso.datetime({ offset: true })),
+  });
+}
+export type PlayerProfileInput = z.output<ReturnType<typeof createPlayerProfileInputSchema>>;
+
+/** The owner's view. Required fields are null until the first save. */
+export const playerProfileSchema = playerDetailSchema.extend({
+  isSaved: z.boolean(),
+  photoId: z.string().nullable(),
+  birthDate: z.string().nullable(),
+  age: z.int().nullable(),
+  birthYear: z.int().nullable(),
+  nationality: z.string().nullable(),
+  strongFoot: strongFootSchema.nullable(),
+  level: levelSchema.nullable(),
+  visibility: profileVisibilitySchema,
+  guardianConsent: z.object({ guardianName: z.string(), consentedAt: timestampSchema }).nullable(),
+});
+export type PlayerProfile = z.infer<typeof playerProfileSchema>;
+
+export const shareLinkInputSchema = z.object({ shouldRotateToken: z.boolean().nullish() });
+export type ShareLinkInput = z.output<typeof shareLinkInputSchema>;
+
+export const shareLinkSchema = z.object({ url: z.string() });
+export type ShareLink = z.infer<typeof shareLinkSchema>;

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import {
+  createDefaultedTextSchema,
+  createLineSchema,
+  makeOptional,
+} from '../validation/text-fields';
+import { MAX_NAME_LENGTH } from './account';
+import { createUniqueListSchema } from './common';
+
+export const MAX_BIO_LENGTH = 1000;
+
+export const proProfileInputSchema = z.object({
+  organisation: makeOptional(createLineSchema(MAX_NAME_LENGTH)),
+  /** Country codes, or the names of other areas. */
+  regions: createUniqueListSchema(createLineSchema(MAX_NAME_LENGTH)).max(300).default([]),
+  bio: createDefaultedTextSchema(MAX_BIO_LENGTH),
+});
+export type ProProfileInput = z.output<typeof proProfileInputSchema>;
+
+/** The profile of a scout or an agent. */
+export const proProfileSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  organisation: z.string().nullable(),
+  regions: z.array(z.string()),
+  bio: z.string(),
+});
+export type ProProfile = z.infer<typeof proProfileSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { withMessage } from './issues';
+
+const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?$/;
+
+/** A JSON number, or text with a decimal comma or point and surrounding spaces. */
+export const decimalSchema = z
+  .union([z.number(), z.string().trim()])
+  .refine((value) => typeof value === 'number' || DECIMAL_PATTERN.test(value), {
+    ...withMessage({ key: 'number' }),
+    abort: true,
+  })
+  .transform((value) => (typeof value === 'number' ? value : Number(value.replace(',', '.'))));
+
+export function createDecimalSchema(min: number, max: number) {
+  return decimalSchema.refine(
+    (value) => value >= min && value <= max,
+    withMessage({ key: 'range', min, max }),
+  );
+}
+
+export function createIntegerSchema(min: number, max: number) {
+  return createDecimalSchema(min, max).refine(
+    Number.isInteger,
+    withMessage({ key: 'wholeNumber' }),
+  );
+}
+
+/** True when either bound is absent or `lower` does not exceed `upper`. */
+export function isOrdered<Value extends number | string>(
+  lower: Value | null | undefined,
+  upper: Value | null | undefined,
+): boolean {
+  return lower == null || upper == null || lower <= upper;
+}
