@@ -1,0 +1,5 @@
+// Metro resolves an imported asset to its ID in the asset registry.
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,3 @@
+import type { applicants as english } from '../en/applicants';
+
+export const applicants: typeof english = {};

@@ -1,0 +1,3 @@
+import type { cv as english } from '../en/cv';
+
+export const cv: typeof english = {};

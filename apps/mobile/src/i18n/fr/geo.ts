@@ -1,0 +1,3 @@
+import type { geo as english } from '../en/geo';
+
+export const geo: typeof english = {};

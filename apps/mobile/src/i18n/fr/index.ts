@@ -1,0 +1,43 @@
+import { applicants } from './applicants';
+import { applications } from './applications';
+import { auth } from './auth';
+import { club } from './club';
+import { common } from './common';
+import { cv } from './cv';
+import { filters } from './filters';
+import { football } from './football';
+import { geo } from './geo';
+import { navigation } from './navigation';
+import { network } from './network';
+import { notifications } from './notifications';
+import { opportunities } from './opportunities';
+import { profile } from './profile';
+import { safety } from './safety';
+import { search } from './search';
+import { settings } from './settings';
+import { share } from './share';
+import { shortlists } from './shortlists';
+import { videos } from './videos';
+
+export const fr = {
+  applicants,
+  applications,
+  auth,
+  club,
+  common,
+  cv,
+  filters,
+  football,
+  geo,
+  navigation,
+  network,
+  notifications,
+  opportunities,
+  profile,
+  safety,
+  search,
+  settings,
+  share,
+  shortlists,
+  videos,
+};

@@ -1,0 +1,3 @@
+import type { shortlists as english } from '../en/shortlists';
+
+export const shortlists: typeof english = {};

@@ -1,0 +1,75 @@
+import '../../global.css';
+
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
+import { createContext, use, useEffect, type PropsWithChildren } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { PALETTES, type ColorScheme, type ThemeColors } from './colors';
+
+export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useThemeScheme(): ColorScheme {
+  return use(ColorSchemeContext);
+}
+
+/** Returns the current palette, for props that take a colour instead of a class name. */
+export function useThemeColors(): ThemeColors {
+  return PALETTES[useThemeScheme()];
+}
+
+/** Converts `#RRGGBB` to `R G B`, the form that Tailwind's opacity modifiers need. */
+function convertHexToChannels(hexColor: string): string {
+  return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16)).join(' ');
+}
+
+function createColorVariables(colors: ThemeColors) {
+  const entries = Object.entries(colors).map(
+    ([name, hexColor]) => [`--color-${name}`, convertHexToChannels(hexColor)] as const,
+  );
+  return vars(Object.fromEntries(entries));
+}
+
+const COLOR_VARIABLES = {
+  light: createColorVariables(PALETTES.light),
+  dark: createColorVariables(PALETTES.dark),
+};
+
+/** The root view of a window (the app or a modal). It sets the variables that colour classes read. */
+export function ThemeScope({ children }: PropsWithChildren) {
+  const scheme = useThemeScheme();
+  return (
+    <View className="flex-1" style={COLOR_VARIABLES[scheme]}>
+      {children}
+    </View>
+  );
+}
+
+export function ThemeProvider({
+  preference,
+  children,
+}: PropsWithChildren<{ preference: ThemePreference }>) {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  // The keyboard and the system pickers follow the native appearance, not the palette.
+  useEffect(() => {
+    nativeColorScheme.set(preference);
+  }, [preference]);
+
+  // The window background shows during screen transitions and keyboard animations.
+  useEffect(() => {
+    void setBackgroundColorAsync(PALETTES[scheme].background);
+  }, [scheme]);
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeScope>{children}</ThemeScope>
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,1 @@
+module.exports = require('@lucarne/mobile/babel.config');

@@ -1,0 +1,4 @@
+/* global __dirname */
+const { createMetroConfig } = require('@lucarne/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,3 @@
+const appConfig = require('@lucarne/mobile/tailwind.config');
+
+module.exports = { ...appConfig, content: [...appConfig.content, './adapters/**/*.tsx'] };
