@@ -1,0 +1,17 @@
+import { Asset } from 'expo-asset';
+
+import type { AssetsAdapter } from '@/device/types/assets';
+
+import { fetchBlob } from './blobs';
+
+// A phone has its assets on disk. Here an asset is readable offline after its first download.
+const blobsByUri = new Map<string, Blob>();
+
+export const assets: AssetsAdapter = {
+  async readText(moduleId) {
+    const { uri } = Asset.fromModule(moduleId);
+    const blob = blobsByUri.get(uri) ?? (await fetchBlob(uri));
+    blobsByUri.set(uri, blob);
+    return blob.text();
+  },
+};

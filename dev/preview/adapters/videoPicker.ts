@@ -1,0 +1,19 @@
+import type { LocalVideo, VideoPickerAdapter } from '@/device/types/videoPicker';
+
+import { chooseFile } from './fileChooser';
+import { videoInspector } from './videoInspector';
+
+export async function describeVideo(blob: Blob): Promise<LocalVideo> {
+  const uri = URL.createObjectURL(blob);
+  return { uri, sizeBytes: blob.size, durationSec: await videoInspector.measureDuration(uri) };
+}
+
+export const videoPicker: VideoPickerAdapter = {
+  getPermission: () => Promise.resolve('granted'),
+  requestPermission: () => Promise.resolve('granted'),
+
+  async pickVideo() {
+    const file = await chooseFile('video/*');
+    return file && describeVideo(file);
+  },
+};
