@@ -1,0 +1,40 @@
+import accepts from '@fastify/accepts';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import type { AppContext } from './context';
+import { enforceAccessPolicies } from './http/access-policy';
+import type { App } from './http/app-type';
+import { handleError, handleUnknownRoute } from './http/error-handler';
+import { compileValidator } from './http/validation';
+import { registerRoutes } from './routes';
+
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+
+/** `registerPlugins` runs before the routes exist, as plugins that observe or wrap them require. */
+export async function createApp(
+  context: AppContext,
+  registerPlugins?: (app: App) => unknown,
+): Promise<App> {
+  const logger: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance: logger,
+    trustProxy: context.config.trustProxy,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+
+  await registerPlugins?.(app);
+  await app.register(accepts);
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  enforceAccessPolicies(app, context);
+  await registerRoutes(app, context);
+  return app;
+}

@@ -1,0 +1,18 @@
+import pg from 'pg';
+
+const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+
+// node-postgres gives these errors no code.
+const DRIVER_MESSAGE_PATTERN = /Connection terminated|not queryable|when trying to connect/;
+
+export function isConnectionError(error: NodeJS.ErrnoException): boolean {
+  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+  return (
+    error.syscall === 'connect' ||
+    SOCKET_ERROR_CODES.includes(error.code ?? '') ||
+    DRIVER_MESSAGE_PATTERN.test(error.message)
+  );
+}

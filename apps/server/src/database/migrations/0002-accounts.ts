@@ -1,0 +1,44 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create extension if not exists pg_trgm;
+
+    create type user_role as enum ('player', 'scout', 'club', 'agent');
+    create type user_language as enum ('en', 'fr');
+
+    create table identities (
+      id uuid primary key default gen_random_uuid(),
+      email text not null unique,
+      password_hash text not null,
+      created_at timestamptz(3) not null
+    );
+
+    create table sessions (
+      id uuid primary key default gen_random_uuid(),
+      identity_id uuid not null references identities on delete cascade,
+      created_at timestamptz(3) not null
+    );
+    create index on sessions (identity_id);
+
+    create table users (
+      id uuid primary key default gen_random_uuid(),
+      auth_subject uuid unique references identities on delete set null,
+      role user_role not null,
+      display_name text not null,
+      search_name text not null,
+      city_id integer not null references cities,
+      country text not null,
+      language user_language not null,
+      created_at timestamptz(3) not null,
+      suspended_at timestamptz(3),
+      deleted_at timestamptz(3)
+    );
+
+    create table rate_limit_counters (
+      key text primary key,
+      attempt_count integer not null,
+      expires_at timestamptz(3) not null
+    );
+  `.execute(database);
+}

@@ -1,0 +1,22 @@
+import type { Migration } from 'kysely';
+
+import * as cities from './0001-cities';
+import * as accounts from './0002-accounts';
+import * as profiles from './0003-profiles';
+import * as videos from './0004-videos';
+import * as opportunities from './0005-opportunities';
+import * as network from './0006-network';
+import * as notifications from './0007-notifications';
+import * as safety from './0008-safety';
+
+/** Forward-only. A released migration is never edited. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-cities': cities,
+  '0002-accounts': accounts,
+  '0003-profiles': profiles,
+  '0004-videos': videos,
+  '0005-opportunities': opportunities,
+  '0006-network': network,
+  '0007-notifications': notifications,
+  '0008-safety': safety,
+};

@@ -1,0 +1,69 @@
+import { STATUS_CODES } from 'node:http';
+
+import {
+  ERROR_STATUSES,
+  formatValidationMessage,
+  type ErrorCode,
+  type Language,
+  type Problem,
+} from '@lucarne/contracts';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { isConnectionError } from '../database/errors';
+import { AppError, createNotFoundError, ValidationError } from '../errors';
+import { ERROR_MESSAGES } from '../locales/errors';
+import { getRequestLanguage } from './language';
+
+const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'body_too_large',
+  415: 'unsupported_media_type',
+};
+
+export function convertToAppError(error: FastifyError | AppError): AppError {
+  if (error instanceof AppError) return error;
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new AppError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_input');
+  }
+  if (error.code === 'ENOSPC') return new AppError('storage_full');
+  return new AppError(isConnectionError(error) ? 'service_unavailable' : 'internal_error');
+}
+
+function formatFieldErrors(error: ValidationError, language: Language): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(error.fieldMessages).map(([field, message]) => [
+      field,
+      formatValidationMessage(message, language),
+    ]),
+  );
+}
+
+function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
+  const language = getRequestLanguage(reply.request);
+  const status = ERROR_STATUSES[error.code];
+  const problem: Problem = {
+    ...error.extensions,
+    title: STATUS_CODES[status] ?? error.code,
+    status,
+    code: error.code,
+    detail: ERROR_MESSAGES[error.code][language],
+    fieldErrors: error instanceof ValidationError ? formatFieldErrors(error, language) : undefined,
+  };
+  if (error.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
+  if (error.code === 'rate_limited') reply.header('retry-after', error.extensions.retryAfterSec);
+  return reply.code(status).type('application/problem+json').send(problem);
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const appError = convertToAppError(error);
+  if (ERROR_STATUSES[appError.code] >= 500) request.log.error({ err: error }, 'request failed');
+  return sendProblem(reply, appError);
+}
+
+export function handleUnknownRoute(_request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return sendProblem(reply, createNotFoundError());
+}

@@ -1,0 +1,146 @@
+import type { ErrorCode, Language } from '@lucarne/contracts';
+
+export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
+  invalid_input: {
+    en: 'Some information is missing or incorrect.',
+    fr: 'Certaines informations sont manquantes ou incorrectes.',
+  },
+  invalid_cursor: {
+    en: 'This list has changed. Refresh it.',
+    fr: 'Cette liste a changé. Actualisez-la.',
+  },
+  unauthenticated: { en: 'Sign in again to continue.', fr: 'Reconnectez-vous pour continuer.' },
+  account_required: {
+    en: 'Choose your role to continue.',
+    fr: 'Choisissez votre rôle pour continuer.',
+  },
+  role_forbidden: {
+    en: 'Your type of account cannot do this.',
+    fr: 'Votre type de compte ne permet pas cette action.',
+  },
+  not_found: { en: 'This is no longer available.', fr: 'Ce contenu n’est plus disponible.' },
+  body_too_large: { en: 'What you sent is too large.', fr: 'Votre envoi est trop volumineux.' },
+  unsupported_media_type: {
+    en: 'This format is not supported.',
+    fr: 'Ce format n’est pas pris en charge.',
+  },
+  rate_limited: {
+    en: 'Too many attempts. Try again later.',
+    fr: 'Trop de tentatives. Réessayez plus tard.',
+  },
+  internal_error: {
+    en: 'Something went wrong on our side. Try again.',
+    fr: 'Un problème est survenu de notre côté. Réessayez.',
+  },
+  service_unavailable: {
+    en: 'Lucarne is unavailable for the moment. Try again shortly.',
+    fr: 'Lucarne est momentanément indisponible. Réessayez dans un instant.',
+  },
+  storage_full: {
+    en: 'Lucarne cannot store more files right now. Try again later.',
+    fr: 'Lucarne ne peut plus stocker de fichiers pour le moment. Réessayez plus tard.',
+  },
+
+  account_already_exists: {
+    en: 'You have already chosen your role.',
+    fr: 'Vous avez déjà choisi votre rôle.',
+  },
+
+  profile_unavailable: { en: 'Profile unavailable', fr: 'Profil indisponible' },
+  profile_modified: {
+    en: 'Your profile has since been changed on another phone.',
+    fr: 'Votre profil a été modifié entre-temps sur un autre téléphone.',
+  },
+  profile_incomplete: {
+    en: 'Complete and save your profile first.',
+    fr: 'Complétez et enregistrez d’abord votre profil.',
+  },
+  image_too_large: {
+    en: 'This image is too large. Choose a smaller one.',
+    fr: 'Cette image est trop grande. Choisissez-en une plus petite.',
+  },
+  image_unsupported: {
+    en: 'This image cannot be read. Use a JPEG, PNG or WebP file.',
+    fr: 'Cette image est illisible. Utilisez un fichier JPEG, PNG ou WebP.',
+  },
+
+  upload_range_invalid: {
+    en: 'This part of the video does not match the upload.',
+    fr: 'Cette partie de la vidéo ne correspond pas à l’envoi.',
+  },
+  video_too_long: {
+    en: 'A video can last 3 minutes at most.',
+    fr: 'Une vidéo ne peut pas dépasser 3 minutes.',
+  },
+  video_limit_reached: {
+    en: 'You already have 10 videos. Delete one to add another.',
+    fr: 'Vous avez déjà 10 vidéos. Supprimez-en une pour en ajouter une autre.',
+  },
+  upload_offset_mismatch: {
+    en: 'An earlier part of the video is missing.',
+    fr: 'Il manque une partie précédente de la vidéo.',
+  },
+  video_too_large: {
+    en: 'A video can be 300 MB at most.',
+    fr: 'Une vidéo ne peut pas dépasser 300 Mo.',
+  },
+  upload_locked: {
+    en: 'This video is already being sent.',
+    fr: 'Cette vidéo est déjà en cours d’envoi.',
+  },
+
+  club_incomplete: {
+    en: 'Complete and save your club profile first.',
+    fr: 'Complétez et enregistrez d’abord le profil de votre club.',
+  },
+  opportunity_closed: { en: 'This opportunity is closed.', fr: 'Cette opportunité est clôturée.' },
+  deadline_passed: {
+    en: 'The deadline to apply has passed.',
+    fr: 'La date limite de candidature est passée.',
+  },
+  age_out_of_range: {
+    en: 'Your age is outside the range for this opportunity.',
+    fr: 'Votre âge ne correspond pas à la tranche demandée.',
+  },
+  guardian_consent_required: {
+    en: 'Under 16, you need a parent’s or guardian’s consent.',
+    fr: 'Avant 16 ans, l’accord d’un parent ou d’un tuteur est nécessaire.',
+  },
+  application_already_exists: {
+    en: 'You have already applied to this opportunity.',
+    fr: 'Vous avez déjà postulé à cette opportunité.',
+  },
+  application_already_decided: {
+    en: 'The club has made a decision, so you can no longer withdraw.',
+    fr: 'Le club a pris une décision : vous ne pouvez plus retirer votre candidature.',
+  },
+  application_not_accepted: {
+    en: 'You can confirm attendance only once you are accepted.',
+    fr: 'Vous ne pouvez confirmer votre présence qu’une fois votre candidature acceptée.',
+  },
+  status_transition_invalid: {
+    en: 'This application can no longer be given that status.',
+    fr: 'Cette candidature ne peut plus recevoir ce statut.',
+  },
+
+  connection_not_allowed: {
+    en: 'Agents and players under 18 cannot connect.',
+    fr: 'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',
+  },
+  connection_already_exists: {
+    en: 'You are already connected, or your request is pending.',
+    fr: 'Vous êtes déjà en contact, ou votre demande est en attente.',
+  },
+  connection_recently_declined: {
+    en: 'A declined request can be sent again after 30 days.',
+    fr: 'Une demande refusée peut être renvoyée après 30 jours.',
+  },
+  connection_not_pending: {
+    en: 'This request has already been answered.',
+    fr: 'Cette demande a déjà reçu une réponse.',
+  },
+  connection_not_accepted: {
+    en: 'You can send messages once the request is accepted.',
+    fr: 'Vous pourrez envoyer des messages une fois la demande acceptée.',
+  },
+};

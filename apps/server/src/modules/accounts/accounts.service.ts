@@ -1,0 +1,95 @@
+import type { Account, CreateAccountInput, UpdateAccountInput } from '@lucarne/contracts';
+import { normalizeSearchText } from '@lucarne/geo';
+import type { Selectable } from 'kysely';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import type { Users } from '../../database/schema.generated';
+import { AppError, createNotFoundError } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
+import type { Caller } from '../auth/actor';
+import { getCity, getCityNameColumn } from '../cities/cities.service';
+
+export async function getAccount(context: AppContext, caller: Caller): Promise<Account> {
+  const { lat, lng, ...user } = await context.database
+    .selectFrom('users')
+    .innerJoin('identities', 'identities.id', 'users.authSubject')
+    .innerJoin('cities', 'cities.id', 'users.cityId')
+    .select([
+      'users.id',
+      'identities.email',
+      'users.role',
+      'users.displayName',
+      'users.country',
+      'users.cityId',
+      'users.language',
+      'users.createdAt',
+      `${getCityNameColumn(caller.language)} as city`,
+      'cities.lat',
+      'cities.lng',
+    ])
+    .where('identities.id', '=', caller.identityId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return { ...user, geo: { lat, lng } };
+}
+
+async function insertEmptyProfile(database: Database, user: Selectable<Users>): Promise<void> {
+  const { id: userId, cityId, country, searchName } = user;
+  if (user.role === 'player') {
+    await database
+      .insertInto('playerProfiles')
+      .values({ userId, searchName, cityId, country, updatedAt: user.createdAt })
+      .execute();
+  } else if (user.role === 'club') {
+    await database
+      .insertInto('clubs')
+      .values({ ownerUserId: userId, name: user.displayName, cityId })
+      .execute();
+  } else {
+    await database.insertInto('proProfiles').values({ userId }).execute();
+  }
+}
+
+export async function createAccount(
+  context: AppContext,
+  caller: Caller,
+  input: CreateAccountInput,
+): Promise<Account> {
+  const city = await getCity(context.database, input.cityId);
+  await context.database.transaction().execute(async (transaction) => {
+    const user = await transaction
+      .insertInto('users')
+      .values({
+        ...input,
+        authSubject: caller.identityId,
+        searchName: normalizeSearchText(input.displayName),
+        country: city.country,
+        createdAt: getTimestamp(context.clock),
+      })
+      .onConflict((conflict) => conflict.column('authSubject').doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new AppError('account_already_exists'));
+    await insertEmptyProfile(transaction, user);
+  });
+  return getAccount(context, caller);
+}
+
+export async function updateAccount(
+  context: AppContext,
+  caller: Caller,
+  input: UpdateAccountInput,
+): Promise<Account> {
+  const city = input.cityId === undefined ? null : await getCity(context.database, input.cityId);
+  if (Object.keys(input).length > 0) {
+    await context.database
+      .updateTable('users')
+      .set({
+        ...input,
+        searchName: input.displayName && normalizeSearchText(input.displayName),
+        country: city?.country,
+      })
+      .where('authSubject', '=', caller.identityId)
+      .execute();
+  }
+  return getAccount(context, caller);
+}

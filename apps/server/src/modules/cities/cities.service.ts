@@ -1,0 +1,19 @@
+import type { Language } from '@lucarne/contracts';
+import type { Selectable } from 'kysely';
+
+import type { Database } from '../../database/client';
+import type { Cities } from '../../database/schema.generated';
+import { ValidationError } from '../../errors';
+
+/** Throws a validation error on the field `cityId` when no city has that ID. */
+export function getCity(database: Database, cityId: number): Promise<Selectable<Cities>> {
+  return database
+    .selectFrom('cities')
+    .selectAll()
+    .where('id', '=', cityId)
+    .executeTakeFirstOrThrow(() => new ValidationError({ cityId: { key: 'city' } }));
+}
+
+export function getCityNameColumn(language: Language): 'cities.nameFr' | 'cities.nameEn' {
+  return language === 'fr' ? 'cities.nameFr' : 'cities.nameEn';
+}

@@ -1,0 +1,4 @@
+import type { AppContext } from '../../context';
+import type { App } from '../../http/app-type';
+
+export function registerMessageRoutes(_app: App, _context: AppContext): void {}

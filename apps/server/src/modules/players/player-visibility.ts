@@ -1,0 +1,49 @@
+import { CONSENT_AGE, getLatestBirthDate } from '@lucarne/contracts';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+import type { DB } from '../../database/schema.generated';
+import { isUserActive, isUserVisible } from '../safety/user-visibility';
+
+/** A signed-in user, which any `Actor` is, or the anonymous holder of a share link. */
+export type Viewer = { userId: string; clubId?: string } | { shareToken: string };
+
+const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
+
+/** False for an unsaved profile, which has neither a birth date nor a consent. */
+function meetsConsentRule(currentDate: string): Expression<SqlBool> {
+  return eb.or([
+    eb('playerProfiles.birthDate', '<=', getLatestBirthDate(CONSENT_AGE, currentDate)),
+    eb('playerProfiles.guardianConsentedAt', 'is not', null),
+  ]);
+}
+
+function hasApplicationToClub(clubId: string): Expression<SqlBool> {
+  return eb.exists(
+    eb
+      .selectFrom('applications')
+      .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+      .select('applications.id')
+      .whereRef('applications.playerProfileId', '=', 'playerProfiles.id')
+      .where('applications.status', '!=', 'withdrawn')
+      .where('opportunities.clubId', '=', clubId),
+  );
+}
+
+/**
+ * Decides whether `viewer` may see a player, for every query and media URL that exposes one.
+ * The query must join `playerProfiles` to that player's `users` row.
+ */
+export function isPlayerVisible(viewer: Viewer, currentDate: string): Expression<SqlBool> {
+  const isPublic = eb('playerProfiles.visibility', '=', 'public');
+
+  if ('shareToken' in viewer) {
+    const hasShareToken = eb('playerProfiles.shareToken', '=', viewer.shareToken);
+    return eb.and([hasShareToken, isUserActive(), meetsConsentRule(currentDate), isPublic]);
+  }
+
+  return eb.and([
+    isUserVisible(viewer.userId),
+    meetsConsentRule(currentDate),
+    viewer.clubId === undefined ? isPublic : isPublic.or(hasApplicationToClub(viewer.clubId)),
+  ]);
+}

@@ -1,0 +1,16 @@
+import { parseConfig } from './config';
+import { createContext } from './context';
+import { migrateDatabase } from './database/migrate';
+import { startJobRunner } from './job-runner';
+import { runEntryPoint, waitForShutdownSignal } from './startup';
+
+await runEntryPoint(async () => {
+  const context = createContext(parseConfig(process.env));
+  await migrateDatabase(context.config.databaseUrl, context.logger);
+
+  const runner = await startJobRunner(context);
+
+  await Promise.race([runner.promise, waitForShutdownSignal()]);
+  await runner.stop();
+  await context.database.destroy();
+});
