@@ -13,8 +13,14 @@ module.exports = {
   content: [path.join(__dirname, 'App.tsx'), path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Android cannot select a weight within a font loaded at run time, so each weight is a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Android cannot select a weight within a font loaded at run time, so each weight is a family.
+    fontWeight: false,
+    // These make each colour class declare a variable, and NativeWind remounts a view that gains one.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     colors: { ...themeColors, transparent: 'transparent', black: '#000000', white: '#FFFFFF' },
     fontFamily: {

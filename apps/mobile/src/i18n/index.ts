@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for `count`.
 import 'intl-pluralrules';
 
+import { LANGUAGES, type Language } from '@lucarne/contracts';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -14,12 +15,8 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: en }, fr: { translation: fr } };
-
-export type Language = keyof typeof resources;
-
 function isLanguage(languageCode: string | null): languageCode is Language {
-  return languageCode !== null && languageCode in resources;
+  return LANGUAGES.some((language) => language === languageCode);
 }
 
 /** Returns the first supported language of `languageCodes`, or English. */
@@ -35,7 +32,7 @@ export const i18n = createInstance();
 
 // With bundled resources, init() completes synchronously.
 void i18n.use(initReactI18next).init({
-  resources,
+  resources: { en: { translation: en }, fr: { translation: fr } },
   lng: getDeviceLanguage(),
   fallbackLng: 'en',
   // React Native renders strings as text. Code that builds HTML escapes its own values.

@@ -1,6 +1,7 @@
+import type { Language } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
-import { resolveLanguage, type Language } from '@/i18n';
+import { resolveLanguage } from '@/i18n';
 
 export function useLanguage(): Language {
   const { i18n } = useTranslation();

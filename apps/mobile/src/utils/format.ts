@@ -1,10 +1,11 @@
 import 'dayjs/locale/fr';
 
+import type { Language } from '@lucarne/contracts';
 import dayjs from 'dayjs';
 import advancedFormat from 'dayjs/plugin/advancedFormat';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
-import { i18n, type Language } from '@/i18n';
+import { i18n } from '@/i18n';
 
 dayjs.extend(advancedFormat);
 dayjs.extend(relativeTime);

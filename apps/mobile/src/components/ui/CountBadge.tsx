@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+/** Renders nothing for a `count` of zero. */
+export function CountBadge({ count }: { count: number }) {
+  if (count === 0) return null;
+  return (
+    <View className="min-w-[18px] items-center bg-primary px-1">
+      <Text variant="label" color="background" className="font-bold" maxFontSizeMultiplier={1.3}>
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}

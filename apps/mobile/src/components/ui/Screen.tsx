@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useThemeColors } from '@/theme/ThemeProvider';
+
+export const SCREEN_CONTENT_CLASSES = 'grow gap-5 p-4';
+
+export interface ScreenProps {
+  /** A `Header`, unless the navigator renders one. */
+  header?: ReactNode;
+  /** Actions pinned under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScreenFooter(props: ViewProps) {
+  return <View className="gap-2 border-t border-border bg-header px-4 py-3" {...props} />;
+}
+
+/** A screen without scrolling or padding, for a `List` or a custom layout. */
+export function Screen({ header, footer, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset itself.
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View className="flex-1 bg-background">
+      {header}
+      <View className="flex-1">{children}</View>
+      {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
+      {!hasTabBar && (
+        <View
+          className={footer ? 'bg-header' : 'bg-background'}
+          style={{ height: insets.bottom }}
+        />
+      )}
+    </View>
+  );
+}
+
+export interface RefreshProps {
+  refreshing?: boolean;
+  onRefresh?: () => unknown;
+}
+
+export function useRefreshControl({ refreshing = false, onRefresh }: RefreshProps) {
+  const colors = useThemeColors();
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+        onRefresh={onRefresh}
+      />
+    )
+  );
+}
+
+export function ScrollScreen({
+  header,
+  footer,
+  children,
+  ...refreshProps
+}: ScreenProps & RefreshProps) {
+  const refreshControl = useRefreshControl(refreshProps);
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollView
+        contentContainerClassName={SCREEN_CONTENT_CLASSES}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  action?: Action;
+  children: ReactNode;
+}
+
+export function Section({ title, description, icon, action, children }: SectionProps) {
+  return (
+    <View className="gap-3">
+      <View className="gap-1">
+        <View className="flex-row items-center gap-2">
+          {icon && <Icon icon={icon} color="primary" size={18} />}
+          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+            {title}
+          </Text>
+          {action && (
+            <Button variant="tertiary" className="-mr-2 min-h-11 max-w-[50%]" {...action} />
+          )}
+        </View>
+        {description !== undefined && (
+          <Text variant="caption" color="foreground-secondary">
+            {description}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
