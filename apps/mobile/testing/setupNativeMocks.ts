@@ -22,3 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+
+// The toast's transition sets state from a timer, outside act().
+jest.mock('@gluestack-ui/toast/lib/OverlayAnimatePresence', () => ({
+  OverlayAnimatePresence: ({ visible, children }: { visible?: boolean; children: unknown }) =>
+    visible ? children : null,
+}));

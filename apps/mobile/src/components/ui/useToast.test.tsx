@@ -1,0 +1,26 @@
+import { act, renderHook, screen } from '@testing-library/react-native';
+
+import { OverlayProvider } from './OverlayProvider';
+import { useToast } from './useToast';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('replaces the previous toast', () => {
+  const { result } = renderHook(useToast, { wrapper: OverlayProvider });
+
+  act(() => result.current.showError('Not saved'));
+  act(() => result.current.showSuccess('Profile saved'));
+
+  expect(screen.getByText('Profile saved')).toBeOnTheScreen();
+  expect(screen.queryByText('Not saved')).toBeNull();
+});
+
+it('hides a short toast after 4 seconds', () => {
+  const { result } = renderHook(useToast, { wrapper: OverlayProvider });
+  act(() => result.current.showSuccess('Profile saved'));
+
+  act(() => jest.advanceTimersByTime(4000));
+
+  expect(screen.queryByText('Profile saved')).toBeNull();
+});
