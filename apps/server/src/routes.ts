@@ -1,5 +1,6 @@
 import type { AppContext } from './context';
 import type { App } from './http/app-type';
+import { registerPageAssetRoutes } from './http/page-routes';
 import { registerAccountRoutes } from './modules/accounts/accounts.routes';
 import { registerApplicationRoutes } from './modules/applications/applications.routes';
 import { registerAuthRoutes } from './modules/auth/auth.routes';
@@ -33,6 +34,7 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerMessageRoutes,
   registerNotificationRoutes,
   registerOpportunityRoutes,
+  registerPageAssetRoutes,
   registerPersonalDataRoutes,
   registerPlayerRoutes,
   registerProfessionalRoutes,

@@ -1,0 +1,91 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import cookie from '@fastify/cookie';
+import csrfProtection from '@fastify/csrf-protection';
+import formBody from '@fastify/formbody';
+import staticFiles from '@fastify/static';
+import { ERROR_STATUSES } from '@lucarne/contracts';
+import type { FastifyError, FastifyReply } from 'fastify';
+
+import type { AppContext } from '../context';
+import { DAY_MS } from '../infrastructure/clock';
+import { ERROR_MESSAGES } from '../locales/errors';
+import { LAYOUT_TEXT } from '../locales/layout';
+import { VIEWS_DIRECTORY } from '../view-engine';
+import type { App } from './app-type';
+import { convertToAppError } from './error-handler';
+import { createPageQuery, getPageLanguage, sendMessagePage } from './pages';
+
+const ASSET_MAX_AGE_MS = 30 * DAY_MS;
+
+const FONT_DIRECTORY = path.dirname(
+  createRequire(import.meta.url).resolve(
+    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+  ),
+);
+
+function sendErrorPage(context: AppContext, reply: FastifyReply, error: FastifyError) {
+  const language = getPageLanguage(reply.request);
+  const text = LAYOUT_TEXT[language];
+  const retryLink = { label: text.retry, url: createPageQuery(reply.request) };
+  if (['FST_CSRF_MISSING_SECRET', 'FST_CSRF_INVALID_TOKEN'].includes(error.code)) {
+    return sendMessagePage(context, reply.code(403), { ...text.formExpired, link: retryLink });
+  }
+
+  const { code, extensions } = convertToAppError(error);
+  const status = ERROR_STATUSES[code];
+  if (status >= 500) reply.log.error({ err: error }, 'request failed');
+  if (code === 'rate_limited') reply.header('retry-after', extensions.retryAfterSec);
+  return sendMessagePage(context, reply.code(status), {
+    title: ERROR_MESSAGES[code][language],
+    link: status === 404 ? undefined : retryLink,
+  });
+}
+
+/**
+ * Creates a scope for hosted pages. In it, bodies are form-encoded, every POST needs a CSRF token,
+ * and a thrown error becomes an HTML page.
+ */
+export async function registerPages(
+  app: App,
+  context: AppContext,
+  registerPageRoutes: (pages: App) => void,
+): Promise<void> {
+  const isHttps = context.config.publicUrl.startsWith('https:');
+
+  await app.register(async (pages: App) => {
+    pages.removeAllContentTypeParsers();
+    await pages.register(formBody);
+    await pages.register(cookie);
+    await pages.register(csrfProtection, {
+      cookieKey: isHttps ? '__Host-csrf' : 'csrf',
+      cookieOpts: { path: '/', sameSite: 'lax', httpOnly: true, secure: isHttps },
+    });
+    pages.addHook('preValidation', (request, reply, done) => {
+      if (request.method === 'POST') pages.csrfProtection(request, reply, done);
+      else done();
+    });
+    pages.setErrorHandler((error: FastifyError, _request, reply) =>
+      sendErrorPage(context, reply, error),
+    );
+    registerPageRoutes(pages);
+  });
+}
+
+export async function registerPageAssetRoutes(app: App): Promise<void> {
+  await app.register(staticFiles, { serve: false, maxAge: ASSET_MAX_AGE_MS });
+
+  const assetDirectories = {
+    'inter-latin-wght-normal.woff2': FONT_DIRECTORY,
+    'inter-latin-ext-wght-normal.woff2': FONT_DIRECTORY,
+    'mark.svg': path.join(VIEWS_DIRECTORY, 'assets'),
+  };
+  for (const [fileName, directory] of Object.entries(assetDirectories)) {
+    app.get(`/assets/${fileName}`, {
+      config: { access: 'public' },
+      schema: { hide: true },
+      handler: (_request, reply) => reply.sendFile(fileName, directory),
+    });
+  }
+}
