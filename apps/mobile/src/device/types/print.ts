@@ -1,6 +1,8 @@
 export interface PdfRequest {
-  /** A complete document. Images and fonts must be `data:` URIs; margins come from its CSS. */
+  /** A complete document. Images and fonts must be `data:` URIs. */
   html: string;
+  /** The page margin for iOS. Android reads it from the document's `@page` rule: declare both. */
+  marginPt: number;
   /** The name that recipients see, with its extension. Reserved characters are replaced. */
   fileName: string;
 }

@@ -1,0 +1,99 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishLocale from './locales/en.json';
+import packageJson from './package.json';
+import palettes from './src/theme/palettes.json';
+
+const applicationId = process.env.MOBILE_APPLICATION_ID ?? 'app.lucarne.mobile';
+const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
+const permissionTexts = englishLocale.ios;
+const accentColor = { light: palettes.light.primary, dark: palettes.dark.primary };
+
+const config: ExpoConfig = {
+  name: 'Lucarne',
+  slug: 'lucarne',
+  scheme: 'lucarne',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  // Full-screen video has its own activity or view controller, which can rotate.
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: palettes.light.primary,
+  locales: { en: './locales/en.json', fr: './locales/fr.json' },
+  extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
+
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+  },
+
+  android: {
+    package: applicationId,
+    // A backup would copy tokens, cached profiles and queued uploads off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: palettes.dark.background,
+    },
+    // The project template and the libraries declare these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: palettes.light.background,
+        dark: { image: './assets/splash-icon-dark.png', backgroundColor: palettes.dark.background },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: permissionTexts.NSPhotoLibraryUsageDescription }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.primary },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      '@react-native-community/datetimepicker',
+      {
+        android: {
+          datePicker: { colorAccent: accentColor },
+          timePicker: { numbersSelectorColor: accentColor },
+        },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
+    'expo-background-task',
+  ],
+};
+
+export default config;

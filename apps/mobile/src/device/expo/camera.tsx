@@ -1,0 +1,57 @@
+import { Camera, CameraView, useMicrophonePermissions } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useImperativeHandle, useRef } from 'react';
+
+import { RECORDING_BITS_PER_SECOND } from '../mediaSettings';
+import type { CameraAdapter, CameraRecorderProps } from '../types/camera';
+import { convertPermission } from './permissions';
+import { describeVideo } from './videoInspector';
+
+function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
+  const cameraRef = useRef<CameraView>(null);
+  const [microphonePermission] = useMicrophonePermissions();
+  // The screen lock would end a recording.
+  useKeepAwake();
+
+  useImperativeHandle(ref, () => ({
+    async recordVideo(maxDurationSec) {
+      // Without a codec iOS ignores videoBitrate.
+      const recording = await cameraRef.current?.recordAsync({
+        maxDuration: maxDurationSec,
+        codec: 'avc1',
+      });
+      return recording ? describeVideo(recording.uri) : null;
+    },
+    stopRecording: () => cameraRef.current?.stopRecording(),
+  }));
+
+  if (microphonePermission === null) return null;
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={{ flex: 1 }}
+      mode="video"
+      videoQuality="720p"
+      videoBitrate={RECORDING_BITS_PER_SECOND}
+      // Without the microphone permission Android refuses to record unless muted.
+      mute={!microphonePermission.granted}
+      // The app is locked to portrait, but matches are filmed in landscape.
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError(new Error(message))}
+    />
+  );
+}
+
+export const camera: CameraAdapter = {
+  getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
+
+  async requestPermission() {
+    const state = convertPermission(await Camera.requestCameraPermissionsAsync());
+    if (state === 'granted') await Camera.requestMicrophonePermissionsAsync();
+    return state;
+  },
+
+  Recorder: CameraRecorder,
+};
