@@ -1,0 +1,88 @@
+import { render, screen } from '@testing-library/react-native';
+import { type PermissionResponse, PermissionStatus } from 'expo';
+import { Camera, CameraView, useMicrophonePermissions } from 'expo-camera';
+import { createRef } from 'react';
+
+import { createCacheFile } from '../../../testing/testFiles';
+import type { CameraRecorderHandle } from '../types/camera';
+import { camera } from './camera';
+import { videoInspector } from './videoInspector';
+
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual<object>('expo-camera'),
+  useMicrophonePermissions: jest.fn(),
+}));
+jest.mock('expo-video', () => ({}));
+
+function createPermission(granted: boolean): PermissionResponse {
+  const status = granted ? PermissionStatus.GRANTED : PermissionStatus.DENIED;
+  return { status, granted, canAskAgain: true, expires: 'never' };
+}
+
+function renderRecorder({ hasMicrophone = true } = {}) {
+  const permission = createPermission(hasMicrophone);
+  jest.mocked(useMicrophonePermissions).mockReturnValue([permission, jest.fn(), jest.fn()]);
+  const ref = createRef<CameraRecorderHandle>();
+  render(<camera.Recorder ref={ref} onReady={jest.fn()} onError={jest.fn()} />);
+  return ref;
+}
+
+function mockPrompts(answers: { camera: boolean; microphone: boolean }) {
+  jest
+    .spyOn(Camera, 'requestCameraPermissionsAsync')
+    .mockResolvedValue(createPermission(answers.camera));
+  jest
+    .spyOn(Camera, 'requestMicrophonePermissionsAsync')
+    .mockResolvedValue(createPermission(answers.microphone));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('configures the camera for 720p video at 4 Mbit/s with sound', () => {
+  renderRecorder();
+
+  expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
+    mode: 'video',
+    videoQuality: '720p',
+    videoBitrate: 4_000_000,
+    mute: false,
+  });
+});
+
+it('mutes the recording without the microphone permission', () => {
+  renderRecorder({ hasMicrophone: false });
+
+  expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({ mute: true });
+});
+
+it('records H.264 up to the given duration', async () => {
+  const recordAsync = jest.spyOn(CameraView.prototype, 'recordAsync').mockResolvedValue(undefined);
+
+  await renderRecorder().current?.recordVideo(180);
+
+  expect(recordAsync).toHaveBeenCalledWith({ codec: 'avc1', maxDuration: 180 });
+});
+
+it('returns the measured size and duration of a recording', async () => {
+  const { uri } = createCacheFile('Camera/clip.mp4', new Uint8Array(512));
+  jest.spyOn(CameraView.prototype, 'recordAsync').mockResolvedValue({ uri });
+  jest.spyOn(videoInspector, 'measureDuration').mockResolvedValue(8);
+
+  const video = await renderRecorder().current?.recordVideo(180);
+
+  expect(video).toEqual({ uri, sizeBytes: 512, durationSec: 8 });
+});
+
+it('reports granted when only the microphone is refused', async () => {
+  mockPrompts({ camera: true, microphone: false });
+
+  expect(await camera.requestPermission()).toBe('granted');
+});
+
+it('does not ask for the microphone when the camera is refused', async () => {
+  mockPrompts({ camera: false, microphone: true });
+
+  await camera.requestPermission();
+
+  expect(Camera.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+});
