@@ -1,27 +1,72 @@
-import type { MouseEvent } from 'react';
+import type { Coordinates } from '@lucarne/geo';
+import { unzipSync } from 'fflate';
+import { type CSSProperties, type MouseEvent, useEffect, useState } from 'react';
 
-import type { Coordinates } from '@/device/types/location';
+import { MAX_TILE_ZOOM } from '@/device/mapSettings';
+import { TownLabel } from '@/device/TownLabel';
 import type { MapViewProps } from '@/device/types/map';
+import { PALETTES } from '@/theme/colors';
 
-const PIXELS_PER_DEGREE = 400;
+import tileArchiveId from '../../../apps/mobile/assets/map-tiles.zip';
+import { loadAssetBlob } from './assets';
+import { type Point, projectCoordinates, unprojectPoint, WORLD_SIZE_PX } from './mercator';
 
+const TILE_SIZE_PX = WORLD_SIZE_PX / 2 ** MAX_TILE_ZOOM;
+
+const PIN_STYLE: CSSProperties = {
+  width: 22,
+  height: 22,
+  border: `2px solid ${PALETTES.light.surface}`,
+  borderRadius: '0 50% 50% 50%',
+  background: PALETTES.light.primary,
+  transform: 'rotate(225deg)',
+  transformOrigin: 'top left',
+};
+
+interface Tile extends Point {
+  uri: string;
+}
+
+/** Returns the tile under `center` and its eight neighbours. */
+async function loadTiles(center: Point): Promise<Tile[]> {
+  const archive = await loadAssetBlob(tileArchiveId);
+  const files = unzipSync(new Uint8Array(await archive.arrayBuffer()));
+  const listIndexes = (pixel: number) =>
+    [-1, 0, 1].map((offset) => Math.floor(pixel / TILE_SIZE_PX) + offset);
+
+  return listIndexes(center.x).flatMap((column) =>
+    listIndexes(center.y).flatMap((row) => {
+      const bytes = files[`${MAX_TILE_ZOOM}/${column}/${row}.png`];
+      if (bytes === undefined) return [];
+      const uri = URL.createObjectURL(new Blob([bytes.slice()]));
+      return { x: column * TILE_SIZE_PX, y: row * TILE_SIZE_PX, uri };
+    }),
+  );
+}
+
+/** Shows the bundled tiles and takes clicks for the pin. It does not pan or zoom. */
 export function MapView(props: MapViewProps) {
   const { accessibilityLabel, initialCenter, pin, towns, onPinChange } = props;
+  const [center] = useState(() => projectCoordinates(initialCenter));
+  const [tiles, setTiles] = useState<Tile[]>([]);
 
-  function getPositionStyle({ lat, lng }: Coordinates) {
+  useEffect(() => {
+    loadTiles(center).then(setTiles, console.warn);
+  }, [center]);
+
+  function getPositionStyle({ x, y }: Point): CSSProperties {
     return {
       position: 'absolute',
-      left: `calc(50% + ${(lng - initialCenter.lng) * PIXELS_PER_DEGREE}px)`,
-      top: `calc(50% + ${(initialCenter.lat - lat) * PIXELS_PER_DEGREE}px)`,
-    } as const;
+      left: `calc(50% + ${Math.round(x - center.x)}px)`,
+      top: `calc(50% + ${Math.round(y - center.y)}px)`,
+    };
   }
 
   function handleClick({ currentTarget, clientX, clientY }: MouseEvent) {
     const { left, top, width, height } = currentTarget.getBoundingClientRect();
-    onPinChange?.({
-      lat: initialCenter.lat - (clientY - top - height / 2) / PIXELS_PER_DEGREE,
-      lng: initialCenter.lng + (clientX - left - width / 2) / PIXELS_PER_DEGREE,
-    });
+    const x = center.x + clientX - left - width / 2;
+    const y = center.y + clientY - top - height / 2;
+    onPinChange?.(unprojectPoint({ x, y }));
   }
 
   return (
@@ -31,12 +76,23 @@ export function MapView(props: MapViewProps) {
       style={{ position: 'relative', flex: 1, overflow: 'hidden' }}
       onClick={handleClick}
     >
-      {towns.map((town) => (
-        <span key={town.id} style={getPositionStyle(town)}>
-          {town.name}
-        </span>
+      {tiles.map((tile) => (
+        <img
+          key={tile.uri}
+          src={tile.uri}
+          alt=""
+          style={{ ...getPositionStyle(tile), width: TILE_SIZE_PX, maxWidth: 'none' }}
+        />
       ))}
-      {pin && <span style={getPositionStyle(pin)}>●</span>}
+      {towns.map((town) => (
+        <div
+          key={town.id}
+          style={{ ...getPositionStyle(projectCoordinates(town)), translate: '-50% -50%' }}
+        >
+          <TownLabel name={town.name} />
+        </div>
+      ))}
+      {pin && <div style={{ ...getPositionStyle(projectCoordinates(pin)), ...PIN_STYLE }} />}
     </div>
   );
 }

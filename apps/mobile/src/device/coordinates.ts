@@ -1,6 +1,5 @@
+import type { Coordinates } from '@lucarne/geo';
 import round from 'lodash/round';
-
-import type { Coordinates } from './types/location';
 
 // Two decimals are about 1 km: enough for a 10 km radius, too coarse to identify a home.
 const DECIMAL_COUNT = 2;

@@ -1,10 +1,9 @@
 import { Linking } from 'react-native';
 
-import { APP_URL_PREFIX } from '../appScheme';
 import type { LinksAdapter } from '../types/links';
 
 export const links: LinksAdapter = {
-  prefixes: [APP_URL_PREFIX],
+  prefixes: ['lucarne://'],
   getInitialUrl: () => Linking.getInitialURL(),
 
   subscribe(listener) {

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@lucarne/geo';
 import Constants from 'expo-constants';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, Platform } from 'react-native';
@@ -7,7 +8,6 @@ import { useThemeColors } from '@/theme/ThemeProvider';
 
 import { INITIAL_SPAN_DEGREES, MAX_TILE_ZOOM } from '../mapSettings';
 import { TownLabel } from '../TownLabel';
-import type { Coordinates } from '../types/location';
 import type { MapAdapter, MapViewProps } from '../types/map';
 import { getTileUrlTemplate, prepareTiles } from './mapTiles';
 

@@ -1,9 +1,6 @@
-import type { PermissionAdapter } from './permission';
+import type { Coordinates } from '@lucarne/geo';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { PermissionAdapter } from './permission';
 
 export interface LocationAdapter extends PermissionAdapter {
   /**

@@ -1,6 +1,5 @@
+import type { Coordinates } from '@lucarne/geo';
 import type { ComponentType } from 'react';
-
-import type { Coordinates } from './location';
 
 export interface MapTown extends Coordinates {
   id: number;
