@@ -8,7 +8,6 @@ const applicationId = process.env.MOBILE_APPLICATION_ID ?? 'app.lucarne.mobile';
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
 
 const permissionTexts = englishLocale.ios;
-const accentColor = { light: palettes.light.primary, dark: palettes.dark.primary };
 
 const config: ExpoConfig = {
   name: 'Lucarne',
@@ -16,7 +15,7 @@ const config: ExpoConfig = {
   scheme: 'lucarne',
   version: packageJson.version,
   platforms: ['ios', 'android'],
-  // Full-screen video has its own activity or view controller, which can rotate.
+  // expo-video's fullscreenOptions.orientation overrides this for full-screen playback.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -76,21 +75,14 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    './plugins/removePushEntitlement',
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: palettes.light.primary },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: accentColor },
-          timePicker: { numbersSelectorColor: accentColor },
-        },
-      },
-    ],
+    // On a phone set to Arabic, Android would mirror the English or French layout.
+    ['expo-localization', { supportedLocales: ['en', 'fr'], supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-background-task',
   ],
