@@ -1,4 +1,3 @@
-import type { Coordinates } from '@lucarne/geo';
 import { unzipSync } from 'fflate';
 import { type CSSProperties, type MouseEvent, useEffect, useState } from 'react';
 

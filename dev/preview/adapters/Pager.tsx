@@ -38,6 +38,7 @@ export function Pager({ pageIndex, onPageChange, children }: PagerProps) {
       data-testid="pager"
       tabIndex={0}
       style={CONTAINER_STYLE}
+      // eslint-disable-next-line react/no-unknown-property -- React 19 supports it; the rule does not list it.
       onScrollEnd={handleScrollEnd}
     >
       {children.map((page) => (

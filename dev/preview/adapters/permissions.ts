@@ -1,7 +1,11 @@
 import type { PermissionState } from '@/device/types/permission';
 
 // A browser never prompts again after a refusal.
-const PERMISSION_STATES = { prompt: 'undetermined', granted: 'granted', denied: 'blocked' } as const;
+const PERMISSION_STATES = {
+  prompt: 'undetermined',
+  granted: 'granted',
+  denied: 'blocked',
+} as const;
 
 export async function queryPermission(name: PermissionName): Promise<PermissionState> {
   const { state } = await navigator.permissions.query({ name });
