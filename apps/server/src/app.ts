@@ -1,6 +1,7 @@
 import accepts from '@fastify/accepts';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -34,6 +35,7 @@ export async function createApp(
   await app.register(accepts);
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(fastifyStatic, { serve: false });
   enforceAccessPolicies(app, context);
   await registerRoutes(app, context);
   return app;

@@ -20,3 +20,14 @@ export function calculateAge(birthDate: string, currentDate: string): number {
 export function getLatestBirthDate(age: number, currentDate: string): string {
   return dayjs(currentDate).subtract(age, 'year').format('YYYY-MM-DD');
 }
+
+/** True when the new birth date would end the under-16 or under-18 rules on `currentDate`. */
+export function liftsAgeRestriction(
+  oldBirthDate: string,
+  newBirthDate: string,
+  currentDate: string,
+): boolean {
+  const oldAge = calculateAge(oldBirthDate, currentDate);
+  const newAge = calculateAge(newBirthDate, currentDate);
+  return [CONSENT_AGE, ADULT_AGE].some((threshold) => oldAge < threshold && newAge >= threshold);
+}

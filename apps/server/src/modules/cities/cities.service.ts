@@ -1,4 +1,4 @@
-import type { Language } from '@lucarne/contracts';
+import type { Geo, Language } from '@lucarne/contracts';
 import type { Selectable } from 'kysely';
 
 import type { Database } from '../../database/client';
@@ -16,4 +16,13 @@ export function getCity(database: Database, cityId: number): Promise<Selectable<
 
 export function getCityNameColumn(language: Language): 'cities.nameFr' | 'cities.nameEn' {
   return language === 'fr' ? 'cities.nameFr' : 'cities.nameEn';
+}
+
+/** The origin of a distance: the query's `lat` and `lng`, or else the city `fallbackCityId`. */
+export async function resolveOrigin(
+  database: Database,
+  { lat, lng }: Partial<Geo>,
+  fallbackCityId: number,
+): Promise<Geo> {
+  return lat === undefined || lng === undefined ? getCity(database, fallbackCityId) : { lat, lng };
 }

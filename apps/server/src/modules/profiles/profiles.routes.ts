@@ -1,4 +1,51 @@
-import type { AppContext } from '../../context';
-import type { App } from '../../http/app-type';
+import {
+  createPlayerProfileInputSchema,
+  playerProfileSchema,
+  proProfileInputSchema,
+  proProfileSchema,
+} from '@lucarne/contracts';
+import { z } from 'zod';
 
-export function registerProfileRoutes(_app: App, _context: AppContext): void {}
+import type { AppContext } from '../../context';
+import { parseInput } from '../../errors';
+import { getActor } from '../../http/access-policy';
+import type { App } from '../../http/app-type';
+import { getCurrentDate } from '../../infrastructure/clock';
+import { getPlayerProfile, savePlayerProfile } from './player-profiles.service';
+import { getProProfile, saveProProfile } from './pro-profiles.service';
+
+const PROFILE_ROLES = ['player', 'scout', 'agent'] as const;
+const profileSchema = z.union([playerProfileSchema, proProfileSchema]);
+
+export function registerProfileRoutes(app: App, context: AppContext): void {
+  const createPlayerInputSchema = () =>
+    createPlayerProfileInputSchema(getCurrentDate(context.clock));
+
+  app.get('/profile', {
+    config: { access: PROFILE_ROLES },
+    schema: { summary: "Get the caller's profile", response: { 200: profileSchema } },
+    handler: async (request) => {
+      const actor = getActor(request);
+      return actor.role === 'player'
+        ? getPlayerProfile(context, actor)
+        : getProProfile(context, actor.userId);
+    },
+  });
+
+  app.put('/profile', {
+    config: { access: PROFILE_ROLES },
+    schema: {
+      summary: "Replace the caller's profile",
+      body: z.union([createPlayerInputSchema(), proProfileInputSchema]),
+      response: { 200: profileSchema },
+    },
+    // The rules depend on the caller's role and on the date, so the handler validates the body.
+    validatorCompiler: () => () => true,
+    handler: async (request) => {
+      const actor = getActor(request);
+      return actor.role === 'player'
+        ? savePlayerProfile(context, actor, parseInput(createPlayerInputSchema(), request.body))
+        : saveProProfile(context, actor.userId, parseInput(proProfileInputSchema, request.body));
+    },
+  });
+}

@@ -1,0 +1,72 @@
+import { calculateAge, type Language, type PlayerSummary } from '@lucarne/contracts';
+import { expressionBuilder, sql, type RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+
+import type { AppContext } from '../../context';
+import type { DB } from '../../database/schema.generated';
+import { getCurrentDate } from '../../infrastructure/clock';
+import { getCityNameColumn } from '../cities/cities.service';
+import { createImageUrl } from '../media/image-urls';
+import type { Viewer } from './player-visibility';
+
+export type PlayerSummaryRow = Omit<PlayerSummary, 'photoUrl' | 'age' | 'birthYear'> & {
+  photoId: string | null;
+  birthDate: string;
+};
+
+const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
+
+/**
+ * One JSON column for `createPlayerSummary`. The query must join `playerProfiles` to that player's
+ * `users` row and apply `isPlayerVisible`, which excludes the null fields of an unsaved profile.
+ */
+export function selectPlayerSummary(language: Language): RawBuilder<PlayerSummaryRow> {
+  return jsonBuildObject({
+    id: eb.ref('playerProfiles.id'),
+    userId: eb.ref('playerProfiles.userId'),
+    displayName: eb.ref('users.displayName'),
+    photoId: eb.ref('playerProfiles.photoId'),
+    birthDate: eb.ref('playerProfiles.birthDate').$notNull(),
+    nationality: eb.ref('playerProfiles.nationality').$notNull(),
+    secondNationality: eb.ref('playerProfiles.secondNationality'),
+    genderCategory: eb.ref('playerProfiles.genderCategory'),
+    positions: eb.ref('playerProfiles.positions'),
+    strongFoot: eb.ref('playerProfiles.strongFoot').$notNull(),
+    heightCm: eb.ref('playerProfiles.heightCm'),
+    level: eb.ref('playerProfiles.level').$notNull(),
+    available: eb.ref('playerProfiles.available'),
+    // PostgreSQL can plan an EXISTS in a select list as a hash of the whole videos table.
+    hasVideo: sql<boolean>`(
+      select count(*) > 0 from videos
+      where videos.profile_id = player_profiles.id and videos.status = 'ready'
+    )`,
+    country: eb.ref('playerProfiles.country'),
+    city: eb
+      .selectFrom('cities')
+      .select(`${getCityNameColumn(language)} as name`)
+      .whereRef('cities.id', '=', 'playerProfiles.cityId')
+      .$asScalar()
+      .$notNull(),
+    cityId: eb.ref('playerProfiles.cityId'),
+  });
+}
+
+export function createPlayerSummary(
+  context: AppContext,
+  viewer: Viewer,
+  { photoId, birthDate, ...player }: PlayerSummaryRow,
+): PlayerSummary {
+  return {
+    ...player,
+    photoUrl: createImageUrl(context, viewer, photoId, 'small'),
+    ...getAgeFields(context, birthDate),
+  };
+}
+
+/** What other users see in place of the birth date. */
+export function getAgeFields(context: AppContext, birthDate: string) {
+  return {
+    age: calculateAge(birthDate, getCurrentDate(context.clock)),
+    birthYear: Number(birthDate.slice(0, 4)),
+  };
+}
