@@ -8,6 +8,13 @@ export const APPLICATION_STATUSES = [
 ] as const;
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
+/** The statuses that only a club can set. */
+export const DECISION_STATUSES = ['in_review', 'shortlisted', 'accepted', 'rejected'] as const;
+export type DecisionStatus = (typeof DECISION_STATUSES)[number];
+
+/** The statuses that "reject the remaining" applies to. */
+export const UNDECIDED_STATUSES: readonly ApplicationStatus[] = ['submitted', 'in_review'];
+
 type Transitions = Partial<Record<ApplicationStatus, readonly ApplicationStatus[]>>;
 
 const TRANSITIONS: Record<'club' | 'player', Transitions> = {

@@ -1,15 +1,118 @@
 import { z } from 'zod';
 
-import { APPLICATION_STATUSES } from '../rules/application-status';
+import { APPLICATION_STATUSES, DECISION_STATUSES } from '../rules/application-status';
+import { withMessage } from '../validation/issues';
 import { createTextSchema, makeOptional } from '../validation/text-fields';
-import { idSchema } from './common';
+import { clubSummarySchema } from './club';
+import { idSchema, timestampSchema } from './common';
+import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
+import { opportunitySchema } from './opportunity';
+import { playerFiltersSchema, playerSummarySchema } from './player';
 
 export const MAX_APPLICATION_MESSAGE_LENGTH = 500;
+export const MAX_DECISION_NOTE_LENGTH = 1000;
+export const MAX_PRIVATE_NOTE_LENGTH = 2000;
+export const MAX_BULK_DECISION_SIZE = 1000;
 
 export const applicationStatusSchema = z.enum(APPLICATION_STATUSES);
 
+export const ATTENDANCE_STATUSES = ['confirmed', 'declined'] as const;
+export const attendanceStatusSchema = z.enum(ATTENDANCE_STATUSES);
+export type AttendanceStatus = z.infer<typeof attendanceStatusSchema>;
+
+/** A repeated request gets `application_already_exists`, with the `applicationId`. */
 export const createApplicationInputSchema = z.object({
   opportunityId: idSchema,
   message: makeOptional(createTextSchema(MAX_APPLICATION_MESSAGE_LENGTH)),
 });
 export type CreateApplicationInput = z.output<typeof createApplicationInputSchema>;
+
+/** `note` goes into the history entry, which both the player and the club read. */
+export const decisionNoteInputSchema = z.object({
+  note: makeOptional(createTextSchema(MAX_DECISION_NOTE_LENGTH)),
+});
+export type DecisionNoteInput = z.output<typeof decisionNoteInputSchema>;
+
+export const updateApplicationInputSchema = decisionNoteInputSchema
+  .extend({
+    status: applicationStatusSchema.nullish(),
+    /** Club only. Null or blank erases the note; when omitted, the note is unchanged. */
+    privateNote: createTextSchema(MAX_PRIVATE_NOTE_LENGTH).nullish(),
+    /** Player only. */
+    attendanceStatus: attendanceStatusSchema.nullish(),
+  })
+  .refine(
+    (input) => Boolean(input.status ?? input.attendanceStatus) || input.privateNote !== undefined,
+    withMessage({ key: 'required' }, 'status'),
+  );
+export type UpdateApplicationInput = z.output<typeof updateApplicationInputSchema>;
+
+export const bulkDecisionInputSchema = decisionNoteInputSchema.extend({
+  applicationIds: z.array(idSchema).min(1).max(MAX_BULK_DECISION_SIZE),
+  status: z.enum(DECISION_STATUSES),
+});
+export type BulkDecisionInput = z.output<typeof bulkDecisionInputSchema>;
+
+export const bulkDecisionResultSchema = z.object({
+  updatedCount: z.int(),
+  /** Not found, already in that status, or in a status that does not allow the transition. */
+  skippedIds: z.array(z.string()),
+});
+export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;
+
+export const applicationQuerySchema = playerFiltersSchema.safeExtend({
+  ...pageQuerySchema.shape,
+  opportunityId: idSchema.optional(),
+  status: createMultiValueFilterSchema(applicationStatusSchema),
+});
+export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
+
+/**
+ * The opportunity as an application embeds it. When the club is deleted, suspended or blocked,
+ * every nullable field but `eventDate` is null, and `GET /opportunities/:id` answers 404.
+ */
+export const applicationOpportunitySchema = opportunitySchema
+  .pick({
+    id: true,
+    title: true,
+    type: true,
+    status: true,
+    eventDate: true,
+    startTime: true,
+    country: true,
+    city: true,
+    venueAddress: true,
+    isCancelled: true,
+    cancellationReason: true,
+  })
+  .extend({ club: clubSummarySchema.nullable() });
+export type ApplicationOpportunity = z.infer<typeof applicationOpportunitySchema>;
+
+export const applicationSummarySchema = z.object({
+  id: z.string(),
+  opportunityId: z.string(),
+  opportunity: applicationOpportunitySchema,
+  playerProfileId: z.string(),
+  message: z.string().nullable(),
+  status: applicationStatusSchema,
+  attendanceStatus: attendanceStatusSchema.nullable(),
+  createdAt: timestampSchema,
+  /** Club only. Null, like `message`, when the club can no longer see the player. */
+  player: playerSummarySchema.nullable().optional(),
+  /** Club only. */
+  privateNote: z.string().nullable().optional(),
+});
+export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
+
+export const applicationHistoryEntrySchema = z.object({
+  status: applicationStatusSchema,
+  at: timestampSchema,
+  note: z.string().nullable(),
+});
+export type ApplicationHistoryEntry = z.infer<typeof applicationHistoryEntrySchema>;
+
+export const applicationSchema = applicationSummarySchema.extend({
+  /** Oldest first. Notes are null while the caller cannot see the other party. */
+  history: z.array(applicationHistoryEntrySchema),
+});
+export type Application = z.infer<typeof applicationSchema>;

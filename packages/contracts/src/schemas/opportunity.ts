@@ -75,17 +75,20 @@ export const opportunityInputSchema = z
   );
 export type OpportunityInput = z.output<typeof opportunityInputSchema>;
 
-/** What publishing requires of a valid draft. `venueDate` is the current date at the venue. */
-export function createPublicationSchema(venueDate: string) {
-  const upcomingDateSchema = z
-    .string()
-    .refine((date) => date >= venueDate, withMessage({ key: 'pastDate' }));
+/**
+ * What publishing requires of a valid draft. `venueDate` is the current date at the venue. An edit
+ * of an open opportunity may keep its `publishedDeadline`, even when that date has passed.
+ */
+export function createPublicationSchema(venueDate: string, publishedDeadline?: string | null) {
+  const pastDateMessage = withMessage({ key: 'pastDate' });
   return z.object({
     description: z.string(),
     levels: z.array(levelSchema).min(1),
     genderCategory: genderCategorySchema,
-    eventDate: upcomingDateSchema,
-    deadline: upcomingDateSchema,
+    eventDate: z.string().refine((date) => date >= venueDate, pastDateMessage),
+    deadline: z
+      .string()
+      .refine((date) => date >= venueDate || date === publishedDeadline, pastDateMessage),
     cityId: z.int(),
   });
 }
@@ -122,6 +125,7 @@ export const opportunitySummarySchema = z.object({
   title: z.string(),
   type: opportunityTypeSchema,
   status: opportunityStatusSchema,
+  isCancelled: z.boolean(),
   positions: z.array(positionSchema),
   levels: z.array(levelSchema),
   genderCategory: genderCategorySchema.nullable(),
@@ -146,6 +150,8 @@ export const opportunitySchema = opportunitySummarySchema.extend({
   description: z.string().nullable(),
   requirements: z.string().nullable(),
   venueAddress: z.string().nullable(),
+  /** False when `geo` holds the coordinates of the city. */
+  hasMapPin: z.boolean(),
   cancellationReason: z.string().nullable(),
   /** Why the calling player cannot apply. */
   ineligibilityReason: z.enum(INELIGIBILITY_REASONS).nullable(),

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { applicationStatusSchema } from './application';
+import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
+import { opportunityStatusSchema, opportunitySummarySchema } from './opportunity';
+
+export const applicantCountsSchema = z.object({
+  /** The sum of `statusCounts`, withdrawn applications included. */
+  totalCount: z.int(),
+  statusCounts: z.record(applicationStatusSchema, z.int()),
+  /** Accepted applications, less those whose player declined to attend. */
+  filledPlaceCount: z.int(),
+});
+export type ApplicantCounts = z.infer<typeof applicantCountsSchema>;
+
+export const clubOpportunityQuerySchema = pageQuerySchema.extend({
+  status: createMultiValueFilterSchema(opportunityStatusSchema),
+});
+export type ClubOpportunityQuery = z.output<typeof clubOpportunityQuerySchema>;
+
+/** The owner's view, from `GET /club/opportunities` and `GET /club/opportunities/:id`. */
+export const clubOpportunitySchema = opportunitySummarySchema.extend({
+  applicantCounts: applicantCountsSchema,
+});
+export type ClubOpportunity = z.infer<typeof clubOpportunitySchema>;

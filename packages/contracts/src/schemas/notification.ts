@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { makeOptional } from '../validation/text-fields';
+import { applicationStatusSchema } from './application';
+import { idSchema, timestampSchema } from './common';
+import { booleanFilterSchema, pageQuerySchema } from './lists';
+
+export const MAX_UNREAD_COUNT = 100;
+
+/** From a club to an applicant. */
+export const PLAYER_NOTIFICATION_TYPES = [
+  'application_status_changed',
+  'opportunity_changed',
+  'opportunity_cancelled',
+] as const;
+export type PlayerNotificationType = (typeof PLAYER_NOTIFICATION_TYPES)[number];
+
+/** From an applicant to a club. */
+export const CLUB_NOTIFICATION_TYPES = [
+  'application_submitted',
+  'application_withdrawn',
+  'attendance_confirmed',
+  'attendance_declined',
+] as const;
+export type ClubNotificationType = (typeof CLUB_NOTIFICATION_TYPES)[number];
+
+export const CONNECTION_NOTIFICATION_TYPES = [
+  'connection_requested',
+  'connection_accepted',
+  'message_received',
+] as const;
+export type ConnectionNotificationType = (typeof CONNECTION_NOTIFICATION_TYPES)[number];
+
+export const notificationTypeSchema = z.enum([
+  ...PLAYER_NOTIFICATION_TYPES,
+  ...CLUB_NOTIFICATION_TYPES,
+  ...CONNECTION_NOTIFICATION_TYPES,
+]);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** A connection type has `connectionId`; any other has the application and opportunity fields. */
+export const notificationSchema = z.object({
+  id: z.string(),
+  type: notificationTypeSchema,
+  /** The club's name or the person's. Null when a club's deletion caused a cancellation. */
+  senderName: z.string().nullable(),
+  applicationId: z.string().nullable(),
+  /** The status that the application had when the notification was created. */
+  status: applicationStatusSchema.nullable(),
+  opportunityId: z.string().nullable(),
+  opportunityTitle: z.string().nullable(),
+  connectionId: z.string().nullable(),
+  isRead: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type InboxNotification = z.infer<typeof notificationSchema>;
+
+export const notificationQuerySchema = pageQuerySchema.extend({ isRead: booleanFilterSchema });
+export type NotificationQuery = z.output<typeof notificationQuerySchema>;
+
+export const unreadSummarySchema = z.object({
+  /** At most `MAX_UNREAD_COUNT`, which bounds the cost of a poll. */
+  unreadCount: z.int(),
+  /** Changes when a notification arrives, even if `unreadCount` does not. */
+  latestUnreadId: z.string().nullable(),
+});
+export type UnreadSummary = z.infer<typeof unreadSummarySchema>;
+
+/** Each field narrows the notifications to mark; an empty body marks them all. */
+export const markNotificationsReadInputSchema = z.object({
+  notificationId: makeOptional(idSchema),
+  applicationId: makeOptional(idSchema),
+  connectionId: makeOptional(idSchema),
+});
+export type MarkNotificationsReadInput = z.output<typeof markNotificationsReadInputSchema>;
