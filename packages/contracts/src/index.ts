@@ -1,3 +1,5 @@
+export * from './football/pitch';
+export * from './football/terms';
 export * from './rules/age';
 export * from './rules/application-status';
 export * from './rules/deep-links';

@@ -1,28 +1,8 @@
+import { FOOTBALL_TERMS } from '@lucarne/contracts';
+
 export const football = {
+  ...FOOTBALL_TERMS.en,
   roles: { player: 'Player', scout: 'Scout', club: 'Club', agent: 'Agent' },
-  positions: {
-    GK: 'Goalkeeper',
-    CB: 'Centre-back',
-    FB: 'Full-back',
-    DM: 'Defensive midfielder',
-    CM: 'Central midfielder',
-    AM: 'Attacking midfielder',
-    W: 'Winger',
-    ST: 'Striker',
-  },
-  positionAbbreviations: {
-    GK: 'GK',
-    CB: 'CB',
-    FB: 'FB',
-    DM: 'DM',
-    CM: 'CM',
-    AM: 'AM',
-    W: 'W',
-    ST: 'ST',
-  },
-  levels: { amateur: 'Amateur', academy: 'Academy', 'semi-pro': 'Semi-pro', pro: 'Pro' },
-  feet: { left: 'Left', right: 'Right', both: 'Both' },
-  genderCategories: { men: 'Men', women: 'Women', mixed: 'Mixed' },
   clubKinds: { club: 'Club', academy: 'Academy' },
   opportunityTypes: { trial: 'Trial', recruitment: 'Recruitment', event: 'Scouting event' },
   opportunityStatuses: { draft: 'Draft', open: 'Open', closed: 'Closed' },

@@ -1,0 +1,68 @@
+import type { GenderCategory, Language, Level, Position, StrongFoot } from '../schemas/enums';
+
+type FootballTerms = {
+  positions: Record<Position, string>;
+  positionAbbreviations: Record<Position, string>;
+  levels: Record<Level, string>;
+  feet: Record<StrongFoot, string>;
+  genderCategories: Record<GenderCategory, string>;
+};
+
+/** The labels that the app, the CV and the share page have in common. */
+export const FOOTBALL_TERMS: Record<Language, FootballTerms> = {
+  en: {
+    positions: {
+      GK: 'Goalkeeper',
+      CB: 'Centre-back',
+      FB: 'Full-back',
+      DM: 'Defensive midfielder',
+      CM: 'Central midfielder',
+      AM: 'Attacking midfielder',
+      W: 'Winger',
+      ST: 'Striker',
+    },
+    positionAbbreviations: {
+      GK: 'GK',
+      CB: 'CB',
+      FB: 'FB',
+      DM: 'DM',
+      CM: 'CM',
+      AM: 'AM',
+      W: 'W',
+      ST: 'ST',
+    },
+    levels: { amateur: 'Amateur', academy: 'Academy', 'semi-pro': 'Semi-pro', pro: 'Pro' },
+    feet: { left: 'Left', right: 'Right', both: 'Both' },
+    genderCategories: { men: 'Men', women: 'Women', mixed: 'Mixed' },
+  },
+  fr: {
+    positions: {
+      GK: 'Gardien de but',
+      CB: 'Défenseur central',
+      FB: 'Latéral',
+      DM: 'Milieu défensif',
+      CM: 'Milieu central',
+      AM: 'Milieu offensif',
+      W: 'Ailier',
+      ST: 'Buteur',
+    },
+    positionAbbreviations: {
+      GK: 'G',
+      CB: 'DC',
+      FB: 'LAT',
+      DM: 'MDC',
+      CM: 'MC',
+      AM: 'MOC',
+      W: 'AIL',
+      ST: 'BU',
+    },
+    levels: {
+      amateur: 'Amateur',
+      academy: 'Centre de formation',
+      'semi-pro': 'Semi-pro',
+      pro: 'Pro',
+    },
+    feet: { left: 'Gauche', right: 'Droit', both: 'Les deux' },
+    genderCategories: { men: 'Masculin', women: 'Féminin', mixed: 'Mixte' },
+  },
+};
