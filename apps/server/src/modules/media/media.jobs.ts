@@ -1,9 +1,44 @@
 import type { TaskList } from 'graphile-worker';
+import { sql, type SqlBool } from 'kysely';
 
 import type { AppContext } from '../../context';
+import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
+import { removeOrphanDirectories } from './orphan-directories';
 
-export const MEDIA_CRONTAB: string[] = [];
+export const MEDIA_CRONTAB = ['20 3 * * * remove_unused_images ?fill=1d'];
 
-export function createMediaTasks(_context: AppContext): TaskList {
-  return {};
+/** The time that an upload has to become a photo or a logo. */
+const ATTACHMENT_TIMEOUT_MS = DAY_MS;
+
+const isUnattached = sql<SqlBool>`(
+  not exists (select from player_profiles where photo_id = images.id)
+  and not exists (select from clubs where logo_id = images.id)
+)`;
+
+async function deleteUnattachedImages(context: AppContext): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    const images = await transaction
+      .selectFrom('images')
+      .select('id')
+      .where('createdAt', '<', getTimestamp(context.clock, -ATTACHMENT_TIMEOUT_MS))
+      .where(isUnattached)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    // A second statement sees a save that committed while the first was acquiring its locks.
+    await transaction
+      .deleteFrom('images')
+      .where('id', '=', sql<string>`any(${images.map((image) => image.id)})`)
+      .where(isUnattached)
+      .execute();
+  });
+}
+
+export async function removeUnusedImages(context: AppContext): Promise<void> {
+  await deleteUnattachedImages(context);
+  await removeOrphanDirectories(context, 'images', 'images');
+}
+
+export function createMediaTasks(context: AppContext): TaskList {
+  return { remove_unused_images: () => removeUnusedImages(context) };
 }

@@ -1,4 +1,66 @@
-import type { AppContext } from '../../context';
-import type { App } from '../../http/app-type';
+import multipart from '@fastify/multipart';
+import { idParamsSchema, imageSchema, MAX_IMAGE_SIZE_BYTES, ROLES } from '@lucarne/contracts';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
-export function registerMediaRoutes(_app: App, _context: AppContext): void {}
+import type { AppContext } from '../../context';
+import { AppError, ValidationError } from '../../errors';
+import { getActor } from '../../http/access-policy';
+import type { App } from '../../http/app-type';
+import { sendMediaFile } from '../../http/send-media-file';
+import { HOUR_MS } from '../../infrastructure/clock';
+import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { IMAGE_VARIANTS } from './image-urls';
+import { verifyMediaUrl } from './media-urls';
+import { checkImageAccess, createImage, getImageFilePath } from './media.service';
+
+export const IMAGE_UPLOAD_LIMIT: RateLimit = {
+  name: 'image-upload',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
+
+async function readUploadedFile(request: FastifyRequest): Promise<Buffer | undefined> {
+  try {
+    const file = await request.file();
+    return await file?.toBuffer();
+  } catch (error) {
+    // The parser reports a malformed body as a plain Error, which would otherwise become a 500.
+    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    throw new AppError(isTooLarge ? 'image_too_large' : 'invalid_input');
+  }
+}
+
+export async function registerMediaRoutes(app: App, context: AppContext): Promise<void> {
+  await app.register(multipart, {
+    limits: { files: 1, fileSize: MAX_IMAGE_SIZE_BYTES, fields: 10, fieldSize: 1000 },
+  });
+
+  app.post('/media', {
+    config: { access: ROLES },
+    schema: {
+      summary: 'Upload a photo or logo (JPEG, PNG or WebP) in the multipart field `file`',
+      response: { 201: imageSchema },
+    },
+    handler: async (request, reply) => {
+      const actor = getActor(request);
+      await consumeRateLimit(context, IMAGE_UPLOAD_LIMIT, actor.userId);
+      const file = await readUploadedFile(request);
+      if (file === undefined) throw new ValidationError({ file: { key: 'required' } });
+      return reply.code(201).send(await createImage(context, actor, file));
+    },
+  });
+
+  app.get('/media/images/:id/:variant.webp', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Download an image through its signed URL',
+      params: idParamsSchema.extend({ variant: z.enum(IMAGE_VARIANTS) }),
+    },
+    handler: async (request, reply) => {
+      const { id, variant } = request.params;
+      await checkImageAccess(context, await verifyMediaUrl(context, request.url), id);
+      return sendMediaFile(reply, getImageFilePath(context, id, variant));
+    },
+  });
+}

@@ -1,4 +1,36 @@
-import type { AppContext } from '../../context';
-import type { App } from '../../http/app-type';
+import {
+  createPageSchema,
+  idParamsSchema,
+  playerDetailSchema,
+  playerSearchQuerySchema,
+  playerSearchResultSchema,
+  RECRUITER_ROLES,
+} from '@lucarne/contracts';
 
-export function registerPlayerRoutes(_app: App, _context: AppContext): void {}
+import type { AppContext } from '../../context';
+import { getActor } from '../../http/access-policy';
+import type { App } from '../../http/app-type';
+import { searchPlayers } from './player-search.service';
+import { getPlayerDetail } from './players.service';
+
+export function registerPlayerRoutes(app: App, context: AppContext): void {
+  app.get('/players', {
+    config: { access: RECRUITER_ROLES },
+    schema: {
+      summary: 'Search players: nearest first with a radius, otherwise most recently updated first',
+      querystring: playerSearchQuerySchema,
+      response: { 200: createPageSchema(playerSearchResultSchema) },
+    },
+    handler: (request) => searchPlayers(context, getActor(request), request.query),
+  });
+
+  app.get('/players/:id', {
+    config: { access: RECRUITER_ROLES },
+    schema: {
+      summary: 'Get a player with career and videos',
+      params: idParamsSchema,
+      response: { 200: playerDetailSchema },
+    },
+    handler: (request) => getPlayerDetail(context, getActor(request), request.params.id),
+  });
+}

@@ -83,7 +83,6 @@ export function savePlayerProfile(
   { careerEntries, guardianConsent, expectedUpdatedAt, ...fields }: PlayerProfileInput,
 ): Promise<PlayerProfile> {
   return context.database.transaction().execute(async (transaction) => {
-    await lockOwnImage(transaction, player.userId, fields.photoId, 'photoId');
     const stored = await lockProfile(transaction, player.profileId);
     if (expectedUpdatedAt && Date.parse(expectedUpdatedAt) !== Date.parse(stored.updatedAt)) {
       throw new AppError('profile_modified', { updatedAt: stored.updatedAt });
@@ -92,6 +91,7 @@ export function savePlayerProfile(
     if (stored.birthDate && liftsAgeRestriction(stored.birthDate, fields.birthDate, currentDate)) {
       throw new ValidationError({ birthDate: { key: 'birthDateLocked' } });
     }
+    await lockOwnImage(transaction, player.userId, fields.photoId, 'photoId');
 
     const updatedAt = getNextUpdatedAt(context, stored);
     await transaction
