@@ -29,7 +29,10 @@ export function convertToAppError(error: FastifyError | AppError): AppError {
   return new AppError(isConnectionError(error) ? 'service_unavailable' : 'internal_error');
 }
 
-function formatFieldErrors(error: ValidationError, language: Language): Record<string, string> {
+export function formatFieldErrors(
+  error: ValidationError,
+  language: Language,
+): Record<string, string> {
   return Object.fromEntries(
     Object.entries(error.fieldMessages).map(([field, message]) => [
       field,

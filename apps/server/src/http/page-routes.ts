@@ -9,7 +9,8 @@ import { ERROR_STATUSES } from '@lucarne/contracts';
 import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { AppContext } from '../context';
-import { DAY_MS } from '../infrastructure/clock';
+import { DAY_MS, MINUTE_MS } from '../infrastructure/clock';
+import { consumeRateLimit, type RateLimit } from '../infrastructure/rate-limiter';
 import { ERROR_MESSAGES } from '../locales/errors';
 import { LAYOUT_TEXT } from '../locales/layout';
 import { VIEWS_DIRECTORY } from '../view-engine';
@@ -18,6 +19,9 @@ import { convertToAppError } from './error-handler';
 import { createPageQuery, getPageLanguage, sendMessagePage } from './pages';
 
 const ASSET_MAX_AGE_MS = 30 * DAY_MS;
+
+// A mobile carrier or a club's Wi-Fi puts many users behind one IP address.
+const FORM_IP_LIMIT: RateLimit = { name: 'form-ip', maxCount: 1000, windowMs: 10 * MINUTE_MS };
 
 const FONT_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve(
@@ -44,8 +48,8 @@ function sendErrorPage(context: AppContext, reply: FastifyReply, error: FastifyE
 }
 
 /**
- * Creates a scope for hosted pages. In it, bodies are form-encoded, every POST needs a CSRF token,
- * and a thrown error becomes an HTML page.
+ * Creates a scope for hosted pages. In it, bodies are form-encoded, every POST needs a CSRF token
+ * and is limited per IP address, and a thrown error becomes an HTML page.
  */
 export async function registerPages(
   app: App,
@@ -65,6 +69,9 @@ export async function registerPages(
     pages.addHook('preValidation', (request, reply, done) => {
       if (request.method === 'POST') pages.csrfProtection(request, reply, done);
       else done();
+    });
+    pages.addHook('preHandler', async (request) => {
+      if (request.method === 'POST') await consumeRateLimit(context, FORM_IP_LIMIT, request.ip);
     });
     pages.setErrorHandler((error: FastifyError, _request, reply) =>
       sendErrorPage(context, reply, error),

@@ -1,9 +1,54 @@
+import type { Language } from '@lucarne/contracts';
 import type { TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
+import { getTimestamp } from '../../infrastructure/clock';
+import { sendPasswordResetEmail } from './password-reset.service';
+import { REFRESH_TOKEN_LIFETIME_MS } from './sessions.service';
 
-export const AUTH_CRONTAB: string[] = [];
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker types payloads through this namespace.
+  namespace GraphileWorker {
+    interface Tasks {
+      send_password_reset_email: { identityId: string; language: Language };
+      delete_expired_auth_rows: object;
+    }
+  }
+}
 
-export function createAuthTasks(_context: AppContext): TaskList {
-  return {};
+const EXPIRING_TABLES = [
+  'authorizationCodes',
+  'passwordResetTokens',
+  'rateLimitCounters',
+  'refreshTokens',
+] as const;
+
+export const AUTH_CRONTAB = ['17 3 * * * delete_expired_auth_rows ?fill=1d'];
+
+async function deleteExpiredAuthRows({ database, clock }: AppContext): Promise<void> {
+  for (const table of EXPIRING_TABLES) {
+    await database.deleteFrom(table).where('expiresAt', '<=', getTimestamp(clock)).execute();
+  }
+  await database
+    .deleteFrom('sessions')
+    .where('createdAt', '<=', getTimestamp(clock, -REFRESH_TOKEN_LIFETIME_MS))
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('refreshTokens')
+            .select('sessionId')
+            .whereRef('refreshTokens.sessionId', '=', 'sessions.id'),
+        ),
+      ),
+    )
+    .execute();
+}
+
+export function createAuthTasks(context: AppContext): TaskList {
+  return {
+    send_password_reset_email: ({ identityId, language }) =>
+      sendPasswordResetEmail(context, identityId, language),
+    delete_expired_auth_rows: () => deleteExpiredAuthRows(context),
+  };
 }

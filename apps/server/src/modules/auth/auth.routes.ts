@@ -1,4 +1,14 @@
 import type { AppContext } from '../../context';
 import type { App } from '../../http/app-type';
+import { registerPages } from '../../http/page-routes';
+import { registerAuthorizeRoutes } from './authorize.routes';
+import { registerPasswordResetRoutes } from './password-reset.routes';
+import { registerTokenRoutes } from './token.routes';
 
-export function registerAuthRoutes(_app: App, _context: AppContext): void {}
+export async function registerAuthRoutes(app: App, context: AppContext): Promise<void> {
+  await registerPages(app, context, (pages) => {
+    registerAuthorizeRoutes(pages, context);
+    registerPasswordResetRoutes(pages, context);
+  });
+  await app.register((scope: App) => registerTokenRoutes(scope, context));
+}

@@ -1,0 +1,34 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+import { AppError, ValidationError } from '../errors';
+import { LAYOUT_TEXT } from '../locales/layout';
+import { formatFieldErrors } from './error-handler';
+import { getPageLanguage } from './pages';
+
+/** What a hosted form shows after a refused submission. A password is never sent back. */
+export interface FormState {
+  email: string;
+  fieldErrors: Record<string, string>;
+  formError?: string;
+}
+
+const typedEmailSchema = z.object({ email: z.string().max(1000) }).catch({ email: '' });
+
+export function createFormState(reply: FastifyReply, formError?: string): FormState {
+  return { ...typedEmailSchema.parse(reply.request.body), fieldErrors: {}, formError };
+}
+
+/** Sets the status of `reply` for invalid input or a rate limit, and rethrows any other `error`. */
+export function convertToFormState(reply: FastifyReply, error: unknown): FormState {
+  const language = getPageLanguage(reply.request);
+  if (error instanceof ValidationError) {
+    return { ...createFormState(reply.code(400)), fieldErrors: formatFieldErrors(error, language) };
+  }
+  if (error instanceof AppError && error.code === 'rate_limited') {
+    const retryAfterSec = Number(error.extensions.retryAfterSec);
+    const formError = LAYOUT_TEXT[language].formatRateLimit(Math.ceil(retryAfterSec / 60));
+    return createFormState(reply.code(429).header('retry-after', retryAfterSec), formError);
+  }
+  throw error;
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import type { AppContext } from '../../context';
+import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
+import {
+  consumeRateLimit,
+  resetRateLimit,
+  type RateLimit,
+} from '../../infrastructure/rate-limiter';
+import { hashPassword, verifyPassword } from './passwords';
+
+const MAX_EMAIL_LENGTH = 254;
+
+export const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in', maxCount: 10, windowMs: 15 * MINUTE_MS };
+
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+
+export const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1) });
+export type Credentials = z.output<typeof credentialsSchema>;
+
+export interface Identity {
+  identityId: string;
+  passwordHash: string;
+  /** Null until a role has been selected. */
+  userId: string | null;
+  suspendedAt: string | null;
+}
+
+/** `email` must have been normalized by `emailSchema`. */
+export function findIdentity(context: AppContext, email: string): Promise<Identity | undefined> {
+  return context.database
+    .selectFrom('identities')
+    .leftJoin('users', 'users.authSubject', 'identities.id')
+    .select([
+      'identities.id as identityId',
+      'identities.passwordHash',
+      'users.id as userId',
+      'users.suspendedAt',
+    ])
+    .where('identities.email', '=', email)
+    .executeTakeFirst();
+}
+
+/**
+ * Returns null for an unknown email or a wrong password, and throws `rate_limited` after too many
+ * failures. `credentials` must have been parsed by `credentialsSchema`.
+ */
+export async function verifyCredentials(
+  context: AppContext,
+  { email, password }: Credentials,
+): Promise<Identity | null> {
+  // The attempt is counted before the verification, so concurrent guesses cannot exceed the limit.
+  await consumeRateLimit(context, SIGN_IN_LIMIT, email);
+  const identity = await findIdentity(context, email);
+  const isPasswordValid = await verifyPassword(identity?.passwordHash, password);
+  if (identity === undefined || !isPasswordValid) return null;
+
+  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  return identity;
+}
+
+/**
+ * Returns null when `email` is registered with another password. The same credentials return the
+ * existing identity, because a form is often submitted twice on a slow network.
+ */
+export async function createIdentity(
+  context: AppContext,
+  credentials: Credentials,
+): Promise<Identity | null> {
+  const passwordHash = await hashPassword(credentials.password);
+  const createdRow = await context.database
+    .insertInto('identities')
+    .values({ email: credentials.email, passwordHash, createdAt: getTimestamp(context.clock) })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (createdRow === undefined) return verifyCredentials(context, credentials);
+  return { identityId: createdRow.id, passwordHash, userId: null, suspendedAt: null };
+}

@@ -1,0 +1,133 @@
+import type { Language } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { DAY_MS, getTimestamp, HOUR_MS } from '../../infrastructure/clock';
+import {
+  consumeRateLimit,
+  resetRateLimit,
+  type RateLimit,
+} from '../../infrastructure/rate-limiter';
+import { AUTH_TEXT } from '../../locales/auth';
+import { emailSchema, findIdentity, SIGN_IN_LIMIT } from './credentials.service';
+import { createOpaqueToken, hashToken } from './opaque-tokens';
+import { hashPassword } from './passwords';
+
+const EMAILED_LINK_LIFETIME_MS = HOUR_MS;
+const OPERATOR_LINK_LIFETIME_MS = DAY_MS;
+const RESET_REQUEST_LIMIT: RateLimit = { name: 'password-reset', maxCount: 5, windowMs: HOUR_MS };
+
+async function issueResetLink(
+  context: AppContext,
+  identityId: string,
+  lifetimeMs: number,
+): Promise<string> {
+  const token = createOpaqueToken();
+  await context.database
+    .insertInto('passwordResetTokens')
+    .values({
+      tokenHash: hashToken(token),
+      identityId,
+      expiresAt: getTimestamp(context.clock, lifetimeMs),
+    })
+    .execute();
+  return `${context.config.publicUrl}/auth/reset-password?token=${token}`;
+}
+
+/** For the operator to pass on: valid for 24 hours. Returns null when no account has `email`. */
+export async function createPasswordResetLink(
+  context: AppContext,
+  email: string,
+): Promise<string | null> {
+  const { data: normalizedEmail } = emailSchema.safeParse(email);
+  const identity = normalizedEmail && (await findIdentity(context, normalizedEmail));
+  return identity ? issueResetLink(context, identity.identityId, OPERATOR_LINK_LIFETIME_MS) : null;
+}
+
+/** A job sends the email, so neither SMTP latency nor an SMTP error reveals that `email` exists. */
+export async function requestPasswordReset(
+  context: AppContext,
+  email: string,
+  language: Language,
+): Promise<void> {
+  await consumeRateLimit(context, RESET_REQUEST_LIMIT, email);
+  const identity = await findIdentity(context, email);
+  if (identity === undefined) return;
+  await context.jobQueue.addJob(
+    context.database,
+    'send_password_reset_email',
+    { identityId: identity.identityId, language },
+    { priority: -10, maxAttempts: 8 },
+  );
+}
+
+export async function sendPasswordResetEmail(
+  context: AppContext,
+  identityId: string,
+  language: Language,
+): Promise<void> {
+  if (context.mailer === null) throw new Error('SMTP_URL is set for the API but not the worker');
+  const identity = await context.database
+    .selectFrom('identities')
+    .select('email')
+    .where('id', '=', identityId)
+    .executeTakeFirst();
+  if (identity === undefined) return;
+
+  const link = await issueResetLink(context, identityId, EMAILED_LINK_LIFETIME_MS);
+  const { subject, introduction, conclusion } = AUTH_TEXT[language].resetEmail;
+  await context.mailer.sendEmail({
+    to: identity.email,
+    subject,
+    text: `${introduction}\n\n${link}&ui_locales=${language}\n\n${conclusion}\n`,
+  });
+}
+
+function selectResetIdentity(context: AppContext, database: Database, token: string) {
+  return database
+    .selectFrom('identities')
+    .innerJoin('passwordResetTokens', 'passwordResetTokens.identityId', 'identities.id')
+    .select(['identities.id', 'identities.email'])
+    .where('passwordResetTokens.tokenHash', '=', hashToken(token))
+    .where('passwordResetTokens.expiresAt', '>', getTimestamp(context.clock));
+}
+
+/** Returns undefined when `token` is unknown, expired or already used. */
+export async function findResetEmail(
+  context: AppContext,
+  token: string,
+): Promise<string | undefined> {
+  const identity = await selectResetIdentity(context, context.database, token).executeTakeFirst();
+  return identity?.email;
+}
+
+/** Returns false when `token` is unknown, expired or already used. */
+export async function resetPassword(
+  context: AppContext,
+  token: string,
+  password: string,
+): Promise<boolean> {
+  const passwordHash = await hashPassword(password);
+  const email = await context.database.transaction().execute(async (transaction) => {
+    const identity = await selectResetIdentity(context, transaction, token)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (identity === undefined) return null;
+
+    const { id } = identity;
+    await transaction
+      .updateTable('identities')
+      .set({ passwordHash })
+      .where('id', '=', id)
+      .execute();
+    await transaction.deleteFrom('passwordResetTokens').where('identityId', '=', id).execute();
+    // Codes go first: this waits for an exchange in progress, whose session is then deleted too.
+    await transaction.deleteFrom('authorizationCodes').where('identityId', '=', id).execute();
+    await transaction.deleteFrom('sessions').where('identityId', '=', id).execute();
+    return identity.email;
+  });
+  if (email === null) return false;
+
+  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  return true;
+}
