@@ -1,0 +1,43 @@
+import { type ErrorCode, problemSchema } from '@lucarne/contracts';
+import { AxiosError, isAxiosError } from 'axios';
+
+/** The `error` of every query and mutation. It is a plain object because Redux stores it. */
+export interface ApiError {
+  kind: 'offline' | 'timeout' | 'network' | 'cancelled' | 'response';
+  /** Set when `kind` is `response`. */
+  status?: number;
+  /** This field and the next two are set when the response body is a problem. */
+  code?: string;
+  detail?: string;
+  fieldErrors?: Record<string, string>;
+}
+
+export function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return { kind: 'network' };
+  if (error.response === undefined) {
+    return { kind: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network' };
+  }
+  const { code, detail, fieldErrors } = problemSchema.safeParse(error.response.data).data ?? {};
+  return { kind: 'response', status: error.response.status, code, detail, fieldErrors };
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'kind' in error;
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return isApiError(error) && error.code === code;
+}
+
+/** The object is missing or no longer visible, so its cached copy must not be shown. */
+export function isUnavailableError(error: unknown): boolean {
+  return isApiError(error) && (error.status === 403 || error.status === 404);
+}
+
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 423, 429];
+
+/** The same request can succeed later, so queued work stays queued. */
+export function isTransientError(error: unknown): boolean {
+  if (!isApiError(error) || error.status === undefined) return true;
+  return error.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(error.status);
+}

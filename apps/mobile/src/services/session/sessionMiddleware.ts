@@ -1,0 +1,43 @@
+import type { Account } from '@lucarne/contracts';
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+
+import { accountApi } from '@/services/accountApi';
+import type { AppDispatch, AppThunk } from '@/store/AppThunk';
+import type { RootState } from '@/store/rootReducer';
+import { accountLoaded } from '@/store/sessionSlice';
+
+import { clearAccountData, clearSessionData } from './signOut';
+
+const isAccountResponse = isAnyOf(
+  accountApi.endpoints.getAccount.matchFulfilled,
+  accountApi.endpoints.createAccount.matchFulfilled,
+  accountApi.endpoints.updateAccount.matchFulfilled,
+);
+
+function storeAccount(account: Account): AppThunk {
+  return async (dispatch, getState) => {
+    const { session } = getState();
+    if (isEqual(session.account, account)) return;
+    if (session.dataOwnerId !== null && session.dataOwnerId !== account.id) {
+      await dispatch(clearAccountData());
+    }
+    dispatch(accountLoaded(account));
+  };
+}
+
+export function createSessionMiddleware() {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+
+  startListening({
+    predicate: (action) => isAccountResponse(action),
+    effect: (action, { dispatch }) => dispatch(storeAccount(action.payload)),
+  });
+  startListening({
+    predicate: (_action, { session }, { session: previousSession }) =>
+      session.status === 'expired' && previousSession.status !== 'expired',
+    effect: (_action, { dispatch }) => dispatch(clearSessionData()),
+  });
+
+  return middleware;
+}

@@ -1,0 +1,25 @@
+import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
+
+import { offlineCacheSlice } from './offlineCacheSlice';
+
+/** State of one account. It is reset on sign-out, and when another account signs in. */
+export const accountReducers = {
+  offlineCache: offlineCacheSlice.reducer,
+};
+
+export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
+
+/**
+ * The account slices that survive a restart. Each change of such a slice is written to storage, so
+ * keep fast-changing values in another one. Incrementing a version discards the stored state.
+ */
+export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
+  offlineCache: 1,
+} satisfies Partial<Record<keyof AccountState, number>>;
+
+/** Sign-out asks for confirmation when one of these returns true. */
+const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [];
+
+export function selectHasUnsentWork(state: AccountState): boolean {
+  return UNSENT_WORK_SELECTORS.some((selector) => selector(state));
+}

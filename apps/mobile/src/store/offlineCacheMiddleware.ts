@@ -1,0 +1,77 @@
+import { type Dispatch, isPending, type Middleware, type MiddlewareAPI } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+
+import { api, OWN_DATA_TAGS, queriesRehydrated } from '@/services/api';
+import { isUnavailableError } from '@/services/http/apiError';
+import type { PagedData } from '@/services/pagedQuery';
+
+import { responseCached, responseEvicted } from './offlineCacheSlice';
+import type { RootState } from './rootReducer';
+
+type Store = MiddlewareAPI<Dispatch, RootState>;
+type QueryEntry = NonNullable<RootState['api']['queries'][string]>;
+
+/** An unchanged entry this close to the front stays at its index, so polling causes no writes. */
+const RECENT_ENTRY_COUNT = 10;
+
+function isPagedData(data: unknown): data is PagedData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function keepFirstPage(data: unknown): unknown {
+  if (!isPagedData(data) || data.pages.length === 1) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+function rehydrateQuery(store: Store, cacheKey: string, endpointName: string): void {
+  const { api: apiState, offlineCache } = store.getState();
+  if (apiState.queries[cacheKey] !== undefined) return;
+  const cachedEntry = offlineCache.entries.find((entry) => entry.cacheKey === cacheKey);
+  if (cachedEntry === undefined) return;
+
+  // The pending action that follows sets the arguments, the request ID and the timestamp.
+  const query = { status: QueryStatus.fulfilled, endpointName, data: cachedEntry.data };
+  store.dispatch(queriesRehydrated({ ...apiState, queries: { [cacheKey]: query as QueryEntry } }));
+}
+
+function recordQuery(store: Store, cacheKey: string, query: QueryEntry): void {
+  const state = store.getState();
+  if (query.status === QueryStatus.rejected && isUnavailableError(query.error)) {
+    store.dispatch(responseEvicted(cacheKey));
+  }
+  if (query.status !== QueryStatus.fulfilled || state.session.status !== 'authenticated') return;
+
+  const data = keepFirstPage(query.data);
+  const recentEntries = state.offlineCache.entries.slice(0, RECENT_ENTRY_COUNT);
+  if (recentEntries.some((entry) => entry.cacheKey === cacheKey && entry.data === data)) return;
+
+  const isPinned =
+    state.offlineCache.entries.find((entry) => entry.cacheKey === cacheKey)?.isPinned ??
+    api.util
+      .selectInvalidatedBy(state, OWN_DATA_TAGS)
+      .some(({ queryCacheKey }) => queryCacheKey === cacheKey);
+  store.dispatch(responseCached({ cacheKey, data, isPinned }));
+}
+
+/**
+ * Copies each query result to the persisted `offlineCache` slice, and back when that query starts
+ * with no data. RTK Query's own state cannot serve as the offline cache: it deletes unsubscribed
+ * entries on every focus, reconnection and invalidation.
+ */
+export const offlineCacheMiddleware: Middleware<object, RootState> =
+  (store) => (next) => (action) => {
+    if (isPending(action) && action.type === `${api.reducerPath}/executeQuery/pending`) {
+      const request = action.meta.arg as { queryCacheKey: string; endpointName: string };
+      rehydrateQuery(store, request.queryCacheKey, request.endpointName);
+    }
+
+    const previousQueries = store.getState().api.queries;
+    const result = next(action);
+    const { queries } = store.getState().api;
+    if (queries === previousQueries) return result;
+
+    for (const [cacheKey, query] of Object.entries(queries)) {
+      if (query && query !== previousQueries[cacheKey]) recordQuery(store, cacheKey, query);
+    }
+    return result;
+  };
