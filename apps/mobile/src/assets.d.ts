@@ -8,3 +8,8 @@ declare module '*.zip' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -12,6 +12,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { opportunities } from './opportunities';
 import { profile } from './profile';
+import { requests } from './requests';
 import { safety } from './safety';
 import { search } from './search';
 import { settings } from './settings';
@@ -34,6 +35,7 @@ export const en = {
   notifications,
   opportunities,
   profile,
+  requests,
   safety,
   search,
   settings,

@@ -1,0 +1,34 @@
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { AppProviders } from '@/context/AppProviders';
+import type { DeviceAdapters } from '@/device/DeviceAdapters';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { startServices } from '@/services/serviceRunner';
+import type { AppStore } from '@/store/createAppStore';
+import { loadAppStore } from '@/store/loadAppStore';
+import { useAppFonts } from '@/theme/useAppFonts';
+
+void preventAutoHideAsync();
+
+export function App({ device }: { device: DeviceAdapters }) {
+  const [store, setStore] = useState<AppStore | null>(null);
+  const isReady = useAppFonts() && store !== null;
+
+  useEffect(() => {
+    void loadAppStore(device).then(setStore);
+  }, [device]);
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    hideSplashScreen();
+    return startServices(store, device);
+  }, [device, isReady, store]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders device={device} store={store}>
+      <AppNavigator />
+    </AppProviders>
+  );
+}

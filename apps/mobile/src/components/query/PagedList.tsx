@@ -1,0 +1,93 @@
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+
+import { List, type ListProps } from '@/components/ui/List';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { isUnavailableError } from '@/services/http/apiError';
+import { getPagedItems, type PagedData } from '@/services/pagedQuery';
+
+import {
+  getSettledError,
+  type QueryResult,
+  refetchQuery,
+  useRefetchOnScreenFocus,
+} from './queryResult';
+import { StaleDataNotice } from './StaleDataNotice';
+import { UnavailableState } from './UnavailableState';
+
+export interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+type QueryListProps<Row> = Omit<ListProps<Row>, 'data' | 'loading' | 'errorMessage' | 'onRetry'> & {
+  /** Replaces the list, cached or not, after a 403 or a 404. */
+  unavailableState?: ReactNode;
+};
+
+/** The items of an infinite query, with pull to refresh, infinite scroll and every list state. */
+export function PagedList<Item extends { id: string }>(
+  props: QueryListProps<Item> & { query: PagedQueryResult<Item> },
+) {
+  const { currentData } = props.query;
+  const items = useMemo(() => getPagedItems(currentData), [currentData]);
+  return <PagedRowList rows={items} keyExtractor={getItemKey} {...props} />;
+}
+
+function getItemKey(item: { id: string }): string {
+  return item.id;
+}
+
+/** FlashList reports the end only once, so a request made during a refetch waits for its end. */
+function useNextPageRequest(query: PagedQueryResult<unknown>): () => void {
+  const isRequestedRef = useRef(false);
+
+  function fetchRequestedPage(): void {
+    if (!isRequestedRef.current || query.isFetching) return;
+    isRequestedRef.current = false;
+    if (query.hasNextPage && !query.isFetchNextPageError) query.fetchNextPage();
+  }
+  useEffect(fetchRequestedPage);
+
+  return () => {
+    isRequestedRef.current = query.currentData !== undefined && !query.isFetchingNextPage;
+    fetchRequestedPage();
+  };
+}
+
+/** Like `PagedList`, for `rows` derived from the items, such as items under date headings. */
+export function PagedRowList<Row>({
+  query,
+  rows,
+  unavailableState = <UnavailableState error={query.error} />,
+  ...listProps
+}: QueryListProps<Row> & { query: PagedQueryResult<unknown>; rows: Row[] }) {
+  const getErrorMessage = useErrorMessage();
+  const refreshProps = usePullToRefresh(() => refetchQuery(query));
+  const requestNextPage = useNextPageRequest(query);
+  const pageCount = query.currentData?.pages.length ?? 0;
+  // A refetch requests every loaded page again, which is too costly for each return to the screen.
+  useRefetchOnScreenFocus(query, pageCount <= 1);
+
+  if (isUnavailableError(query.error)) return unavailableState;
+
+  const error = getSettledError(query);
+  const isStale = error !== undefined && pageCount > 0 && !query.isFetchNextPageError;
+
+  return (
+    <>
+      {isStale && <StaleDataNotice className="mx-4 mt-4" onRetry={query.refetch} />}
+      <List
+        data={rows}
+        loading={query.isFetchingNextPage || (pageCount === 0 && error === undefined)}
+        errorMessage={error === undefined || isStale ? undefined : getErrorMessage(error)}
+        onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
+        onEndReached={requestNextPage}
+        {...refreshProps}
+        {...listProps}
+      />
+    </>
+  );
+}

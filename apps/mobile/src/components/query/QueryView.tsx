@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { isUnavailableError } from '@/services/http/apiError';
+
+import { getSettledError, type QueryResult, useRefetchOnScreenFocus } from './queryResult';
+import { StaleDataNotice } from './StaleDataNotice';
+import { UnavailableState } from './UnavailableState';
+
+export interface QueryViewProps<Data> {
+  query: QueryResult<Data>;
+  skeleton?: ReactNode;
+  /** Replaces the content, cached or not, after a 403 or a 404. */
+  unavailableState?: ReactNode;
+  children?: (data: Data) => ReactNode;
+}
+
+/** Renders the data of one query, or its loading, error or unavailable state. */
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList rowCount={3} />,
+  unavailableState = <UnavailableState error={query.error} />,
+  children,
+}: QueryViewProps<Data>) {
+  const getErrorMessage = useErrorMessage();
+  useRefetchOnScreenFocus(query);
+
+  if (isUnavailableError(query.error)) return unavailableState;
+  if (query.currentData !== undefined) {
+    return (
+      <>
+        {query.error !== undefined && <StaleDataNotice onRetry={query.refetch} />}
+        {children?.(query.currentData)}
+      </>
+    );
+  }
+  const error = getSettledError(query);
+  if (error === undefined) return skeleton;
+  return <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />;
+}

@@ -1,0 +1,23 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function UnavailableState({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
+  const backAction = { label: t('requests.goBack'), onPress: () => navigation.goBack() };
+
+  return (
+    <EmptyState
+      icon={EyeOff}
+      tone="neutral"
+      title={t('requests.unavailable')}
+      message={getErrorMessage(error)}
+      action={navigation.canGoBack() ? backAction : undefined}
+    />
+  );
+}

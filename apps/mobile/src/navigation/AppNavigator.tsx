@@ -1,0 +1,51 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+
+import { AccountContext } from '@/context/AccountContext';
+import { RolePickerScreen } from '@/screens/auth/RolePickerScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { SharedProfileScreen } from '@/screens/profile/SharedProfileScreen';
+import { useAppSelector } from '@/store/hooks';
+import { selectAccount, selectSessionStatus } from '@/store/sessionSlice';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+
+import type { StackParamList } from './routes';
+import { signedInScreens } from './signedInScreens';
+import { Stack } from './Stack';
+import { useDeepLinks } from './useDeepLinks';
+
+export function AppNavigator() {
+  const theme = useNavigationTheme();
+  const account = useAppSelector(selectAccount);
+  const sessionStatus = useAppSelector(selectSessionStatus);
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const openPendingLink = useDeepLinks(navigationRef);
+
+  function renderScreens() {
+    if (account !== null) return signedInScreens;
+    if (sessionStatus === 'authenticated') {
+      return <Stack.Screen name="RolePicker" component={RolePickerScreen} />;
+    }
+    return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
+  }
+
+  return (
+    <AccountContext value={account}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        onReady={openPendingLink}
+        onStateChange={openPendingLink}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {renderScreens()}
+          <Stack.Screen
+            name="SharedProfile"
+            component={SharedProfileScreen}
+            // A new key closes the screen, which would otherwise be left with nothing under it.
+            navigationKey={account?.id ?? sessionStatus}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ApplicationStatus, PlayerDetail } from '@lucarne/contracts';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Profile: undefined;
+  Opportunities: undefined;
+  Applications: undefined;
+  PlayerSearch: undefined;
+  Shortlists: undefined;
+  Network: undefined;
+  Club: undefined;
+  ClubOpportunities: undefined;
+  Applicants: undefined;
+  Settings: undefined;
+};
+
+export type SignedOutParamList = {
+  Welcome: undefined;
+  RolePicker: undefined;
+};
+
+export type SignedInParamList = {
+  ProfileEditor: undefined;
+  /** Without `profileId`, the signed-in player's own CV. */
+  CvPreview: { profileId: string } | undefined;
+  ShareProfile: undefined;
+  PlayerDetail: { profileId: string };
+  VideoManager: undefined;
+  VideoRecorder: undefined;
+  /** Without `videoId`, the gallery opens on the photo. */
+  MediaGallery: { player: PlayerDetail; videoId?: string };
+  ClubEditor: undefined;
+  ClubPage: { clubId: string };
+  OpportunityDetail: { opportunityId: string };
+  /** Without `opportunityId`, a new opportunity. */
+  OpportunityEditor: { opportunityId: string } | undefined;
+  ApplicationDetail: { applicationId: string };
+  OpportunityApplicants: { opportunityId: string; status?: ApplicationStatus };
+  /** `applicationIds` is the order for next and previous. */
+  ApplicantDetail: { applicationId: string; applicationIds?: string[] };
+  Notifications: undefined;
+  /** Also a tab. The stack route serves the roles and screens that cannot reach that tab. */
+  Shortlists: undefined;
+  ShortlistDetail: { shortlistId: string };
+  /** Also a tab, like Shortlists. */
+  Network: undefined;
+  Directory: undefined;
+  ProfessionalDetail: { userId: string };
+  MessageThread: { connectionId: string };
+  AccountEditor: undefined;
+  ProProfileEditor: undefined;
+  BlockedUsers: undefined;
+  PersonalData: undefined;
+  Credits: undefined;
+};
+
+export type StackParamList = SignedOutParamList &
+  SignedInParamList & {
+    Home: NavigatorScreenParams<TabParamList> | undefined;
+    /** Available signed in or not. */
+    SharedProfile: { shareToken: string };
+  };
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;

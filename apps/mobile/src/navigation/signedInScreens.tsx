@@ -1,0 +1,61 @@
+import { ApplicantDetailScreen } from '@/screens/applicants/ApplicantDetailScreen';
+import { OpportunityApplicantsScreen } from '@/screens/applicants/OpportunityApplicantsScreen';
+import { ApplicationDetailScreen } from '@/screens/applications/ApplicationDetailScreen';
+import { ClubEditorScreen } from '@/screens/club/ClubEditorScreen';
+import { ClubPageScreen } from '@/screens/club/ClubPageScreen';
+import { DirectoryScreen } from '@/screens/network/DirectoryScreen';
+import { MessageThreadScreen } from '@/screens/network/MessageThreadScreen';
+import { NetworkScreen } from '@/screens/network/NetworkScreen';
+import { ProfessionalDetailScreen } from '@/screens/network/ProfessionalDetailScreen';
+import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
+import { OpportunityDetailScreen } from '@/screens/opportunities/OpportunityDetailScreen';
+import { OpportunityEditorScreen } from '@/screens/opportunities/OpportunityEditorScreen';
+import { PlayerDetailScreen } from '@/screens/players/PlayerDetailScreen';
+import { CvPreviewScreen } from '@/screens/profile/CvPreviewScreen';
+import { ProfileEditorScreen } from '@/screens/profile/ProfileEditorScreen';
+import { ShareProfileScreen } from '@/screens/profile/ShareProfileScreen';
+import { AccountEditorScreen } from '@/screens/settings/AccountEditorScreen';
+import { BlockedUsersScreen } from '@/screens/settings/BlockedUsersScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { PersonalDataScreen } from '@/screens/settings/PersonalDataScreen';
+import { ProProfileEditorScreen } from '@/screens/settings/ProProfileEditorScreen';
+import { ShortlistDetailScreen } from '@/screens/shortlists/ShortlistDetailScreen';
+import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
+import { MediaGalleryScreen } from '@/screens/videos/MediaGalleryScreen';
+import { VideoManagerScreen } from '@/screens/videos/VideoManagerScreen';
+import { VideoRecorderScreen } from '@/screens/videos/VideoRecorderScreen';
+
+import { RoleTabs } from './RoleTabs';
+import { Stack } from './Stack';
+
+export const signedInScreens = (
+  <>
+    <Stack.Screen name="Home" component={RoleTabs} />
+    <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+    <Stack.Screen name="CvPreview" component={CvPreviewScreen} />
+    <Stack.Screen name="ShareProfile" component={ShareProfileScreen} />
+    <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+    <Stack.Screen name="VideoManager" component={VideoManagerScreen} />
+    <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} />
+    <Stack.Screen name="MediaGallery" component={MediaGalleryScreen} />
+    <Stack.Screen name="ClubEditor" component={ClubEditorScreen} />
+    <Stack.Screen name="ClubPage" component={ClubPageScreen} />
+    <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />
+    <Stack.Screen name="OpportunityEditor" component={OpportunityEditorScreen} />
+    <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
+    <Stack.Screen name="OpportunityApplicants" component={OpportunityApplicantsScreen} />
+    <Stack.Screen name="ApplicantDetail" component={ApplicantDetailScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="Shortlists" component={ShortlistsScreen} />
+    <Stack.Screen name="ShortlistDetail" component={ShortlistDetailScreen} />
+    <Stack.Screen name="Network" component={NetworkScreen} />
+    <Stack.Screen name="Directory" component={DirectoryScreen} />
+    <Stack.Screen name="ProfessionalDetail" component={ProfessionalDetailScreen} />
+    <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
+    <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
+    <Stack.Screen name="ProProfileEditor" component={ProProfileEditorScreen} />
+    <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <Stack.Screen name="PersonalData" component={PersonalDataScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+  </>
+);
