@@ -1,4 +1,3 @@
-/* global __dirname */
 const { createMetroConfig } = require('@lucarne/mobile/createMetroConfig');
 
 module.exports = createMetroConfig(__dirname);

@@ -6,7 +6,7 @@ import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { PALETTES, type ColorScheme, type ThemeColors } from './colors';
+import { PALETTES, parseHexColor, type ColorScheme, type ThemeColors } from './colors';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'system'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -22,14 +22,10 @@ export function useThemeColors(): ThemeColors {
   return PALETTES[useThemeScheme()];
 }
 
-/** Converts `#RRGGBB` to `R G B`, the form that Tailwind's opacity modifiers need. */
-function convertHexToChannels(hexColor: string): string {
-  return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16)).join(' ');
-}
-
+/** Each variable holds `R G B`, the form that Tailwind's opacity modifiers need. */
 function createColorVariables(colors: ThemeColors) {
   const entries = Object.entries(colors).map(
-    ([name, hexColor]) => [`--color-${name}`, convertHexToChannels(hexColor)] as const,
+    ([name, hexColor]) => [`--color-${name}`, parseHexColor(hexColor).join(' ')] as const,
   );
   return vars(Object.fromEntries(entries));
 }

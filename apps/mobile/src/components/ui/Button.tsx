@@ -13,7 +13,7 @@ const getButtonClasses = tva({
       primary: 'border-primary bg-primary-tint',
       secondary: 'border-border-input',
       tertiary: 'border-transparent px-2',
-      destructive: 'border-error bg-error/10',
+      destructive: 'border-error bg-error-tint',
     },
     disabled: { true: 'opacity-40' },
   },

@@ -59,6 +59,7 @@ export function List<Item>({
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       ItemSeparatorComponent={CardSeparator}
       ListEmptyComponent={renderPlaceholder()}

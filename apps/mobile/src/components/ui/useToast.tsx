@@ -38,7 +38,7 @@ function Toast({ tone, message, onTimeout }: ToastProps) {
   }, [message, onTimeout]);
 
   return (
-    <View role="status" className="bg-surface">
+    <View role="status">
       <Notice tone={tone} message={message} />
     </View>
   );

@@ -29,7 +29,7 @@ export const common = {
   labelWithValue: '{{label}}: {{value}}',
   offline: {
     title: 'Offline',
-    message: 'Showing what is saved on this phone.',
+    message: 'Showing saved content',
   },
   error: {
     title: 'Something went wrong',

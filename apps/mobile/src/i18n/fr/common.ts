@@ -31,7 +31,7 @@ export const common: typeof english = {
   labelWithValue: '{{label}}\u00a0: {{value}}',
   offline: {
     title: 'Hors ligne',
-    message: 'Contenu enregistré sur ce téléphone.',
+    message: 'Dernières données reçues',
   },
   error: {
     title: 'Un problème est survenu',
