@@ -5,6 +5,7 @@ import { AppError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { createImageUrl } from '../media/image-urls';
 import { listCareerEntries } from '../profiles/career-entries';
+import { listProfileVideos } from '../videos/video-queries';
 import { createPlayerSummary, selectPlayerSummary } from './player-summary';
 import { isPlayerVisible, type Viewer } from './player-visibility';
 
@@ -31,6 +32,6 @@ export async function getPlayerDetail(
     ...details,
     photoUrl: createImageUrl(context, viewer, summary.photoId, 'large'),
     careerEntries: await listCareerEntries(context.database, profileId),
-    videos: [],
+    videos: await listProfileVideos(context, viewer, profileId),
   };
 }

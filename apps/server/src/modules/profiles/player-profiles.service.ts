@@ -14,6 +14,7 @@ import type { PlayerActor } from '../auth/actor';
 import { lockOwnImage } from '../media/image-ownership';
 import { createImageUrl } from '../media/image-urls';
 import { getAgeFields, selectPlayerSummary } from '../players/player-summary';
+import { listProfileVideos } from '../videos/video-queries';
 import { listCareerEntries, replaceCareerEntries } from './career-entries';
 
 type StoredProfile = Selectable<PlayerProfiles>;
@@ -47,7 +48,7 @@ export async function getPlayerProfile(
     photoUrl: createImageUrl(context, player, summary.photoId, 'large'),
     guardianConsent: guardianName && consentedAt ? { guardianName, consentedAt } : null,
     careerEntries: await listCareerEntries(context.database, player.profileId),
-    videos: [],
+    videos: await listProfileVideos(context, player, player.profileId),
   };
 }
 
