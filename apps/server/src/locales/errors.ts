@@ -94,6 +94,18 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Complétez et enregistrez d’abord le profil de votre club.',
   },
   opportunity_closed: { en: 'This opportunity is closed.', fr: 'Cette opportunité est clôturée.' },
+  opportunity_cancelled: {
+    en: 'This opportunity has been cancelled.',
+    fr: 'Cette opportunité a été annulée.',
+  },
+  opportunity_not_published: {
+    en: 'This opportunity is still a draft.',
+    fr: 'Cette opportunité est encore un brouillon.',
+  },
+  opportunity_already_published: {
+    en: 'A published opportunity cannot be deleted. Close or cancel it instead.',
+    fr: 'Une opportunité publiée ne peut pas être supprimée. Clôturez-la ou annulez-la.',
+  },
   deadline_passed: {
     en: 'The deadline to apply has passed.',
     fr: 'La date limite de candidature est passée.',

@@ -39,6 +39,10 @@ export function isTransitionAllowed(
   return TRANSITIONS[role][currentStatus]?.includes(nextStatus) ?? false;
 }
 
+export function isDecisionStatus(status: unknown): status is DecisionStatus {
+  return DECISION_STATUSES.some((decisionStatus) => decisionStatus === status);
+}
+
 export function isWithdrawable(status: ApplicationStatus): boolean {
   return isTransitionAllowed('player', status, 'withdrawn');
 }

@@ -31,7 +31,10 @@ export const ERROR_STATUSES = {
   upload_locked: 423,
 
   club_incomplete: 409,
+  opportunity_not_published: 409,
+  opportunity_already_published: 409,
   opportunity_closed: 409,
+  opportunity_cancelled: 409,
   deadline_passed: 409,
   age_out_of_range: 409,
   guardian_consent_required: 409,

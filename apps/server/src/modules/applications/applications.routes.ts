@@ -1,4 +1,93 @@
-import type { AppContext } from '../../context';
-import type { App } from '../../http/app-type';
+import {
+  applicationQuerySchema,
+  applicationSchema,
+  applicationSummarySchema,
+  bulkDecisionInputSchema,
+  bulkDecisionResultSchema,
+  createApplicationInputSchema,
+  createPageSchema,
+  decisionNoteInputSchema,
+  idParamsSchema,
+  updateApplicationInputSchema,
+} from '@lucarne/contracts';
+import type { FastifyRequest } from 'fastify';
 
-export function registerApplicationRoutes(_app: App, _context: AppContext): void {}
+import type { AppContext } from '../../context';
+import { getActor, getClubActor, getPlayerActor } from '../../http/access-policy';
+import type { App } from '../../http/app-type';
+import type { ApplicationActor } from './application-access';
+import { getApplication, listApplications } from './application-queries';
+import { submitApplication } from './application-submission';
+import { updateApplication } from './application-updates';
+import { decideApplications, rejectRemainingApplications } from './bulk-decisions';
+
+function getApplicationActor(request: FastifyRequest): ApplicationActor {
+  return getActor(request).role === 'club' ? getClubActor(request) : getPlayerActor(request);
+}
+
+export function registerApplicationRoutes(app: App, context: AppContext): void {
+  app.post('/applications', {
+    config: { access: ['player'] },
+    schema: {
+      summary: 'Apply to an opportunity',
+      body: createApplicationInputSchema,
+      response: { 201: applicationSchema },
+    },
+    handler: async (request, reply) =>
+      reply.code(201).send(await submitApplication(context, getPlayerActor(request), request.body)),
+  });
+
+  app.get('/applications', {
+    config: { access: ['player', 'club'] },
+    schema: {
+      summary: 'List the applications that a player sent or a club received, newest first',
+      querystring: applicationQuerySchema,
+      response: { 200: createPageSchema(applicationSummarySchema) },
+    },
+    handler: (request) => listApplications(context, getApplicationActor(request), request.query),
+  });
+
+  app.get('/applications/:id', {
+    config: { access: ['player', 'club'] },
+    schema: {
+      summary: 'Get an application with its history',
+      params: idParamsSchema,
+      response: { 200: applicationSchema },
+    },
+    handler: (request) => getApplication(context, getApplicationActor(request), request.params.id),
+  });
+
+  app.patch('/applications/:id', {
+    config: { access: ['player', 'club'] },
+    schema: {
+      summary: 'Change the status, the private note or the attendance of an application',
+      params: idParamsSchema,
+      body: updateApplicationInputSchema,
+      response: { 200: applicationSchema },
+    },
+    handler: (request) =>
+      updateApplication(context, getApplicationActor(request), request.params.id, request.body),
+  });
+
+  app.post('/applications/decisions', {
+    config: { access: ['club'] },
+    schema: {
+      summary: 'Give one status to several applications',
+      body: bulkDecisionInputSchema,
+      response: { 200: bulkDecisionResultSchema },
+    },
+    handler: (request) => decideApplications(context, getClubActor(request), request.body),
+  });
+
+  app.post('/opportunities/:id/reject-remaining', {
+    config: { access: ['club'] },
+    schema: {
+      summary: 'Reject every application that is still submitted or in review',
+      params: idParamsSchema,
+      body: decisionNoteInputSchema,
+      response: { 200: bulkDecisionResultSchema },
+    },
+    handler: (request) =>
+      rejectRemainingApplications(context, getClubActor(request), request.params.id, request.body),
+  });
+}

@@ -9,9 +9,8 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/client';
 
-interface ApplicationEvent<Type> {
+export interface NotificationEvent<Type> {
   type: Type;
-  applicationIds: string[];
   /** Null for an event that must stay in the inbox after the account that caused it is deleted. */
   senderUserId: string | null;
   createdAt: string;
@@ -20,7 +19,8 @@ interface ApplicationEvent<Type> {
 async function insertApplicationNotifications(
   transaction: Database,
   recipientColumn: 'playerProfiles.userId' | 'clubs.ownerUserId',
-  event: ApplicationEvent<PlayerNotificationType | ClubNotificationType>,
+  applicationIds: string[],
+  event: NotificationEvent<PlayerNotificationType | ClubNotificationType>,
 ): Promise<void> {
   const rows = transaction
     .selectFrom('applications')
@@ -36,7 +36,7 @@ async function insertApplicationNotifications(
       sql.val(event.senderUserId).as('senderUserId'),
       sql.val(event.createdAt).as('createdAt'),
     ])
-    .where('applications.id', '=', sql<string>`any(${event.applicationIds})`)
+    .where('applications.id', '=', sql<string>`any(${applicationIds})`)
     // A reference to a user whose purge is in progress would deadlock or violate its foreign key.
     .where('users.deletedAt', 'is', null);
 
@@ -49,16 +49,23 @@ async function insertApplicationNotifications(
 
 export function notifyApplicants(
   transaction: Database,
-  event: ApplicationEvent<PlayerNotificationType>,
+  applicationIds: string[],
+  event: NotificationEvent<PlayerNotificationType>,
 ): Promise<void> {
-  return insertApplicationNotifications(transaction, 'playerProfiles.userId', event);
+  return insertApplicationNotifications(
+    transaction,
+    'playerProfiles.userId',
+    applicationIds,
+    event,
+  );
 }
 
 export function notifyClub(
   transaction: Database,
-  event: ApplicationEvent<ClubNotificationType>,
+  applicationIds: string[],
+  event: NotificationEvent<ClubNotificationType>,
 ): Promise<void> {
-  return insertApplicationNotifications(transaction, 'clubs.ownerUserId', event);
+  return insertApplicationNotifications(transaction, 'clubs.ownerUserId', applicationIds, event);
 }
 
 interface ConnectionEvent {

@@ -1,9 +1,18 @@
 import type { TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
+import { deleteOrphanedOpportunities } from '../clubs/club-deletion';
+import { closePastOpportunities } from './opportunity-closing';
 
-export const OPPORTUNITY_CRONTAB: string[] = [];
+export const OPPORTUNITY_CRONTAB = [
+  // Every UTC offset is a multiple of 15 minutes, so one run falls on each venue's midnight.
+  '*/15 * * * * close_past_opportunities',
+  '40 3 * * * delete_orphaned_opportunities',
+];
 
-export function createOpportunityTasks(_context: AppContext): TaskList {
-  return {};
+export function createOpportunityTasks(context: AppContext): TaskList {
+  return {
+    close_past_opportunities: () => closePastOpportunities(context),
+    delete_orphaned_opportunities: () => deleteOrphanedOpportunities(context.database),
+  };
 }

@@ -1,0 +1,16 @@
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+export type Condition = Expression<SqlBool>;
+
+/** Returns undefined for a filter that the request omits. */
+export function applyFilter<Value>(
+  value: Value | null | undefined,
+  createCondition: (value: Value) => Condition,
+): Condition | undefined {
+  return value == null ? undefined : createCondition(value);
+}
+
+/** The conjunction of the conditions that are defined. */
+export function combineFilters(conditions: (Condition | undefined)[]): Condition {
+  return expressionBuilder().and(conditions.filter((condition) => condition !== undefined));
+}

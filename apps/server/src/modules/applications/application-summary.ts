@@ -1,0 +1,109 @@
+import type { ApplicationOpportunity, ApplicationSummary } from '@lucarne/contracts';
+import { expressionBuilder, type InferResult } from 'kysely';
+import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { AppContext } from '../../context';
+import type { DB } from '../../database/schema.generated';
+import { getCurrentDate } from '../../infrastructure/clock';
+import { getCityNameColumn } from '../cities/cities.service';
+import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
+import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
+import { isPlayerVisible } from '../players/player-visibility';
+import { isUserVisible } from '../safety/user-visibility';
+import { selectOwnApplications, type ApplicationActor } from './application-access';
+
+const eb = expressionBuilder<DB, 'applications' | 'opportunities'>();
+
+const HIDDEN_CLUB_FIELDS = {
+  club: null,
+  startTime: null,
+  country: null,
+  city: null,
+  venueAddress: null,
+  cancellationReason: null,
+};
+
+/** The profile of the `applications` row's player. It is empty when `actor` cannot see them. */
+export function selectVisibleApplicant(actor: ApplicationActor, currentDate: string) {
+  return eb
+    .selectFrom('playerProfiles')
+    .innerJoin('users', 'users.id', 'playerProfiles.userId')
+    .whereRef('playerProfiles.id', '=', 'applications.playerProfileId')
+    .where(isPlayerVisible(actor, currentDate));
+}
+
+/** The fields of the opportunity that `actor` reads only while its club is visible. */
+function selectVisibleClubFields(actor: ApplicationActor) {
+  return jsonObjectFrom(
+    eb
+      .selectFrom('clubs')
+      .innerJoin('users', 'users.id', 'clubs.ownerUserId')
+      .innerJoin('cities', 'cities.id', 'opportunities.cityId')
+      .select([
+        selectClubSummary().as('club'),
+        `${getCityNameColumn(actor.language)} as city`,
+        'opportunities.startTime',
+        'opportunities.country',
+        'opportunities.venueAddress',
+        'opportunities.cancellationReason',
+      ])
+      .whereRef('clubs.id', '=', 'opportunities.clubId')
+      .where(isUserVisible(actor.userId)),
+  );
+}
+
+export function selectApplicationSummaries(context: AppContext, actor: ApplicationActor) {
+  return selectOwnApplications(context.database, actor)
+    .select([
+      'applications.id',
+      'applications.opportunityId',
+      'applications.playerProfileId',
+      'applications.message',
+      'applications.status',
+      'applications.attendanceStatus',
+      'applications.createdAt',
+      jsonBuildObject({
+        id: eb.ref('opportunities.id'),
+        title: eb.ref('opportunities.title'),
+        type: eb.ref('opportunities.type'),
+        status: eb.ref('opportunities.status'),
+        eventDate: eb.ref('opportunities.eventDate'),
+        isCancelled: eb.ref('opportunities.isCancelled'),
+      }).as('opportunity'),
+      selectVisibleClubFields(actor).as('clubFields'),
+    ])
+    .$if(actor.role === 'club', (query) =>
+      query.select([
+        'applications.privateNote',
+        selectVisibleApplicant(actor, getCurrentDate(context.clock))
+          .select(selectPlayerSummary(actor.language).as('summary'))
+          .as('player'),
+      ]),
+    );
+}
+
+type ApplicationRow = InferResult<ReturnType<typeof selectApplicationSummaries>>[number];
+
+function createApplicationOpportunity(
+  context: AppContext,
+  actor: ApplicationActor,
+  { opportunity, clubFields }: ApplicationRow,
+): ApplicationOpportunity {
+  if (clubFields === null) return { ...opportunity, ...HIDDEN_CLUB_FIELDS };
+  return {
+    ...opportunity,
+    ...clubFields,
+    club: createClubSummary(context, actor, clubFields.club),
+  };
+}
+
+export function createApplicationSummary(
+  context: AppContext,
+  actor: ApplicationActor,
+  { player, ...row }: ApplicationRow,
+): ApplicationSummary {
+  const application = { ...row, opportunity: createApplicationOpportunity(context, actor, row) };
+  if (actor.role === 'player') return application;
+  if (!player) return { ...application, player: null, message: null };
+  return { ...application, player: createPlayerSummary(context, actor, player) };
+}

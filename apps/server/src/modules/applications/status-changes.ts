@@ -1,0 +1,49 @@
+import type { ApplicationStatus } from '@lucarne/contracts';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/client';
+import { notifyApplicants, notifyClub } from '../notifications/notification-creation';
+import type { ApplicationActor } from './application-access';
+
+interface StatusChange {
+  status: ApplicationStatus;
+  note: string | null;
+  createdAt: string;
+}
+
+/** Adds one history entry to each application, and one notification for the other party. */
+export async function recordStatusChanges(
+  transaction: Database,
+  actor: ApplicationActor,
+  applicationIds: string[],
+  { status, note, createdAt }: StatusChange,
+): Promise<void> {
+  await sql`
+    insert into application_history_entries (application_id, status, note, created_at)
+    select unnest(${applicationIds}::uuid[]), ${status}, ${note}, ${createdAt}
+  `.execute(transaction);
+
+  const event = { senderUserId: actor.userId, createdAt };
+  if (actor.role === 'club') {
+    const type = 'application_status_changed';
+    await notifyApplicants(transaction, applicationIds, { ...event, type });
+  } else {
+    const type = status === 'submitted' ? 'application_submitted' : 'application_withdrawn';
+    await notifyClub(transaction, applicationIds, { ...event, type });
+  }
+}
+
+/** Three statements for any number of applications, which the caller has locked and validated. */
+export async function changeStatuses(
+  transaction: Database,
+  actor: ApplicationActor,
+  applicationIds: string[],
+  change: StatusChange,
+): Promise<void> {
+  await transaction
+    .updateTable('applications')
+    .set({ status: change.status, attendanceStatus: null })
+    .where('id', '=', sql<string>`any(${applicationIds})`)
+    .execute();
+  await recordStatusChanges(transaction, actor, applicationIds, change);
+}

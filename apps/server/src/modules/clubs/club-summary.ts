@@ -1,0 +1,32 @@
+import type { ClubSummary } from '@lucarne/contracts';
+import { expressionBuilder, type RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+
+import type { AppContext } from '../../context';
+import type { DB } from '../../database/schema.generated';
+import type { Actor } from '../auth/actor';
+import { createImageUrl } from '../media/image-urls';
+
+interface ClubSummaryRow {
+  id: string;
+  name: string;
+  logoId: string | null;
+}
+
+/** One JSON column for `createClubSummary`. The query must apply `isUserVisible` to the owner. */
+export function selectClubSummary(): RawBuilder<ClubSummaryRow> {
+  const eb = expressionBuilder<DB, 'clubs'>();
+  return jsonBuildObject({
+    id: eb.ref('clubs.id'),
+    name: eb.ref('clubs.name'),
+    logoId: eb.ref('clubs.logoId'),
+  });
+}
+
+export function createClubSummary(
+  context: AppContext,
+  actor: Actor,
+  { logoId, ...club }: ClubSummaryRow,
+): ClubSummary {
+  return { ...club, logoUrl: createImageUrl(context, actor, logoId, 'small') };
+}

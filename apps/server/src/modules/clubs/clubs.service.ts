@@ -1,0 +1,47 @@
+import type { Club, ClubInput } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { createNotFoundError } from '../../errors';
+import type { Actor, ClubActor } from '../auth/actor';
+import { getCity, getCityNameColumn } from '../cities/cities.service';
+import { lockOwnImage } from '../media/image-ownership';
+import { createImageUrl } from '../media/image-urls';
+import { isUserVisible } from '../safety/user-visibility';
+import { getResponseRate } from './response-rate';
+
+export async function getClub(context: AppContext, actor: Actor, clubId: string): Promise<Club> {
+  const { lat, lng, ...club } = await context.database
+    .selectFrom('clubs')
+    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
+    .innerJoin('cities', 'cities.id', 'clubs.cityId')
+    .selectAll('clubs')
+    .select([
+      `${getCityNameColumn(actor.language)} as city`,
+      'cities.country',
+      'cities.lat',
+      'cities.lng',
+    ])
+    .where('clubs.id', '=', clubId)
+    .where(isUserVisible(actor.userId))
+    .executeTakeFirstOrThrow(createNotFoundError);
+
+  return {
+    ...club,
+    geo: { lat, lng },
+    logoUrl: createImageUrl(context, actor, club.logoId, 'large'),
+    responseRate: await getResponseRate(context, clubId),
+  };
+}
+
+export async function saveClub(
+  context: AppContext,
+  club: ClubActor,
+  input: ClubInput,
+): Promise<Club> {
+  await getCity(context.database, input.cityId);
+  await context.database.transaction().execute(async (transaction) => {
+    await lockOwnImage(transaction, club.userId, input.logoId, 'logoId');
+    await transaction.updateTable('clubs').set(input).where('id', '=', club.clubId).execute();
+  });
+  return getClub(context, club, club.clubId);
+}

@@ -1,0 +1,104 @@
+import {
+  CLUB_NOTIFICATION_TYPES,
+  MAX_UNREAD_COUNT,
+  type InboxNotification,
+  type MarkNotificationsReadInput,
+  type NotificationQuery,
+  type Page,
+  type UnreadSummary,
+} from '@lucarne/contracts';
+import { expressionBuilder } from 'kysely';
+
+import type { AppContext } from '../../context';
+import { applyFilter, combineFilters } from '../../database/filters';
+import { createPage, isOlderThanCursor } from '../../database/pagination';
+import type { DB } from '../../database/schema.generated';
+import { getCurrentDate } from '../../infrastructure/clock';
+import type { Actor } from '../auth/actor';
+import { isPlayerVisible } from '../players/player-visibility';
+import { isUserVisible } from '../safety/user-visibility';
+
+const eb = expressionBuilder<DB, 'notifications'>();
+
+/** Newest first, joined to the sender's `users` row. A hidden sender hides the notification. */
+function selectVisibleNotifications(context: AppContext, actor: Actor) {
+  const isSenderVisible = eb
+    .case()
+    .when('notifications.senderUserId', 'is', null)
+    .then(true)
+    .when('notifications.type', 'in', CLUB_NOTIFICATION_TYPES)
+    .then(isPlayerVisible(actor, getCurrentDate(context.clock)))
+    .else(isUserVisible(actor.userId))
+    .end();
+
+  return context.database
+    .selectFrom('notifications')
+    .leftJoin('users', 'users.id', 'notifications.senderUserId')
+    .leftJoin('playerProfiles', 'playerProfiles.userId', 'users.id')
+    .where('notifications.userId', '=', actor.userId)
+    .where(isSenderVisible)
+    .orderBy('notifications.createdAt', 'desc')
+    .orderBy('notifications.id', 'desc');
+}
+
+export async function listNotifications(
+  context: AppContext,
+  actor: Actor,
+  query: NotificationQuery,
+): Promise<Page<InboxNotification>> {
+  const rows = await selectVisibleNotifications(context, actor)
+    .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
+    .leftJoin('applications', 'applications.id', 'notifications.applicationId')
+    .leftJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+    .select(({ fn }) => [
+      'notifications.id',
+      'notifications.type',
+      'notifications.applicationId',
+      'notifications.applicationStatus as status',
+      'notifications.connectionId',
+      'notifications.isRead',
+      'notifications.createdAt',
+      'applications.opportunityId',
+      'opportunities.title as opportunityTitle',
+      fn.coalesce('clubs.name', 'users.displayName').as('senderName'),
+    ])
+    .where(
+      combineFilters([
+        applyFilter(query.isRead, (isRead) => eb('notifications.isRead', '=', isRead)),
+        isOlderThanCursor('notifications.createdAt', 'notifications.id', query.cursor),
+      ]),
+    )
+    .limit(query.limit + 1)
+    .execute();
+  return createPage(rows, query.limit, (row) => [row.createdAt, row.id]);
+}
+
+export async function getUnreadSummary(context: AppContext, actor: Actor): Promise<UnreadSummary> {
+  const rows = await selectVisibleNotifications(context, actor)
+    .select('notifications.id')
+    .where('notifications.isRead', '=', false)
+    .limit(MAX_UNREAD_COUNT)
+    .execute();
+  return { unreadCount: rows.length, latestUnreadId: rows[0]?.id ?? null };
+}
+
+export async function markNotificationsRead(
+  context: AppContext,
+  actor: Actor,
+  input: MarkNotificationsReadInput,
+): Promise<UnreadSummary> {
+  await context.database
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', actor.userId)
+    .where('isRead', '=', false)
+    .where(
+      combineFilters([
+        applyFilter(input.notificationId, (id) => eb('id', '=', id)),
+        applyFilter(input.applicationId, (id) => eb('applicationId', '=', id)),
+        applyFilter(input.connectionId, (id) => eb('connectionId', '=', id)),
+      ]),
+    )
+    .execute();
+  return getUnreadSummary(context, actor);
+}

@@ -1,0 +1,56 @@
+import type { CloseOpportunityInput, Opportunity } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { AppError } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
+import type { ClubActor } from '../auth/actor';
+import { notifyActiveApplicants } from './applicant-notifications';
+import { getOpportunity } from './opportunity-detail';
+import { lockOwnOpportunity } from './opportunity-lock';
+import { selectVenueDate } from './venue-date';
+
+/** A closed opportunity can still be cancelled. A repeated request changes nothing. */
+export async function closeOpportunity(
+  context: AppContext,
+  club: ClubActor,
+  opportunityId: string,
+  { cancellationReason }: CloseOpportunityInput,
+): Promise<Opportunity> {
+  await context.database.transaction().execute(async (transaction) => {
+    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+    if (stored.status === 'draft') throw new AppError('opportunity_not_published');
+    if (stored.isCancelled) return;
+
+    const timestamp = getTimestamp(context.clock);
+    const isCancelled = cancellationReason !== null;
+    await transaction
+      .updateTable('opportunities')
+      .set({
+        status: 'closed',
+        closedAt: stored.closedAt ?? timestamp,
+        isCancelled,
+        cancellationReason,
+      })
+      .where('id', '=', opportunityId)
+      .execute();
+
+    if (isCancelled) {
+      await notifyActiveApplicants(transaction, opportunityId, {
+        type: 'opportunity_cancelled',
+        senderUserId: club.userId,
+        createdAt: timestamp,
+      });
+    }
+  });
+  return getOpportunity(context, club, opportunityId);
+}
+
+/** Closes each open opportunity whose event date has ended at the venue. */
+export async function closePastOpportunities(context: AppContext): Promise<void> {
+  await context.database
+    .updateTable('opportunities')
+    .set({ status: 'closed', closedAt: getTimestamp(context.clock) })
+    .where('status', '=', 'open')
+    .where('eventDate', '<', selectVenueDate(context.clock))
+    .execute();
+}

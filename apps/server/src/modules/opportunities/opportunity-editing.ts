@@ -1,0 +1,91 @@
+import type { Opportunity, OpportunityInput } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { AppError } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
+import type { ClubActor } from '../auth/actor';
+import { getCity } from '../cities/cities.service';
+import { notifyActiveApplicants } from './applicant-notifications';
+import { getOpportunity } from './opportunity-detail';
+import { lockOwnOpportunity } from './opportunity-lock';
+import { assertPublishable } from './opportunity-publication';
+
+/** The date, time and venue. Applicants are notified when one of these changes. */
+const SCHEDULE_COLUMNS = [
+  'eventDate',
+  'startTime',
+  'cityId',
+  'lat',
+  'lng',
+  'venueAddress',
+] as const;
+
+async function resolveColumns(database: Database, { geo, ...fields }: OpportunityInput) {
+  const city = fields.cityId === null ? null : await getCity(database, fields.cityId);
+  const coordinates = geo ?? city;
+  return {
+    ...fields,
+    country: city?.country ?? null,
+    timeZone: city?.timeZone ?? null,
+    lat: coordinates?.lat ?? null,
+    lng: coordinates?.lng ?? null,
+  };
+}
+
+export async function createDraft(
+  context: AppContext,
+  club: ClubActor,
+  input: OpportunityInput,
+): Promise<Opportunity> {
+  const columns = await resolveColumns(context.database, input);
+  const { id } = await context.database
+    .insertInto('opportunities')
+    .values({ ...columns, clubId: club.clubId, createdAt: getTimestamp(context.clock) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return getOpportunity(context, club, id);
+}
+
+export async function updateOpportunity(
+  context: AppContext,
+  club: ClubActor,
+  opportunityId: string,
+  input: OpportunityInput,
+): Promise<Opportunity> {
+  await context.database.transaction().execute(async (transaction) => {
+    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+    if (stored.status === 'closed') throw new AppError('opportunity_closed');
+
+    const columns = await resolveColumns(transaction, input);
+    if (stored.status === 'open') {
+      await assertPublishable(transaction, context.clock, columns, stored.deadline);
+    }
+    await transaction
+      .updateTable('opportunities')
+      .set(columns)
+      .where('id', '=', opportunityId)
+      .execute();
+
+    if (SCHEDULE_COLUMNS.some((column) => columns[column] !== stored[column])) {
+      await notifyActiveApplicants(transaction, opportunityId, {
+        type: 'opportunity_changed',
+        senderUserId: club.userId,
+        createdAt: getTimestamp(context.clock),
+      });
+    }
+  });
+  return getOpportunity(context, club, opportunityId);
+}
+
+export async function deleteDraft(
+  context: AppContext,
+  club: ClubActor,
+  opportunityId: string,
+): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+    if (stored.status !== 'draft') throw new AppError('opportunity_already_published');
+    await transaction.deleteFrom('opportunities').where('id', '=', opportunityId).execute();
+  });
+}

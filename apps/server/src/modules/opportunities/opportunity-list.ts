@@ -1,0 +1,56 @@
+import {
+  calendarDateSchema,
+  idSchema,
+  type Geo,
+  type OpportunityQuery,
+  type OpportunitySummary,
+  type Page,
+} from '@lucarne/contracts';
+import { sql, type NotNull } from 'kysely';
+import { z } from 'zod';
+
+import type { AppContext } from '../../context';
+import type { Condition } from '../../database/filters';
+import { createPage, decodeCursor, mapPage } from '../../database/pagination';
+import type { Actor } from '../auth/actor';
+import { resolveOrigin } from '../cities/cities.service';
+import { matchesOpportunityFilters } from './opportunity-filters';
+import {
+  createOpportunitySummary,
+  selectOpportunitySummaries,
+  selectVenueDistanceKm,
+} from './opportunity-summary';
+import { selectVenueDate } from './venue-date';
+
+const cursorSchema = z.tuple([calendarDateSchema, z.coerce.number(), idSchema]);
+
+function isAfterCursor(origin: Geo, cursor: string | undefined): Condition {
+  if (cursor === undefined) return sql.lit(true);
+  const [eventDate, distanceKm, id] = decodeCursor(cursorSchema, cursor);
+  return sql`(opportunities.event_date, ${selectVenueDistanceKm(origin)}, opportunities.id)
+    > (${eventDate}, ${distanceKm}, ${id})`;
+}
+
+/** Open opportunities, by event date and then by distance. */
+export async function listOpportunities(
+  context: AppContext,
+  actor: Actor,
+  query: OpportunityQuery,
+): Promise<Page<OpportunitySummary>> {
+  const origin = await resolveOrigin(context.database, query, actor.cityId);
+  const rows = await selectOpportunitySummaries(context, actor, origin)
+    .where('opportunities.status', '=', 'open')
+    // The closing job can be late.
+    .where('opportunities.eventDate', '>=', selectVenueDate(context.clock))
+    .where(matchesOpportunityFilters(query, origin))
+    .where(isAfterCursor(origin, query.cursor))
+    .orderBy('opportunities.eventDate')
+    .orderBy('distanceKm')
+    .orderBy('opportunities.id')
+    .limit(query.limit + 1)
+    .$narrowType<{ eventDate: NotNull; distanceKm: NotNull }>()
+    .execute();
+
+  const page = createPage(rows, query.limit, (row) => [row.eventDate, row.distanceKm, row.id]);
+  return mapPage(page, (row) => createOpportunitySummary(context, actor, row));
+}

@@ -1,0 +1,60 @@
+import { createPublicationSchema, type Opportunity } from '@lucarne/contracts';
+import { sql } from 'kysely';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { AppError, createNotFoundError, parseInput } from '../../errors';
+import type { Clock } from '../../infrastructure/clock';
+import type { ClubActor } from '../auth/actor';
+import { isUserActive } from '../safety/user-visibility';
+import { getOpportunity } from './opportunity-detail';
+import { lockOwnOpportunity } from './opportunity-lock';
+import { selectVenueDate } from './venue-date';
+
+/** Throws a validation error that names each field of `opportunity` that prevents publication. */
+export async function assertPublishable(
+  database: Database,
+  clock: Clock,
+  opportunity: { timeZone: string | null },
+  publishedDeadline?: string | null,
+): Promise<void> {
+  const { venueDate } = await database
+    .selectNoFrom(selectVenueDate(clock, sql.val(opportunity.timeZone)).as('venueDate'))
+    .executeTakeFirstOrThrow();
+  parseInput(createPublicationSchema(venueDate, publishedDeadline), opportunity);
+}
+
+/** The lock delays an account deletion, which must find every open opportunity to cancel it. */
+async function lockSavedClub(transaction: Database, clubId: string): Promise<void> {
+  const { kind } = await transaction
+    .selectFrom('clubs')
+    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
+    .select('clubs.kind')
+    .where('clubs.id', '=', clubId)
+    .where(isUserActive())
+    .forShare('users')
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (kind === null) throw new AppError('club_incomplete');
+}
+
+/** Publishing an open opportunity changes nothing, so the request can be retried. */
+export async function publishOpportunity(
+  context: AppContext,
+  club: ClubActor,
+  opportunityId: string,
+): Promise<Opportunity> {
+  await context.database.transaction().execute(async (transaction) => {
+    await lockSavedClub(transaction, club.clubId);
+    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+    if (stored.status === 'open') return;
+    if (stored.status === 'closed') throw new AppError('opportunity_closed');
+
+    await assertPublishable(transaction, context.clock, stored);
+    await transaction
+      .updateTable('opportunities')
+      .set({ status: 'open' })
+      .where('id', '=', opportunityId)
+      .execute();
+  });
+  return getOpportunity(context, club, opportunityId);
+}

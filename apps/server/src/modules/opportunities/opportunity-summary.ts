@@ -1,0 +1,87 @@
+import type { Geo, OpportunitySummary } from '@lucarne/contracts';
+import { expressionBuilder, sql, type InferResult, type RawBuilder } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import type { AppContext } from '../../context';
+import type { DB } from '../../database/schema.generated';
+import type { Actor } from '../auth/actor';
+import { getCityNameColumn } from '../cities/cities.service';
+import { selectDistanceKm } from '../cities/distance-sql';
+import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
+import { isUserVisible } from '../safety/user-visibility';
+import { selectVenueDate } from './venue-date';
+
+const eb = expressionBuilder<DB, 'opportunities'>();
+
+/** Rounded to 0.1 km. The rounded value is also the sort key, so a cursor holds it exactly. */
+export function selectVenueDistanceKm(origin: Geo): RawBuilder<number | null> {
+  return sql`round(${selectDistanceKm('opportunities', origin)} * 10) / 10`;
+}
+
+function selectOwnApplication(actor: Actor): RawBuilder<OpportunitySummary['application']> {
+  if (actor.role !== 'player') return sql`null`;
+  return jsonObjectFrom(
+    eb
+      .selectFrom('applications')
+      .select(['applications.id', 'applications.status'])
+      .whereRef('applications.opportunityId', '=', 'opportunities.id')
+      .where('applications.playerProfileId', '=', actor.profileId),
+  );
+}
+
+/** The opportunities of the clubs that `actor` can see. The caller excludes other clubs' drafts. */
+export function selectOpportunitySummaries(context: AppContext, actor: Actor, origin: Geo) {
+  const isDeadlinePassed = eb('opportunities.deadline', '<', selectVenueDate(context.clock));
+  return context.database
+    .selectFrom('opportunities')
+    .innerJoin('clubs', 'clubs.id', 'opportunities.clubId')
+    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
+    .select([
+      'opportunities.id',
+      'opportunities.title',
+      'opportunities.type',
+      'opportunities.status',
+      'opportunities.isCancelled',
+      'opportunities.positions',
+      'opportunities.levels',
+      'opportunities.genderCategory',
+      'opportunities.minAge',
+      'opportunities.maxAge',
+      'opportunities.eventDate',
+      'opportunities.startTime',
+      'opportunities.deadline',
+      'opportunities.places',
+      'opportunities.country',
+      'opportunities.cityId',
+      'opportunities.lat',
+      'opportunities.lng',
+      'opportunities.createdAt',
+      eb.fn.coalesce(isDeadlinePassed, eb.lit(false)).$castTo<boolean>().as('isDeadlinePassed'),
+      eb
+        .selectFrom('cities')
+        .select(`${getCityNameColumn(actor.language)} as name`)
+        .whereRef('cities.id', '=', 'opportunities.cityId')
+        .as('city'),
+      selectVenueDistanceKm(origin).as('distanceKm'),
+      selectClubSummary().as('club'),
+      selectOwnApplication(actor).as('application'),
+    ])
+    .where(isUserVisible(actor.userId));
+}
+
+export type OpportunitySummaryRow = InferResult<
+  ReturnType<typeof selectOpportunitySummaries>
+>[number];
+
+export function createOpportunitySummary(
+  context: AppContext,
+  actor: Actor,
+  { club, lat, lng, ...opportunity }: OpportunitySummaryRow,
+): OpportunitySummary {
+  return {
+    ...opportunity,
+    clubId: club.id,
+    club: createClubSummary(context, actor, club),
+    geo: lat === null || lng === null ? null : { lat, lng },
+  };
+}
