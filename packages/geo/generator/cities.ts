@@ -1,4 +1,5 @@
 import type { City } from '../src/cities';
+import { normalizeSearchText } from '../src/search-text';
 import { createAliases } from './aliases';
 import { AFRICA_COUNTRY_CODES, EUROPE_COUNTRY_CODES } from './countries';
 import { getFrenchName, getRegionName } from './display-names';
@@ -58,6 +59,7 @@ function isIncluded({ country, featureCode, name, population }: GeoNamesRecord):
 
 function createCity(record: GeoNamesRecord, hasHomonymInRegion: boolean): City {
   const frenchName = getFrenchName(record);
+  const displayNames = frenchName ? [record.name, frenchName] : [record.name];
   return {
     id: record.id,
     name: record.name,
@@ -68,6 +70,7 @@ function createCity(record: GeoNamesRecord, hasHomonymInRegion: boolean): City {
     lng: record.lng,
     population: record.population,
     timeZone: record.timeZone,
-    aliases: createAliases(record, frenchName ? [record.name, frenchName] : [record.name]),
+    searchNames: displayNames.map(normalizeSearchText),
+    aliases: createAliases(record, displayNames),
   };
 }

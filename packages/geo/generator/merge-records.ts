@@ -9,23 +9,24 @@ const SAME_POINT_RADIUS_KM = 0.05;
 const MIN_SYNTHETIC_ID = 1_000_000_000;
 const SYNTHETIC_ID_COUNT = 1_000_000_000;
 
-/** Applies the renamed and added towns of `recentRecords` to `records`, both of one country. */
+/** Applies the names, divisions and new towns of `recentRecords` to `records`, both of one country. */
 export function mergeRecords(
   records: GeoNamesRecord[],
   recentRecords: RecentRecord[],
 ): GeoNamesRecord[] {
   const recordsById = new Map(records.map((record) => [record.id, record]));
+  const recentNames = new Set(recentRecords.map(({ name }) => name));
   const addedRecords: GeoNamesRecord[] = [];
   for (const recent of recentRecords) {
     const neighbors = findRecordsWithin(records, recent, SAME_NAME_RADIUS_KM);
-    if (neighbors.some((record) => record.name === recent.name)) continue;
-
-    const [renamed] = findRecordsWithin(neighbors, recent, SAME_POINT_RADIUS_KM).filter(
-      (record) => !recentRecords.some(({ name }) => name === record.name),
-    );
-    if (renamed) {
-      const alternateNames = [renamed.name, ...renamed.alternateNames];
-      recordsById.set(renamed.id, { ...renamed, name: recent.name, alternateNames });
+    const samePointRecords = findRecordsWithin(neighbors, recent, SAME_POINT_RADIUS_KM);
+    const previous = neighbors.some(({ name }) => name === recent.name)
+      ? samePointRecords.find(({ name }) => name === recent.name)
+      : samePointRecords.find(({ name }) => !recentNames.has(name));
+    if (previous) {
+      const alternateNames = [previous.name, ...previous.alternateNames];
+      const { name, admin1, admin2 } = recent;
+      recordsById.set(previous.id, { ...previous, name, admin1, admin2, alternateNames });
     } else if (!neighbors.some((record) => hasName(record, recent.name))) {
       addedRecords.push(createSyntheticRecord(recent, records));
     }

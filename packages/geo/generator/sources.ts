@@ -21,8 +21,12 @@ export type GeoNamesRecord = RecentRecord & {
   timeZone: string;
 };
 
+export function getSourceUrl(path: string): URL {
+  return new URL(`node_modules/${path}`, import.meta.url);
+}
+
 export function readSourceText(path: string): string {
-  return readFileSync(new URL(`node_modules/${path}`, import.meta.url), 'utf8');
+  return readFileSync(getSourceUrl(path), 'utf8');
 }
 
 export function readSourceJson<Content>(path: string): Content {

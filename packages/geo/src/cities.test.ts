@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { getCityName, parseCities, serializeCities } from './cities';
 
 const LONDON_ROW =
-  '2643743\tLondon\tLondres\tEngland\tGB\t51.5\t-0.12\t8961989\tEurope/London\tlondra,londyn';
-const MBOUR_ROW = '1000000001\tMbour\t\t\tSN\t14.42\t-16.96\t0\tAfrica/Dakar\t';
+  '2643743\tLondon\tLondres\tEngland\tGB\t51.5\t-0.12\t8961989\tEurope/London\tlondon,londres\tlondra,londyn';
+const MBOUR_ROW = '1000000001\tMbour\t\t\tSN\t14.42\t-16.96\t0\tAfrica/Dakar\tmbour\t';
 
 describe('parseCities', () => {
   it('maps each column to its field', () => {
@@ -19,6 +19,7 @@ describe('parseCities', () => {
         lng: -0.12,
         population: 8961989,
         timeZone: 'Europe/London',
+        searchNames: ['london', 'londres'],
         aliases: ['londra', 'londyn'],
       },
     ]);
@@ -36,7 +37,7 @@ describe('parseCities', () => {
 
   it('names the row that is truncated', () => {
     expect(() => parseCities(`${LONDON_ROW}\n2996944\tLyon`)).toThrow(
-      'City row 2 has 2 columns, expected 10',
+      'City row 2 has 2 columns, expected 11',
     );
   });
 
@@ -48,6 +49,7 @@ describe('parseCities', () => {
 
   it('inverts serializeCities', () => {
     const text = fc.string({ unit: 'grapheme', minLength: 1 });
+    const listItem = text.filter((item) => !item.includes(','));
     const degrees = fc.integer({ min: -9_000_000, max: 9_000_000 }).map((value) => value / 100_000);
     const city = fc.record({
       id: fc.nat(),
@@ -59,7 +61,8 @@ describe('parseCities', () => {
       lng: degrees,
       population: fc.nat(),
       timeZone: text,
-      aliases: fc.array(text.filter((alias) => !alias.includes(','))),
+      searchNames: fc.array(listItem, { minLength: 1 }),
+      aliases: fc.array(listItem),
     });
 
     fc.assert(

@@ -12,7 +12,9 @@ export type City = {
   population: number;
   /** IANA identifier. */
   timeZone: string;
-  /** Other spellings, as normalizeSearchText returns them. For matching, not for display. */
+  /** `name` and `frenchName` after normalizeSearchText, which is slow for a whole list on Hermes. */
+  searchNames: string[];
+  /** Other spellings, also normalised. */
   aliases: string[];
 };
 
@@ -26,10 +28,11 @@ type CityRow = [
   lng: string,
   population: string,
   timeZone: string,
+  searchNames: string,
   aliases: string,
 ];
 
-const COLUMN_COUNT: CityRow['length'] = 10;
+const COLUMN_COUNT: CityRow['length'] = 11;
 
 /** Parses the content of a `data/cities/*.tsv` file. Throws on a malformed row. */
 export function parseCities(text: string): City[] {
@@ -58,8 +61,19 @@ function parseCity(line: string, rowNumber: number): City {
       `City row ${rowNumber} has ${columns.length} columns, expected ${COLUMN_COUNT}`,
     );
   }
-  const [id, name, frenchName, region, country, lat, lng, population, timeZone, aliases] =
-    columns as CityRow;
+  const [
+    id,
+    name,
+    frenchName,
+    region,
+    country,
+    lat,
+    lng,
+    population,
+    timeZone,
+    searchNames,
+    aliases,
+  ] = columns as CityRow;
   return {
     id: parseNumber(id, 'id', rowNumber),
     name,
@@ -70,6 +84,7 @@ function parseCity(line: string, rowNumber: number): City {
     lng: parseNumber(lng, 'lng', rowNumber),
     population: parseNumber(population, 'population', rowNumber),
     timeZone,
+    searchNames: searchNames.split(','),
     aliases: aliases ? aliases.split(',') : [],
   };
 }
@@ -93,6 +108,7 @@ function createCityRow(city: City): CityRow {
     String(city.lng),
     String(city.population),
     city.timeZone,
+    city.searchNames.join(','),
     city.aliases.join(','),
   ];
 }

@@ -1,6 +1,5 @@
 import type { City } from './cities';
 import { createIndexEntry, searchIndex, type IndexEntry } from './name-index';
-import { normalizeSearchText } from './search-text';
 
 const MAX_RESULT_COUNT = 50;
 
@@ -19,8 +18,5 @@ export function searchCities(cities: readonly City[], query: string): City[] {
 function createCityIndex(cities: readonly City[]): IndexEntry<City>[] {
   return [...cities]
     .sort((first, second) => second.population - first.population)
-    .map((city) => {
-      const names = city.frenchName ? [city.name, city.frenchName] : [city.name];
-      return createIndexEntry(city, names.map(normalizeSearchText), city.aliases);
-    });
+    .map((city) => createIndexEntry(city, city.searchNames, city.aliases));
 }
