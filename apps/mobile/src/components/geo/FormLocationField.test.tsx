@@ -1,0 +1,105 @@
+import { createAccountInputSchema } from '@lucarne/contracts';
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { useZodForm } from '@/components/form/useZodForm';
+import { Button } from '@/components/ui/Button';
+import { DeviceProvider } from '@/device/DeviceContext';
+
+import { readCityAsset } from '../../../testing/cityAssets';
+import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { FormLocationField } from './FormLocationField';
+
+const LYON = { country: 'FR', city: 'Lyon', cityId: 2996944 };
+const DAKAR = { country: 'SN', city: 'Dakar', cityId: 2253354 };
+const TOUBA_ID = 2244322;
+
+interface TestFormProps {
+  initialLocation?: typeof LYON;
+  onSubmit: (values: object) => void;
+}
+
+function TestForm({ initialLocation, onSubmit }: TestFormProps) {
+  const form = useZodForm(createAccountInputSchema.pick({ cityId: true }), {
+    defaultValues: { cityId: initialLocation?.cityId },
+  });
+  return (
+    <>
+      <FormLocationField control={form.control} name="cityId" initialLocation={initialLocation} />
+      <Button label="Save" onPress={form.handleSubmit((values) => onSubmit(values))} />
+      <Button label="Reset" onPress={() => form.reset()} />
+      <Button label="Set value" onPress={() => form.setValue('cityId', TOUBA_ID)} />
+    </>
+  );
+}
+
+function renderForm(initialLocation?: typeof LYON) {
+  const readText = jest.fn().mockResolvedValue(readCityAsset('SN'));
+  const onSubmit = jest.fn();
+  render(
+    <DeviceProvider device={{ ...createFakeAdapters(), assets: { readText } }}>
+      <TestForm initialLocation={initialLocation} onSubmit={onSubmit} />
+    </DeviceProvider>,
+  );
+  return { readText, onSubmit };
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function selectOption(fieldName: RegExp, optionName: string) {
+  await pressButton(fieldName);
+  await userEvent.paste(screen.getByRole('searchbox'), optionName);
+  await userEvent.press(await screen.findByText(optionName));
+}
+
+it('shows the initial location without reading a city file', () => {
+  const { readText } = renderForm(LYON);
+
+  expect(screen.getByLabelText('Country: France')).toBeOnTheScreen();
+  expect(screen.getByLabelText('City: Lyon')).toBeOnTheScreen();
+  expect(readText).not.toHaveBeenCalled();
+});
+
+it('disables the city until a country is selected', () => {
+  renderForm();
+
+  expect(screen.getByRole('button', { name: 'City' })).toBeDisabled();
+});
+
+it('submits the ID of the selected city', async () => {
+  const { onSubmit } = renderForm();
+
+  await selectOption(/^Country/, 'Senegal');
+  await selectOption(/^City/, 'Touba');
+  await pressButton('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith({ cityId: TOUBA_ID });
+});
+
+it('requires a new city after a change of country', async () => {
+  const { onSubmit } = renderForm(LYON);
+
+  await selectOption(/^Country/, 'Senegal');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('This field is required.');
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it('restores the initial country when the form is reset', async () => {
+  renderForm(LYON);
+
+  await selectOption(/^Country/, 'Senegal');
+  await pressButton('Reset');
+
+  expect(screen.getByLabelText('Country: France')).toBeOnTheScreen();
+});
+
+it('names a city that the form sets by ID', async () => {
+  renderForm(DAKAR);
+
+  await pressButton('Set value');
+
+  expect(await screen.findByLabelText('City: Touba')).toBeOnTheScreen();
+});

@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface PickerListProps<Item> {
+  searchLabel: string;
+  autoFocus: boolean;
+  /** Runs again whenever its identity changes, so memoize it. */
+  searchItems: (query: string) => Item[];
+  renderRow: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  /** Controls under the search field. */
+  toolbar?: ReactNode;
+  /** Shown after the last row. */
+  listFooter?: ReactElement;
+  /** Actions pinned under the list. */
+  footer?: ReactNode;
+}
+
+/** The body of a full-screen picker: a search field above its results, clear of the keyboard. */
+export function PickerList<Item>({
+  searchLabel,
+  autoFocus,
+  searchItems,
+  renderRow,
+  emptyState,
+  toolbar,
+  listFooter,
+  footer,
+}: PickerListProps<Item>) {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The keyboard covers the bottom inset that Screen reserves.
+  const keyboardPadding = Math.max(keyboardHeight - insets.bottom, 0);
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const items = useMemo(() => searchItems(deferredQuery), [searchItems, deferredQuery]);
+
+  function changeQuery(nextQuery: string) {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View className="flex-1" style={{ paddingBottom: keyboardPadding }}>
+      <Screen footer={footer}>
+        <View className="gap-3 border-b border-border px-4 py-3">
+          <SearchField
+            label={searchLabel}
+            value={query}
+            autoFocus={autoFocus}
+            maxLength={MAX_QUERY_LENGTH}
+            onChangeText={changeQuery}
+          />
+          {toolbar}
+        </View>
+        {/* Rows are stateless, so they are keyed by index and new results update them in place. */}
+        <FlashList
+          ref={listRef}
+          data={items}
+          renderItem={({ item }) => renderRow(item)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={items.length > 0 ? listFooter : null}
+        />
+      </Screen>
+    </View>
+  );
+}
