@@ -6,8 +6,8 @@ export interface Point {
   y: number;
 }
 
-// Zoom 10 is close to the phone's initial view.
-export const WORLD_SIZE_PX = 256 * 2 ** 10;
+// Zoom 8 is close to the phone's initial view.
+export const WORLD_SIZE_PX = 256 * 2 ** 8;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

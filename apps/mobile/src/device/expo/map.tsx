@@ -6,10 +6,13 @@ import MapView, { type LatLng, Marker, UrlTile } from 'react-native-maps';
 
 import { useThemeColors } from '@/theme/ThemeProvider';
 
-import { INITIAL_SPAN_DEGREES, MAX_TILE_ZOOM } from '../mapSettings';
+import { MAX_TILE_ZOOM } from '../mapSettings';
 import { TownLabel } from '../TownLabel';
 import type { MapAdapter, MapViewProps } from '../types/map';
 import { getTileUrlTemplate, prepareTiles } from './mapTiles';
+
+// About 170 km. Closer than that, the enlarged tiles are visibly blurred.
+const INITIAL_SPAN_DEGREES = 1.5;
 
 // The zoom is limited because the library draws nothing more than 8 levels above MAX_TILE_ZOOM.
 // mapType "none" hides Google's map; on iOS shouldReplaceMapContent hides Apple's.

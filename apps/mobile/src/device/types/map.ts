@@ -8,10 +8,10 @@ export interface MapTown extends Coordinates {
 
 export interface MapViewProps {
   accessibilityLabel: string;
-  /** Read at mount only; change the `key` to centre the map again. */
+  /** The centre of a view about 170 km high. Read at mount only: change the `key` to apply it. */
   initialCenter: Coordinates;
   pin: Coordinates | null;
-  /** The tiles have no text, so these are the only labels. Pass a few dozen at most. */
+  /** The tiles have no text, so these are the only labels. Close towns overlap: space them out. */
   towns: MapTown[];
   /** Called for a tap on the map or a drag of the pin. Without it the map is a still picture. */
   onPinChange?: (pin: Coordinates) => void;
