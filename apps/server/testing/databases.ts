@@ -14,10 +14,13 @@ export interface TemporaryDatabase {
 }
 
 export function getDatabaseUrl(): string {
-  if (!process.env.DATABASE_URL) {
-    throw new StartupError('DATABASE_URL must be set to the address of a PostgreSQL server.');
+  const databaseUrl = process.env.DATABASE_URL ?? '';
+  if (!databaseUrl.startsWith('postgres') || !URL.canParse(databaseUrl)) {
+    throw new StartupError(
+      'Set DATABASE_URL to the address of a PostgreSQL server, such as postgres://user:password@localhost/lucarne.',
+    );
   }
-  return process.env.DATABASE_URL;
+  return databaseUrl;
 }
 
 /** The URL of another database on the `DATABASE_URL` server. */

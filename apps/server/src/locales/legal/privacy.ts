@@ -1,0 +1,100 @@
+import type { LegalDocument } from './legal-document';
+
+export const PRIVACY_POLICY: LegalDocument = {
+  en: {
+    title: 'Privacy policy',
+    summary:
+      'We use your data only to run Lucarne and keep it safe. We do not sell it, show advertising or use trackers.',
+    sections: [
+      {
+        heading: 'What we keep',
+        items: [
+          'Your account: email, a one-way fingerprint of your password, role, name, city and language.',
+          'Your profile. For a player: birth date, nationality, physical and football details, career, photo, videos and, under 16, the guardian’s name and the time of consent.',
+          'Your activity: opportunities, applications, shortlists, contacts, messages, notifications, blocks and reports.',
+          'A short-lived fingerprint of your IP address when you send a form, to limit abuse. Our forms use one cookie, for security only.',
+        ],
+      },
+      {
+        heading: 'Your location',
+        paragraphs: [
+          'We store your city, never your position. If you allow location, a rounded position is used for a nearby search and is not saved. We remove location and other hidden details from photos and videos.',
+        ],
+      },
+      {
+        heading: 'Who sees what',
+        items: [
+          'A public player profile is visible to scouts, clubs and agents, and to anyone who has its share link. You can replace that link.',
+          'A hidden profile is visible only to clubs you have applied to, unless you withdraw.',
+          'Others see your age and birth year, never your birth date, email or guardian’s name.',
+          'Club, scout and agent profiles are visible to signed-in users.',
+          'A message is shown only to the two people in the conversation, and to us if it is reported. Messages are not end-to-end encrypted.',
+          'We give data to the authorities when the law requires it.',
+        ],
+      },
+      {
+        heading: 'How long we keep it',
+        paragraphs: [
+          'We keep your data until you delete it or your account. A deleted account disappears at once, and its records and files are erased within 30 days. We cannot recall a CV that someone has already downloaded.',
+          'Two things remain. A report, with its copy of the reported text, is kept for 12 months, even after the account is deleted. Applicants to a deleted club keep the title and date of the opportunity.',
+        ],
+      },
+      {
+        heading: 'Your rights',
+        paragraphs: [
+          'We process your data to provide the service you asked for, in our legitimate interest in keeping it safe, and, under 16, with a guardian’s consent, which can be withdrawn at any time.',
+          'In the app you can correct your details, export your data (the file is available to you alone for 7 days) and delete your account. You can also ask us to restrict or stop using your data, and complain to your country’s data protection authority.',
+        ],
+      },
+    ],
+    contact: 'To use these rights, for yourself or your child, write to us.',
+  },
+  fr: {
+    title: 'Politique de confidentialité',
+    summary:
+      'Nous utilisons vos données uniquement pour faire fonctionner Lucarne et en assurer la sécurité. Nous ne les vendons pas, et n’utilisons ni publicité ni traceurs.',
+    sections: [
+      {
+        heading: 'Ce que nous conservons',
+        items: [
+          'Votre compte : adresse e-mail, empreinte irréversible du mot de passe, rôle, nom, ville et langue.',
+          'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du responsable légal et la date de son accord.',
+          'Votre activité : opportunités, candidatures, listes, contacts, messages, notifications, blocages et signalements.',
+          'Une empreinte temporaire de votre adresse IP à l’envoi d’un formulaire, pour limiter les abus. Nos formulaires utilisent un seul cookie, à des fins de sécurité.',
+        ],
+      },
+      {
+        heading: 'Votre position',
+        paragraphs: [
+          'Nous enregistrons votre ville, jamais votre position. Si vous autorisez la localisation, une position arrondie sert à la recherche à proximité, sans être conservée. Nous retirons des photos et des vidéos le lieu de prise de vue et les autres informations cachées.',
+        ],
+      },
+      {
+        heading: 'Qui voit quoi',
+        items: [
+          'Un profil de joueur public est visible des recruteurs, des clubs et des agents, et de toute personne qui a son lien de partage. Vous pouvez remplacer ce lien.',
+          'Un profil masqué n’est visible que des clubs auprès desquels vous avez postulé, sauf si vous retirez votre candidature.',
+          'Les autres voient votre âge et votre année de naissance, jamais votre date de naissance, votre adresse e-mail ni le nom de votre responsable légal.',
+          'Les profils des clubs, des recruteurs et des agents sont visibles des utilisateurs connectés.',
+          'Un message n’est montré qu’aux deux personnes de la conversation, et à nous s’il est signalé. Les messages ne sont pas chiffrés de bout en bout.',
+          'Nous transmettons des données aux autorités lorsque la loi l’exige.',
+        ],
+      },
+      {
+        heading: 'Durée de conservation',
+        paragraphs: [
+          'Nous conservons vos données jusqu’à leur suppression ou celle de votre compte. Un compte supprimé disparaît aussitôt, et ses données et fichiers sont effacés sous 30 jours. Nous ne pouvons pas reprendre un CV déjà téléchargé.',
+          'Deux éléments subsistent. Un signalement, avec sa copie du texte signalé, est conservé 12 mois, même après la suppression du compte. Les candidats d’un club supprimé gardent le titre et la date de l’opportunité.',
+        ],
+      },
+      {
+        heading: 'Vos droits',
+        paragraphs: [
+          'Nous traitons vos données pour fournir le service demandé, dans notre intérêt légitime à en assurer la sécurité et, avant 16 ans, avec l’accord d’un responsable légal, qui peut être retiré à tout moment.',
+          'Dans l’application, vous pouvez corriger vos informations, exporter vos données (le fichier n’est accessible qu’à vous, pendant 7 jours) et supprimer votre compte. Vous pouvez aussi demander la limitation du traitement, vous y opposer, et saisir l’autorité de protection des données de votre pays.',
+        ],
+      },
+    ],
+    contact: 'Pour exercer ces droits, pour vous ou votre enfant, écrivez-nous.',
+  },
+};
