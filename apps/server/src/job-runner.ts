@@ -14,8 +14,6 @@ import {
 } from './modules/personal-data/personal-data.jobs';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
 
-const CONCURRENT_JOB_COUNT = 2;
-
 const CRONTAB = [
   ...AUTH_CRONTAB,
   ...MEDIA_CRONTAB,
@@ -34,13 +32,33 @@ export function createTaskList(context: AppContext): TaskList {
   };
 }
 
-export function startJobRunner(context: AppContext): Promise<Runner> {
-  return run({
-    connectionString: context.config.databaseUrl,
-    concurrency: CONCURRENT_JOB_COUNT,
-    taskList: createTaskList(context),
-    crontab: CRONTAB.join('\n'),
-    logger: createWorkerLogger(context.logger),
-    noHandleSignals: true,
-  });
+/**
+ * Encoding takes minutes, so each resolution has its own job slots. A 360p encode then never delays
+ * a video from becoming ready, and no encode delays the other jobs.
+ */
+export async function startJobRunner(
+  context: AppContext,
+): Promise<Pick<Runner, 'promise' | 'stop'>> {
+  const { create_720p_rendition, create_360p_rendition, ...otherTasks } = createTaskList(context);
+  const runnerOptions = [
+    { taskList: otherTasks, concurrency: 2, crontab: CRONTAB.join('\n') },
+    { taskList: { create_720p_rendition }, concurrency: 2, parsedCronItems: [] },
+    { taskList: { create_360p_rendition }, concurrency: 1, parsedCronItems: [] },
+  ];
+  const runners = await Promise.all(
+    runnerOptions.map((options) =>
+      run({
+        ...options,
+        connectionString: context.config.databaseUrl,
+        logger: createWorkerLogger(context.logger),
+        noHandleSignals: true,
+      }),
+    ),
+  );
+  return {
+    promise: Promise.race(runners.map((runner) => runner.promise)),
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+    },
+  };
 }

@@ -31,6 +31,16 @@ export const videoDetailsInputSchema = z.object({
 });
 export type VideoDetailsInput = z.output<typeof videoDetailsInputSchema>;
 
+/** An omitted field keeps its value, so `unwrap` removes the null defaults. */
+export const updateVideoInputSchema = videoDetailsInputSchema
+  .extend({
+    shirtNumber: videoDetailsInputSchema.shape.shirtNumber.unwrap(),
+    description: videoDetailsInputSchema.shape.description.unwrap(),
+    matchDate: videoDetailsInputSchema.shape.matchDate.unwrap(),
+  })
+  .partial();
+export type UpdateVideoInput = z.output<typeof updateVideoInputSchema>;
+
 /** The size and duration limits have their own error codes: see `findVideoLimitViolation`. */
 export const createVideoInputSchema = videoDetailsInputSchema.extend({
   id: idSchema,

@@ -1,9 +1,38 @@
-import type { TaskList } from 'graphile-worker';
+import type { Resolution } from '@lucarne/contracts';
+import type { Task, TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
+import { cleanUpVideos, recoverRenditionJobs } from './video-maintenance';
+import { createRendition } from './video-processing';
 
-export const VIDEO_CRONTAB: string[] = [];
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker reads payload types from this namespace.
+  namespace GraphileWorker {
+    interface Tasks {
+      create_720p_rendition: { videoId: string };
+      create_360p_rendition: { videoId: string };
+    }
+  }
+}
 
-export function createVideoTasks(_context: AppContext): TaskList {
-  return {};
+export const VIDEO_CRONTAB = [
+  '* * * * * recover_rendition_jobs ?max=1',
+  '40 * * * * clean_up_videos ?max=1',
+];
+
+function createRenditionTask(
+  context: AppContext,
+  resolution: Resolution,
+): Task<`create_${Resolution}_rendition`> {
+  return ({ videoId }, { abortSignal }) =>
+    createRendition(context, videoId, resolution, abortSignal);
+}
+
+export function createVideoTasks(context: AppContext): TaskList {
+  return {
+    create_720p_rendition: createRenditionTask(context, '720p'),
+    create_360p_rendition: createRenditionTask(context, '360p'),
+    recover_rendition_jobs: () => recoverRenditionJobs(context),
+    clean_up_videos: () => cleanUpVideos(context),
+  };
 }

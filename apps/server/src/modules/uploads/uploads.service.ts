@@ -1,0 +1,141 @@
+import { createWriteStream } from 'node:fs';
+import { appendFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import type { UploadState } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { AppError } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
+import { addRenditionJob } from '../videos/rendition-queue';
+import { flushToDisk, ORIGINAL_FILE_NAME } from '../videos/video-files';
+import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from '../videos/video-lease';
+import type { ByteRange } from './content-range';
+import { readBody, skipBytes } from './request-body';
+import { getUploadState, UPLOAD_LIFETIME_MS } from './upload-access';
+
+/**
+ * A long request commits its offset at this interval, which bounds what a crash makes the phone
+ * send again. It is shorter than a lease, so a request that has lost its lease writes no more.
+ */
+export const CHECKPOINT_INTERVAL_MS = 2000;
+
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+export interface Chunk {
+  range: ByteRange;
+  body: Readable;
+}
+
+function getOriginalPath(context: AppContext, lease: VideoLease): string {
+  return context.fileStore.getPath('videos', lease.video.id, ORIGINAL_FILE_NAME);
+}
+
+/** Creates the file if it is missing, and returns the offset of the next byte to write. */
+async function prepareFile(context: AppContext, lease: VideoLease): Promise<number> {
+  const filePath = getOriginalPath(context, lease);
+  await context.fileStore.createDirectory('videos', lease.video.id);
+  await appendFile(filePath, '');
+
+  // After a restore from backup, the file can be shorter than the database says.
+  const offset = Math.min(lease.video.uploadOffset, (await stat(filePath)).size);
+  if (offset < lease.video.uploadOffset) await lease.updateVideo({ uploadOffset: offset });
+  if (offset === 0) {
+    const videoDirectory = path.dirname(filePath);
+    await flushToDisk(videoDirectory);
+    await flushToDisk(path.dirname(videoDirectory));
+  }
+  return offset;
+}
+
+function createProgress(context: AppContext, uploadOffset: number) {
+  return { uploadOffset, uploadExpiresAt: getTimestamp(context.clock, UPLOAD_LIFETIME_MS) };
+}
+
+/** Returns the new offset, once every byte before it is on disk. */
+async function writeBuffers(
+  context: AppContext,
+  lease: VideoLease,
+  buffers: AsyncIterable<Buffer>,
+  start: number,
+): Promise<number> {
+  const filePath = getOriginalPath(context, lease);
+  const output = createWriteStream(filePath, {
+    flags: 'r+',
+    start,
+    highWaterMark: WRITE_BUFFER_BYTES,
+  });
+
+  async function flushOutput(): Promise<number> {
+    const offset = start + output.bytesWritten;
+    await flushToDisk(filePath);
+    return offset;
+  }
+
+  async function* addCheckpoints() {
+    let checkpointTimeMs = context.clock.getTime().getTime();
+    for await (const buffer of buffers) {
+      const timeMs = context.clock.getTime().getTime();
+      if (timeMs - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS) {
+        await lease.updateVideo(createProgress(context, await flushOutput()));
+        checkpointTimeMs = timeMs;
+      }
+      yield buffer;
+    }
+  }
+
+  await pipeline(addCheckpoints, output);
+  return flushOutput();
+}
+
+async function commitOffset(context: AppContext, lease: VideoLease, offset: number): Promise<void> {
+  const progress = createProgress(context, offset);
+  if (offset < lease.video.sizeBytes)
+    return lease.updateVideoAndRelease(context.database, progress);
+
+  await context.database.transaction().execute(async (transaction) => {
+    await lease.updateVideoAndRelease(transaction, {
+      ...progress,
+      status: 'processing',
+      pendingResolution: '720p',
+    });
+    await addRenditionJob(context, transaction, lease.video.id, '720p');
+  });
+}
+
+async function appendChunk(context: AppContext, lease: VideoLease, chunk: Chunk): Promise<number> {
+  // A concurrent request can complete the upload just before this one acquires the lease.
+  if (lease.video.status !== 'uploading') throw new LeaseUnavailableError(lease.video.id);
+
+  const offset = await prepareFile(context, lease);
+  if (chunk.range.start > offset) throw new AppError('upload_offset_mismatch', { offset });
+
+  const newBytes = skipBytes(readBody(chunk.body), offset - chunk.range.start);
+  const newOffset = await writeBuffers(context, lease, newBytes, offset);
+  await commitOffset(context, lease, newOffset);
+  return newOffset;
+}
+
+export async function receiveChunk(
+  context: AppContext,
+  videoId: string,
+  uploadToken: string,
+  chunk: Chunk,
+): Promise<UploadState> {
+  const state = await getUploadState(context, videoId, uploadToken);
+  if (chunk.range.totalBytes !== state.sizeBytes) throw new AppError('upload_range_invalid');
+  if (chunk.range.end <= state.offset) return state;
+
+  try {
+    const offset = await runWithVideoLease(context, videoId, (lease) =>
+      appendChunk(context, lease, chunk),
+    );
+    return { ...state, offset };
+  } catch (error) {
+    if (!(error instanceof LeaseUnavailableError)) throw error;
+    // Reading the state again throws `not_found` when a deletion is the cause.
+    throw new AppError('upload_locked', await getUploadState(context, videoId, uploadToken));
+  }
+}

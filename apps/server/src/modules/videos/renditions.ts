@@ -1,0 +1,100 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import {
+  findVideoLimitViolation,
+  type Resolution,
+  type VideoFailureCode,
+} from '@lucarne/contracts';
+
+import {
+  isInputRejected,
+  MAX_FRAME_PIXEL_COUNT,
+  runProgram,
+  type FfmpegConfig,
+  type ProgramOptions,
+} from '../../infrastructure/ffmpeg';
+import {
+  createEncodeArguments,
+  createRemuxArguments,
+  createThumbnailArguments,
+  isRemuxable,
+} from './ffmpeg-arguments';
+import { getRenditionFileName, THUMBNAIL_FILE_NAME } from './video-files';
+import { probeVideoFile, type VideoFile } from './video-probe';
+
+/** The file itself is the cause, so another attempt would fail in the same way. */
+export class InvalidVideoError extends Error {
+  constructor(readonly failureCode: VideoFailureCode) {
+    super(`The video is refused with failureCode ${failureCode}`);
+  }
+}
+
+export interface RenditionRequest extends ProgramOptions {
+  config: FfmpegConfig;
+  resolution: Resolution;
+  inputPath: string;
+  outputDirectory: string;
+}
+
+async function probeAndValidate(request: RenditionRequest, filePath: string): Promise<VideoFile> {
+  const file = await probeVideoFile(request.config, filePath, request).catch((error: unknown) => {
+    if (!isInputRejected(error)) throw error;
+    // A camera writes the moov box last, so a truncated recording has none.
+    const isTruncated = error.stderr.includes('moov atom not found');
+    throw new InvalidVideoError(isTruncated ? 'file_corrupted' : 'format_unsupported');
+  });
+  if (file === null || file.video.width * file.video.height > MAX_FRAME_PIXEL_COUNT) {
+    throw new InvalidVideoError('format_unsupported');
+  }
+  if (findVideoLimitViolation(file) === 'video_too_long') {
+    throw new InvalidVideoError('duration_exceeded');
+  }
+  return file;
+}
+
+async function runFfmpeg(
+  request: RenditionRequest,
+  ffmpegArguments: string[],
+  outputFileName: string,
+): Promise<string> {
+  const outputPath = path.join(request.outputDirectory, outputFileName);
+  await runProgram(
+    request.config.ffmpegPath,
+    ['-nostdin', '-y', ...ffmpegArguments, outputPath],
+    request,
+  );
+  return outputPath;
+}
+
+async function remuxOrEncode(request: RenditionRequest, input: VideoFile): Promise<string> {
+  const fileName = getRenditionFileName(request.resolution);
+  if (request.resolution === '720p' && isRemuxable(input)) {
+    try {
+      return await runFfmpeg(request, createRemuxArguments(input), fileName);
+    } catch (error) {
+      // A remux fails on non-monotonic timestamps, which an encode replaces.
+      if (!isInputRejected(error)) throw error;
+    }
+  }
+  return runFfmpeg(request, createEncodeArguments(input, request.resolution), fileName);
+}
+
+/** The output is validated too, because its duration is measured and the input's is declared. */
+export async function writeRendition(request: RenditionRequest): Promise<VideoFile> {
+  const input = await probeAndValidate(request, request.inputPath);
+  return probeAndValidate(request, await remuxOrEncode(request, input));
+}
+
+export async function writeThumbnail(
+  request: RenditionRequest,
+  rendition: VideoFile,
+): Promise<void> {
+  const outputPath = await runFfmpeg(
+    request,
+    createThumbnailArguments(rendition),
+    THUMBNAIL_FILE_NAME,
+  );
+  // ffmpeg exits with code 0 when it has decoded no frame.
+  if (!existsSync(outputPath)) throw new InvalidVideoError('file_corrupted');
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestUser } from '../../../testing/users';
+import { createTestUpload, getTestVideo, getUploadState, sendChunk } from '../../../testing/videos';
+import { DAY_MS } from '../../infrastructure/clock';
+import { cleanUpVideos } from './video-maintenance';
+
+const server = await setUpTestServer();
+
+async function createPartialUpload() {
+  const { client } = await createTestUser(server, { role: 'player' });
+  const upload = await createTestUpload(client);
+  await sendChunk(upload, 0, 'abc');
+  return { client, upload };
+}
+
+async function cleanUpAfterDays(dayCount: number): Promise<void> {
+  server.clock.advanceTime(dayCount * DAY_MS);
+  await cleanUpVideos(server);
+}
+
+describe('cleanUpVideos', () => {
+  it('fails an upload that is idle for 7 days and removes its file', async () => {
+    const { client, upload } = await createPartialUpload();
+
+    await cleanUpAfterDays(7);
+
+    expect(await getTestVideo(client, upload.id)).toMatchObject({ status: 'failed', failureCode: 'upload_expired' });
+    expect(await server.fileStore.listIds('videos')).not.toContain(upload.id);
+  });
+
+  it('counts the 7 days from the last chunk', async () => {
+    const { client, upload } = await createPartialUpload();
+    server.clock.advanceTime(6 * DAY_MS);
+    await sendChunk(upload, 3, 'def');
+
+    await cleanUpAfterDays(6);
+
+    expect(await getTestVideo(client, upload.id)).toMatchObject({ status: 'uploading' });
+    expect(await server.fileStore.listIds('videos')).toContain(upload.id);
+  });
+
+  it('lets a repeated POST /videos restart an expired upload', async () => {
+    const { client, upload } = await createPartialUpload();
+    await cleanUpAfterDays(7);
+
+    const restartedUpload = await createTestUpload(client, { id: upload.id });
+
+    expect(restartedUpload).toMatchObject({ status: 'uploading', failureCode: null });
+    expect(await getUploadState(restartedUpload)).toMatchObject({ body: { offset: 0 } });
+  });
+
+  it('removes a directory that has no video', async () => {
+    const orphanId = randomUUID();
+    await server.fileStore.createDirectory('videos', orphanId);
+
+    await cleanUpVideos(server);
+
+    expect(await server.fileStore.listIds('videos')).not.toContain(orphanId);
+  });
+});

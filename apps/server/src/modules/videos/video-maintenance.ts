@@ -1,0 +1,48 @@
+import type { NotNull } from 'kysely';
+
+import type { AppContext } from '../../context';
+import { getTimestamp } from '../../infrastructure/clock';
+import { removeOrphanDirectories } from '../media/orphan-directories';
+import { addRenditionJob } from './rendition-queue';
+import { isLeaseAvailable } from './video-lease';
+
+/** graphile-worker keeps the job of a killed worker locked for 4 hours, so this adds a new one. */
+export async function recoverRenditionJobs(context: AppContext): Promise<void> {
+  const videos = await context.database
+    .selectFrom('videos')
+    .select(['id', 'pendingResolution'])
+    .where('pendingResolution', 'is not', null)
+    .where(isLeaseAvailable(context.clock))
+    .orderBy('createdAt')
+    .$narrowType<{ pendingResolution: NotNull }>()
+    .execute();
+  for (const video of videos) {
+    await addRenditionJob(context, context.database, video.id, video.pendingResolution);
+  }
+}
+
+async function expireIdleUploads(context: AppContext): Promise<void> {
+  await context.database
+    .updateTable('videos')
+    .set({ status: 'failed', failureCode: 'upload_expired', uploadOffset: 0, leaseId: null })
+    .where('status', '=', 'uploading')
+    .where('uploadExpiresAt', '<=', getTimestamp(context.clock))
+    .where(isLeaseAvailable(context.clock))
+    .execute();
+}
+
+/** Removes the directories of deleted and failed videos. */
+async function removeUnusedFiles(context: AppContext): Promise<void> {
+  await removeOrphanDirectories(context, 'videos', 'videos');
+
+  const directoryIds = new Set(await context.fileStore.listIds('videos'));
+  const failedVideos = await context.database.selectFrom('videos').select('id').where('status', '=', 'failed').execute();
+  for (const { id } of failedVideos) {
+    if (directoryIds.has(id)) await context.fileStore.removeDirectory('videos', id);
+  }
+}
+
+export async function cleanUpVideos(context: AppContext): Promise<void> {
+  await expireIdleUploads(context);
+  await removeUnusedFiles(context);
+}

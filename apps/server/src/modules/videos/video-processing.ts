@@ -1,0 +1,159 @@
+import { access, mkdir, readdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { FfmpegError } from '../../infrastructure/ffmpeg';
+import { addRenditionJob } from './rendition-queue';
+import { InvalidVideoError, writeRendition, writeThumbnail } from './renditions';
+import {
+  flushToDisk,
+  getRenditionFileName,
+  ORIGINAL_FILE_NAME,
+  removeFilesExcept,
+  THUMBNAIL_FILE_NAME,
+} from './video-files';
+import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from './video-lease';
+import type { VideoFile } from './video-probe';
+
+/**
+ * Bounds the retries of a file that gets the worker killed, by exhausting its memory for example.
+ * A restart looks the same, so the limit is far above any realistic number of restarts. An attempt
+ * that finds the disk full is not counted.
+ */
+export const MAX_ATTEMPT_COUNT = 100;
+
+const INPUT_FILE_NAMES = { '720p': ORIGINAL_FILE_NAME, '360p': getRenditionFileName('720p') };
+
+async function moveFilesToParent(directory: string): Promise<void> {
+  const parentDirectory = path.dirname(directory);
+  for (const fileName of await readdir(directory)) {
+    await flushToDisk(path.join(directory, fileName));
+    await rename(path.join(directory, fileName), path.join(parentDirectory, fileName));
+  }
+  await flushToDisk(parentDirectory);
+}
+
+/** Each attempt has its own directory, because the ffmpeg child of a killed worker keeps writing. */
+async function writeFiles(
+  { config, fileStore }: AppContext,
+  lease: VideoLease,
+  resolution: Resolution,
+  shutdownSignal: AbortSignal,
+): Promise<VideoFile> {
+  const videoId = lease.video.id;
+  const request = {
+    config,
+    resolution,
+    inputPath: fileStore.getPath('videos', videoId, INPUT_FILE_NAMES[resolution]),
+    outputDirectory: fileStore.getPath('videos', videoId, `attempt-${lease.id}`),
+    signal: AbortSignal.any([lease.signal, shutdownSignal]),
+    isLowPriority: resolution === '360p',
+  };
+  // ffprobe would report a storage fault as an invalid video.
+  await access(request.inputPath);
+  await removeFilesExcept(fileStore, videoId, [INPUT_FILE_NAMES[resolution], THUMBNAIL_FILE_NAME]);
+  await mkdir(request.outputDirectory);
+  try {
+    const rendition = await writeRendition(request);
+    if (resolution === '720p') await writeThumbnail(request, rendition);
+    await moveFilesToParent(request.outputDirectory);
+    return rendition;
+  } finally {
+    await rm(request.outputDirectory, { recursive: true, force: true });
+  }
+}
+
+async function recordRendition(
+  context: AppContext,
+  lease: VideoLease,
+  resolution: Resolution,
+  { sizeBytes, durationSec }: VideoFile,
+): Promise<void> {
+  const videoId = lease.video.id;
+  const pendingResolution = resolution === '720p' ? '360p' : null;
+  await context.database.transaction().execute(async (transaction) => {
+    await lease.updateVideoAndRelease(transaction, {
+      status: 'ready',
+      durationSec: lease.video.durationSec ?? Math.max(1, Math.round(durationSec ?? 0)),
+      pendingResolution,
+      attemptCount: 0,
+    });
+    await transaction
+      .insertInto('videoRenditions')
+      .values({ videoId, resolution, sizeBytes })
+      .execute();
+    if (pendingResolution) await addRenditionJob(context, transaction, videoId, pendingResolution);
+  });
+  await rm(context.fileStore.getPath('videos', videoId, ORIGINAL_FILE_NAME), { force: true });
+}
+
+/** Returns null when the cause is not the video, so that a later attempt can succeed. */
+function getFailureCode(error: unknown): VideoFailureCode | null {
+  if (error instanceof InvalidVideoError) return error.failureCode;
+  if (!(error instanceof FfmpegError)) return null;
+  if (error.reason === 'rejected') return 'file_corrupted';
+  return error.reason === 'crashed' ? 'processing_failed' : null;
+}
+
+/** A video that is already ready keeps its 720p rendition. */
+async function recordFailure(
+  context: AppContext,
+  lease: VideoLease,
+  failureCode: VideoFailureCode,
+): Promise<void> {
+  if (lease.video.status === 'ready') {
+    return lease.updateVideoAndRelease(context.database, { pendingResolution: null });
+  }
+  await lease.updateVideoAndRelease(context.database, {
+    status: 'failed',
+    failureCode,
+    pendingResolution: null,
+  });
+  await context.fileStore.removeDirectory('videos', lease.video.id);
+}
+
+function isStorageFull(error: unknown): boolean {
+  if (error instanceof FfmpegError) return error.reason === 'storage_full';
+  return (error as NodeJS.ErrnoException).code === 'ENOSPC';
+}
+
+async function attemptRendition(
+  context: AppContext,
+  lease: VideoLease,
+  resolution: Resolution,
+  shutdownSignal: AbortSignal,
+): Promise<void> {
+  const { id: videoId, attemptCount, pendingResolution } = lease.video;
+  if (pendingResolution !== resolution) return lease.updateVideoAndRelease(context.database, {});
+  if (attemptCount >= MAX_ATTEMPT_COUNT) return recordFailure(context, lease, 'processing_failed');
+
+  await lease.updateVideo({ attemptCount: attemptCount + 1 });
+  try {
+    const rendition = await writeFiles(context, lease, resolution, shutdownSignal);
+    await recordRendition(context, lease, resolution, rendition);
+  } catch (error) {
+    if (isStorageFull(error)) await lease.updateVideo({ attemptCount });
+    const failureCode = getFailureCode(error);
+    if (failureCode === null) throw error;
+    context.logger.warn({ err: error, videoId, resolution, failureCode }, 'rendition failed');
+    await recordFailure(context, lease, failureCode);
+  }
+}
+
+/** Does nothing when the rendition exists, another worker is producing it, or the video is deleted. */
+export async function createRendition(
+  context: AppContext,
+  videoId: string,
+  resolution: Resolution,
+  shutdownSignal: AbortSignal,
+): Promise<void> {
+  try {
+    await runWithVideoLease(context, videoId, (lease) =>
+      attemptRendition(context, lease, resolution, shutdownSignal),
+    );
+  } catch (error) {
+    if (!(error instanceof LeaseUnavailableError)) throw error;
+  }
+}
