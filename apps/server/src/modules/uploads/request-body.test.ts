@@ -36,13 +36,17 @@ describe('readBody', () => {
 
 describe('skipBytes', () => {
   it('gives the same bytes however the input is split', async () => {
-    const property = fc.asyncProperty(fc.array(fc.uint8Array()), fc.nat(60), async (arrays, byteCount) => {
-      const buffers = arrays.map((array) => Buffer.from(array));
+    const property = fc.asyncProperty(
+      fc.array(fc.uint8Array()),
+      fc.nat(60),
+      async (arrays, byteCount) => {
+        const buffers = arrays.map((array) => Buffer.from(array));
 
-      const result = await buffer(skipBytes(Readable.from(buffers), byteCount));
+        const result = await buffer(skipBytes(Readable.from(buffers), byteCount));
 
-      expect(result).toEqual(Buffer.concat(buffers).subarray(byteCount));
-    });
+        expect(result).toEqual(Buffer.concat(buffers).subarray(byteCount));
+      },
+    );
     await fc.assert(property, { seed: 1 });
   });
 });

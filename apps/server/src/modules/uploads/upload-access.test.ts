@@ -45,7 +45,11 @@ describe('upload token', () => {
   it('is refused once the owner is suspended', async () => {
     const { client, account } = await createTestUser(server, { role: 'player' });
     const upload = await createTestUpload(client);
-    await server.database.updateTable('users').set({ suspendedAt: TEST_START_TIME }).where('id', '=', account.id).execute();
+    await server.database
+      .updateTable('users')
+      .set({ suspendedAt: TEST_START_TIME })
+      .where('id', '=', account.id)
+      .execute();
 
     const response = await sendChunk(upload, 0, 'abc');
 
@@ -56,7 +60,10 @@ describe('upload token', () => {
     const { client, sessionId } = await createTestUser(server, { role: 'player' });
     const upload = await createTestUpload(client);
 
-    const response = await getUploadState({ ...upload, uploadToken: createAccessToken(server, sessionId) });
+    const response = await getUploadState({
+      ...upload,
+      uploadToken: createAccessToken(server, sessionId),
+    });
 
     expect(response.status).toBe(401);
   });

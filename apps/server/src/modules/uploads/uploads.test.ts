@@ -7,7 +7,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestUser } from '../../../testing/users';
-import { createTestUpload, getTestVideo, getUploadState, openChunkRequest, sendChunk } from '../../../testing/videos';
+import {
+  createTestUpload,
+  getTestVideo,
+  getUploadState,
+  openChunkRequest,
+  sendChunk,
+} from '../../../testing/videos';
 import { ORIGINAL_FILE_NAME } from '../videos/video-files';
 import { LEASE_DURATION_MS } from '../videos/video-lease';
 import { CHECKPOINT_INTERVAL_MS } from './uploads.service';
@@ -150,7 +156,9 @@ describe('interrupted requests', () => {
 
     request.write('abcd', () => request.destroy());
 
-    await expect.poll(() => getUploadState(upload), POLL_OPTIONS).toMatchObject({ body: { offset: 4 } });
+    await expect
+      .poll(() => getUploadState(upload), POLL_OPTIONS)
+      .toMatchObject({ body: { offset: 4 } });
     expect(await readStoredText(upload)).toBe('abcd');
   });
 
@@ -161,7 +169,9 @@ describe('interrupted requests', () => {
     server.clock.advanceTime(CHECKPOINT_INTERVAL_MS);
     request.write('e');
 
-    await expect.poll(() => getUploadState(upload), POLL_OPTIONS).toMatchObject({ body: { offset: 4 } });
+    await expect
+      .poll(() => getUploadState(upload), POLL_OPTIONS)
+      .toMatchObject({ body: { offset: 4 } });
   });
 
   it('answers other routes while 50 uploads are stalled', async () => {

@@ -3,10 +3,19 @@ import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
-import { createProcessedVideo, downloadFile, getRenditionUrl, probeRendition } from '../../../testing/processed-videos';
+import {
+  createProcessedVideo,
+  downloadFile,
+  getRenditionUrl,
+  probeRendition,
+} from '../../../testing/processed-videos';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestUser } from '../../../testing/users';
-import { addPortraitRotation, createVideoFile, type VideoFileOptions } from '../../../testing/video-files';
+import {
+  addPortraitRotation,
+  createVideoFile,
+  type VideoFileOptions,
+} from '../../../testing/video-files';
 
 const server = await setUpTestServer();
 
@@ -39,10 +48,18 @@ describe('a valid video', () => {
   });
 
   it('is scaled from 1080p to 720p and 360p', async () => {
-    const video = await processFile(await createFile({ width: 1920, height: 1080, durationSec: 0.3 }));
+    const video = await processFile(
+      await createFile({ width: 1920, height: 1080, durationSec: 0.3 }),
+    );
 
-    expect(await probeRendition(server, video, '720p')).toMatchObject([{ width: 1280, height: 720 }, {}]);
-    expect(await probeRendition(server, video, '360p')).toMatchObject([{ width: 640, height: 360 }, {}]);
+    expect(await probeRendition(server, video, '720p')).toMatchObject([
+      { width: 1280, height: 720 },
+      {},
+    ]);
+    expect(await probeRendition(server, video, '360p')).toMatchObject([
+      { width: 640, height: 360 },
+      {},
+    ]);
   });
 
   it('stays under 0.8 Mbit/s at 360p when the picture is noise', async () => {
@@ -88,7 +105,11 @@ describe('a valid video', () => {
   });
 
   it('has odd dimensions rounded down', async () => {
-    const file = await createFile({ container: 'webm', hasAudio: false, outputArguments: ['-s', '161x91'] });
+    const file = await createFile({
+      container: 'webm',
+      hasAudio: false,
+      outputArguments: ['-vf', 'scale=161:91,setsar=1'],
+    });
 
     const streams = await probeRendition(server, await processFile(file), '720p');
 
@@ -98,7 +119,9 @@ describe('a valid video', () => {
   it('has a thumbnail when it is one frame long', async () => {
     const video = await processFile(await createFile({ frameRate: 10, durationSec: 0.1 }));
 
-    expect(await sharp(await downloadFile(video.thumbUrl)).metadata()).toMatchObject({ format: 'jpeg' });
+    expect(await sharp(await downloadFile(video.thumbUrl)).metadata()).toMatchObject({
+      format: 'jpeg',
+    });
   });
 });
 
@@ -112,7 +135,9 @@ describe('a portrait recording', () => {
   });
 
   it('has its frames rotated when it is encoded', async () => {
-    const file = addPortraitRotation(await createFile({ width: 160, height: 90, outputArguments: MPEG4_CODEC }));
+    const file = addPortraitRotation(
+      await createFile({ width: 160, height: 90, outputArguments: MPEG4_CODEC }),
+    );
 
     const [stream] = await probeRendition(server, await processFile(file), '720p');
 
@@ -121,9 +146,14 @@ describe('a portrait recording', () => {
   });
 
   it('has a portrait thumbnail', async () => {
-    const video = await processFile(addPortraitRotation(await createFile({ width: 160, height: 90 })));
+    const video = await processFile(
+      addPortraitRotation(await createFile({ width: 160, height: 90 })),
+    );
 
-    expect(await sharp(await downloadFile(video.thumbUrl)).metadata()).toMatchObject({ width: 90, height: 160 });
+    expect(await sharp(await downloadFile(video.thumbUrl)).metadata()).toMatchObject({
+      width: 90,
+      height: 160,
+    });
   });
 });
 
@@ -176,19 +206,29 @@ describe('an invalid file', () => {
   it.each([
     ['start', FASTSTART],
     ['end', []],
-  ])('fails as file_corrupted when it is a truncated MP4 with the index at the %s', async (_title, outputArguments) => {
-    const file = await createFile({ durationSec: 4, outputArguments });
+  ])(
+    'fails as file_corrupted when it is a truncated MP4 with the index at the %s',
+    async (_title, outputArguments) => {
+      const file = await createFile({ durationSec: 4, outputArguments });
 
-    const video = await processFile(file.subarray(0, Math.floor(file.length * 0.8)));
+      const video = await processFile(file.subarray(0, Math.floor(file.length * 0.8)));
 
-    expect(video.failureCode).toBe('file_corrupted');
-  });
+      expect(video.failureCode).toBe('file_corrupted');
+    },
+  );
 
   it.each<[string, VideoFileOptions]>([
     ['an MP4', {}],
     ['a WebM without a duration', { container: 'webm', outputArguments: NO_DURATION_HEADER }],
   ])('fails as duration_exceeded when %s declared as 60 s lasts 183 s', async (_title, options) => {
-    const file = await createFile({ ...options, durationSec: 183, frameRate: 1, width: 32, height: 32, hasAudio: false });
+    const file = await createFile({
+      ...options,
+      durationSec: 183,
+      frameRate: 1,
+      width: 32,
+      height: 32,
+      hasAudio: false,
+    });
 
     const video = await processFile(file, { durationSec: 60 });
 

@@ -28,7 +28,10 @@ describe('cleanUpVideos', () => {
 
     await cleanUpAfterDays(7);
 
-    expect(await getTestVideo(client, upload.id)).toMatchObject({ status: 'failed', failureCode: 'upload_expired' });
+    expect(await getTestVideo(client, upload.id)).toMatchObject({
+      status: 'failed',
+      failureCode: 'upload_expired',
+    });
     expect(await server.fileStore.listIds('videos')).not.toContain(upload.id);
   });
 

@@ -36,7 +36,11 @@ async function removeUnusedFiles(context: AppContext): Promise<void> {
   await removeOrphanDirectories(context, 'videos', 'videos');
 
   const directoryIds = new Set(await context.fileStore.listIds('videos'));
-  const failedVideos = await context.database.selectFrom('videos').select('id').where('status', '=', 'failed').execute();
+  const failedVideos = await context.database
+    .selectFrom('videos')
+    .select('id')
+    .where('status', '=', 'failed')
+    .execute();
   for (const { id } of failedVideos) {
     if (directoryIds.has(id)) await context.fileStore.removeDirectory('videos', id);
   }

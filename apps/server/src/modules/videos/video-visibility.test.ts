@@ -37,7 +37,9 @@ describe('video visibility', () => {
 
     await updateTestProfile(client, { visibility: 'hidden' });
 
-    expect(await server.anonymousClient.get(getRenditionUrl(video, '720p'))).toMatchObject({ status: 404 });
+    expect(await server.anonymousClient.get(getRenditionUrl(video, '720p'))).toMatchObject({
+      status: 404,
+    });
   });
 
   it('serves the owner of a hidden profile', async () => {
@@ -45,13 +47,17 @@ describe('video visibility', () => {
 
     await updateTestProfile(client, { visibility: 'hidden' });
 
-    expect(await server.anonymousClient.get(getRenditionUrl(video, '720p'))).toMatchObject({ status: 200 });
+    expect(await server.anonymousClient.get(getRenditionUrl(video, '720p'))).toMatchObject({
+      status: 200,
+    });
   });
 
   it('serves a byte range', async () => {
     const { video } = await createPlayerWithVideo();
 
-    const response = await server.anonymousClient.withHeaders({ range: 'bytes=4-7' }).get(getRenditionUrl(video, '720p'));
+    const response = await server.anonymousClient
+      .withHeaders({ range: 'bytes=4-7' })
+      .get(getRenditionUrl(video, '720p'));
 
     expect(response).toMatchObject({ status: 206, body: 'ftyp' });
     expect(response.headers.get('content-type')).toBe('video/mp4');
@@ -60,7 +66,9 @@ describe('video visibility', () => {
   it('refuses a URL without its signature', async () => {
     const { video } = await createPlayerWithVideo();
 
-    const response = await server.anonymousClient.get(new URL(getRenditionUrl(video, '720p')).pathname);
+    const response = await server.anonymousClient.get(
+      new URL(getRenditionUrl(video, '720p')).pathname,
+    );
 
     expect(response.status).toBe(404);
   });

@@ -12,19 +12,32 @@ async function createPlayerClient(): Promise<TestClient> {
   return (await createTestUser(server, { role: 'player' })).client;
 }
 
-async function listTitles(client: TestClient, query?: { cursor: string | null }): Promise<string[]> {
+async function listTitles(
+  client: TestClient,
+  query?: { cursor: string | null },
+): Promise<string[]> {
   const response = await client.get<Page<Video>>('/videos', query);
   return response.body.items.map((video) => video.title);
 }
 
 describe('POST /videos', () => {
   it('creates an uploading video with its details', async () => {
-    const details = { title: 'Final', shirtNumber: 9, description: 'In red', matchDate: '2030-05-01' };
+    const details = {
+      title: 'Final',
+      shirtNumber: 9,
+      description: 'In red',
+      matchDate: '2030-05-01',
+    };
 
     const response = await postVideo(await createPlayerClient(), details);
 
     expect(response.status).toBe(201);
-    expect(response.body).toMatchObject({ ...details, status: 'uploading', thumbUrl: null, renditions: [] });
+    expect(response.body).toMatchObject({
+      ...details,
+      status: 'uploading',
+      thumbUrl: null,
+      renditions: [],
+    });
   });
 
   it.each([
@@ -137,12 +150,15 @@ describe('/videos/:id', () => {
     expect(await server.fileStore.listIds('videos')).not.toContain(upload.id);
   });
 
-  it.each(['get', 'patch', 'delete'] as const)("returns 404 for %s on another player's video", async (method) => {
-    const { id } = await createTestUpload(await createPlayerClient());
-    const otherClient = await createPlayerClient();
+  it.each(['get', 'patch', 'delete'] as const)(
+    "returns 404 for %s on another player's video",
+    async (method) => {
+      const { id } = await createTestUpload(await createPlayerClient());
+      const otherClient = await createPlayerClient();
 
-    const response = await otherClient[method](`/videos/${id}`);
+      const response = await otherClient[method](`/videos/${id}`);
 
-    expect(response.status).toBe(404);
-  });
+      expect(response.status).toBe(404);
+    },
+  );
 });
