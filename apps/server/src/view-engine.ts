@@ -7,7 +7,7 @@ export const VIEWS_DIRECTORY = fileURLToPath(new URL('./views', import.meta.url)
 
 const eta = new Eta({ views: VIEWS_DIRECTORY, cache: true });
 
-/** `<%= %>` escapes its value. `<%~ %>` does not, and is only for `include()` and `it.body`. */
+/** `<%= %>` escapes its value. `<%~ %>` does not, and must never receive text from a user. */
 export function renderView(viewName: string, data: object): string {
   return eta.render(viewName, data);
 }

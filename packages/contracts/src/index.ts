@@ -4,6 +4,7 @@ export * from './rules/age';
 export * from './rules/application-status';
 export * from './rules/deep-links';
 export * from './rules/eligibility';
+export * from './rules/initials';
 export * from './rules/video-limits';
 export * from './schemas/account';
 export * from './schemas/application';

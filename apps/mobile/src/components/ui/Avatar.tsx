@@ -1,3 +1,4 @@
+import { getInitials } from '@lucarne/contracts';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -5,12 +6,6 @@ import { CachedImage, getImageCacheKey } from './CachedImage';
 import { Text } from './Text';
 
 const PORTRAIT_HEIGHT_RATIO = 1.25;
-
-function getInitials(name: string): string {
-  const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
-  const lastInitial = initials.length > 1 ? initials.at(-1) : '';
-  return [initials[0], lastInitial].join('').toUpperCase();
-}
 
 interface AvatarProps {
   /** The source of the initials, which show until the image has loaded. */

@@ -1,15 +1,23 @@
-import { playerDetailSchema, shareLinkInputSchema, shareLinkSchema } from '@lucarne/contracts';
+import {
+  createSharedProfileDeepLink,
+  playerDetailSchema,
+  shareLinkInputSchema,
+  shareLinkSchema,
+} from '@lucarne/contracts';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
 import { getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getRequestLanguage } from '../../http/language';
-import { createShareLink, getSharedProfile } from './sharing.service';
+import { registerPages } from '../../http/page-routes';
+import { getPageLanguage, sendPage } from '../../http/pages';
+import { createSharePageView } from './share-page';
+import { createShareLink, getSharedProfile, getSharePageUrl } from './sharing.service';
 
 const tokenParamsSchema = z.object({ token: z.string() });
 
-export function registerSharingRoutes(app: App, context: AppContext): void {
+export async function registerSharingRoutes(app: App, context: AppContext): Promise<void> {
   app.post('/profile/share-link', {
     config: { access: ['player'] },
     schema: {
@@ -29,5 +37,22 @@ export function registerSharingRoutes(app: App, context: AppContext): void {
     },
     handler: (request) =>
       getSharedProfile(context, request.params.token, getRequestLanguage(request)),
+  });
+
+  await registerPages(app, context, (pages) => {
+    pages.get('/p/:token', {
+      config: { access: 'public' },
+      schema: { hide: true, params: tokenParamsSchema },
+      handler: async (request, reply) => {
+        const { token } = request.params;
+        const language = getPageLanguage(request);
+        const player = await getSharedProfile(context, token, language);
+        return sendPage(context, reply.header('x-robots-tag', 'noindex'), 'share/profile', {
+          ...createSharePageView(player, language),
+          pageUrl: getSharePageUrl(context, token),
+          deepLink: createSharedProfileDeepLink(token),
+        });
+      },
+    });
   });
 }

@@ -1,0 +1,50 @@
+import type { Language } from '@lucarne/contracts';
+
+const en = {
+  formatAge: (age: number) => `${age} years`,
+  age: 'Age',
+  birthYear: 'Year of birth',
+  height: 'Height',
+  weight: 'Weight',
+  strongFoot: 'Strong foot',
+  level: 'Level',
+  available: 'Available',
+  videos: 'Highlights',
+  formatShirtNumber: (shirtNumber: number) => `Shirt no. ${shirtNumber}`,
+  positions: 'Positions',
+  career: 'Career',
+  present: 'present',
+  appearances: 'Matches',
+  goals: 'Goals',
+  assists: 'Assists',
+  statisticsNotice: 'Statistics reported by the player.',
+  objectives: 'Objectives',
+  contactHint: 'Are you a scout, a club or an agent? Find this player in the Lucarne app.',
+  openInApp: 'Open in Lucarne',
+};
+
+const fr: typeof en = {
+  formatAge: (age) => `${age}\u00a0ans`,
+  age: 'Âge',
+  birthYear: 'Génération',
+  height: 'Taille',
+  weight: 'Poids',
+  strongFoot: 'Pied fort',
+  level: 'Niveau',
+  available: 'Disponible',
+  videos: 'Vidéos',
+  formatShirtNumber: (shirtNumber) => `Maillot n°\u00a0${shirtNumber}`,
+  positions: 'Postes',
+  career: 'Parcours',
+  present: 'aujourd’hui',
+  appearances: 'Matchs',
+  goals: 'Buts',
+  assists: 'Passes décisives',
+  statisticsNotice: 'Statistiques déclarées par le joueur.',
+  objectives: 'Objectifs',
+  contactHint:
+    'Vous êtes recruteur, club ou agent\u00a0? Retrouvez ce profil dans l’application Lucarne.',
+  openInApp: 'Ouvrir dans Lucarne',
+};
+
+export const SHARE_PAGE_TEXT: Record<Language, typeof en> = { en, fr };
