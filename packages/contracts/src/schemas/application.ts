@@ -42,7 +42,10 @@ export const updateApplicationInputSchema = decisionNoteInputSchema
     attendanceStatus: attendanceStatusSchema.nullish(),
   })
   .refine(
-    (input) => Boolean(input.status ?? input.attendanceStatus) || input.privateNote !== undefined,
+    ({ status, note, privateNote, attendanceStatus }) => {
+      const hasOtherChange = privateNote !== undefined || Boolean(attendanceStatus);
+      return Boolean(status) || (hasOtherChange && note === null);
+    },
     withMessage({ key: 'required' }, 'status'),
   );
 export type UpdateApplicationInput = z.output<typeof updateApplicationInputSchema>;

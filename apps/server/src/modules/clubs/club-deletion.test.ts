@@ -1,0 +1,128 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  createTestApplication,
+  getTestApplication,
+  updateTestApplication,
+} from '../../../testing/applications';
+import { createTestClub } from '../../../testing/clubs';
+import { listTestNotifications } from '../../../testing/notifications';
+import { createTestOpportunity } from '../../../testing/opportunities';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import type { TestUser } from '../../../testing/users';
+import { getTimestamp } from '../../infrastructure/clock';
+import {
+  cancelClubOpportunities,
+  deleteOrphanedOpportunities,
+  eraseClubData,
+} from './club-deletion';
+
+const server = await setUpTestServer();
+
+async function purgeUser({ account }: TestUser): Promise<void> {
+  await cancelClubOpportunities(server.database, account.id, getTimestamp(server.clock));
+  await eraseClubData(server.database, account.id);
+  await server.database.deleteFrom('users').where('id', '=', account.id).execute();
+}
+
+function findOpportunityRow(id: string) {
+  return server.database
+    .selectFrom('opportunities')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+describe('the purge of a club', () => {
+  it('leaves an applicant the title and date of a cancelled opportunity', async () => {
+    const { club, player, application } = await createTestApplication(server, {
+      opportunity: { title: 'U19 trial', eventDate: '2030-07-20', deadline: '2030-07-10' },
+    });
+
+    await purgeUser(club);
+
+    const { opportunity } = await getTestApplication(player, application.id);
+    expect(opportunity).toMatchObject({
+      title: 'U19 trial',
+      eventDate: '2030-07-20',
+      isCancelled: true,
+      club: null,
+    });
+  });
+
+  it('leaves an applicant only a cancellation notification with no sender', async () => {
+    const { club, player } = await createTestApplication(server, { status: 'accepted' });
+
+    await purgeUser(club);
+
+    expect(await listTestNotifications(player)).toMatchObject([
+      { type: 'opportunity_cancelled', senderName: null },
+    ]);
+  });
+
+  it('erases the other text that the club wrote', async () => {
+    const { club, opportunity, application } = await createTestApplication(server, {
+      opportunity: { description: 'ERASED', requirements: 'ERASED', venueAddress: 'ERASED' },
+    });
+    await updateTestApplication(club, application.id, {
+      status: 'rejected',
+      note: 'ERASED',
+      privateNote: 'ERASED',
+    });
+
+    await purgeUser(club);
+
+    const rows = await server.database
+      .selectFrom('opportunities')
+      .innerJoin('applications', 'applications.opportunityId', 'opportunities.id')
+      .innerJoin('applicationHistoryEntries', 'applicationId', 'applications.id')
+      .selectAll()
+      .where('opportunities.id', '=', opportunity.id)
+      .execute();
+    expect(rows).toHaveLength(2);
+    expect(JSON.stringify(rows)).not.toContain('ERASED');
+  });
+
+  it('deletes an opportunity that has no application', async () => {
+    const club = await createTestClub(server);
+    const opportunity = await createTestOpportunity(club);
+
+    await purgeUser(club);
+
+    expect(await findOpportunityRow(opportunity.id)).toBeUndefined();
+  });
+
+  it('does not change the data of another club', async () => {
+    const { club, application } = await createTestApplication(server);
+    const expected = await updateTestApplication(club, application.id, {
+      status: 'accepted',
+      note: 'Welcome',
+      privateNote: 'Quick',
+    });
+
+    await purgeUser((await createTestApplication(server)).club);
+
+    expect(await getTestApplication(club, application.id)).toEqual(expected);
+  });
+});
+
+describe('deleteOrphanedOpportunities', () => {
+  it('keeps the opportunity of a purged club while it has an applicant', async () => {
+    const { club, opportunity } = await createTestApplication(server);
+    await purgeUser(club);
+
+    await deleteOrphanedOpportunities(server.database);
+
+    expect(await findOpportunityRow(opportunity.id)).toBeDefined();
+  });
+
+  it('deletes it once the last applicant is purged', async () => {
+    const { club, player, opportunity } = await createTestApplication(server);
+    await purgeUser(club);
+    await purgeUser(player);
+
+    await deleteOrphanedOpportunities(server.database);
+
+    expect(await findOpportunityRow(opportunity.id)).toBeUndefined();
+  });
+});

@@ -1,0 +1,141 @@
+import type { ApplicationStatus, Club } from '@lucarne/contracts';
+import { describe, expect, it } from 'vitest';
+
+import { insertTestApplicants } from '../../../testing/applicants';
+import { CITY_IDS } from '../../../testing/cities';
+import { CLUB_INPUT, createTestClub, type TestClub } from '../../../testing/clubs';
+import { uploadTestImage } from '../../../testing/images';
+import { closeTestOpportunity, createTestOpportunity } from '../../../testing/opportunities';
+import { RESTRICTIONS, restrictTestUser } from '../../../testing/restrictions';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestUser } from '../../../testing/users';
+import { DAY_MS } from '../../infrastructure/clock';
+
+const server = await setUpTestServer();
+
+describe('GET /club', () => {
+  it('returns the account name and no kind before the first save', async () => {
+    const { client } = await createTestUser(server, { role: 'club', displayName: 'AS Pikine' });
+
+    const response = await client.get('/club');
+
+    expect(response.body).toMatchObject({ name: 'AS Pikine', kind: null, level: null });
+  });
+});
+
+describe('PUT /club', () => {
+  it('takes the country from the city', async () => {
+    const { client } = await createTestUser(server, { role: 'club', cityId: CITY_IDS.lyon });
+
+    const response = await client.put('/club', { ...CLUB_INPUT, cityId: CITY_IDS.dakar });
+
+    expect(response.body).toMatchObject({ city: 'Dakar', country: 'SN' });
+  });
+
+  it('reports an unknown cityId as a field error', async () => {
+    const { client } = await createTestUser(server, { role: 'club' });
+
+    const response = await client.put('/club', { ...CLUB_INPUT, cityId: 1 });
+
+    expect(response.body.fieldErrors).toEqual({ cityId: 'Select a city from the list.' });
+  });
+
+  it('refuses the image of another user as logoId', async () => {
+    const club = await createTestClub(server);
+    const image = await uploadTestImage((await createTestClub(server)).client);
+
+    const response = await club.client.put('/club', { ...CLUB_INPUT, logoId: image.id });
+
+    expect(response.status).toBe(400);
+    expect(response.body.fieldErrors).toHaveProperty('logoId');
+  });
+});
+
+describe('GET /clubs/:id', () => {
+  it('gives a player a logo URL that loads', async () => {
+    const club = await createTestClub(server);
+    const logo = await uploadTestImage(club.client);
+    await club.client.put('/club', { ...CLUB_INPUT, logoId: logo.id });
+    const player = await createTestUser(server, { role: 'player' });
+
+    const { body } = await player.client.get<Club>(`/clubs/${club.profile.id}`);
+
+    expect((await server.anonymousClient.get(String(body.logoUrl))).status).toBe(200);
+  });
+
+  it.each(RESTRICTIONS)('returns 404 for a %s club', async (restriction) => {
+    const club = await createTestClub(server);
+    const player = await createTestUser(server, { role: 'player' });
+    await restrictTestUser(server, club, restriction, player);
+
+    const response = await player.client.get(`/clubs/${club.profile.id}`);
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('responseRate', () => {
+  async function createTrial(statusCounts: Partial<Record<ApplicationStatus, number>>) {
+    const club = await createTestClub(server);
+    const { id } = await createTestOpportunity(club);
+    for (const [status, count] of Object.entries(statusCounts)) {
+      await insertTestApplicants(server, id, count, status as ApplicationStatus);
+    }
+    return { club, id };
+  }
+
+  async function getResponseRate(club: TestClub) {
+    return (await club.client.get<Club>('/club')).body.responseRate;
+  }
+
+  it('is the share of accepted or rejected applications', async () => {
+    const { club, id } = await createTrial({
+      accepted: 2,
+      rejected: 4,
+      shortlisted: 1,
+      submitted: 3,
+    });
+    await closeTestOpportunity(club, id);
+
+    expect(await getResponseRate(club)).toBe(0.6);
+  });
+
+  it('excludes withdrawn applications', async () => {
+    const { club, id } = await createTrial({ rejected: 10, withdrawn: 5 });
+    await closeTestOpportunity(club, id);
+
+    expect(await getResponseRate(club)).toBe(1);
+  });
+
+  it('is null below 10 applications', async () => {
+    const { club, id } = await createTrial({ rejected: 9 });
+    await closeTestOpportunity(club, id);
+
+    expect(await getResponseRate(club)).toBeNull();
+  });
+
+  it('excludes an open opportunity', async () => {
+    const { club } = await createTrial({ rejected: 10 });
+
+    expect(await getResponseRate(club)).toBeNull();
+  });
+
+  it('excludes a cancelled opportunity', async () => {
+    const { club, id } = await createTrial({ rejected: 10 });
+    await closeTestOpportunity(club, id, 'Flooded pitch');
+
+    expect(await getResponseRate(club)).toBeNull();
+  });
+
+  it.each([
+    { dayCount: 364, expected: 1 },
+    { dayCount: 366, expected: null },
+  ])('is $expected $dayCount days after closing', async ({ dayCount, expected }) => {
+    const { club, id } = await createTrial({ rejected: 10 });
+    await closeTestOpportunity(club, id);
+
+    server.clock.advanceTime(dayCount * DAY_MS);
+
+    expect(await getResponseRate(club)).toBe(expected);
+  });
+});

@@ -1,0 +1,68 @@
+import { describe, expect, it } from 'vitest';
+
+import { listTestNotifications } from '../../../testing/notifications';
+import { createTestPlayer, type TestPlayerOptions } from '../../../testing/players';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestUser } from '../../../testing/users';
+import { getTimestamp } from '../../infrastructure/clock';
+import { notifyConnectionUser } from './notification-creation';
+
+const server = await setUpTestServer();
+
+async function createThread(senderOptions?: TestPlayerOptions) {
+  const senderUserId = (await createTestPlayer(server, senderOptions)).account.id;
+  const recipient = await createTestUser(server, { role: 'scout' });
+  const userId = recipient.account.id;
+  const { id: connectionId } = await server.database
+    .insertInto('connections')
+    .values({ fromUserId: senderUserId, toUserId: userId, createdAt: getTimestamp(server.clock) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const notifyMessage = () =>
+    notifyConnectionUser(server.database, {
+      type: 'message_received',
+      connectionId,
+      userId,
+      senderUserId,
+      createdAt: getTimestamp(server.clock),
+    });
+  return { recipient, connectionId, notifyMessage };
+}
+
+describe('notifyConnectionUser', () => {
+  it('names a sender whose player profile is hidden', async () => {
+    const { recipient, connectionId, notifyMessage } = await createThread({
+      displayName: 'Awa',
+      visibility: 'hidden',
+    });
+
+    await notifyMessage();
+
+    expect(await listTestNotifications(recipient)).toMatchObject([
+      { type: 'message_received', senderName: 'Awa', connectionId },
+    ]);
+  });
+
+  it('replaces the previous notification of a thread with one that has a new ID', async () => {
+    const { recipient, notifyMessage } = await createThread();
+    await notifyMessage();
+    const [previous] = await listTestNotifications(recipient);
+
+    await notifyMessage();
+
+    const items = await listTestNotifications(recipient);
+    expect(items).toHaveLength(1);
+    expect(items[0]?.id).not.toBe(previous?.id);
+  });
+
+  it('makes a thread unread again after it was marked read', async () => {
+    const { recipient, connectionId, notifyMessage } = await createThread();
+    await notifyMessage();
+    const afterReading = await recipient.client.post('/notifications/read', { connectionId });
+
+    await notifyMessage();
+
+    expect(afterReading.body.unreadCount).toBe(0);
+    expect(await listTestNotifications(recipient)).toMatchObject([{ isRead: false }]);
+  });
+});

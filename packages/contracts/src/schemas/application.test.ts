@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  applicationQuerySchema,
+  bulkDecisionInputSchema,
+  createApplicationInputSchema,
+  updateApplicationInputSchema,
+} from './application';
+
+const ID = '0b6f1c1e-52d4-4c57-9d0a-3f1f6f0c8a11';
+
+describe('createApplicationInputSchema', () => {
+  it.each([
+    { length: 500, isValid: true },
+    { length: 501, isValid: false },
+  ])('gives success $isValid for a message of $length characters', ({ length, isValid }) => {
+    const input = { opportunityId: ID, message: 'a'.repeat(length) };
+
+    expect(createApplicationInputSchema.safeParse(input).success).toBe(isValid);
+  });
+});
+
+describe('updateApplicationInputSchema', () => {
+  it.each([{}, { note: 'Welcome' }, { note: 'Welcome', privateNote: 'Quick' }])(
+    'requires a status for %j',
+    (input) => {
+      const { error } = updateApplicationInputSchema.safeParse(input);
+
+      expect(error?.issues).toMatchObject([{ path: ['status'] }]);
+    },
+  );
+
+  it('accepts a null privateNote alone', () => {
+    expect(updateApplicationInputSchema.parse({ privateNote: null }).privateNote).toBeNull();
+  });
+});
+
+describe('bulkDecisionInputSchema', () => {
+  it.each([
+    { idCount: 0, isValid: false },
+    { idCount: 1000, isValid: true },
+    { idCount: 1001, isValid: false },
+  ])('gives success $isValid for $idCount IDs', ({ idCount, isValid }) => {
+    const input = { applicationIds: Array<string>(idCount).fill(ID), status: 'rejected' };
+
+    expect(bulkDecisionInputSchema.safeParse(input).success).toBe(isValid);
+  });
+
+  it.each(['submitted', 'withdrawn'])('refuses the status %s', (status) => {
+    expect(bulkDecisionInputSchema.safeParse({ applicationIds: [ID], status }).success).toBe(false);
+  });
+});
+
+describe('applicationQuerySchema', () => {
+  it('keeps the range checks of the player filters', () => {
+    const { error } = applicationQuerySchema.safeParse({ minAge: '19', maxAge: '18' });
+
+    expect(error?.issues).toMatchObject([{ path: ['maxAge'] }]);
+  });
+});
