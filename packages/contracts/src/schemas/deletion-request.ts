@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { timestampSchema } from './common';
+
+export const EXPORT_LIFETIME_DAYS = 7;
+
+/** `POST /deletion-requests`. The kind `delete` has the same effect as `DELETE /account`. */
+export const deletionRequestInputSchema = z.object({ kind: z.enum(['export', 'delete']) });
+export type DeletionRequestInput = z.output<typeof deletionRequestInputSchema>;
+
+/** `GET /deletion-requests` lists the unexpired ones, newest first. */
+export const deletionRequestSchema = deletionRequestInputSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  status: z.enum(['pending', 'done']),
+  /** Null until an export is done, like `expiresAt`. */
+  sizeBytes: z.int().nullable(),
+  expiresAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** `POST /deletion-requests/:id/download-link`. `url` is short-lived and opens in a browser. */
+export const downloadLinkSchema = z.object({ url: z.string() });
+export type DownloadLink = z.infer<typeof downloadLinkSchema>;

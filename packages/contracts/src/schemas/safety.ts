@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { createTextSchema, makeOptional } from '../validation/text-fields';
+import { idSchema, timestampSchema } from './common';
+import { roleSchema } from './enums';
+
+export const MAX_REPORT_DETAILS_LENGTH = 1000;
+
+/** The body of `POST /blocks` and the parameters of `DELETE /blocks/:userId`. Both give 204. */
+export const blockInputSchema = z.object({ userId: idSchema });
+export type BlockInput = z.output<typeof blockInputSchema>;
+
+/** A row of `GET /blocks`. `id` is the blocked user's ID. */
+export const blockedUserSchema = z.object({
+  id: z.string(),
+  role: roleSchema,
+  /** Null for a player under 16 who has no guardian consent. */
+  displayName: z.string().nullable(),
+  blockedAt: timestampSchema,
+});
+export type BlockedUser = z.infer<typeof blockedUserSchema>;
+
+export const reportTargetTypeSchema = z.enum(['user', 'video', 'opportunity', 'message']);
+export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
+
+export const REPORT_REASONS = [
+  'asked_for_money',
+  'child_safety',
+  'harassment',
+  'impersonation',
+  'inappropriate_content',
+  'spam',
+  'other',
+] as const;
+export const reportReasonSchema = z.enum(REPORT_REASONS);
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+/** `POST /reports`. For the type `user`, `targetId` is the user ID. */
+export const reportInputSchema = z.object({
+  targetType: reportTargetTypeSchema,
+  targetId: idSchema,
+  reason: reportReasonSchema,
+  details: makeOptional(createTextSchema(MAX_REPORT_DETAILS_LENGTH)),
+});
+export type ReportInput = z.output<typeof reportInputSchema>;
+
+export const reportReceiptSchema = z.object({ id: z.string(), createdAt: timestampSchema });
+export type ReportReceipt = z.infer<typeof reportReceiptSchema>;

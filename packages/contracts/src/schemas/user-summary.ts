@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { roleSchema } from './enums';
+
+/** A user of any role in a list. `id` is the user ID. A club has the club's name and logo. */
+export const userSummarySchema = z.object({
+  id: z.string(),
+  role: roleSchema,
+  displayName: z.string(),
+  country: z.string(),
+  /** The small variant. Null for a player whose profile is hidden. */
+  photoUrl: z.string().nullable(),
+  organisation: z.string().nullable(),
+  clubId: z.string().nullable(),
+  /** Null unless the caller can open this player's profile. */
+  playerProfileId: z.string().nullable(),
+});
+export type UserSummary = z.infer<typeof userSummarySchema>;
