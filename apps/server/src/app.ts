@@ -1,4 +1,3 @@
-import accepts from '@fastify/accepts';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -24,6 +23,7 @@ export async function createApp(
     loggerInstance: logger,
     trustProxy: context.config.trustProxy,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(compileValidator);
@@ -32,7 +32,6 @@ export async function createApp(
   app.setNotFoundHandler(handleUnknownRoute);
 
   await registerPlugins?.(app);
-  await app.register(accepts);
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(fastifyStatic, { serve: false });
