@@ -22,6 +22,6 @@ export function useCountrySummary() {
     ];
     const summary = names.slice(0, MAX_NAME_COUNT).join(', ');
     const omittedCount = names.length - MAX_NAME_COUNT;
-    return omittedCount > 0 ? `${summary} +${omittedCount}` : summary;
+    return omittedCount > 0 ? `${summary}\u00a0+${omittedCount}` : summary;
   };
 }
