@@ -1,3 +1,4 @@
+export * from './football/career';
 export * from './football/pitch';
 export * from './football/terms';
 export * from './rules/age';
@@ -5,6 +6,7 @@ export * from './rules/application-status';
 export * from './rules/deep-links';
 export * from './rules/eligibility';
 export * from './rules/initials';
+export * from './rules/profile-status';
 export * from './rules/video-limits';
 export * from './schemas/account';
 export * from './schemas/application';

@@ -1,0 +1,88 @@
+import type { PlayerDetail } from '@lucarne/contracts';
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Shield from 'lucide-react-native/icons/shield';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Flag } from '@/components/geo/Flag';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n/useLanguage';
+import { findCurrentClubName, formatResidence, listKeyFigures } from '@/utils/playerFacts';
+
+import { FigureRow } from './FigureRow';
+
+const PORTRAIT_WIDTH_RATIO = 0.29;
+const MAX_PORTRAIT_WIDTH = 128;
+const LONG_NAME_LENGTH = 28;
+
+function DetailLine({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="pt-[3px]">
+        <Icon icon={icon} size={15} />
+      </View>
+      <Text color="foreground-secondary" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The portrait, the identity and the figures that a recruiter compares first. */
+export function PlayerHeader({ player }: { player: PlayerDetail }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { width } = useWindowDimensions();
+  const [mainPosition] = player.positions;
+  const clubName = findCurrentClubName(player);
+  const nationalities = uniq(compact([player.nationality, player.secondNationality]));
+
+  return (
+    <View className="border border-t-[3px] border-border border-t-primary bg-surface">
+      <View className="flex-row gap-3.5 border-b border-border p-3.5">
+        <Avatar
+          variant="portrait"
+          name={player.displayName}
+          uri={player.photoUrl}
+          size={Math.min(Math.round(width * PORTRAIT_WIDTH_RATIO), MAX_PORTRAIT_WIDTH)}
+        />
+        <View className="flex-1 gap-1">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={player.displayName.length > LONG_NAME_LENGTH ? 'subtitle' : 'name'}
+            className="text-left font-bold"
+            maxFontSizeMultiplier={1.3}
+          >
+            {player.displayName}
+          </Text>
+          {mainPosition && (
+            <Text variant="button" color="primary">
+              {t(`football.positions.${mainPosition}`)}
+            </Text>
+          )}
+          {clubName !== undefined && <DetailLine icon={Shield} text={clubName} />}
+          <DetailLine icon={MapPin} text={formatResidence(player, language)} />
+          <View className="mt-auto flex-row flex-wrap items-center gap-1.5 pt-1.5">
+            {nationalities.map((country) => (
+              <Flag key={country} country={country} size={22} />
+            ))}
+            {player.available ? (
+              <StatusChip tone="success" icon={CircleCheck} label={t('profile.available')} />
+            ) : (
+              <StatusChip label={t('profile.notAvailable')} />
+            )}
+          </View>
+        </View>
+      </View>
+      <FigureRow figures={listKeyFigures(player, language)} />
+    </View>
+  );
+}

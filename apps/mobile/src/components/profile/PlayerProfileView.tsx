@@ -1,0 +1,23 @@
+import type { PlayerDetail } from '@lucarne/contracts';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PlayerHeader } from './PlayerHeader';
+import { PlayerSections } from './PlayerSections';
+
+interface PlayerProfileViewProps {
+  player: PlayerDetail;
+  /** The viewer's own actions and notices, shown under the header. */
+  children?: ReactNode;
+}
+
+/** A whole profile, for the inside of a scrolling screen. */
+export function PlayerProfileView({ player, children }: PlayerProfileViewProps) {
+  return (
+    <View className="gap-5">
+      <PlayerHeader player={player} />
+      {children}
+      <PlayerSections player={player} />
+    </View>
+  );
+}

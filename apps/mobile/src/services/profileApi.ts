@@ -1,0 +1,54 @@
+import type {
+  PlayerDetail,
+  PlayerProfile,
+  PlayerProfileInput,
+  ShareLink,
+} from '@lucarne/contracts';
+
+import { api } from './api';
+
+export const profileApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** The signed-in player's profile as the server has it, without the local draft. */
+    getOwnProfile: build.query<PlayerProfile, void>({
+      query: () => ({ url: '/profile' }),
+      providesTags: ['OwnProfile'],
+    }),
+    /** Screens save through `saveProfileEdit`, which also works offline. */
+    saveOwnProfile: build.mutation<PlayerProfile, PlayerProfileInput>({
+      query: (body) => ({ url: '/profile', method: 'PUT', body }),
+      // An opportunity says whether the profile meets its criteria.
+      invalidatesTags: (profile) => (profile ? ['Opportunity'] : []),
+    }),
+    getPlayer: build.query<PlayerDetail, string>({
+      query: (profileId) => ({ url: `/players/${profileId}` }),
+      providesTags: ['Player'],
+    }),
+    getSharedProfile: build.query<PlayerDetail, string>({
+      query: (shareToken) => ({ url: `/shared-profiles/${shareToken}` }),
+      providesTags: ['Player'],
+    }),
+    /** This POST is idempotent. As a query, its result is available offline. */
+    getShareLink: build.query<ShareLink, void>({
+      query: () => ({ url: '/profile/share-link', method: 'POST', body: {} }),
+      providesTags: ['ShareLink'],
+    }),
+    replaceShareLink: build.mutation<ShareLink, void>({
+      query: () => ({
+        url: '/profile/share-link',
+        method: 'POST',
+        body: { shouldRotateToken: true },
+      }),
+      // Also on failure: after a lost response, the token has been replaced.
+      invalidatesTags: ['ShareLink'],
+    }),
+  }),
+});
+
+export const {
+  useGetOwnProfileQuery,
+  useGetPlayerQuery,
+  useGetSharedProfileQuery,
+  useGetShareLinkQuery,
+  useReplaceShareLinkMutation,
+} = profileApi;
