@@ -60,9 +60,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       )
     );
     create index on opportunities (club_id, created_at, id);
-    create index on opportunities (event_date) where status = 'open';
+    -- A radius search reads this index in date order, and tests its bounding box on the entries.
+    create index on opportunities (event_date, lat, lng) where status = 'open';
     create index on opportunities (country, event_date) where status = 'open';
-    create index on opportunities (lat, lng) where status = 'open';
 
     create table applications (
       id uuid primary key default gen_random_uuid(),

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { createPage, decodeCursor, mapPage } from '../../database/pagination';
+import { getCurrentDate, type Clock } from '../../infrastructure/clock';
 import type { Actor } from '../auth/actor';
 import { resolveOrigin } from '../cities/cities.service';
 import { matchesOpportunityFilters } from './opportunity-filters';
@@ -31,6 +32,12 @@ function isAfterCursor(origin: Geo, cursor: string | undefined): Condition {
     > (${eventDate}, ${distanceKm}, ${id})`;
 }
 
+/** Covers a late closing job. The first term spares nearly every row a time zone conversion. */
+function isUpcoming(clock: Clock): Condition {
+  return sql`(opportunities.event_date > ${getCurrentDate(clock)}
+    or opportunities.event_date >= ${selectVenueDate(clock)})`;
+}
+
 /** Open opportunities, by event date and then by distance. */
 export async function listOpportunities(
   context: AppContext,
@@ -40,8 +47,7 @@ export async function listOpportunities(
   const origin = await resolveOrigin(context.database, query, actor.cityId);
   const rows = await selectOpportunitySummaries(context, actor, origin)
     .where('opportunities.status', '=', 'open')
-    // The closing job can be late.
-    .where('opportunities.eventDate', '>=', selectVenueDate(context.clock))
+    .where(isUpcoming(context.clock))
     .where(matchesOpportunityFilters(query, origin))
     .where(isAfterCursor(origin, query.cursor))
     .orderBy('opportunities.eventDate')
