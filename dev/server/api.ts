@@ -1,0 +1,18 @@
+import { migrateDatabase } from '@lucarne/server/database/migrate';
+import { runEntryPoint, waitForShutdownSignal } from '@lucarne/server/startup';
+
+import { createDevelopmentContext } from './context';
+import { createPreviewApp } from './preview-app';
+
+await runEntryPoint(async () => {
+  const context = createDevelopmentContext(process.env);
+  await migrateDatabase(context.config.databaseUrl, context.logger);
+
+  const app = await createPreviewApp(context);
+  await app.listen({ host: context.config.host, port: context.config.port });
+
+  await waitForShutdownSignal();
+  app.server.closeAllConnections();
+  await app.close();
+  await context.database.destroy();
+});

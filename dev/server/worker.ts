@@ -1,0 +1,13 @@
+import { startJobRunner } from '@lucarne/server/job-runner';
+import { runEntryPoint, waitForShutdownSignal } from '@lucarne/server/startup';
+
+import { createDevelopmentContext } from './context';
+
+await runEntryPoint(async () => {
+  const context = createDevelopmentContext(process.env);
+  const runner = await startJobRunner(context);
+
+  await Promise.race([runner.promise, waitForShutdownSignal()]);
+  await runner.stop();
+  await context.database.destroy();
+});
