@@ -6,6 +6,8 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // City lists are assets, so they load on demand and stay out of the JavaScript bundle.
   config.resolver.assetExts.push('tsv');
+  // An export inlines this variable in cached modules, so a new value must not reuse them.
+  config.cacheVersion += `:${process.env.EXPO_PUBLIC_API_URL}`;
 
   return withNativeWind(config, {
     input: require.resolve('./global.css'),
