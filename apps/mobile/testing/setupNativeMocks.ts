@@ -28,3 +28,14 @@ jest.mock('@gluestack-ui/toast/lib/OverlayAnimatePresence', () => ({
   OverlayAnimatePresence: ({ visible, children }: { visible?: boolean; children: unknown }) =>
     visible ? children : null,
 }));
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } =
+    jest.requireActual<typeof import('node:crypto')>('node:crypto');
+  return {
+    ...jest.requireActual<object>('expo-crypto'),
+    randomUUID,
+    digestStringAsync: (algorithm: string, text: string, options: { encoding: 'hex' | 'base64' }) =>
+      Promise.resolve(createHash(algorithm).update(text).digest(options.encoding)),
+  };
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { FormLocationField } from '@/components/geo/FormLocationField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
@@ -57,6 +58,7 @@ export function NewAccountForm({ header }: { header: ReactNode }) {
         autoComplete={isClub ? 'organization' : 'name'}
         autoCorrect={false}
       />
+      <FormLocationField control={form.control} name="cityId" />
     </FormScreen>
   );
 }
