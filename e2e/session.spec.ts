@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import { postOAuthForm } from '../apps/server/testing/oauth';
+import { createTestUser } from '../apps/server/testing/users';
+import { findAccessibilityViolations } from './support/accessibility';
+import { createUserWithPassword } from './support/accounts';
+import { goOffline, openTab, signIn, signOut } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+test('signing in through the hosted page opens the tabs of the role', async ({
+  server,
+  openApp,
+}) => {
+  const scout = await createUserWithPassword(server, { role: 'scout', displayName: 'Inès Diallo' });
+  const page = await openApp();
+
+  await signIn(page, scout.credentials);
+
+  await expect(page.getByRole('tab')).toHaveText(['Search', 'Shortlists', 'Network', 'Settings']);
+});
+
+test('a cold start offline keeps the user signed in', async ({ server, openApp }) => {
+  const user = await createTestUser(server, { role: 'agent', displayName: 'Inès Diallo' });
+  const page = await openApp({ user });
+  await openTab(page, 'Network');
+
+  await goOffline(page);
+  await page.reload();
+  await openTab(page, 'Settings');
+
+  await expect(page.getByText('Inès Diallo')).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('Offline');
+});
+
+test('signing out leaves nothing of the account in storage', async ({ server, openApp }) => {
+  const user = await createTestUser(server, { role: 'scout', displayName: 'Inès Diallo' });
+  const page = await openApp({ user });
+
+  await signOut(page);
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toMatch(/Diallo|refreshToken/);
+});
+
+test('signing out revokes the refresh token', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createTestUser(server, { role: 'scout' }) });
+  const revocation = page.waitForResponse('**/auth/revoke');
+
+  await signOut(page);
+
+  const { token } = (await revocation).request().postDataJSON() as { token: string };
+  const fields = { grant_type: 'refresh_token', refresh_token: token };
+  const { body } = await postOAuthForm(server, '/auth/token', fields);
+  expect(body.error).toBe('invalid_grant');
+});
+
+test('a revoked session returns to Welcome with an explanation', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createTestUser(server, { role: 'scout' }) });
+  await server.database.deleteFrom('sessions').execute();
+
+  await page.reload();
+
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+});
+
+for (const theme of ['light', 'dark'] as const) {
+  test(`Welcome has no accessibility violation in the ${theme} theme`, async ({ openApp }) => {
+    const page = await openApp({ theme });
+    await expect(page.getByRole('heading', { name: 'Lucarne' })).toBeVisible();
+
+    expect(await findAccessibilityViolations(page)).toEqual([]);
+  });
+}

@@ -1,0 +1,18 @@
+import type { Account, CreateAccountInput } from '@lucarne/contracts';
+
+import type { AppContext } from '../../apps/server/src/context';
+import { CITY_IDS } from '../../apps/server/testing/cities';
+import { signUpThroughForm } from '../../apps/server/testing/oauth';
+import { requireSuccess } from '../../apps/server/testing/test-client';
+
+/** Unlike `createTestUser`, this user can sign in through the hosted page. */
+export async function createUserWithPassword(
+  context: AppContext,
+  input: Pick<CreateAccountInput, 'role' | 'displayName'>,
+) {
+  const { credentials, client } = await signUpThroughForm(context);
+  const account = await requireSuccess(
+    client.post<Account>('/account', { cityId: CITY_IDS.lyon, language: 'en', ...input }),
+  );
+  return { credentials, client, account };
+}

@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import type { Credentials } from '../../apps/server/src/modules/auth/credentials.service';
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Cuts the network. As on a phone, the app's own files still load, so `page.reload()` works. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(`${new URL(page.url()).origin}/**`, async (route) => {
+    await route.fulfill({ response: await route.fetch() });
+  });
+  await page.context().setOffline(true);
+}
+
+export function goOnline(page: Page): Promise<void> {
+  return page.context().setOffline(false);
+}
+
+async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+}
+
+/** Goes from Welcome through the hosted sign-up page, in English. */
+export async function signUp(page: Page, credentials: Credentials): Promise<void> {
+  await pressButton(page, 'Create an account');
+  await fillCredentials(page, credentials);
+  await page.getByRole('checkbox', { name: /at least 13/ }).check();
+  await pressButton(page, 'Create account');
+}
+
+/** Goes from Welcome through the hosted sign-in page, in English. */
+export async function signIn(page: Page, credentials: Credentials): Promise<void> {
+  await pressButton(page, 'Sign in');
+  await fillCredentials(page, credentials);
+  await pressButton(page, 'Sign in');
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+}
+
+async function selectPickerOption(page: Page, fieldName: RegExp, optionName: string) {
+  await page.getByRole('button', { name: fieldName }).click();
+  await page.getByRole('searchbox').fill(optionName);
+  await page.getByRole('radio', { name: optionName }).first().click();
+  await page.getByRole('searchbox').waitFor({ state: 'detached' });
+}
+
+/** Fills the country and city pickers of a form, in English. */
+export async function selectLocation(page: Page, country: string, city: string): Promise<void> {
+  await selectPickerOption(page, /^Country/, country);
+  await selectPickerOption(page, /^City/, city);
+}
+
+/** Submits the Role Picker, in English, with Dakar as the city. */
+export async function selectRole(page: Page, roleName: string, displayName: string): Promise<void> {
+  await page.getByRole('radio', { name: roleName }).click();
+  await page.getByRole('textbox', { name: /name/ }).fill(displayName);
+  await selectLocation(page, 'Senegal', 'Dakar');
+  await pressButton(page, 'Continue');
+}

@@ -1,0 +1,14 @@
+import type { AppContext } from '../../apps/server/src/context';
+import { createSession } from '../../apps/server/src/modules/auth/sessions.service';
+import type { TestIdentity, TestUser } from '../../apps/server/testing/users';
+
+/** The preview's localStorage entries after `user` has signed in. */
+export async function createSignedInStorage(context: AppContext, user: TestUser | TestIdentity) {
+  const tokens = await createSession(context, context.database, user.identityId);
+  const account = 'account' in user ? user.account : null;
+  const session = { status: 'authenticated', account, dataOwnerId: account?.id ?? null };
+  return [
+    { name: 'secure-store.refreshToken', value: tokens.refresh_token },
+    { name: 'lucarne.session.v1', value: JSON.stringify(session) },
+  ];
+}
