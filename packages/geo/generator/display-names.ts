@@ -7,24 +7,38 @@ const frenchNames = readFrenchNames();
 // Ancient, colonial, superseded or misspelled names in the French catalog.
 const REJECTED_FRENCH_NAMES = new Set([
   'Affreville',
+  'Allāhābād',
   'Antioche',
   'Auschwitz',
   'Bouafra',
   'Brégence',
+  'Cap-Saint-Jacques',
+  'Chisra',
+  'Citium',
   'Édesse',
   'Egra',
+  'El Escorial',
+  'El Giof',
   'Elx',
+  'Gondelour',
   'Guyoville',
   'Héraclée',
   'Myrte',
+  'Nicée',
+  'Nour-Soultan',
   'Pergame',
+  'Port Elizabeth',
+  'Portage-aux-Rats',
   'Ruhengeri',
   'Sékondi',
   'Stakhanov',
+  'Tighina',
+  'Tolbiac',
   'Vaihingen-sur-lEnz',
   'Vratislavie',
 ]);
-const DIVISION_LABEL = /\(|^(Commune|Comté|District|Municipalité|Préfecture|Province|Région|Xian) /;
+const DIVISION_LABEL =
+  /\(|^(Amphoe|Baie|Commune|Comté|District|Municipalité|Préfecture|Province|Région|Xian) /;
 
 // Regions have one name for both languages, so the word for the kind of division is removed.
 const DIVISION_PREFIX =
