@@ -30,3 +30,11 @@ export function createContext(config: Config, logger: Logger = createLogger()): 
     logger,
   };
 }
+
+/** Passes `operation` a context whose `database` is a new transaction. */
+export function runInTransaction<Result>(
+  context: AppContext,
+  operation: (transactionContext: AppContext) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction().execute((database) => operation({ ...context, database }));
+}

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@lucarne/geo';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 export type Condition = Expression<SqlBool>;
@@ -13,4 +14,12 @@ export function applyFilter<Value>(
 /** The conjunction of the conditions that are defined. */
 export function combineFilters(conditions: (Condition | undefined)[]): Condition {
   return expressionBuilder().and(conditions.filter((condition) => condition !== undefined));
+}
+
+/** `searchName` contains every word of `name`, in any order. Normalization removes LIKE wildcards. */
+export function matchesName(searchName: Expression<string>, name: string): Condition {
+  const eb = expressionBuilder();
+  const searchText = normalizeSearchText(name);
+  if (searchText === '') return eb.lit(name === '');
+  return eb.and(searchText.split(' ').map((word) => eb(searchName, 'like', `%${word}%`)));
 }

@@ -15,6 +15,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       owner_user_id uuid not null unique references users on delete cascade,
       name text not null,
+      -- Null until the first save: the name is then the owner's, which users.search_name covers.
+      search_name text,
       kind club_kind,
       logo_id uuid references images on delete set null,
       city_id integer not null references cities,

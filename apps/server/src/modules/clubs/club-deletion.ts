@@ -1,4 +1,8 @@
+import { expressionBuilder } from 'kysely';
+
 import type { Database } from '../../database/client';
+import type { Condition } from '../../database/filters';
+import type { DB } from '../../database/schema.generated';
 import { notifyActiveApplicants } from '../opportunities/applicant-notifications';
 
 const ERASED_OPPORTUNITY_FIELDS = {
@@ -22,20 +26,22 @@ const ERASED_OPPORTUNITY_FIELDS = {
   cancellationReason: null,
 };
 
-function selectClubId(transaction: Database, ownerUserId: string) {
-  return transaction.selectFrom('clubs').select('id').where('ownerUserId', '=', ownerUserId);
+const eb = expressionBuilder<DB, 'opportunities'>();
+
+function belongsToOwner(ownerUserId: string): Condition {
+  const clubId = eb.selectFrom('clubs').select('clubs.id').where('ownerUserId', '=', ownerUserId);
+  return eb('opportunities.clubId', '=', clubId);
 }
 
-/** Runs in the transaction that deletes an account. It does nothing for a user with no club. */
-export async function cancelClubOpportunities(
+async function cancelOpportunities(
   transaction: Database,
-  ownerUserId: string,
+  condition: Condition,
   timestamp: string,
 ): Promise<void> {
   const opportunities = await transaction
     .updateTable('opportunities')
     .set({ status: 'closed', closedAt: timestamp, isCancelled: true })
-    .where('clubId', '=', selectClubId(transaction, ownerUserId))
+    .where(condition)
     .where('status', '=', 'open')
     .returning('id')
     .execute();
@@ -49,16 +55,12 @@ export async function cancelClubOpportunities(
   }
 }
 
-/**
- * Runs in the purge transaction, before the `users` row is deleted. Applications belong to their
- * players, so an opportunity that has some keeps its title, type and date.
- */
-export async function eraseClubData(transaction: Database, ownerUserId: string): Promise<void> {
-  const clubId = selectClubId(transaction, ownerUserId);
+/** Applications belong to their players, so an opportunity that has some keeps its title and date. */
+async function eraseOpportunities(transaction: Database, condition: Condition): Promise<void> {
   const applications = transaction
     .selectFrom('applications')
     .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
-    .where('opportunities.clubId', '=', clubId);
+    .where(condition);
 
   await transaction
     .updateTable('applications')
@@ -74,14 +76,39 @@ export async function eraseClubData(transaction: Database, ownerUserId: string):
     .execute();
   await transaction
     .deleteFrom('opportunities')
-    .where('clubId', '=', clubId)
+    .where(condition)
     .where('id', 'not in', applications.select('applications.opportunityId'))
     .execute();
   await transaction
     .updateTable('opportunities')
     .set(ERASED_OPPORTUNITY_FIELDS)
-    .where('clubId', '=', clubId)
+    .where(condition)
     .execute();
+}
+
+/** Runs in the transaction that deletes an account. It does nothing for a user with no club. */
+export function cancelClubOpportunities(
+  transaction: Database,
+  ownerUserId: string,
+  timestamp: string,
+): Promise<void> {
+  return cancelOpportunities(transaction, belongsToOwner(ownerUserId), timestamp);
+}
+
+/** Runs in the purge transaction, before the `users` row is deleted. */
+export function eraseClubData(transaction: Database, ownerUserId: string): Promise<void> {
+  return eraseOpportunities(transaction, belongsToOwner(ownerUserId));
+}
+
+/** For the operator: treats one opportunity as the deletion of its club would. */
+export async function removeOpportunity(
+  transaction: Database,
+  opportunityId: string,
+  timestamp: string,
+): Promise<void> {
+  const condition = eb('opportunities.id', '=', opportunityId);
+  await cancelOpportunities(transaction, condition, timestamp);
+  await eraseOpportunities(transaction, condition);
 }
 
 /** Deletes what `eraseClubData` kept, once the last applicant has been purged too. */

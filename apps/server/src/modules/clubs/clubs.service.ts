@@ -1,4 +1,5 @@
 import type { Club, ClubInput } from '@lucarne/contracts';
+import { normalizeSearchText } from '@lucarne/geo';
 
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
@@ -41,7 +42,11 @@ export async function saveClub(
   await getCity(context.database, input.cityId);
   await context.database.transaction().execute(async (transaction) => {
     await lockOwnImage(transaction, club.userId, input.logoId, 'logoId');
-    await transaction.updateTable('clubs').set(input).where('id', '=', club.clubId).execute();
+    await transaction
+      .updateTable('clubs')
+      .set({ ...input, searchName: normalizeSearchText(input.name) })
+      .where('id', '=', club.clubId)
+      .execute();
   });
   return getClub(context, club, club.clubId);
 }

@@ -15,6 +15,7 @@ import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
 import type { Actor } from '../auth/actor';
+import { isConnectionVisible } from '../connections/connection-visibility';
 import { isPlayerVisible } from '../players/player-visibility';
 import { isUserVisible } from '../safety/user-visibility';
 
@@ -28,6 +29,8 @@ function selectVisibleNotifications(context: AppContext, actor: Actor) {
     .then(true)
     .when('notifications.type', 'in', CLUB_NOTIFICATION_TYPES)
     .then(isPlayerVisible(actor, getCurrentDate(context.clock)))
+    .when('notifications.connectionId', 'is not', null)
+    .then(isConnectionVisible(actor, getCurrentDate(context.clock)))
     .else(isUserVisible(actor.userId))
     .end();
 
@@ -35,6 +38,7 @@ function selectVisibleNotifications(context: AppContext, actor: Actor) {
     .selectFrom('notifications')
     .leftJoin('users', 'users.id', 'notifications.senderUserId')
     .leftJoin('playerProfiles', 'playerProfiles.userId', 'users.id')
+    .leftJoin('connections', 'connections.id', 'notifications.connectionId')
     .where('notifications.userId', '=', actor.userId)
     .where(isSenderVisible)
     .orderBy('notifications.createdAt', 'desc')

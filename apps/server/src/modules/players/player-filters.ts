@@ -1,21 +1,10 @@
 import { getLatestBirthDate, type PlayerFilters } from '@lucarne/contracts';
-import { normalizeSearchText } from '@lucarne/geo';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
+import { applyFilter, combineFilters, matchesName, type Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 
-type Condition = Expression<SqlBool>;
-
 const eb = expressionBuilder<DB, 'playerProfiles'>();
-
-/** The name contains every word, in any order. Normalization removes the LIKE wildcards. */
-function matchesName(displayName: string): Condition {
-  const searchText = normalizeSearchText(displayName);
-  if (searchText === '') return eb.lit(displayName === '');
-  return eb.and(
-    searchText.split(' ').map((word) => eb('playerProfiles.searchName', 'like', `%${word}%`)),
-  );
-}
 
 function hasNationality(countries: string[]): Condition {
   return eb.or([
@@ -35,17 +24,12 @@ function matchesHasVideo(hasVideo: boolean): Condition {
   return hasVideo ? hasReadyVideo : eb.not(hasReadyVideo);
 }
 
-function applyFilter<Value>(
-  value: Value | undefined,
-  createCondition: (value: Value) => Condition,
-): Condition | undefined {
-  return value === undefined ? undefined : createCondition(value);
-}
-
 /** A condition on `playerProfiles`. Values of one filter combine with OR, and filters with AND. */
 export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string): Condition {
-  const conditions = [
-    applyFilter(filters.displayName, matchesName),
+  return combineFilters([
+    applyFilter(filters.displayName, (name) =>
+      matchesName(eb.ref('playerProfiles.searchName'), name),
+    ),
     applyFilter(filters.position, (values) => eb('playerProfiles.positions', '&&', eb.val(values))),
     applyFilter(filters.minAge, (age) =>
       eb('playerProfiles.birthDate', '<=', getLatestBirthDate(age, currentDate)),
@@ -65,6 +49,5 @@ export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string
     applyFilter(filters.cityId, (values) => eb('playerProfiles.cityId', 'in', values)),
     applyFilter(filters.available, (value) => eb('playerProfiles.available', '=', value)),
     applyFilter(filters.hasVideo, matchesHasVideo),
-  ];
-  return eb.and(conditions.filter((condition) => condition !== undefined));
+  ]);
 }

@@ -10,7 +10,7 @@ export type Viewer = { userId: string; clubId?: string } | { shareToken: string 
 const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
 
 /** False for an unsaved profile, which has neither a birth date nor a consent. */
-function meetsConsentRule(currentDate: string): Expression<SqlBool> {
+export function meetsConsentRule(currentDate: string): Expression<SqlBool> {
   return eb.or([
     eb('playerProfiles.birthDate', '<=', getLatestBirthDate(CONSENT_AGE, currentDate)),
     eb('playerProfiles.guardianConsentedAt', 'is not', null),

@@ -1,0 +1,52 @@
+import type { ConnectionState } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { createNotFoundError } from '../../errors';
+import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { selectUsersWithProfiles } from '../accounts/user-summary';
+import type { Actor } from '../auth/actor';
+import { selectVisibleConnections } from './connection-queries';
+import { isConnectionBetween, isUserReachable, meetsAgentRule } from './connection-visibility';
+
+async function getUnconnectedState(
+  context: AppContext,
+  actor: Actor,
+  otherUserId: string,
+): Promise<ConnectionState> {
+  const currentDate = getCurrentDate(context.clock);
+  const { isAllowed, resendAt } = await selectUsersWithProfiles(context.database)
+    .leftJoin('connectionDeclines', (join) =>
+      join
+        .on('connectionDeclines.fromUserId', '=', actor.userId)
+        .on('connectionDeclines.toUserId', '=', otherUserId)
+        .on('connectionDeclines.resendAt', '>', getTimestamp(context.clock)),
+    )
+    .select((eb) => [
+      eb.parens(meetsAgentRule(actor, currentDate)).as('isAllowed'),
+      'connectionDeclines.resendAt',
+    ])
+    .where('users.id', '=', otherUserId)
+    .where('users.id', '!=', actor.userId)
+    .where(isUserReachable(actor, currentDate))
+    .executeTakeFirstOrThrow(createNotFoundError);
+
+  if (!isAllowed) return { state: 'not_allowed', connectionId: null, resendAt: null };
+  return { state: resendAt === null ? 'none' : 'declined', connectionId: null, resendAt };
+}
+
+/** Throws `not_found` when `actor` has no connection with that user and cannot find them. */
+export async function getConnectionState(
+  context: AppContext,
+  actor: Actor,
+  otherUserId: string,
+): Promise<ConnectionState> {
+  const connection = await selectVisibleConnections(context, actor)
+    .where(isConnectionBetween(actor.userId, otherUserId))
+    .where('connections.status', '!=', 'declined')
+    .executeTakeFirst();
+  if (connection === undefined) return getUnconnectedState(context, actor, otherUserId);
+
+  const direction = connection.fromUserId === actor.userId ? 'outgoing' : 'incoming';
+  const state = connection.status === 'accepted' ? 'connected' : direction;
+  return { state, connectionId: connection.id, resendAt: null };
+}

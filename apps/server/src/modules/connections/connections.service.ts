@@ -1,0 +1,149 @@
+import {
+  CONNECTION_RESEND_DELAY_DAYS,
+  type Connection,
+  type ConnectionAnswerInput,
+  type ConnectionState,
+} from '@lucarne/contracts';
+import { sql } from 'kysely';
+
+import { runInTransaction, type AppContext } from '../../context';
+import { AppError, createNotFoundError } from '../../errors';
+import { DAY_MS, getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { lockUsers } from '../accounts/user-lock';
+import type { Actor, PlayerActor } from '../auth/actor';
+import { notifyConnectionUser } from '../notifications/notification-creation';
+import { meetsConsentRule } from '../players/player-visibility';
+import { getConnection, lockConnection } from './connection-queries';
+import { getConnectionState } from './connection-state';
+
+export const CONNECTION_REQUEST_LIMIT: RateLimit = {
+  name: 'connection-request',
+  maxCount: 100,
+  windowMs: DAY_MS,
+};
+
+const PAIR_INDEX = sql`least(from_user_id, to_user_id), greatest(from_user_id, to_user_id)`;
+
+/** A request shows the sender's name, and the agent rule needs their age. */
+async function checkPlayerCanRequest(context: AppContext, player: PlayerActor): Promise<void> {
+  const profile = await context.database
+    .selectFrom('playerProfiles')
+    .select((eb) => [
+      'birthDate',
+      eb.parens(meetsConsentRule(getCurrentDate(context.clock))).as('meetsConsentRule'),
+    ])
+    .where('id', '=', player.profileId)
+    .executeTakeFirstOrThrow();
+  if (profile.birthDate === null) throw new AppError('profile_incomplete');
+  if (!profile.meetsConsentRule) throw new AppError('guardian_consent_required');
+}
+
+function checkStateAllowsRequest({ state, resendAt }: ConnectionState): void {
+  if (state === 'not_allowed') throw new AppError('connection_not_allowed');
+  if (resendAt !== null) throw new AppError('connection_recently_declined', { resendAt });
+  if (state === 'outgoing' || state === 'connected') {
+    throw new AppError('connection_already_exists');
+  }
+}
+
+async function recordRequest(
+  context: AppContext,
+  fromUserId: string,
+  toUserId: string,
+): Promise<string> {
+  await consumeRateLimit(context, CONNECTION_REQUEST_LIMIT, fromUserId);
+  const createdAt = getTimestamp(context.clock);
+  const request = { fromUserId, toUserId, createdAt, updatedAt: createdAt };
+  const { id } = await context.database
+    .insertInto('connections')
+    .values(request)
+    .onConflict((conflict) =>
+      conflict
+        .expression(PAIR_INDEX)
+        .doUpdateSet({ ...request, status: 'pending', isEnded: false }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  // A reused row still has the notifications of the previous request.
+  await context.database.deleteFrom('notifications').where('connectionId', '=', id).execute();
+  await notifyConnectionUser(context.database, {
+    type: 'connection_requested',
+    connectionId: id,
+    userId: toUserId,
+    senderUserId: fromUserId,
+    createdAt,
+  });
+  return id;
+}
+
+async function recordAnswer(
+  context: AppContext,
+  connectionId: string,
+  status: ConnectionAnswerInput['status'],
+): Promise<void> {
+  const { fromUserId, toUserId, updatedAt } = await context.database
+    .updateTable('connections')
+    .set({ status, updatedAt: getTimestamp(context.clock) })
+    .where('id', '=', connectionId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  if (status === 'accepted') {
+    await notifyConnectionUser(context.database, {
+      type: 'connection_accepted',
+      connectionId,
+      userId: fromUserId,
+      senderUserId: toUserId,
+      createdAt: updatedAt,
+    });
+  } else {
+    const resendAt = getTimestamp(context.clock, CONNECTION_RESEND_DELAY_DAYS * DAY_MS);
+    await context.database
+      .insertInto('connectionDeclines')
+      .values({ fromUserId, toUserId, resendAt })
+      .onConflict((conflict) =>
+        conflict.columns(['fromUserId', 'toUserId']).doUpdateSet({ resendAt }),
+      )
+      .execute();
+  }
+}
+
+/** When `toUserId` has a pending request to `actor`, the two requests connect them. */
+export function requestConnection(
+  context: AppContext,
+  actor: Actor,
+  toUserId: string,
+): Promise<Connection> {
+  return runInTransaction(context, async (transactionContext) => {
+    await lockUsers(transactionContext.database, [actor.userId, toUserId]);
+    if (actor.role === 'player') await checkPlayerCanRequest(transactionContext, actor);
+    const state = await getConnectionState(transactionContext, actor, toUserId);
+    checkStateAllowsRequest(state);
+
+    const incomingId = state.connectionId;
+    if (incomingId !== null) {
+      await recordAnswer(transactionContext, incomingId, 'accepted');
+      return getConnection(transactionContext, actor, incomingId);
+    }
+    const outgoingId = await recordRequest(transactionContext, actor.userId, toUserId);
+    return getConnection(transactionContext, actor, outgoingId);
+  });
+}
+
+export function answerConnection(
+  context: AppContext,
+  actor: Actor,
+  connectionId: string,
+  { status }: ConnectionAnswerInput,
+): Promise<Connection> {
+  return runInTransaction(context, async (transactionContext) => {
+    const stored = await lockConnection(transactionContext, actor, connectionId);
+    if (stored.toUserId !== actor.userId) throw createNotFoundError();
+    if (stored.status !== status) {
+      if (stored.status !== 'pending') throw new AppError('connection_not_pending');
+      await recordAnswer(transactionContext, connectionId, status);
+    }
+    return getConnection(transactionContext, actor, connectionId);
+  });
+}

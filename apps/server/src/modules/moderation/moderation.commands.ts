@@ -1,0 +1,117 @@
+import { calendarDateSchema, idSchema } from '@lucarne/contracts';
+import { Argument, Command, InvalidArgumentError } from 'commander';
+import type { z } from 'zod';
+
+import type { AppContext } from '../../context';
+import { createPasswordResetLink } from '../auth/password-reset.service';
+import { correctBirthDate, setSuspension } from './account-moderation';
+import { CommandError } from './command-error';
+import { CONTENT_TYPES, removeContent, type ContentType } from './content-removal';
+import { listReports, resolveReport } from './report-review';
+import { formatRecord } from './terminal-text';
+
+/** Provides a context to `action` and prints the text that it returns. */
+export type RunAction = (action: (context: AppContext) => Promise<string>) => Promise<void>;
+
+function createArgumentParser(schema: z.ZodType<string>, expectedFormat: string) {
+  return (value: string): string => {
+    const result = schema.safeParse(value);
+    if (!result.success) throw new InvalidArgumentError(`Expected ${expectedFormat}.`);
+    return result.data;
+  };
+}
+
+const parseId = createArgumentParser(idSchema, 'a UUID');
+const parseDate = createArgumentParser(calendarDateSchema, 'a date as YYYY-MM-DD');
+
+function addContentCommands(program: Command, runAction: RunAction): void {
+  program
+    .command('list-reports')
+    .description('list unresolved reports: child safety first, then the oldest')
+    .option('--all', 'include resolved reports', false)
+    .action((options: { all: boolean }) =>
+      runAction(async (context) => {
+        const reports = await listReports(context, options.all);
+        return reports.length === 0 ? 'No reports.' : reports.map(formatRecord).join('\n\n');
+      }),
+    );
+
+  program
+    .command('resolve-report')
+    .description('mark a report as resolved')
+    .argument('<id>', 'report ID', parseId)
+    .argument('[resolution]', 'a note on the action taken')
+    .action((reportId: string, resolution: string | undefined) =>
+      runAction(async (context) => {
+        await resolveReport(context, reportId, resolution);
+        return `Resolved report ${reportId}.`;
+      }),
+    );
+
+  program
+    .command('remove-content')
+    .description('remove a video, an opportunity, a message, or a profile’s images and free text')
+    .addArgument(new Argument('<type>', 'content type').choices(CONTENT_TYPES))
+    .argument('<id>', 'the targetId of the report; for a profile, the user ID', parseId)
+    .action((type: ContentType, id: string) =>
+      runAction(async (context) => {
+        await removeContent(context, type, id);
+        return `Removed ${type} ${id}.`;
+      }),
+    );
+}
+
+function addAccountCommands(program: Command, runAction: RunAction): void {
+  program
+    .command('suspend-account')
+    .description('refuse a user’s sign-in and tokens, and hide them from everyone')
+    .argument('<user>', 'email or user ID')
+    .action((emailOrId: string) =>
+      runAction(async (context) => {
+        await setSuspension(context, emailOrId, true);
+        return `Suspended ${emailOrId}.`;
+      }),
+    );
+
+  program
+    .command('restore-account')
+    .description('end a suspension')
+    .argument('<user>', 'email or user ID')
+    .action((emailOrId: string) =>
+      runAction(async (context) => {
+        await setSuspension(context, emailOrId, false);
+        return `Restored ${emailOrId}.`;
+      }),
+    );
+
+  program
+    .command('create-reset-link')
+    .description('print a single-use password reset link, valid for 24 hours')
+    .argument('<email>', 'the account’s email')
+    .action((email: string) =>
+      runAction(async (context) => {
+        const link = await createPasswordResetLink(context, email);
+        if (link === null) throw new CommandError(`No account has the email ${email}.`);
+        return link;
+      }),
+    );
+
+  program
+    .command('correct-birth-date')
+    .description('set a player’s birth date, even one that lifts the rules for minors')
+    .argument('<user>', 'email or user ID')
+    .argument('<date>', 'YYYY-MM-DD', parseDate)
+    .action((emailOrId: string, birthDate: string) =>
+      runAction(async (context) => {
+        await correctBirthDate(context, emailOrId, birthDate);
+        return `Set the birth date of ${emailOrId} to ${birthDate}.`;
+      }),
+    );
+}
+
+export function createAdminProgram(runAction: RunAction): Command {
+  const program = new Command('admin').description('Lucarne operator commands');
+  addContentCommands(program, runAction);
+  addAccountCommands(program, runAction);
+  return program;
+}

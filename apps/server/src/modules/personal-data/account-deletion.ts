@@ -1,0 +1,55 @@
+import type { DeletionRequest } from '@lucarne/contracts';
+
+import { runInTransaction, type AppContext } from '../../context';
+import { getTimestamp } from '../../infrastructure/clock';
+import {
+  cancelClubOpportunities,
+  deleteOrphanedOpportunities,
+  eraseClubData,
+} from '../clubs/club-deletion';
+import { insertRequest } from './request-queue';
+import { listUserDirectories } from './user-files';
+
+/**
+ * Revokes every token, frees the email, hides the user and enqueues the purge.
+ * Returns null when the identity has no user, and so nothing to purge.
+ */
+export function deleteAccount(
+  context: AppContext,
+  identityId: string,
+): Promise<DeletionRequest | null> {
+  return runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const deletedAt = getTimestamp(context.clock);
+    // The lock waits for a concurrent role selection, whose user would otherwise be left behind.
+    await database
+      .selectFrom('identities')
+      .select('id')
+      .where('id', '=', identityId)
+      .forUpdate()
+      .execute();
+    const user = await database
+      .updateTable('users')
+      .set({ deletedAt })
+      .where('authSubject', '=', identityId)
+      .returning('id')
+      .executeTakeFirst();
+    if (user !== undefined) await cancelClubOpportunities(database, user.id, deletedAt);
+    // This clears `authSubject`, which blocks new references to the user, so it follows other locks.
+    await database.deleteFrom('identities').where('id', '=', identityId).execute();
+    return user === undefined ? null : insertRequest(transactionContext, user.id, 'delete');
+  });
+}
+
+/** Foreign keys cascade from the `users` row to every other row of the user. */
+export async function purgeUser(context: AppContext, userId: string): Promise<void> {
+  // Files go first: after a crash, the rows tell the next attempt which directories remain.
+  for (const { category, id } of await listUserDirectories(context.database, userId)) {
+    await context.fileStore.removeDirectory(category, id);
+  }
+  await context.database.transaction().execute(async (transaction) => {
+    await eraseClubData(transaction, userId);
+    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  });
+  await deleteOrphanedOpportunities(context.database);
+}

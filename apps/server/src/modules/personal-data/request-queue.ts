@@ -1,0 +1,40 @@
+import type { DeletionRequest } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
+
+export const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
+function enqueueRequest(context: AppContext, request: DeletionRequest): Promise<void> {
+  const { database, jobQueue } = context;
+  const options = { jobKey: `deletion-request:${request.id}` };
+  return request.kind === 'export'
+    ? jobQueue.addJob(database, 'create_export', { requestId: request.id }, options)
+    : jobQueue.addJob(database, 'purge_user', { userId: request.userId }, options);
+}
+
+/** `context.database` must be a transaction, so that the request commits with its job. */
+export async function insertRequest(
+  context: AppContext,
+  userId: string,
+  kind: DeletionRequest['kind'],
+): Promise<DeletionRequest> {
+  const request = await context.database
+    .insertInto('deletionRequests')
+    .values({ userId, kind, createdAt: getTimestamp(context.clock) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await enqueueRequest(context, request);
+  return request;
+}
+
+/** graphile-worker keeps the job of a killed worker locked for 4 hours, so this adds another. */
+export async function recoverPendingRequests(context: AppContext): Promise<void> {
+  const requests = await context.database
+    .selectFrom('deletionRequests')
+    .selectAll()
+    .where('status', '=', 'pending')
+    .where('createdAt', '<', getTimestamp(context.clock, -REQUEST_TIMEOUT_MS))
+    .execute();
+  for (const request of requests) await enqueueRequest(context, request);
+}

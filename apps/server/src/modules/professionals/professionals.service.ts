@@ -1,0 +1,72 @@
+import type { Page, Professional, ProfessionalQuery, UserSummary } from '@lucarne/contracts';
+import { expressionBuilder } from 'kysely';
+
+import type { AppContext } from '../../context';
+import { applyFilter, combineFilters, matchesName } from '../../database/filters';
+import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import type { DB } from '../../database/schema.generated';
+import { createNotFoundError } from '../../errors';
+import {
+  createUserSummary,
+  selectUserSummary,
+  selectUsersWithProfiles,
+} from '../accounts/user-summary';
+import type { Actor } from '../auth/actor';
+import { getCityNameColumn } from '../cities/cities.service';
+import { isUserVisible } from '../safety/user-visibility';
+
+const eb = expressionBuilder<DB, 'users' | 'clubs' | 'cities'>();
+
+function selectProfessionals(context: AppContext, actor: Actor) {
+  return selectUsersWithProfiles(context.database)
+    .select(selectUserSummary(context, actor).as('summary'))
+    .where('users.role', '!=', 'player')
+    .where(isUserVisible(actor.userId));
+}
+
+export async function listProfessionals(
+  context: AppContext,
+  actor: Actor,
+  query: ProfessionalQuery,
+): Promise<Page<UserSummary>> {
+  const searchName = eb.fn.coalesce('clubs.searchName', 'users.searchName');
+  const rows = await selectProfessionals(context, actor)
+    .select('users.createdAt')
+    .where('users.id', '!=', actor.userId)
+    .where(
+      combineFilters([
+        applyFilter(query.displayName, (name) => matchesName(searchName, name)),
+        applyFilter(query.role, (roles) => eb('users.role', 'in', roles)),
+        applyFilter(query.country, (countries) => eb('cities.country', 'in', countries)),
+        isOlderThanCursor('users.createdAt', 'users.id', query.cursor),
+      ]),
+    )
+    .orderBy('users.createdAt', 'desc')
+    .orderBy('users.id', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  const page = createPage(rows, query.limit, (row) => [row.createdAt, row.summary.id]);
+  return mapPage(page, (row) => createUserSummary(context, actor, row.summary));
+}
+
+export async function getProfessional(
+  context: AppContext,
+  actor: Actor,
+  userId: string,
+): Promise<Professional> {
+  const row = await selectProfessionals(context, actor)
+    .select([
+      eb.ref(getCityNameColumn(actor.language)).as('city'),
+      'proProfiles.regions',
+      'proProfiles.bio',
+      'clubs.description',
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return {
+    ...createUserSummary(context, actor, row.summary),
+    city: row.city,
+    regions: row.regions ?? [],
+    bio: row.bio ?? row.description ?? '',
+  };
+}

@@ -1,0 +1,76 @@
+import type { BlockedUser, Page, PageQuery } from '@lucarne/contracts';
+
+import type { AppContext } from '../../context';
+import { createPage, isOlderThanCursor } from '../../database/pagination';
+import { createNotFoundError } from '../../errors';
+import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { lockUsers } from '../accounts/user-lock';
+import { selectPublicName, selectUsersWithProfiles } from '../accounts/user-summary';
+import type { Actor } from '../auth/actor';
+import { isConnectionBetween } from '../connections/connection-visibility';
+import { meetsConsentRule } from '../players/player-visibility';
+import { selectKnownUser } from './known-users';
+import { isUserActive } from './user-visibility';
+
+export async function blockUser(
+  context: AppContext,
+  actor: Actor,
+  blockedUserId: string,
+): Promise<void> {
+  await selectKnownUser(context, actor, blockedUserId).executeTakeFirstOrThrow(createNotFoundError);
+  const createdAt = getTimestamp(context.clock);
+  await context.database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [actor.userId, blockedUserId]);
+    await transaction
+      .insertInto('blocks')
+      .values({ blockerUserId: actor.userId, blockedUserId, createdAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await transaction
+      .updateTable('connections')
+      .set({ isEnded: true })
+      .where(isConnectionBetween(actor.userId, blockedUserId))
+      .execute();
+  });
+}
+
+/** The connection stays ended: contact resumes only with a new accepted request. */
+export async function unblockUser(
+  context: AppContext,
+  actor: Actor,
+  blockedUserId: string,
+): Promise<void> {
+  await context.database
+    .deleteFrom('blocks')
+    .where('blockerUserId', '=', actor.userId)
+    .where('blockedUserId', '=', blockedUserId)
+    .execute();
+}
+
+export async function listBlockedUsers(
+  context: AppContext,
+  actor: Actor,
+  { cursor, limit }: PageQuery,
+): Promise<Page<BlockedUser>> {
+  const rows = await selectUsersWithProfiles(context.database)
+    .innerJoin('blocks', 'blocks.blockedUserId', 'users.id')
+    .select((eb) => [
+      'users.id',
+      'users.role',
+      'blocks.createdAt as blockedAt',
+      eb
+        .case()
+        .when(eb('users.role', '!=', 'player').or(meetsConsentRule(getCurrentDate(context.clock))))
+        .then(selectPublicName())
+        .end()
+        .as('displayName'),
+    ])
+    .where('blocks.blockerUserId', '=', actor.userId)
+    .where(isUserActive())
+    .where(isOlderThanCursor('blocks.createdAt', 'blocks.blockedUserId', cursor))
+    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('blocks.blockedUserId', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => [row.blockedAt, row.id]);
+}

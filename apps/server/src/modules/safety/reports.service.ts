@@ -1,0 +1,42 @@
+import type { ReportInput, ReportReceipt } from '@lucarne/contracts';
+import { sql } from 'kysely';
+
+import type { AppContext } from '../../context';
+import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { lockUsers } from '../accounts/user-lock';
+import type { Actor } from '../auth/actor';
+import { REPORT_TARGET_GETTERS } from './report-targets';
+
+export const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 50, windowMs: DAY_MS };
+
+export async function createReport(
+  context: AppContext,
+  actor: Actor,
+  input: ReportInput,
+): Promise<ReportReceipt> {
+  await consumeRateLimit(context, REPORT_LIMIT, actor.userId);
+  const getTarget = REPORT_TARGET_GETTERS[input.targetType];
+  const { authorUserId, texts } = await getTarget(context, actor, input.targetId);
+
+  return context.database.transaction().execute(async (transaction) => {
+    await lockUsers(transaction, [actor.userId, authorUserId]);
+    return transaction
+      .insertInto('reports')
+      .values({
+        ...input,
+        reporterUserId: actor.userId,
+        reportedUserId: authorUserId,
+        reportedText: texts.filter(Boolean).join('\n'),
+        createdAt: getTimestamp(context.clock),
+      })
+      .returning(['id', 'createdAt'])
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** The privacy page states the retention period. */
+export async function deleteExpiredReports(context: AppContext): Promise<void> {
+  const cutoff = sql<string>`${getTimestamp(context.clock)}::timestamptz - interval '12 months'`;
+  await context.database.deleteFrom('reports').where('createdAt', '<', cutoff).execute();
+}

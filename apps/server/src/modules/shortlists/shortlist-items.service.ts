@@ -1,0 +1,145 @@
+import type { Page, PageQuery, ShortlistItem, ShortlistItemInput } from '@lucarne/contracts';
+import type { InferResult } from 'kysely';
+
+import { runInTransaction, type AppContext } from '../../context';
+import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { AppError, createNotFoundError } from '../../errors';
+import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import type { Actor } from '../auth/actor';
+import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
+import { isPlayerVisible } from '../players/player-visibility';
+
+interface ItemKey {
+  shortlistId: string;
+  itemId: string;
+}
+
+function selectOwnShortlistId(context: AppContext, actor: Actor, shortlistId: string) {
+  return context.database
+    .selectFrom('shortlists')
+    .select('shortlists.id')
+    .where('shortlists.id', '=', shortlistId)
+    .where('shortlists.ownerUserId', '=', actor.userId);
+}
+
+function selectItems(context: AppContext, actor: Actor, shortlistId: string) {
+  return context.database
+    .selectFrom('shortlistItems')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('playerProfiles')
+        .innerJoin('users', 'users.id', 'playerProfiles.userId')
+        .select(selectPlayerSummary(actor.language).as('summary'))
+        .whereRef('playerProfiles.id', '=', 'shortlistItems.playerProfileId')
+        .where(isPlayerVisible(actor, getCurrentDate(context.clock)))
+        .as('player'),
+    )
+    .where('shortlistId', '=', selectOwnShortlistId(context, actor, shortlistId));
+}
+
+type ItemRow = InferResult<ReturnType<typeof selectItems>>[number];
+
+function mapItem(context: AppContext, actor: Actor, row: ItemRow): ShortlistItem {
+  return { ...row, player: row.player && createPlayerSummary(context, actor, row.player) };
+}
+
+async function getPlayerItem(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+  playerProfileId: string,
+): Promise<ShortlistItem> {
+  const row = await selectItems(context, actor, shortlistId)
+    .where('playerProfileId', '=', playerProfileId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return mapItem(context, actor, row);
+}
+
+export async function listShortlistItems(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ShortlistItem>> {
+  await selectOwnShortlistId(context, actor, shortlistId).executeTakeFirstOrThrow(
+    createNotFoundError,
+  );
+  const rows = await selectItems(context, actor, shortlistId)
+    .where(isOlderThanCursor('addedAt', 'id', cursor))
+    .orderBy('addedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const page = createPage(rows, limit, (row) => [row.addedAt, row.id]);
+  return mapPage(page, (row) => mapItem(context, actor, row));
+}
+
+/** `context.database` must be a transaction. Returns false when the list holds the player already. */
+export async function insertShortlistItem(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+  input: ShortlistItemInput,
+): Promise<boolean> {
+  await selectOwnShortlistId(context, actor, shortlistId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(createNotFoundError);
+  await context.database
+    .selectFrom('playerProfiles')
+    .innerJoin('users', 'users.id', 'playerProfiles.userId')
+    .select('playerProfiles.id')
+    .where('playerProfiles.id', '=', input.playerProfileId)
+    .where(isPlayerVisible(actor, getCurrentDate(context.clock)))
+    .forKeyShare('users')
+    .executeTakeFirstOrThrow(() => new AppError('profile_unavailable'));
+
+  const insertedRow = await context.database
+    .insertInto('shortlistItems')
+    .values({ ...input, shortlistId, addedAt: getTimestamp(context.clock) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+export async function addShortlistItem(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+  input: ShortlistItemInput,
+): Promise<{ item: ShortlistItem; isNew: boolean }> {
+  const isNew = await runInTransaction(context, (transactionContext) =>
+    insertShortlistItem(transactionContext, actor, shortlistId, input),
+  );
+  return { item: await getPlayerItem(context, actor, shortlistId, input.playerProfileId), isNew };
+}
+
+export async function updateShortlistNote(
+  context: AppContext,
+  actor: Actor,
+  { shortlistId, itemId }: ItemKey,
+  note: string | null,
+): Promise<ShortlistItem> {
+  const { playerProfileId } = await context.database
+    .updateTable('shortlistItems')
+    .set({ note })
+    .where('id', '=', itemId)
+    .where('shortlistId', '=', selectOwnShortlistId(context, actor, shortlistId))
+    .returning('playerProfileId')
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return getPlayerItem(context, actor, shortlistId, playerProfileId);
+}
+
+export async function removeShortlistItem(
+  context: AppContext,
+  actor: Actor,
+  { shortlistId, itemId }: ItemKey,
+): Promise<void> {
+  await context.database
+    .deleteFrom('shortlistItems')
+    .where('id', '=', itemId)
+    .where('shortlistId', '=', selectOwnShortlistId(context, actor, shortlistId))
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+}

@@ -1,0 +1,98 @@
+import type { CreateShortlistInput, Page, Shortlist, ShortlistQuery } from '@lucarne/contracts';
+
+import { runInTransaction, type AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { createPage, isOlderThanCursor } from '../../database/pagination';
+import { createNotFoundError } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
+import type { Actor } from '../auth/actor';
+import { insertShortlistItem } from './shortlist-items.service';
+
+function selectOwnShortlists(database: Database, actor: Actor, playerProfileId?: string) {
+  return database
+    .selectFrom('shortlists')
+    .selectAll()
+    .select((eb) => {
+      const items = eb.selectFrom('shortlistItems').whereRef('shortlistId', '=', 'shortlists.id');
+      return [
+        items.select(eb.fn.countAll<number>().as('count')).$asScalar().$notNull().as('itemCount'),
+        items
+          .select('shortlistItems.id')
+          .where('playerProfileId', '=', playerProfileId ?? null)
+          .as('playerItemId'),
+      ];
+    })
+    .where('ownerUserId', '=', actor.userId);
+}
+
+export async function listShortlists(
+  context: AppContext,
+  actor: Actor,
+  query: ShortlistQuery,
+): Promise<Page<Shortlist>> {
+  const rows = await selectOwnShortlists(context.database, actor, query.playerProfileId)
+    .where(isOlderThanCursor('createdAt', 'id', query.cursor))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  return createPage(rows, query.limit, (row) => [row.createdAt, row.id]);
+}
+
+export function getShortlist(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+): Promise<Shortlist> {
+  return selectOwnShortlists(context.database, actor)
+    .where('id', '=', shortlistId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export async function createShortlist(
+  context: AppContext,
+  actor: Actor,
+  { name, playerProfileId }: CreateShortlistInput,
+): Promise<Shortlist> {
+  const shortlistId = await runInTransaction(context, async (transactionContext) => {
+    const { id } = await transactionContext.database
+      .insertInto('shortlists')
+      .values({ ownerUserId: actor.userId, name, createdAt: getTimestamp(context.clock) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    if (playerProfileId !== null) {
+      const item = { playerProfileId, note: null };
+      await insertShortlistItem(transactionContext, actor, id, item);
+    }
+    return id;
+  });
+  return getShortlist(context, actor, shortlistId);
+}
+
+export async function renameShortlist(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+  name: string,
+): Promise<Shortlist> {
+  await context.database
+    .updateTable('shortlists')
+    .set({ name })
+    .where('id', '=', shortlistId)
+    .where('ownerUserId', '=', actor.userId)
+    .execute();
+  return getShortlist(context, actor, shortlistId);
+}
+
+export async function deleteShortlist(
+  context: AppContext,
+  actor: Actor,
+  shortlistId: string,
+): Promise<void> {
+  await context.database
+    .deleteFrom('shortlists')
+    .where('id', '=', shortlistId)
+    .where('ownerUserId', '=', actor.userId)
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
