@@ -11,7 +11,7 @@ import {
 
 // The player waits for 720p, so it has the faster preset. 360p totals at most 800 kbit/s.
 const ENCODER_SETTINGS = {
-  '720p': { shortSide: 720, preset: 'superfast', crf: 23, videoKbps: 4000, audioKbps: 96 },
+  '720p': { shortSide: 720, preset: 'superfast', crf: 22, videoKbps: 4000, audioKbps: 96 },
   '360p': { shortSide: 360, preset: 'veryfast', crf: 24, videoKbps: 600, audioKbps: 48 },
 };
 
@@ -28,12 +28,12 @@ const MAX_REMUX_BITS_PER_SEC = 5_500_000;
 const MAX_REMUX_H264_LEVEL = 42;
 const MAX_REMUX_FRAME_RATE = 61;
 
-// 203 cd/m² is the HDR reference white of ITU-R BT.2408.
+// The tonemap filter needs linear light in floating point, which is slow, so scaling comes first.
 const TONE_MAPPING_FILTERS = [
-  'zscale=transfer=linear:npl=203',
+  'zscale=transfer=linear:npl=100',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
-  'tonemap=mobius:desat=0',
+  'tonemap=hable',
   'zscale=transfer=bt709:matrix=bt709:range=limited',
 ];
 
@@ -95,7 +95,8 @@ function createMp4Arguments(input: VideoFile, codecArguments: string[][]): strin
 function createAudioEncoderArguments(resolution: Resolution): string[] {
   const bitRate = `${ENCODER_SETTINGS[resolution].audioKbps}k`;
   // The resampler corrects the timestamp jitter of recorded audio, on which -xerror would stop.
-  return ['-af', 'aresample=48000:async=1', '-c:a', 'aac', '-ac', '2', '-b:a', bitRate];
+  const filterArguments = ['-af', 'aresample=48000:async=1', '-ac', '2'];
+  return [...filterArguments, '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', bitRate];
 }
 
 export function createRemuxArguments(input: VideoFile): string[] {
@@ -121,6 +122,8 @@ export function createEncodeArguments(input: VideoFile, resolution: Resolution):
   return createMp4Arguments(input, [
     ['-vf', filters.join(','), '-c:v', 'libx264', '-preset', preset, '-crf', String(crf)],
     ['-maxrate', `${videoKbps}k`, '-bufsize', `${Math.ceil(videoKbps * bufferDurationSec)}k`],
+    // The superfast preset turns off macroblock-tree rate control, which saves a quarter of the size.
+    ['-mbtree', '1', '-rc-lookahead', '10'],
     // Seeking on a slow network downloads from the previous keyframe.
     ['-g', String(3 * TARGET_FRAME_RATE)],
     createAudioEncoderArguments(resolution),

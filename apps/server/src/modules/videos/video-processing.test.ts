@@ -1,0 +1,186 @@
+import { randomUUID } from 'node:crypto';
+import { access, readdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { pino } from 'pino';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { startWorkerProcess } from '../../../testing/processes';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestEnvironment } from '../../../testing/test-environment';
+import { createTestUser } from '../../../testing/users';
+import { createVideoFile } from '../../../testing/video-files';
+import { getTestVideo, uploadTestVideo } from '../../../testing/videos';
+import { addRenditionJob } from './rendition-queue';
+import { LEASE_DURATION_MS } from './video-lease';
+import { recoverRenditionJobs } from './video-maintenance';
+import { MAX_ATTEMPT_COUNT } from './video-processing';
+
+const server = await setUpTestServer({ logger: pino({ level: 'silent' }) });
+const { databaseUrl, mediaDirectory, ffmpegPath: realFfmpegPath } = server.config;
+const videoFile = await createVideoFile(server.config, { outputArguments: ['-c:v', 'mpeg4'] });
+
+const POLL_OPTIONS = { timeout: 50_000 };
+
+afterEach(() => {
+  server.config.ffmpegPath = realFfmpegPath;
+});
+
+async function uploadVideo() {
+  const { client } = await createTestUser(server, { role: 'player' });
+  const { id } = await uploadTestVideo(client, videoFile);
+  return { client, id, getVideo: () => getTestVideo(client, id) };
+}
+
+/** Configures an ffmpeg that runs `shellCommand` before it does its work. */
+async function wrapFfmpeg(shellCommand: string): Promise<void> {
+  server.config.ffmpegPath = path.join(mediaDirectory, `ffmpeg-${randomUUID()}`);
+  const script = `#!/bin/sh\n${shellCommand}\nexec "${realFfmpegPath}" "$@"\n`;
+  await writeFile(server.config.ffmpegPath, script, { mode: 0o755 });
+}
+
+/** Blocks each ffmpeg process that would write `fileName` until `resume` is called. */
+async function pauseEncoder(fileName: string) {
+  const markerPath = path.join(mediaDirectory, `paused-${randomUUID()}`);
+  await writeFile(markerPath, '');
+  await wrapFfmpeg(`case "$*" in *${fileName})
+    while [ -e "${markerPath}" ]; do touch "${markerPath}.started"; sleep 0.1; done
+  esac`);
+  const resume = () => rm(markerPath, { force: true });
+  onTestFinished(resume);
+  return {
+    resume,
+    waitForStart: () => vi.waitFor(() => access(`${markerPath}.started`), POLL_OPTIONS),
+  };
+}
+
+async function startWorker() {
+  const environment = createTestEnvironment(databaseUrl, mediaDirectory);
+  const worker = await startWorkerProcess({
+    ...environment,
+    FFMPEG_PATH: server.config.ffmpegPath,
+  });
+  onTestFinished(() => worker.stop('SIGKILL'));
+  return worker;
+}
+
+async function runRecovery(): Promise<void> {
+  server.config.ffmpegPath = realFfmpegPath;
+  await recoverRenditionJobs(server);
+  await server.runJobs();
+}
+
+async function setAttemptCount(videoId: string, attemptCount: number): Promise<void> {
+  await server.database
+    .updateTable('videos')
+    .set({ attemptCount })
+    .where('id', '=', videoId)
+    .execute();
+}
+
+describe('encoder faults', () => {
+  it('leaves no file when the video is deleted during encoding', async () => {
+    const encoder = await pauseEncoder('720p.mp4');
+    const { client, id } = await uploadVideo();
+    const jobs = server.runJobs();
+    await encoder.waitForStart();
+
+    await client.delete(`/videos/${id}`);
+    await jobs;
+
+    expect(await server.fileStore.listIds('videos')).not.toContain(id);
+  });
+
+  it('retries when the encoder is killed', async () => {
+    await wrapFfmpeg('kill -KILL $$');
+    const { getVideo } = await uploadVideo();
+    await server.runJobs();
+
+    await runRecovery();
+
+    expect(await getVideo()).toMatchObject({ status: 'ready' });
+  });
+
+  it('fails a video whose last allowed attempt is killed', async () => {
+    await wrapFfmpeg('kill -KILL $$');
+    const { id, getVideo } = await uploadVideo();
+    await setAttemptCount(id, MAX_ATTEMPT_COUNT - 1);
+    await server.runJobs();
+
+    await runRecovery();
+
+    expect(await getVideo()).toMatchObject({ failureCode: 'processing_failed' });
+  });
+
+  it('does not count an attempt that finds the disk full', async () => {
+    await wrapFfmpeg('echo "No space left on device" >&2; exit 1');
+    const { id, getVideo } = await uploadVideo();
+    await setAttemptCount(id, MAX_ATTEMPT_COUNT - 1);
+    await server.runJobs();
+
+    await runRecovery();
+
+    expect(await getVideo()).toMatchObject({ status: 'ready' });
+  });
+
+  it('fails a video that crashes the encoder', async () => {
+    await wrapFfmpeg('ulimit -c 0; kill -SEGV $$');
+    const { getVideo } = await uploadVideo();
+
+    await server.runJobs();
+
+    expect(await getVideo()).toMatchObject({ failureCode: 'processing_failed' });
+  });
+
+  it('keeps a video ready when its 360p encode fails', async () => {
+    await wrapFfmpeg('case "$*" in *360p.mp4) exit 1; esac');
+    const { getVideo } = await uploadVideo();
+
+    await server.runJobs();
+
+    expect(await getVideo()).toMatchObject({
+      status: 'ready',
+      renditions: [{ resolution: '720p' }],
+    });
+  });
+
+  it('changes nothing when a completed job runs again', async () => {
+    const { id, getVideo } = await uploadVideo();
+    await server.runJobs();
+    const expectedVideo = await getVideo();
+
+    await addRenditionJob(server, server.database, id, '720p');
+    await server.runJobs();
+
+    expect(await getVideo()).toEqual(expectedVideo);
+  });
+});
+
+describe('worker process', () => {
+  it('recovers a video whose worker is killed while its encoder lives on', async () => {
+    const encoder = await pauseEncoder('720p.mp4');
+    const { id, getVideo } = await uploadVideo();
+    const worker = await startWorker();
+    await encoder.waitForStart();
+
+    await worker.stop('SIGKILL');
+    await encoder.resume();
+    server.clock.setTime(new Date(Date.now() + LEASE_DURATION_MS).toISOString());
+    await runRecovery();
+
+    const fileNames = await readdir(server.fileStore.getPath('videos', id, '.'));
+    expect(await getVideo()).toMatchObject({ status: 'ready' });
+    expect(fileNames.sort()).toEqual(['360p.mp4', '720p.mp4', 'thumbnail.jpg']);
+  });
+
+  it('makes videos ready while 360p encodes are blocked', async () => {
+    await pauseEncoder('360p.mp4');
+    await startWorker();
+
+    for (let videoIndex = 0; videoIndex < 3; videoIndex++) {
+      const { getVideo } = await uploadVideo();
+
+      await expect.poll(getVideo, POLL_OPTIONS).toMatchObject({ status: 'ready' });
+    }
+  });
+});
