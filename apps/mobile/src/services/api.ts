@@ -3,12 +3,9 @@ import { type CombinedState, createApi } from '@reduxjs/toolkit/query/react';
 
 import { sendApiRequest } from './http/baseQuery';
 
-/** A query that provides one of these tags is never evicted from the offline cache. */
-export const OWN_DATA_TAGS = ['Account', 'OwnProfile', 'OwnClub', 'OwnVideos'] as const;
-
 /** Every query provides at least one tag, so that a language change can refetch it. */
 export const TAG_TYPES = [
-  ...OWN_DATA_TAGS,
+  'Account',
   'Application',
   'Block',
   'Club',
@@ -17,6 +14,9 @@ export const TAG_TYPES = [
   'Message',
   'Notification',
   'Opportunity',
+  'OwnClub',
+  'OwnProfile',
+  'OwnVideos',
   'Player',
   'Professional',
   'ShareLink',

@@ -1,7 +1,7 @@
 import { type Dispatch, isPending, type Middleware, type MiddlewareAPI } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 
-import { api, OWN_DATA_TAGS, queriesRehydrated } from '@/services/api';
+import { api, queriesRehydrated } from '@/services/api';
 import { isUnavailableError } from '@/services/http/apiError';
 import type { PagedData } from '@/services/pagedQuery';
 
@@ -10,6 +10,12 @@ import type { RootState } from './rootReducer';
 
 type Store = MiddlewareAPI<Dispatch, RootState>;
 type QueryEntry = NonNullable<RootState['api']['queries'][string]>;
+
+interface QueryRequest {
+  queryCacheKey: string;
+  endpointName: string;
+  originalArgs: unknown;
+}
 
 /** An unchanged entry this close to the front stays at its index, so polling causes no writes. */
 const RECENT_ENTRY_COUNT = 10;
@@ -23,14 +29,20 @@ function keepFirstPage(data: unknown): unknown {
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
-function rehydrateQuery(store: Store, cacheKey: string, endpointName: string): void {
+function rehydrateQuery(store: Store, request: QueryRequest): void {
+  const { queryCacheKey: cacheKey, endpointName, originalArgs } = request;
   const { api: apiState, offlineCache } = store.getState();
   if (apiState.queries[cacheKey] !== undefined) return;
   const cachedEntry = offlineCache.entries.find((entry) => entry.cacheKey === cacheKey);
   if (cachedEntry === undefined) return;
 
-  // The pending action that follows sets the arguments, the request ID and the timestamp.
-  const query = { status: QueryStatus.fulfilled, endpointName, data: cachedEntry.data };
+  // The pending action that follows sets the request ID and the timestamp.
+  const query = {
+    status: QueryStatus.fulfilled,
+    endpointName,
+    originalArgs,
+    data: cachedEntry.data,
+  };
   store.dispatch(queriesRehydrated({ ...apiState, queries: { [cacheKey]: query as QueryEntry } }));
 }
 
@@ -45,11 +57,8 @@ function recordQuery(store: Store, cacheKey: string, query: QueryEntry): void {
   const recentEntries = state.offlineCache.entries.slice(0, RECENT_ENTRY_COUNT);
   if (recentEntries.some((entry) => entry.cacheKey === cacheKey && entry.data === data)) return;
 
-  const isPinned =
-    state.offlineCache.entries.find((entry) => entry.cacheKey === cacheKey)?.isPinned ??
-    api.util
-      .selectInvalidatedBy(state, OWN_DATA_TAGS)
-      .some(({ queryCacheKey }) => queryCacheKey === cacheKey);
+  // A query with no argument is the user's own data, and has one entry at most.
+  const isPinned = query.originalArgs === undefined;
   store.dispatch(responseCached({ cacheKey, data, isPinned }));
 }
 
@@ -61,8 +70,7 @@ function recordQuery(store: Store, cacheKey: string, query: QueryEntry): void {
 export const offlineCacheMiddleware: Middleware<object, RootState> =
   (store) => (next) => (action) => {
     if (isPending(action) && action.type === `${api.reducerPath}/executeQuery/pending`) {
-      const request = action.meta.arg as { queryCacheKey: string; endpointName: string };
-      rehydrateQuery(store, request.queryCacheKey, request.endpointName);
+      rehydrateQuery(store, action.meta.arg as QueryRequest);
     }
 
     const previousQueries = store.getState().api.queries;

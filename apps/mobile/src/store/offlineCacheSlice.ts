@@ -6,6 +6,7 @@ export const MAX_CACHE_LENGTH = 500_000;
 export interface OfflineCacheEntry {
   cacheKey: string;
   data: unknown;
+  /** Exempts the entry from the size limit. */
   isPinned: boolean;
 }
 
