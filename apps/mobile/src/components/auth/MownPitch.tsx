@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useThemeColors } from '@/theme/ThemeProvider';
 
@@ -11,19 +11,21 @@ const GOAL_END_LINES =
   'M13.85 0v16.5h40.3V0 M24.85 0v5.5h18.3V0 M26.69 16.5a9.15 9.15 0 0 0 14.62 0';
 
 /** Shrinks to the space that the content leaves, so that no line crosses text. */
-function GoalEnd({ className = '' }: { className?: string }) {
+function GoalEnd({ side }: { side: 'top' | 'bottom' }) {
   const colors = useThemeColors();
   return (
-    <View aria-hidden className={`min-h-10 grow ${className}`}>
+    <View aria-hidden className="min-h-10 grow">
       <View className="absolute inset-0">
-        <Svg width="100%" height="100%" viewBox="0 0 68 21" preserveAspectRatio="xMidYMin">
-          <Path
-            d={GOAL_END_LINES}
-            fill="none"
-            stroke={colors.border}
-            vectorEffect="non-scaling-stroke"
-          />
-          <Circle cx={34} cy={11} r={0.4} fill={colors.border} />
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 68 21"
+          preserveAspectRatio={side === 'top' ? 'xMidYMin' : 'xMidYMax'}
+        >
+          <G transform={side === 'top' ? undefined : 'rotate(180 34 10.5)'}>
+            <Path d={GOAL_END_LINES} fill="none" stroke={colors.border} strokeWidth={0.25} />
+            <Circle cx={34} cy={11} r={0.4} fill={colors.border} />
+          </G>
         </Svg>
       </View>
     </View>
@@ -42,9 +44,9 @@ export function MownPitch({ children }: PropsWithChildren) {
           />
         ))}
       </View>
-      <GoalEnd />
+      <GoalEnd side="top" />
       <View className="w-full max-w-sm gap-5 self-center px-5 py-4">{children}</View>
-      <GoalEnd className="rotate-180" />
+      <GoalEnd side="bottom" />
     </View>
   );
 }

@@ -59,11 +59,11 @@ export function WelcomeScreen() {
       </View>
       <MownPitch>
         <View className="items-center gap-1">
-          <BrandMark size={64} />
+          <BrandMark size={96} />
           <Text role="heading" variant="wordmark" maxFontSizeMultiplier={1.2}>
             {t('common.appName')}
           </Text>
-          <Text color="foreground-secondary" className="text-center">
+          <Text color="foreground-secondary" className="max-w-64 text-center">
             {t('auth.welcome.tagline')}
           </Text>
         </View>
