@@ -1,6 +1,6 @@
 import type { Account } from '@lucarne/contracts';
+import { createTestUser } from '@lucarne/server/testing/users';
 
-import { createTestUser } from '../apps/server/testing/users';
 import { openTab } from './support/actions';
 import { expect, test } from './support/fixtures';
 

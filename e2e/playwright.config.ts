@@ -1,7 +1,6 @@
+import { loadEnvironmentFile } from '@lucarne/server/startup';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-
-import { loadEnvironmentFile } from '../apps/server/src/startup';
 
 loadEnvironmentFile();
 

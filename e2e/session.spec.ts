@@ -1,7 +1,7 @@
+import { postOAuthForm } from '@lucarne/server/testing/oauth';
+import { createTestUser } from '@lucarne/server/testing/users';
 import type { Page } from '@playwright/test';
 
-import { postOAuthForm } from '../apps/server/testing/oauth';
-import { createTestUser } from '../apps/server/testing/users';
 import { findAccessibilityViolations } from './support/accessibility';
 import { createUserWithPassword } from './support/accounts';
 import { goOffline, openTab, signIn, signOut } from './support/actions';

@@ -1,5 +1,6 @@
-import { createCredentials } from '../apps/server/testing/oauth';
-import { createTestIdentity } from '../apps/server/testing/users';
+import { createCredentials } from '@lucarne/server/testing/oauth';
+import { createTestIdentity } from '@lucarne/server/testing/users';
+
 import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline, goOnline, pressButton, selectRole, signUp } from './support/actions';
 import { expect, test } from './support/fixtures';

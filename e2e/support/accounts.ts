@@ -1,9 +1,8 @@
 import type { Account, CreateAccountInput } from '@lucarne/contracts';
-
-import type { AppContext } from '../../apps/server/src/context';
-import { CITY_IDS } from '../../apps/server/testing/cities';
-import { signUpThroughForm } from '../../apps/server/testing/oauth';
-import { requireSuccess } from '../../apps/server/testing/test-client';
+import type { AppContext } from '@lucarne/server/context';
+import { CITY_IDS } from '@lucarne/server/testing/cities';
+import { signUpThroughForm } from '@lucarne/server/testing/oauth';
+import { requireSuccess } from '@lucarne/server/testing/test-client';
 
 /** Unlike `createTestUser`, this user can sign in through the hosted page. */
 export async function createUserWithPassword(

@@ -1,6 +1,5 @@
+import type { Credentials } from '@lucarne/server/modules/auth/credentials.service';
 import type { Page } from '@playwright/test';
-
-import type { Credentials } from '../../apps/server/src/modules/auth/credentials.service';
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();

@@ -1,6 +1,6 @@
-import type { AppContext } from '../../apps/server/src/context';
-import { createSession } from '../../apps/server/src/modules/auth/sessions.service';
-import type { TestIdentity, TestUser } from '../../apps/server/testing/users';
+import type { AppContext } from '@lucarne/server/context';
+import { createSession } from '@lucarne/server/modules/auth/sessions.service';
+import type { TestIdentity, TestUser } from '@lucarne/server/testing/users';
 
 /** The preview's localStorage entries after `user` has signed in. */
 export async function createSignedInStorage(context: AppContext, user: TestUser | TestIdentity) {

@@ -2,12 +2,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { parseConfig } from '../../apps/server/src/config';
-import { type AppContext, createContext } from '../../apps/server/src/context';
-import { createLogger } from '../../apps/server/src/infrastructure/logger';
-import { startJobRunner } from '../../apps/server/src/job-runner';
-import { createTemporaryDatabase } from '../../apps/server/testing/databases';
-import { createTestEnvironment } from '../../apps/server/testing/test-environment';
+import { parseConfig } from '@lucarne/server/config';
+import { type AppContext, createContext } from '@lucarne/server/context';
+import { createLogger } from '@lucarne/server/infrastructure/logger';
+import { startJobRunner } from '@lucarne/server/job-runner';
+import { createTemporaryDatabase } from '@lucarne/server/testing/databases';
+import { createTestEnvironment } from '@lucarne/server/testing/test-environment';
+
 import { createPreviewApp, getPreviewRedirectUri } from '../../dev/server/preview-app';
 import { servePreview } from './preview';
 

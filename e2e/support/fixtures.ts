@@ -1,7 +1,7 @@
 import type { Language } from '@lucarne/contracts';
+import type { TestIdentity, TestUser } from '@lucarne/server/testing/users';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
-import type { TestIdentity, TestUser } from '../../apps/server/testing/users';
 import { createSignedInStorage } from './app-storage';
 import { type Backend, startBackend } from './backend';
 

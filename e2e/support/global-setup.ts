@@ -1,4 +1,5 @@
-import { createMigratedDatabase } from '../../apps/server/testing/databases';
+import { createMigratedDatabase } from '@lucarne/server/testing/databases';
+
 import { exportPreview } from './preview';
 
 /** Exports the preview and migrates the template database that each test process clones. */

@@ -1,0 +1,111 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { sessionStarted } from '@/store/sessionSlice';
+
+import { readCityAsset } from '../../../testing/cityAssets';
+import { createTestStore } from '../../../testing/createTestStore';
+import { createProblemReply, failWithTimeout, type Handlers } from '../../../testing/fakeServer';
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { renderApp } from '../../../testing/renderApp';
+
+function mockScreen() {
+  return jest.requireActual<{ RouteStub: unknown }>('../../../testing/RouteStub').RouteStub;
+}
+
+jest.mock('@/screens/club/ClubEditorScreen', () => ({ ClubEditorScreen: mockScreen() }));
+jest.mock('@/screens/profile/ProfileEditorScreen', () => ({
+  ProfileEditorScreen: mockScreen(),
+}));
+jest.mock('@/screens/settings/ProProfileEditorScreen', () => ({
+  ProProfileEditorScreen: mockScreen(),
+}));
+
+async function renderRolePicker(handlers: Handlers = {}) {
+  const context = await createTestStore({
+    account: null,
+    handlers: { 'GET /account': createProblemReply('not_found'), ...handlers },
+  });
+  jest.mocked(context.device.assets.readText).mockResolvedValue(readCityAsset('SN'));
+  context.store.dispatch(sessionStarted());
+  return renderApp({ context });
+}
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function selectOption(fieldName: RegExp, optionName: string) {
+  await pressButton(fieldName);
+  await userEvent.paste(screen.getByRole('searchbox'), optionName);
+  await userEvent.press(await screen.findByText(optionName));
+}
+
+async function fillForm(roleName: string) {
+  await userEvent.press(await screen.findByRole('radio', { name: roleName }));
+  await userEvent.paste(screen.getByLabelText(/name$/), '  Awa  Koné ');
+  await selectOption(/^Country/, 'Senegal');
+  await selectOption(/^City/, 'Touba');
+}
+
+it('sends the role, the normalized name, the city and the language', async () => {
+  const { server } = await renderRolePicker();
+
+  await fillForm('Agent');
+  await pressButton('Continue');
+
+  expect(server.getRequests('POST /account')[0]?.body).toEqual({
+    role: 'agent',
+    displayName: 'Awa Koné',
+    cityId: 2244322,
+    language: 'en',
+  });
+});
+
+it.each([
+  ['Player', 'ProfileEditor', 'player'],
+  ['Scout', 'ProProfileEditor', 'scout'],
+  ['Club', 'ClubEditor', 'club'],
+] as const)('leads a new %s to %s', async (roleName, expectedRoute, role) => {
+  await renderRolePicker({ 'POST /account': createTestAccount({ role }) });
+
+  await fillForm(roleName);
+  await pressButton('Continue');
+
+  expect(await screen.findByText(expectedRoute)).toBeOnTheScreen();
+});
+
+it('sends nothing without a role', async () => {
+  const { server } = await renderRolePicker();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose your role.')).toBeOnTheScreen();
+  expect(server.getRequests('POST /account')).toEqual([]);
+});
+
+it('opens the tabs when the response to an earlier attempt was lost', async () => {
+  const { server } = await renderRolePicker({
+    'POST /account': createProblemReply('account_already_exists'),
+  });
+  await fillForm('Scout');
+  server.setHandlers({ 'GET /account': createTestAccount({ role: 'scout' }) });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('offers Retry instead of the form when the account request times out', async () => {
+  await renderRolePicker({ 'GET /account': failWithTimeout });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('returns to Welcome on sign-out', async () => {
+  await renderRolePicker();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

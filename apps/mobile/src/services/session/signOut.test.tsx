@@ -1,0 +1,142 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useSignOut } from '@/hooks/useSignOut';
+import { accountApi } from '@/services/accountApi';
+import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
+import { selectHasUnsentWork } from '@/store/accountSlices';
+import { sessionExpired, sessionStarted } from '@/store/sessionSlice';
+
+import {
+  createTestStore,
+  restartTestStore,
+  type TestContext,
+} from '../../../testing/createTestStore';
+import { createDeferredHandler } from '../../../testing/fakeServer';
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { renderWithStore } from '../../../testing/renderScreen';
+import { sampleApi } from '../../../testing/sampleApi';
+import { signOut } from './signOut';
+
+// Registers one more persisted account slice, so that these tests depend on no feature.
+jest.mock('@/store/accountSlices', () => {
+  const actual =
+    jest.requireActual<typeof import('@/store/accountSlices')>('@/store/accountSlices');
+  const note = (state = '', { type }: UnknownAction) => (type === 'noteTyped' ? 'Unsent' : state);
+  return {
+    accountReducers: { ...actual.accountReducers, note },
+    PERSISTED_ACCOUNT_SLICE_VERSIONS: { ...actual.PERSISTED_ACCOUNT_SLICE_VERSIONS, note: 1 },
+    selectHasUnsentWork: (state: { note: string }) => state.note !== '',
+  };
+});
+
+/** Account `awa` with one cached profile and unsent work. */
+async function createUsedStore(): Promise<TestContext> {
+  const context = await createTestStore({
+    account: createTestAccount({ id: 'awa', displayName: 'Awa' }),
+    handlers: { 'GET /samples/1': { name: 'Moussa' } },
+  });
+  await context.store.dispatch(sampleApi.endpoints.getSample.initiate('1'));
+  context.store.dispatch({ type: 'noteTyped' });
+  return context;
+}
+
+async function signInAs({ server, store }: TestContext, accountId: string): Promise<void> {
+  server.setHandlers({ 'GET /account': createTestAccount({ id: accountId }) });
+  store.dispatch(sessionStarted());
+  await store.dispatch(accountApi.endpoints.getAccount.initiate());
+  await waitFor(() => expect(store.getState().session.account?.id).toBe(accountId));
+}
+
+describe('signOut', () => {
+  it('leaves nothing of the account in memory or storage', async () => {
+    const { store } = await createUsedStore();
+
+    await store.dispatch(signOut());
+
+    const storedValues = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify([store.getState(), storedValues])).not.toMatch(/Awa|Moussa|Unsent/);
+  });
+
+  it('deletes the upload files, the image cache and the alerts', async () => {
+    const { store, device } = await createUsedStore();
+
+    await store.dispatch(signOut());
+
+    expect(device.uploadFiles.deleteAllFiles).toHaveBeenCalled();
+    expect(device.caches.clearAll).toHaveBeenCalled();
+    expect(device.notifications.dismissAllAlerts).toHaveBeenCalled();
+  });
+
+  it('deletes the refresh token without waiting for its revocation', async () => {
+    const { store, device } = await createTestStore({
+      handlers: { 'POST /auth/revoke': createDeferredHandler().handler },
+    });
+
+    await store.dispatch(signOut());
+
+    expect(await device.secureStore.getItem(REFRESH_TOKEN_KEY)).toBeNull();
+  });
+
+  it('keeps the preferences', async () => {
+    const { store } = await createTestStore({ preferences: { theme: 'dark' } });
+
+    await store.dispatch(signOut());
+
+    expect(store.getState().preferences.theme).toBe('dark');
+  });
+});
+
+describe('useSignOut with unsent work', () => {
+  function SignOutButton() {
+    return <Button label="Sign out" onPress={useSignOut()} />;
+  }
+
+  it.each([
+    ['Cancel', 'authenticated'],
+    ['Sign out anyway', 'signedOut'],
+  ])('after "%s" the session is %s', async (answer, expectedStatus) => {
+    const { store } = await renderWithStore(<SignOutButton />, {
+      context: await createUsedStore(),
+    });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await userEvent.press(screen.getByRole('button', { name: answer }));
+
+    expect(store.getState().session.status).toBe(expectedStatus);
+  });
+});
+
+describe('after a refused refresh and a restart', () => {
+  async function createExpiredStore(): Promise<TestContext> {
+    const context = await createUsedStore();
+    context.store.dispatch(sessionExpired());
+    return restartTestStore(context);
+  }
+
+  it('has no cached response', async () => {
+    const { store } = await createExpiredStore();
+
+    expect(store.getState().offlineCache.entries).toEqual([]);
+  });
+
+  it('keeps unsent work for the same account', async () => {
+    const context = await createExpiredStore();
+
+    await signInAs(context, 'awa');
+
+    expect(selectHasUnsentWork(context.store.getState())).toBe(true);
+    expect(context.device.uploadFiles.deleteAllFiles).not.toHaveBeenCalled();
+  });
+
+  it('deletes unsent work when another account signs in', async () => {
+    const context = await createExpiredStore();
+
+    await signInAs(context, 'moussa');
+
+    expect(selectHasUnsentWork(context.store.getState())).toBe(false);
+    expect(context.device.uploadFiles.deleteAllFiles).toHaveBeenCalled();
+  });
+});
