@@ -15,6 +15,8 @@ export interface AppOptions {
   theme?: 'light' | 'dark';
   width?: keyof typeof VIEWPORT_HEIGHTS;
   height?: number;
+  /** An IANA name. The default is the zone of the computer that runs the tests. */
+  timeZone?: string;
   /** The path of a deep link, such as `/players/42`. */
   path?: string;
 }
@@ -46,22 +48,25 @@ export const test = base.extend<TestFixtures>({
     const contexts: BrowserContext[] = [];
     const errorMessages: string[] = [];
 
-    await provide(async ({ user, language, theme, width = 390, height, path = '/' } = {}) => {
-      const localStorage = user ? await createSignedInStorage(server, user) : [];
-      const context = await browser.newContext({
-        baseURL: server.previewUrl,
-        locale: language ?? 'en',
-        colorScheme: theme ?? 'light',
-        viewport: { width, height: height ?? VIEWPORT_HEIGHTS[width] },
-        storageState: { cookies: [], origins: [{ origin: server.previewUrl, localStorage }] },
-      });
-      contexts.push(context);
-      recordErrors(context, errorMessages);
+    await provide(
+      async ({ user, language, theme, width = 390, height, timeZone, path = '/' } = {}) => {
+        const localStorage = user ? await createSignedInStorage(server, user) : [];
+        const context = await browser.newContext({
+          baseURL: server.previewUrl,
+          locale: language ?? 'en',
+          timezoneId: timeZone,
+          colorScheme: theme ?? 'light',
+          viewport: { width, height: height ?? VIEWPORT_HEIGHTS[width] },
+          storageState: { cookies: [], origins: [{ origin: server.previewUrl, localStorage }] },
+        });
+        contexts.push(context);
+        recordErrors(context, errorMessages);
 
-      const page = await context.newPage();
-      await page.goto(path);
-      return page;
-    });
+        const page = await context.newPage();
+        await page.goto(path);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(errorMessages, 'console errors and uncaught exceptions').toEqual([]);

@@ -73,7 +73,7 @@ export function createFakeAdapters(): FakeAdapters {
   let connectivityState: ConnectivityState = { isOnline: true, isCellular: false };
 
   return {
-    assets: { readText: mockAsync('') },
+    assets: { readText: mockAsync(''), readFontDataUri: mockAsync('data:font/ttf;base64,') },
     backgroundTasks: { registerTask: mockAsync(), unregisterTask: mockAsync() },
     browser: {
       redirectUri: 'lucarne://auth/callback',
@@ -102,7 +102,10 @@ export function createFakeAdapters(): FakeAdapters {
       dismissAllAlerts: mockAsync(),
     },
     photoPicker: { pickPhoto: mockAsync(null), pickLogo: mockAsync(null) },
-    print: { createPdf: jest.fn(({ fileName }) => Promise.resolve(`file:///cache/${fileName}`)) },
+    print: {
+      readImageDataUri: mockAsync('data:image/jpeg;base64,'),
+      createPdf: jest.fn(({ fileName }) => Promise.resolve(`file:///cache/${fileName}`)),
+    },
     secureStore: createFakeSecureStore(),
     share: {
       shareFile: mockAsync(),

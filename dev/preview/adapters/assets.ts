@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 
 import type { AssetsAdapter } from '@/device/types/assets';
 
-import { fetchBlob } from './blobs';
+import { fetchBlob, readDataUri } from './blobs';
 
 // A phone has its assets on disk. Here an asset is readable offline after its first download.
 const blobsByUri = new Map<string, Blob>();
@@ -16,4 +16,5 @@ export async function loadAssetBlob(moduleId: number): Promise<Blob> {
 
 export const assets: AssetsAdapter = {
   readText: async (moduleId) => (await loadAssetBlob(moduleId)).text(),
+  readFontDataUri: async (moduleId) => readDataUri(await loadAssetBlob(moduleId)),
 };

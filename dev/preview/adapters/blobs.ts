@@ -10,3 +10,12 @@ export async function fetchBlob(url: string, headers?: Record<string, string>): 
 export async function encodeCanvas(canvas: OffscreenCanvas, mimeType: string): Promise<string> {
   return URL.createObjectURL(await canvas.convertToBlob({ type: mimeType, quality: 0.85 }));
 }
+
+export function readDataUri(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new Error('readAsDataURL failed', { cause: reader.error }));
+    reader.readAsDataURL(blob);
+  });
+}

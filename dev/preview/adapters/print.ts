@@ -1,5 +1,6 @@
 import type { PrintAdapter } from '@/device/types/print';
 
+import { fetchBlob, readDataUri } from './blobs';
 import { createTemporaryFile } from './temporaryFiles';
 
 /**
@@ -11,4 +12,5 @@ export const print: PrintAdapter = {
     const blob = new Blob([html], { type: 'text/html;charset=utf-8' });
     return Promise.resolve(createTemporaryFile(blob, fileName));
   },
+  readImageDataUri: async ({ uri }) => readDataUri(await fetchBlob(uri)),
 };

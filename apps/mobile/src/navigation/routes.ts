@@ -20,8 +20,12 @@ export type SignedOutParamList = {
   RolePicker: undefined;
 };
 
+export type ProfileEditorField =
+  'photoUri' | 'guardianConsent' | 'heightCm' | 'careerEntries' | 'objectives' | 'visibility';
+
 export type SignedInParamList = {
-  ProfileEditor: undefined;
+  /** `field` is scrolled into view when the editor opens. */
+  ProfileEditor: { field?: ProfileEditorField } | undefined;
   /** Without `profileId`, the signed-in player's own CV. */
   CvPreview: { profileId: string } | undefined;
   ShareProfile: undefined;

@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import type { AppStore } from '@/store/createAppStore';
 
 import { accountSyncService } from './accountSyncService';
+import { profileDraftService } from './profileDraft/profileDraftService';
 
 /** Work that belongs to no screen and runs while an account is signed in. */
 export interface AccountService {
@@ -11,4 +12,4 @@ export interface AccountService {
   runInBackground?: (store: AppStore, device: DeviceAdapters) => Promise<void>;
 }
 
-export const ACCOUNT_SERVICES: AccountService[] = [accountSyncService];
+export const ACCOUNT_SERVICES: AccountService[] = [accountSyncService, profileDraftService];

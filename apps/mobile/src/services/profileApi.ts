@@ -39,8 +39,13 @@ export const profileApi = api.injectEndpoints({
         method: 'POST',
         body: { shouldRotateToken: true },
       }),
-      // Also on failure: after a lost response, the token has been replaced.
-      invalidatesTags: ['ShareLink'],
+      // After a lost response, the token can have been replaced all the same.
+      invalidatesTags: (link) => (link ? [] : ['ShareLink']),
+      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result)
+          dispatch(profileApi.util.updateQueryData('getShareLink', undefined, () => result.data));
+      },
     }),
   }),
 });

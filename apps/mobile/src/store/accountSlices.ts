@@ -1,10 +1,12 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { profileDraftSlice, selectHasProfileDraft } from './profileDraftSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   offlineCache: offlineCacheSlice.reducer,
+  profileDraft: profileDraftSlice.reducer,
 };
 
 export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
@@ -15,10 +17,11 @@ export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
  */
 export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
   offlineCache: 1,
+  profileDraft: 1,
 } satisfies Partial<Record<keyof AccountState, number>>;
 
 /** Sign-out asks for confirmation when one of these returns true. */
-const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [];
+const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [selectHasProfileDraft];
 
 export function selectHasUnsentWork(state: AccountState): boolean {
   return UNSENT_WORK_SELECTORS.some((selector) => selector(state));

@@ -45,6 +45,15 @@ export function ThemeScope({ children }: PropsWithChildren) {
   );
 }
 
+/** Applies the light palette in both themes, for content that represents paper. */
+export function LightThemeScope({ children }: PropsWithChildren) {
+  return (
+    <ColorSchemeContext value="light">
+      <View style={COLOR_VARIABLES.light}>{children}</View>
+    </ColorSchemeContext>
+  );
+}
+
 export function ThemeProvider({
   preference,
   children,

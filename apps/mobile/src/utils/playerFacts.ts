@@ -12,6 +12,8 @@ import compact from 'lodash/compact';
 
 import { i18n } from '@/i18n';
 
+const LONG_NAME_LENGTH = 28;
+
 /** A labelled value that the profile screens and the CV both show. */
 export interface PlayerFact {
   label: string;
@@ -74,10 +76,18 @@ export function formatCareerRole(entry: CareerEntryInput, language: Language): s
   return compact([entry.level && terms.levels[entry.level], positions.join(', ')]).join(' · ');
 }
 
+/** A long name is set in a smaller size. */
+export function hasLongName(player: PlayerDetail): boolean {
+  return player.displayName.length > LONG_NAME_LENGTH;
+}
+
 export function findCurrentClubName(player: PlayerDetail): string | undefined {
   return sortCareerEntries(player.careerEntries).find((entry) => entry.toYear === null)?.clubName;
 }
 
-export function formatResidence(player: PlayerDetail, language: Language): string {
+export function formatResidence(
+  player: Pick<PlayerDetail, 'city' | 'country'>,
+  language: Language,
+): string {
   return `${player.city}, ${getCountryName(player.country, language)}`;
 }

@@ -18,7 +18,7 @@ import {
   timestampSchema,
 } from './common';
 import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
-import { playerDetailSchema } from './player';
+import { type PlayerDetail, playerDetailSchema } from './player';
 
 export const MAX_POSITION_COUNT = 3;
 export const MAX_OBJECTIVES_LENGTH = 1000;
@@ -92,6 +92,11 @@ export const playerProfileSchema = playerDetailSchema.extend({
   guardianConsent: z.object({ guardianName: z.string(), consentedAt: timestampSchema }).nullable(),
 });
 export type PlayerProfile = z.infer<typeof playerProfileSchema>;
+
+/** Removes what only the owner sees. Returns null while a required field is empty. */
+export function convertToPlayerDetail(profile: PlayerProfile): PlayerDetail | null {
+  return playerDetailSchema.safeParse(profile).data ?? null;
+}
 
 export const shareLinkInputSchema = z.object({ shouldRotateToken: z.boolean().nullish() });
 export type ShareLinkInput = z.output<typeof shareLinkInputSchema>;

@@ -2,7 +2,6 @@ import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import {
   useController,
   type Control,
-  type FieldError,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
@@ -37,9 +36,11 @@ interface FormFieldProps<
   children: (binding: FieldBinding<FieldPathValue<Values, Name>>) => ReactNode;
 }
 
-/** The error of a list field is a sparse array when it concerns an item. */
-function getErrorMessage(error: FieldError | (FieldError | undefined)[] | undefined) {
-  return Array.isArray(error) ? error.find(Boolean)?.message : error?.message;
+/** The error of a list or object field is nested under the index or key that it concerns. */
+function getErrorMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  if ('message' in error) return String(error.message);
+  return Object.values(error).map(getErrorMessage).find(Boolean);
 }
 
 /** Binds any input that has no text focus to the form, and scrolls to it when it is the first error. */

@@ -14,13 +14,17 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/useLanguage';
-import { findCurrentClubName, formatResidence, listKeyFigures } from '@/utils/playerFacts';
+import {
+  findCurrentClubName,
+  formatResidence,
+  hasLongName,
+  listKeyFigures,
+} from '@/utils/playerFacts';
 
 import { FigureRow } from './FigureRow';
 
 const PORTRAIT_WIDTH_RATIO = 0.29;
 const MAX_PORTRAIT_WIDTH = 128;
-const LONG_NAME_LENGTH = 28;
 
 function DetailLine({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
@@ -57,7 +61,7 @@ export function PlayerHeader({ player }: { player: PlayerDetail }) {
           <Text
             role="heading"
             aria-level={2}
-            variant={player.displayName.length > LONG_NAME_LENGTH ? 'subtitle' : 'name'}
+            variant={hasLongName(player) ? 'subtitle' : 'name'}
             className="text-left font-bold"
             maxFontSizeMultiplier={1.3}
           >

@@ -6,7 +6,7 @@ import { changeLanguage } from '@/services/changeLanguage';
 import { useAppDispatch } from '@/store/hooks';
 
 // Each language has its own name, so that a user who cannot read the current one finds theirs.
-const LANGUAGE_OPTIONS = [
+export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
   { value: 'fr', label: 'Français' },
 ] as const;

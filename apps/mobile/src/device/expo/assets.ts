@@ -17,4 +17,9 @@ export const assets: AssetsAdapter = {
     const file = await loadAssetFile(Asset.fromModule(moduleId));
     return file.text();
   },
+
+  async readFontDataUri(moduleId) {
+    const file = await loadAssetFile(Asset.fromModule(moduleId));
+    return `data:font/ttf;base64,${await file.base64()}`;
+  },
 };

@@ -6,11 +6,9 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
-import { MAX_LOGO_SIDE_PX, MAX_PHOTO_SIDE_PX } from '../mediaSettings';
+import { JPEG_QUALITY, MAX_LOGO_SIDE_PX, MAX_PHOTO_SIDE_PX } from '../mediaSettings';
 import type { PhotoPickerAdapter } from '../types/photoPicker';
 import { deleteIfExists } from './files';
-
-const JPEG_QUALITY = 0.85;
 
 async function pickImage(options: ImagePickerOptions): Promise<ImagePickerAsset | null> {
   const result = await launchImageLibraryAsync({ mediaTypes: 'images', ...options });

@@ -1,6 +1,9 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 
+import { JPEG_QUALITY } from '../mediaSettings';
 import type { PrintAdapter } from '../types/print';
 import { prepareSharedFile } from './files';
 
@@ -18,5 +21,16 @@ export const print: PrintAdapter = {
     const namedFile = prepareSharedFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;
+  },
+
+  // A PDF keeps a JPEG as it is, but would store the server's WebP without lossy compression.
+  async readImageDataUri(source) {
+    const image = await ImageManipulator.manipulate(await Image.loadAsync(source)).renderAsync();
+    const { base64 } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+      base64: true,
+    });
+    return `data:image/jpeg;base64,${base64}`;
   },
 };

@@ -10,4 +10,6 @@ export interface PdfRequest {
 export interface PrintAdapter {
   /** Renders an A4 PDF and returns the URI of the temporary file, for `share.shareFile`. */
   createPdf: (request: PdfRequest) => Promise<string>;
+  /** Returns an image as a JPEG `data:` URI. One already shown under `cacheKey` needs no network. */
+  readImageDataUri: (source: { uri: string; cacheKey: string }) => Promise<string>;
 }

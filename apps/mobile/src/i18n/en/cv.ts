@@ -1,1 +1,17 @@
-export const cv = {};
+export const cv = {
+  title: 'CV preview',
+  documentTitle: 'Football CV',
+  language: 'Language of the CV',
+  export: 'Export PDF',
+  videos: 'Videos',
+  shirtNumber: 'Shirt no.\u00a0{{number}}',
+  scanCode: 'Scan to see the profile',
+  years: 'Years',
+  club: 'Club',
+  total: 'Total',
+  availability: 'Availability',
+  updatedOn: 'Updated on {{date}}',
+  notVisible: 'The QR code and the links of this CV will not open until your profile is visible.',
+  photoError: 'The photo could not be loaded. Check your connection and try again.',
+  exportError: 'The PDF could not be created. Check that the phone has free space and try again.',
+};

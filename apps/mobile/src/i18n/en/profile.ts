@@ -1,5 +1,6 @@
 export const profile = {
-  playerTitle: 'Player',
+  playerTitle: 'Player profile',
+  emptyTitle: 'Show clubs how you play',
   fields: {
     photoId: 'Photo',
     birthDate: 'Birth date',
@@ -29,7 +30,6 @@ export const profile = {
   },
   career: {
     present: 'present',
-    total: 'Career total',
     selfReported: 'Statistics are reported by the player.',
     statistics: { appearanceCount: 'Matches', goalCount: 'Goals', assistCount: 'Assists' },
     add: 'Add a club',
@@ -55,7 +55,6 @@ export const profile = {
     identity: 'About you',
     game: 'Your game',
     recruitment: 'Your next step',
-    nameAndCity: 'Edit name and city',
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
@@ -82,14 +81,17 @@ export const profile = {
     hidden: {
       title: 'Your profile is hidden',
       message: 'Only the clubs you apply to can see it.',
+      action: 'Change visibility',
     },
     consentRequired: {
       title: 'Nobody can see your profile yet',
       message: 'Add the consent of a parent or guardian to be seen and to apply.',
+      action: 'Add consent',
     },
     unsaved: {
-      title: 'Show clubs how you play',
+      title: 'Your profile is not online yet',
       message: 'Add your positions, level and career. Nobody sees your profile until you save it.',
+      action: 'Create my profile',
     },
   },
   draft: {
@@ -100,26 +102,22 @@ export const profile = {
     review: 'Review my changes',
     discard: 'Discard my changes',
     photoMissing: 'The photo is no longer on this phone. Choose it again.',
-    conflictTitle: 'Your profile changed on another phone',
-    conflictMessage:
-      'The other version was saved on {{time}}. It differs in: {{fields}}. Which one do you want to keep?',
-    keepLocal: 'Keep this phone’s version',
-    keepRemote: 'Keep the other version',
+  },
+  conflict: {
+    title: 'Your profile changed on another phone',
+    message:
+      'The other version was saved on {{time}}. Differences: {{fields}}. Choose the one to keep.',
     shownVersion: 'Version shown below',
-    localVersion: 'This phone',
-    remoteVersion: 'Other phone',
+    versions: { local: 'This phone', remote: 'Other phone' },
+    keep: { local: 'Keep this phone’s version', remote: 'Keep the other version' },
   },
   completion: {
     title: 'Complete your profile',
     progress: '{{doneCount}} of {{totalCount}}',
-    progressLabel: 'Steps done',
     photo: { title: 'Add a photo', description: 'It is the first thing a search result shows.' },
     video: { title: 'Add a highlight', description: 'Recruiters want to see you play.' },
     career: { title: 'Add your clubs', description: 'Show where you have played.' },
-    measurements: {
-      title: 'Add your height and weight',
-      description: 'Recruiters can search by height.',
-    },
+    height: { title: 'Add your height', description: 'Recruiters can search by height.' },
     objectives: { title: 'Add your objectives', description: 'Say what you are looking for.' },
   },
   shortcuts: { videos: 'Videos', cv: 'My CV', share: 'Share' },

@@ -1,3 +1,20 @@
 import type { cv as english } from '../en/cv';
 
-export const cv: typeof english = {};
+export const cv: typeof english = {
+  title: 'Aperçu du CV',
+  documentTitle: 'CV football',
+  language: 'Langue du CV',
+  export: 'Exporter en PDF',
+  videos: 'Vidéos',
+  shirtNumber: 'Maillot n°\u00a0{{number}}',
+  scanCode: 'Scannez pour voir le profil',
+  years: 'Années',
+  club: 'Club',
+  total: 'Total',
+  availability: 'Disponibilité',
+  updatedOn: 'Mis à jour le {{date}}',
+  notVisible:
+    'Le QR code et les liens de ce CV ne s’ouvriront pas tant que votre profil ne sera pas visible.',
+  photoError: 'Impossible de charger la photo. Vérifiez votre connexion, puis réessayez.',
+  exportError: 'Impossible de créer le PDF. Vérifiez l’espace libre du téléphone, puis réessayez.',
+};

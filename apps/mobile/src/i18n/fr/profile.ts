@@ -1,7 +1,8 @@
 import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
-  playerTitle: 'Profil',
+  playerTitle: 'Fiche joueur',
+  emptyTitle: 'Montrez votre jeu aux clubs',
   fields: {
     photoId: 'Photo',
     birthDate: 'Date de naissance',
@@ -19,7 +20,7 @@ export const profile: typeof english = {
     careerEntries: 'Parcours',
     guardianConsent: 'Accord parental',
   },
-  attributes: 'Fiche',
+  attributes: 'Informations',
   age: 'Âge',
   birthYear: 'Génération',
   available: 'Disponible',
@@ -31,7 +32,6 @@ export const profile: typeof english = {
   },
   career: {
     present: 'en cours',
-    total: 'Total en carrière',
     selfReported: 'Statistiques déclarées par le joueur ou la joueuse.',
     statistics: { appearanceCount: 'Matchs', goalCount: 'Buts', assistCount: 'Passes\u00a0déc.' },
     add: 'Ajouter un club',
@@ -57,7 +57,6 @@ export const profile: typeof english = {
     identity: 'Votre identité',
     game: 'Votre jeu',
     recruitment: 'Votre projet',
-    nameAndCity: 'Modifier le nom et la ville',
     addPhoto: 'Ajouter une photo',
     changePhoto: 'Changer de photo',
     removePhoto: 'Retirer la photo',
@@ -85,15 +84,18 @@ export const profile: typeof english = {
     hidden: {
       title: 'Votre profil est masqué',
       message: 'Seuls les clubs auprès desquels vous postulez peuvent le voir.',
+      action: 'Changer la visibilité',
     },
     consentRequired: {
       title: 'Personne ne voit encore votre profil',
       message: 'Ajoutez l’accord d’un parent ou d’un tuteur pour être visible et postuler.',
+      action: 'Ajouter l’accord',
     },
     unsaved: {
-      title: 'Montrez votre jeu aux clubs',
+      title: 'Votre profil n’est pas encore en ligne',
       message:
         'Indiquez vos postes, votre niveau et votre parcours. Personne ne voit votre profil avant son enregistrement.',
+      action: 'Créer mon profil',
     },
   },
   draft: {
@@ -104,27 +106,26 @@ export const profile: typeof english = {
     review: 'Revoir mes modifications',
     discard: 'Abandonner mes modifications',
     photoMissing: 'La photo n’est plus sur ce téléphone. Choisissez-la de nouveau.',
-    conflictTitle: 'Votre profil a changé sur un autre téléphone',
-    conflictMessage:
-      'L’autre version date du {{time}}. Différences\u00a0: {{fields}}. Laquelle voulez-vous garder\u00a0?',
-    keepLocal: 'Garder celle de ce téléphone',
-    keepRemote: 'Garder l’autre version',
+  },
+  conflict: {
+    title: 'Votre profil a changé sur un autre téléphone',
+    message:
+      'L’autre version date du {{time}}. Différences\u00a0: {{fields}}. Choisissez celle à garder.',
     shownVersion: 'Version affichée ci-dessous',
-    localVersion: 'Ce téléphone',
-    remoteVersion: 'Autre téléphone',
+    versions: { local: 'Ce téléphone', remote: 'L’autre' },
+    keep: { local: 'Garder celle de ce téléphone', remote: 'Garder l’autre version' },
   },
   completion: {
     title: 'Complétez votre profil',
     progress: '{{doneCount}} sur {{totalCount}}',
-    progressLabel: 'Étapes terminées',
     photo: {
       title: 'Ajouter une photo',
       description: 'C’est ce qu’on voit en premier dans une recherche.',
     },
     video: { title: 'Ajouter une vidéo', description: 'Les recruteurs veulent vous voir jouer.' },
     career: { title: 'Ajouter vos clubs', description: 'Montrez où vous avez joué.' },
-    measurements: {
-      title: 'Ajouter taille et poids',
+    height: {
+      title: 'Ajouter votre taille',
       description: 'Les recruteurs peuvent filtrer par taille.',
     },
     objectives: { title: 'Ajouter vos objectifs', description: 'Dites ce que vous recherchez.' },

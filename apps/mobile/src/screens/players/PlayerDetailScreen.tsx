@@ -1,6 +1,7 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { PlayerPage } from '@/components/profile/PlayerPage';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useGetPlayerQuery } from '@/services/profileApi';
 
-export function PlayerDetailScreen() {
-  return <Screen header={<ScreenHeader title="PlayerDetail" />}>{null}</Screen>;
+export function PlayerDetailScreen({ route }: StackScreenProps<'PlayerDetail'>) {
+  return <PlayerPage query={useGetPlayerQuery(route.params.profileId)} />;
 }

@@ -1,6 +1,22 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useTranslation } from 'react-i18next';
 
-export function ProfileEditorScreen() {
-  return <Screen header={<ScreenHeader title="ProfileEditor" />}>{null}</Screen>;
+import { ProfileEditor } from '@/components/profile/editor/ProfileEditor';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetOwnProfileQuery } from '@/services/profileApi';
+
+export function ProfileEditorScreen({ route }: StackScreenProps<'ProfileEditor'>) {
+  const { t } = useTranslation();
+  const profileQuery = useGetOwnProfileQuery();
+  const profile = profileQuery.currentData;
+  const isNew = profile?.isSaved === false;
+  const header = (
+    <ScreenHeader title={t(isNew ? 'profile.editor.createTitle' : 'profile.editor.editTitle')} />
+  );
+
+  if (profile === undefined) return <QueryScreen header={header} query={profileQuery} />;
+  return (
+    <ProfileEditor header={header} savedProfile={profile} initialField={route.params?.field} />
+  );
 }

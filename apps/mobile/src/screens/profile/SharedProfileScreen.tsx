@@ -1,6 +1,7 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { PlayerPage } from '@/components/profile/PlayerPage';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useGetSharedProfileQuery } from '@/services/profileApi';
 
-export function SharedProfileScreen() {
-  return <Screen header={<ScreenHeader title="SharedProfile" />}>{null}</Screen>;
+export function SharedProfileScreen({ route }: StackScreenProps<'SharedProfile'>) {
+  return <PlayerPage query={useGetSharedProfileQuery(route.params.shareToken)} />;
 }

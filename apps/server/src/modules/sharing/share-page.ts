@@ -1,6 +1,7 @@
 import {
   createPitchSvg,
   FOOTBALL_TERMS,
+  formatCareerYears,
   getInitials,
   type CareerEntry,
   type Language,
@@ -42,11 +43,10 @@ function listAttributes(player: PlayerDetail, language: Language) {
 
 function createCareerEntryView(entry: CareerEntry, language: Language) {
   const text = SHARE_PAGE_TEXT[language];
-  const { fromYear, toYear } = entry;
   const terms = FOOTBALL_TERMS[language];
   return {
     ...entry,
-    years: fromYear === toYear ? fromYear : `${fromYear} – ${toYear ?? text.present}`,
+    years: formatCareerYears(entry, text.present),
     country: entry.country && createCountryView(entry.country, language),
     details: joinDetails([
       entry.level && terms.levels[entry.level],

@@ -1,0 +1,51 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGE_OPTIONS } from '@/components/settings/LanguageSwitch';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { ScrollScreen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useLanguage } from '@/i18n/useLanguage';
+import type { Cv } from '@/services/cv/cvContent';
+
+import { CvSheet } from './CvSheet';
+import { useCvExport } from './useCvExport';
+
+interface CvPreviewProps extends Omit<Cv, 'language'> {
+  header: ReactNode;
+  notice?: ReactNode;
+}
+
+export function CvPreview({ header, notice, player, shareUrl }: CvPreviewProps) {
+  const { t } = useTranslation();
+  const [language, setLanguage] = useState(useLanguage());
+  const { exportCv, isExporting } = useCvExport();
+  const cv = { player, language, shareUrl };
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <Button
+          icon={Share2}
+          label={t('cv.export')}
+          busy={isExporting}
+          onPress={() => exportCv(cv)}
+        />
+      }
+    >
+      {notice}
+      <Field label={t('cv.language')}>
+        <SegmentedControl
+          label={t('cv.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={setLanguage}
+        />
+      </Field>
+      <CvSheet cv={cv} />
+    </ScrollScreen>
+  );
+}

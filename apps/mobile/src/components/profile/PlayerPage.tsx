@@ -1,0 +1,54 @@
+import type { PlayerDetail } from '@lucarne/contracts';
+import FileDown from 'lucide-react-native/icons/file-down';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { QueryResult } from '@/components/query/queryResult';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import { Button } from '@/components/ui/Button';
+import { AccountContext } from '@/context/AccountContext';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { PlayerProfileView } from './PlayerProfileView';
+import { ProfileSkeleton } from './ProfileSkeleton';
+import { UnavailableProfileState } from './UnavailableProfileState';
+
+function RecruiterActions({ player }: { player: PlayerDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <View className="-mt-3 gap-2">
+      <Button
+        variant="secondary"
+        icon={FileDown}
+        label={t('profile.downloadCv')}
+        onPress={() => navigation.navigate('CvPreview', { profileId: player.id })}
+      />
+    </View>
+  );
+}
+
+/** A screen for someone else's profile. Its actions depend on who is signed in, if anyone is. */
+export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
+  const { t } = useTranslation();
+  const account = use(AccountContext);
+  const isRecruiter = account !== null && account.role !== 'player';
+
+  return (
+    <QueryScreen
+      header={<ScreenHeader title={t('profile.playerTitle')} />}
+      query={query}
+      skeleton={<ProfileSkeleton />}
+      unavailableState={<UnavailableProfileState error={query.error} />}
+    >
+      {(player) => (
+        <PlayerProfileView player={player}>
+          {isRecruiter && <RecruiterActions player={player} />}
+        </PlayerProfileView>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { PlayerDetail } from '@lucarne/contracts';
+import Camera from 'lucide-react-native/icons/camera';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Shield from 'lucide-react-native/icons/shield';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+
+import { ListCell, ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+function listSteps(player: PlayerDetail) {
+  return [
+    { name: 'photo', icon: Camera, field: 'photoUri', isDone: player.photoUrl !== null },
+    { name: 'video', icon: Clapperboard, field: null, isDone: player.hasVideo },
+    {
+      name: 'career',
+      icon: Shield,
+      field: 'careerEntries',
+      isDone: player.careerEntries.length > 0,
+    },
+    { name: 'height', icon: Ruler, field: 'heightCm', isDone: player.heightCm !== null },
+    { name: 'objectives', icon: Target, field: 'objectives', isDone: player.objectives !== '' },
+  ] as const;
+}
+
+/** Lists what the profile still lacks. Renders nothing for a complete profile. */
+export function ProfileChecklist({ player }: { player: PlayerDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const steps = listSteps(player);
+  const missingSteps = steps.filter((step) => !step.isDone);
+  if (missingSteps.length === 0) return null;
+
+  // The required fields count as one more step, which every displayed profile has done.
+  const totalCount = steps.length + 1;
+  const doneCount = totalCount - missingSteps.length;
+
+  return (
+    <ListGroup>
+      <ListCell>
+        <ProgressBar
+          label={t('profile.completion.title')}
+          progress={doneCount / totalCount}
+          valueText={t('profile.completion.progress', { doneCount, totalCount })}
+        />
+      </ListCell>
+      {missingSteps.map(({ name, icon, field }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`profile.completion.${name}.title`)}
+          description={t(`profile.completion.${name}.description`)}
+          onPress={() =>
+            field === null
+              ? navigation.navigate('VideoManager')
+              : navigation.navigate('ProfileEditor', { field })
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import uniq from 'lodash/uniq';
+import { useTranslation } from 'react-i18next';
+
+import type { Action } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { DraftRefusal } from '@/store/profileDraftSlice';
+
+export function RefusalNotice({ refusal, action }: { refusal: DraftRefusal; action: Action }) {
+  const { t } = useTranslation();
+  const fieldMessages = uniq(Object.values(refusal.fieldErrors ?? {})).join('\n');
+
+  return (
+    <Notice
+      tone="error"
+      title={t('profile.draft.refusedTitle')}
+      message={fieldMessages || refusal.detail || t('requests.errors.unexpected')}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { hasErrorCode } from '@/services/http/apiError';
+
+/** The same for a hidden, deleted or unknown profile. */
+export function UnavailableProfileState({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isForbidden = hasErrorCode(error, 'role_forbidden');
+
+  return (
+    <EmptyState
+      icon={EyeOff}
+      tone="neutral"
+      title={t('profile.unavailable.title')}
+      message={t(
+        isForbidden ? 'profile.unavailable.recruitersOnly' : 'profile.unavailable.message',
+      )}
+      action={{ label: t('requests.goBack'), onPress: () => navigation.goBack() }}
+    />
+  );
+}

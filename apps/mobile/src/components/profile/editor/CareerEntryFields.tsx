@@ -1,0 +1,98 @@
+import {
+  CAREER_STATISTICS,
+  type CareerEntryInput,
+  type createCareerEntryInputSchema,
+  LEVELS,
+  MAX_CAREER_NOTES_LENGTH,
+} from '@lucarne/contracts';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { z } from 'zod';
+
+import { FormChipGroup } from '@/components/form/FormChipGroup';
+import { FormField } from '@/components/form/FormField';
+import { FormNumberField } from '@/components/form/FormNumberField';
+import { FormTextField } from '@/components/form/FormTextField';
+import { FormCountryField } from '@/components/geo/FormCountryField';
+import { Section } from '@/components/ui/Section';
+
+import { PositionPicker } from '../PositionPicker';
+
+type CareerEntryValues = z.input<ReturnType<typeof createCareerEntryInputSchema>>;
+
+interface CareerEntryFieldsProps {
+  control: Control<CareerEntryValues, unknown, CareerEntryInput>;
+}
+
+export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="clubName"
+        label={t('profile.career.clubName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="fromYear"
+          label={t('profile.career.fromYear')}
+          className="flex-1"
+        />
+        <FormNumberField
+          control={control}
+          name="toYear"
+          label={t('profile.career.toYear')}
+          hint={t('profile.career.toYearHint')}
+          className="flex-1"
+        />
+      </View>
+      <FormCountryField
+        control={control}
+        name="country"
+        label={t('profile.career.country')}
+        optional
+      />
+      <FormChipGroup
+        control={control}
+        name="level"
+        label={t('profile.career.level')}
+        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
+        optional
+      />
+      <FormField control={control} name="positions">
+        {(field) => <PositionPicker optional label={t('profile.fields.positions')} {...field} />}
+      </FormField>
+      <Section
+        title={t('profile.career.statisticsTitle')}
+        description={t('profile.career.statisticsDescription')}
+      >
+        <View className="flex-row gap-3">
+          {CAREER_STATISTICS.map((name) => (
+            <FormNumberField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`profile.career.statistics.${name}`)}
+              className="flex-1"
+            />
+          ))}
+        </View>
+      </Section>
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('profile.career.notes')}
+        hint={t('profile.career.notesHint')}
+        characterLimit={MAX_CAREER_NOTES_LENGTH}
+        multiline
+        optional
+      />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  type CareerEntryInput,
+  createCareerEntryInputSchema,
+  getUtcDate,
+} from '@lucarne/contracts';
+import Trash from 'lucide-react-native/icons/trash';
+import { useLayoutEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useZodForm } from '@/components/form/useZodForm';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FullScreenModal } from '@/components/ui/FullScreenModal';
+import { IconButton } from '@/components/ui/IconButton';
+import { useConfirm, useConfirmDiscard } from '@/components/ui/useConfirm';
+
+import { CareerEntryFields } from './CareerEntryFields';
+
+const EMPTY_VALUES = {
+  clubName: '',
+  fromYear: '',
+  toYear: '',
+  positions: [],
+  country: null,
+  level: null,
+  appearanceCount: '',
+  goalCount: '',
+  assistCount: '',
+  notes: '',
+};
+
+interface CareerEntryModalProps {
+  visible: boolean;
+  /** Undefined for a new entry. */
+  entry: CareerEntryInput | undefined;
+  onSubmit: (entry: CareerEntryInput) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function CareerEntryModal({
+  visible,
+  entry,
+  onSubmit,
+  onRemove,
+  onClose,
+}: CareerEntryModalProps) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
+  const schema = useMemo(() => createCareerEntryInputSchema(getUtcDate(new Date())), []);
+  const { control, formState, handleSubmit, reset } = useZodForm(schema, {
+    defaultValues: EMPTY_VALUES,
+  });
+  const { isDirty } = formState;
+
+  useLayoutEffect(() => {
+    if (visible) reset(entry ?? EMPTY_VALUES);
+  }, [entry, reset, visible]);
+
+  async function closeWhenConfirmed(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  async function removeWhenConfirmed(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('profile.career.removeTitle'),
+      message: t('profile.career.removeMessage'),
+      confirmLabel: t('common.actions.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) onRemove();
+  }
+
+  return (
+    <FullScreenModal
+      visible={visible}
+      title={t(entry ? 'profile.career.edit' : 'profile.career.add')}
+      actions={
+        entry && (
+          <IconButton
+            icon={Trash}
+            color="error"
+            label={t('common.actions.removeItem', { label: entry.clubName })}
+            onPress={removeWhenConfirmed}
+          />
+        )
+      }
+      onClose={closeWhenConfirmed}
+    >
+      <FormScreen
+        footer={<Button label={t('common.actions.done')} onPress={handleSubmit(onSubmit)} />}
+      >
+        <CareerEntryFields control={control} />
+      </FormScreen>
+    </FullScreenModal>
+  );
+}

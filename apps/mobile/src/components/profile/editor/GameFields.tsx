@@ -1,0 +1,54 @@
+import { LEVELS, STRONG_FEET } from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormChipGroup } from '@/components/form/FormChipGroup';
+import { FormField } from '@/components/form/FormField';
+import { FormNumberField } from '@/components/form/FormNumberField';
+import { Section } from '@/components/ui/Section';
+
+import { PositionPicker } from '../PositionPicker';
+import type { ProfileFieldsProps } from './useProfileForm';
+
+export function GameFields({ control }: ProfileFieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('profile.editor.game')}>
+      <FormField control={control} name="positions">
+        {(field) => <PositionPicker ordered label={t('profile.fields.positions')} {...field} />}
+      </FormField>
+      <FormChipGroup
+        control={control}
+        name="strongFoot"
+        label={t('profile.fields.strongFoot')}
+        options={STRONG_FEET.map((value) => ({ value, label: t(`football.feet.${value}`) }))}
+      />
+      <FormChipGroup
+        control={control}
+        name="level"
+        label={t('profile.fields.level')}
+        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
+      />
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="heightCm"
+          label={t('profile.fields.heightCm')}
+          unit="cm"
+          className="flex-1"
+          optional
+        />
+        <FormNumberField
+          control={control}
+          name="weightKg"
+          label={t('profile.fields.weightKg')}
+          unit="kg"
+          className="flex-1"
+          decimal
+          optional
+        />
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmDiscard } from '@/components/ui/useConfirm';
+import { useToast } from '@/components/ui/useToast';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useShowError } from '@/hooks/useShowError';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import {
+  discardProfileDraft,
+  type ProfileEdit,
+  saveProfileEdit,
+} from '@/services/profileDraft/draftEditing';
+import { syncProfileDraft } from '@/services/profileDraft/draftSync';
+import { useAppDispatch } from '@/store/hooks';
+
+import type { ProfileForm } from './useProfileForm';
+
+/** Every save becomes the draft first, so that it is kept whatever happens to the request. */
+export function useProfileSubmission(form: ProfileForm) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const showError = useShowError();
+  const confirmDiscard = useConfirmDiscard();
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function saveEdit(edit: ProfileEdit): Promise<void> {
+    await dispatch(saveProfileEdit(edit));
+    const savedValues = { ...edit, photoUri: undefined };
+    form.reset(savedValues);
+
+    const status = await dispatch(syncProfileDraft());
+    if (status === 'accepted') toast.showSuccess(t('profile.editor.saved'));
+    // During a slow request, the player can leave or continue editing.
+    const isWaiting = navigation.isFocused() && isEqual(form.getValues(), savedValues);
+    if (status === 'refused' || !isWaiting) return;
+
+    disableGuard();
+    // The Profile tab explains a queued or conflicting draft.
+    if (status === 'accepted') navigation.goBack();
+    else navigation.popTo('Home', { screen: 'Profile' });
+  }
+
+  async function submitEdit(edit: ProfileEdit): Promise<void> {
+    setIsSaving(true);
+    try {
+      await saveEdit(edit);
+    } catch (error) {
+      showError(error);
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    disableGuard();
+    navigation.goBack();
+    await dispatch(discardProfileDraft());
+  }
+
+  return { isSaving, submitForm: form.handleSubmit(submitEdit), discardDraft };
+}
