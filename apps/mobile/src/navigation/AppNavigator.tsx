@@ -4,6 +4,7 @@ import { AccountContext } from '@/context/AccountContext';
 import { RolePickerScreen } from '@/screens/auth/RolePickerScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { SharedProfileScreen } from '@/screens/profile/SharedProfileScreen';
+import { MediaGalleryScreen } from '@/screens/videos/MediaGalleryScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectAccount, selectSessionStatus } from '@/store/sessionSlice';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
@@ -38,12 +39,11 @@ export function AppNavigator() {
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {renderScreens()}
-          <Stack.Screen
-            name="SharedProfile"
-            component={SharedProfileScreen}
-            // A new key closes the screen, which would otherwise be left with nothing under it.
-            navigationKey={account?.id ?? sessionStatus}
-          />
+          {/* A new key closes these screens, which would otherwise have nothing under them. */}
+          <Stack.Group navigationKey={account?.id ?? sessionStatus}>
+            <Stack.Screen name="SharedProfile" component={SharedProfileScreen} />
+            <Stack.Screen name="MediaGallery" component={MediaGalleryScreen} />
+          </Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>
     </AccountContext>

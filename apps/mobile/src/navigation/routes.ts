@@ -32,8 +32,6 @@ export type SignedInParamList = {
   PlayerDetail: { profileId: string };
   VideoManager: undefined;
   VideoRecorder: undefined;
-  /** Without `videoId`, the gallery opens on the photo. */
-  MediaGallery: { player: PlayerDetail; videoId?: string };
   ClubEditor: undefined;
   ClubPage: { clubId: string };
   OpportunityDetail: { opportunityId: string };
@@ -64,6 +62,8 @@ export type StackParamList = SignedOutParamList &
     Home: NavigatorScreenParams<TabParamList> | undefined;
     /** Available signed in or not. */
     SharedProfile: { shareToken: string };
+    /** Available signed in or not. Without `videoId`, the gallery opens on the photo. */
+    MediaGallery: { player: PlayerDetail; videoId?: string };
   };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -21,7 +21,6 @@ import { PersonalDataScreen } from '@/screens/settings/PersonalDataScreen';
 import { ProProfileEditorScreen } from '@/screens/settings/ProProfileEditorScreen';
 import { ShortlistDetailScreen } from '@/screens/shortlists/ShortlistDetailScreen';
 import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
-import { MediaGalleryScreen } from '@/screens/videos/MediaGalleryScreen';
 import { VideoManagerScreen } from '@/screens/videos/VideoManagerScreen';
 import { VideoRecorderScreen } from '@/screens/videos/VideoRecorderScreen';
 
@@ -37,7 +36,6 @@ export const signedInScreens = (
     <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
     <Stack.Screen name="VideoManager" component={VideoManagerScreen} />
     <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} />
-    <Stack.Screen name="MediaGallery" component={MediaGalleryScreen} />
     <Stack.Screen name="ClubEditor" component={ClubEditorScreen} />
     <Stack.Screen name="ClubPage" component={ClubPageScreen} />
     <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />

@@ -1,3 +1,113 @@
 import type { videos as english } from '../en/videos';
 
-export const videos: typeof english = {};
+export const videos: typeof english = {
+  highlights: 'Temps forts',
+  open: 'Regarder {{title}}',
+  shirtNumber: 'N°\u00a0{{number}}',
+  manager: {
+    slotCount: 'Vidéos\u00a0: {{usedCount}} sur {{maxCount}}',
+    add: 'Ajouter une vidéo',
+    pick: 'Choisir dans la galerie',
+    record: 'Filmer une vidéo',
+    limits: 'Jusqu’à 3 minutes et 300\u00a0Mo par vidéo',
+    full: 'Vous avez {{maxCount}} vidéos, le maximum. Supprimez-en une pour en ajouter une autre.',
+    emptyTitle: 'Montrez votre jeu',
+    emptyMessage:
+      'Ajoutez vos meilleures actions, jusqu’à 3 minutes par vidéo. Si la connexion coupe, l’envoi reprend là où il s’est arrêté.',
+    wifiOnly: 'Envoyer en Wi-Fi uniquement',
+    wifiOnlyHint: 'Économise vos données mobiles',
+    actionsFor: 'Actions pour {{title}}',
+    edit: 'Modifier les infos',
+    feature: 'Mettre à la une',
+    moveUp: 'Monter',
+    moveDown: 'Descendre',
+    deleteTitle: 'Supprimer cette vidéo\u00a0?',
+    deleteMessage: '«\u00a0{{title}}\u00a0» sera définitivement retirée de Lucarne.',
+  },
+  details: {
+    newTitle: 'Nouvelle vidéo',
+    title: 'Titre',
+    titlePlaceholder: 'Buts et passes décisives',
+    shirtNumber: 'Votre numéro de maillot',
+    shirtNumberHint: 'Indique aux recruteurs qui regarder.',
+    description: 'Description',
+    descriptionPlaceholder: 'Adversaire, couleur du maillot, votre poste',
+    matchDate: 'Date du match',
+    upload: 'Envoyer ({{size}})',
+    uploadLater: 'Envoyer plus tard ({{size}})',
+    network: {
+      wifi: 'Vous pouvez utiliser Lucarne pendant l’envoi.',
+      cellular: 'L’envoi utilisera vos données mobiles.',
+      offline: 'L’envoi démarrera au retour de la connexion.',
+      wifiRequired: 'L’envoi démarrera dès que vous serez en Wi-Fi.',
+    },
+    storageError:
+      'Lucarne n’a pas pu conserver cette vidéo. Libérez de l’espace sur votre téléphone, puis réessayez.',
+  },
+  status: {
+    ready: 'Prête',
+    featured: 'À la une',
+    processing: 'En préparation',
+    processingHint: 'Envoi terminé. Vous pouvez fermer l’application.',
+    failed: 'Échec',
+    uploading: 'Envoi en cours',
+    retrying: 'Reconnexion',
+    queued: 'En file d’attente',
+    offline: 'En attente du réseau',
+    wifiRequired: 'En attente du Wi-Fi',
+    incomplete: 'Incomplète',
+    incompleteHint:
+      'Ouvrez Lucarne sur le téléphone qui a commencé cet envoi, ou supprimez la vidéo.',
+  },
+  failures: {
+    duration_exceeded:
+      'Cette vidéo dépasse 3 minutes. Raccourcissez-la, puis ajoutez-la à nouveau.',
+    format_unsupported:
+      'Ce fichier n’est pas une vidéo lisible par Lucarne. Utilisez un fichier MP4 ou MOV.',
+    file_corrupted: 'Ce fichier est abîmé ou incomplet. Ajoutez à nouveau la vidéo d’origine.',
+    upload_expired:
+      'L’envoi est resté à l’arrêt 7 jours. Supprimez cette vidéo et ajoutez-la à nouveau.',
+    processing_failed:
+      'Lucarne n’a pas pu préparer cette vidéo. Supprimez-la et ajoutez-la à nouveau.',
+    retries_exhausted: 'L’envoi a été interrompu. Réessayez pour reprendre là où il s’est arrêté.',
+    file_missing:
+      'Le fichier n’est plus sur ce téléphone. Supprimez cette vidéo et ajoutez-la à nouveau.',
+    video_limit_reached: 'Vous avez déjà 10 vidéos. Supprimez-en une, puis réessayez.',
+    upload_refused: 'Lucarne n’a pas accepté cet envoi. Réessayez ou supprimez la vidéo.',
+  },
+  refusal: {
+    title: 'Impossible d’ajouter cette vidéo',
+    video_too_long:
+      'Elle dure {{duration}} et la limite est de 3 minutes. Raccourcissez-la dans votre galerie, puis choisissez-la à nouveau.',
+    video_too_large:
+      'Elle pèse {{size}} et la limite est de 300\u00a0Mo. Raccourcissez-la dans votre galerie, puis choisissez-la à nouveau.',
+    unreadable:
+      'Votre téléphone n’a pas pu l’ouvrir. Vérifiez qu’elle se lit dans votre galerie, puis réessayez.',
+    permission: 'Autorisez Lucarne à ouvrir votre galerie pour choisir une vidéo.',
+  },
+  recorder: {
+    start: 'Démarrer l’enregistrement',
+    stop: 'Arrêter l’enregistrement',
+    hint: 'Tenez le téléphone à l’horizontale pour filmer toute l’action.',
+    permissionTitle: 'Autorisez la caméra',
+    permissionMessage: 'Lucarne n’utilise la caméra et le micro que lorsque vous filmez.',
+    blockedMessage:
+      'La caméra est désactivée pour Lucarne. Activez-la dans les réglages du téléphone.',
+    errorTitle: 'La caméra s’est arrêtée',
+    errorMessage:
+      'Fermez les autres applications qui l’utilisent et vérifiez l’espace disponible, puis réessayez.',
+  },
+  gallery: {
+    position: '{{position}} sur {{total}}',
+    play: 'Lire ({{size}})',
+    quality: 'Qualité de la vidéo',
+    playerToWatch: 'À suivre sur le terrain',
+    matchOf: 'Match du {{date}}',
+    photoOf: 'Photo de {{name}}',
+    previous: 'Précédent',
+    next: 'Suivant',
+    report: 'Signaler cette vidéo',
+    playbackError: 'Impossible de lire cette vidéo pour le moment.',
+    offlineError: 'Reconnectez-vous pour regarder cette vidéo.',
+  },
+};

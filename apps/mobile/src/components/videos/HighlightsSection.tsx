@@ -1,0 +1,78 @@
+import type { PlayerDetail, Video } from '@lucarne/contracts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { Pressable, type PressableProps, View } from 'react-native';
+
+import type { Action } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { listReadyVideos } from './readyVideos';
+import { VideoCaption } from './VideoCaption';
+import { VideoThumbnail } from './VideoThumbnail';
+
+interface GalleryLinkProps extends PressableProps {
+  player: PlayerDetail;
+  video: Video;
+}
+
+function GalleryLink({ player, video, className = '', ...props }: GalleryLinkProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('videos.open', { title: video.title })}
+      className={`active:opacity-60 ${className}`}
+      onPress={() => navigation.navigate('MediaGallery', { player, videoId: video.id })}
+      {...props}
+    />
+  );
+}
+
+interface HighlightsSectionProps {
+  player: PlayerDetail;
+  action?: Action;
+}
+
+/** A player's ready videos, the featured one first. Renders nothing when there is none. */
+export function HighlightsSection({ player, action }: HighlightsSectionProps) {
+  const { t } = useTranslation();
+  const [featuredVideo, ...otherVideos] = listReadyVideos(player.videos);
+  if (featuredVideo === undefined) return null;
+
+  return (
+    <Section title={t('videos.highlights')} action={action}>
+      <View className="border border-border bg-surface">
+        <GalleryLink player={player} video={featuredVideo}>
+          <VideoThumbnail
+            uri={featuredVideo.thumbUrl}
+            durationSec={featuredVideo.durationSec}
+            className="w-full"
+          >
+            <View className="h-14 w-14 items-center justify-center border border-primary bg-primary-tint">
+              <Icon icon={Play} color="primary" size={26} />
+            </View>
+          </VideoThumbnail>
+          <View className="flex-row p-3">
+            <VideoCaption video={featuredVideo} />
+          </View>
+        </GalleryLink>
+        {otherVideos.map((video) => (
+          <GalleryLink
+            key={video.id}
+            player={player}
+            video={video}
+            className="flex-row items-center gap-3 border-t border-border p-3"
+          >
+            <VideoThumbnail uri={video.thumbUrl} durationSec={video.durationSec} className="w-24" />
+            <VideoCaption video={video} />
+            <Icon icon={ChevronRight} />
+          </GalleryLink>
+        ))}
+      </View>
+    </Section>
+  );
+}
