@@ -30,7 +30,8 @@ function matchesApplicantFilters(
   const matchingApplicant = selectVisibleApplicant(actor, currentDate)
     .select('playerProfiles.id')
     .where(matchesPlayerFilters(filters, currentDate));
-  return sql`exists ${matchingApplicant}`;
+  // PostgreSQL can plan EXISTS as a search of all players; a scalar subquery reads only applicants.
+  return sql`${matchingApplicant} is not null`;
 }
 
 /** Newest first. */

@@ -21,6 +21,11 @@ const SCHEDULE_COLUMNS = [
   'venueAddress',
 ] as const;
 
+/** To about 1 cm. PostgreSQL raises an underflow error on a distance from a subnormal value. */
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(7));
+}
+
 async function resolveColumns(database: Database, { geo, ...fields }: OpportunityInput) {
   const city = fields.cityId === null ? null : await getCity(database, fields.cityId);
   const coordinates = geo ?? city;
@@ -28,8 +33,8 @@ async function resolveColumns(database: Database, { geo, ...fields }: Opportunit
     ...fields,
     country: city?.country ?? null,
     timeZone: city?.timeZone ?? null,
-    lat: coordinates?.lat ?? null,
-    lng: coordinates?.lng ?? null,
+    lat: coordinates && roundCoordinate(coordinates.lat),
+    lng: coordinates && roundCoordinate(coordinates.lng),
   };
 }
 
