@@ -38,6 +38,7 @@ function recordErrors(context: BrowserContext, errorMessages: string[]): void {
 }
 
 export const test = base.extend<TestFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   server: async ({}, provide) => {
     const backend = await startBackend();
     await provide(backend);
