@@ -10,6 +10,10 @@ export type Database = Kysely<DB>;
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+// PostgreSQL's defaults suit large reports on rotating disks. For one page of a list, compilation
+// costs more than the query, and parallel workers keep scanning after the page is full.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
+
 function createTypeParsers(): pg.TypeOverrides {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
   const parsers = new pg.TypeOverrides();
@@ -23,6 +27,7 @@ function createTypeParsers(): pg.TypeOverrides {
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    options: PLANNER_OPTIONS,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-export async function up(database: Kysely<unknown>): Promise<void> {
+async function createTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     create type football_level as enum ('amateur', 'academy', 'semi-pro', 'pro');
     create type strong_foot as enum ('left', 'right', 'both');
@@ -72,4 +72,45 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       bio text not null default ''
     );
   `.execute(database);
+}
+
+/**
+ * Each of the three ordered indexes contains every column that search reads, so a scan never visits
+ * the table. The scalar filters follow the sort key as key columns, which are faster to test.
+ */
+async function createSearchIndexes(database: Kysely<unknown>): Promise<void> {
+  const keyColumns = sql`
+    updated_at, id, birth_date, level, strong_foot, available, gender_category, height_cm
+  `;
+  const otherColumns = sql`
+    user_id, search_name, photo_id, nationality, second_nationality, positions, guardian_consented_at
+  `;
+  await sql`
+    create index player_search_by_recency on player_profiles (${keyColumns})
+      include (city_id, country, ${otherColumns}) where visibility = 'public';
+    create index player_search_by_country on player_profiles (country, ${keyColumns})
+      include (city_id, ${otherColumns}) where visibility = 'public';
+    create index player_search_by_city on player_profiles (city_id, ${keyColumns})
+      include (country, ${otherColumns}) where visibility = 'public';
+
+    create index on player_profiles (nationality, country);
+    create index on player_profiles (second_nationality, country)
+      where second_nationality is not null;
+    create index on player_profiles using gin (search_name gin_trgm_ops);
+
+    -- Most players live in their own country, and the planner assumes independent columns.
+    create statistics player_countries (mcv) on country, nationality, second_nationality
+      from player_profiles;
+
+    -- An index-only scan visits every table page that has changed since the last vacuum.
+    alter table player_profiles set (
+      autovacuum_vacuum_scale_factor = 0.005,
+      autovacuum_vacuum_insert_scale_factor = 0.005
+    );
+  `.execute(database);
+}
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await createTables(database);
+  await createSearchIndexes(database);
 }

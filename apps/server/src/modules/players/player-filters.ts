@@ -27,10 +27,6 @@ function matchesHasVideo(hasVideo: boolean): Condition {
 /** A condition on `playerProfiles`. Values of one filter combine with OR, and filters with AND. */
 export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string): Condition {
   return combineFilters([
-    applyFilter(filters.displayName, (name) =>
-      matchesName(eb.ref('playerProfiles.searchName'), name),
-    ),
-    applyFilter(filters.position, (values) => eb('playerProfiles.positions', '&&', eb.val(values))),
     applyFilter(filters.minAge, (age) =>
       eb('playerProfiles.birthDate', '<=', getLatestBirthDate(age, currentDate)),
     ),
@@ -48,6 +44,11 @@ export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string
     applyFilter(filters.country, (values) => eb('playerProfiles.country', 'in', values)),
     applyFilter(filters.cityId, (values) => eb('playerProfiles.cityId', 'in', values)),
     applyFilter(filters.available, (value) => eb('playerProfiles.available', '=', value)),
+    // The slowest comparisons are last, because PostgreSQL keeps this order.
+    applyFilter(filters.displayName, (name) =>
+      matchesName(eb.ref('playerProfiles.searchName'), name),
+    ),
+    applyFilter(filters.position, (values) => eb('playerProfiles.positions', '&&', eb.val(values))),
     applyFilter(filters.hasVideo, matchesHasVideo),
   ]);
 }

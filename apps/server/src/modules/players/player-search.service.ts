@@ -1,6 +1,7 @@
 import {
   cityIdSchema,
   idSchema,
+  type Geo,
   type Page,
   type PlayerSearchQuery,
   type PlayerSearchResult,
@@ -24,15 +25,15 @@ import { matchesPlayerFilters } from './player-filters';
 import { createPlayerSummary, selectPlayerSummary, type PlayerSummaryRow } from './player-summary';
 import { isPlayerVisible } from './player-visibility';
 
-interface SearchRow {
-  summary: PlayerSummaryRow;
-  distanceKm?: number;
-}
+type SearchPage = Page<{ summary: PlayerSummaryRow; distanceKm?: number }>;
+type RadiusQuery = PlayerSearchQuery & { origin: Geo; radiusKm: number };
 
-const radiusCursorSchema = z.tuple([cityIdSchema, cursorTimestampSchema, idSchema]);
+/** The largest radius can contain 30,000 cities, and this one usually fills the page already. */
+const INITIAL_RADIUS_KM = 100;
 
-function selectMatchingPlayers(context: AppContext, actor: Actor, query: PlayerSearchQuery) {
-  const currentDate = getCurrentDate(context.clock);
+const distanceCursorSchema = z.tuple([cityIdSchema, cursorTimestampSchema, idSchema]);
+
+function selectRecentPlayers(context: AppContext, actor: Actor, limit: number) {
   // The viewer has no `clubId`: a hidden applicant is visible to the club, but never in search.
   const viewer = { userId: actor.userId };
   return context.database
@@ -40,49 +41,59 @@ function selectMatchingPlayers(context: AppContext, actor: Actor, query: PlayerS
     .innerJoin('users', 'users.id', 'playerProfiles.userId')
     .select(['playerProfiles.id', 'playerProfiles.updatedAt'])
     .select(selectPlayerSummary(actor.language).as('summary'))
-    .where(isPlayerVisible(viewer, currentDate))
-    .where(matchesPlayerFilters(query, currentDate))
+    .where(isPlayerVisible(viewer, getCurrentDate(context.clock)))
     .orderBy('playerProfiles.updatedAt', 'desc')
     .orderBy('playerProfiles.id', 'desc')
-    .limit(query.limit + 1);
+    .limit(limit + 1);
 }
 
-async function searchByRecency(context: AppContext, actor: Actor, query: PlayerSearchQuery) {
-  const rows = await selectMatchingPlayers(context, actor, query)
+async function searchByRecency(
+  context: AppContext,
+  actor: Actor,
+  query: PlayerSearchQuery,
+): Promise<SearchPage> {
+  const rows = await selectRecentPlayers(context, actor, query.limit)
+    .where(matchesPlayerFilters(query, getCurrentDate(context.clock)))
     .where(isOlderThanCursor('playerProfiles.updatedAt', 'playerProfiles.id', query.cursor))
     .execute();
   return createPage(rows, query.limit, (row) => [row.updatedAt, row.id]);
 }
 
-async function searchByDistance(
+/** A page continues with the older players of the cursor's city, then with the farther cities. */
+function createDistanceCursorConditions({ cursor, origin }: RadiusQuery) {
+  if (cursor === undefined) return { city: sql.lit(true), player: sql.lit(true) };
+  const [cityId, updatedAt, id] = decodeCursor(distanceCursorSchema, cursor);
+  const cityKey = sql`${selectDistanceKm('cities', origin)}, cities.id`;
+  return {
+    city: sql<SqlBool>`(${cityKey}) >= (select ${cityKey} from cities where id = ${cityId})`,
+    player: sql<SqlBool>`(nearby.city_id <> ${cityId}
+      or (player_profiles.updated_at, player_profiles.id) < (${updatedAt}, ${id}))`,
+  };
+}
+
+/** Reads the cities in distance order, and the players of each, until the page is full. */
+async function listNearestPlayers(
   context: AppContext,
   actor: Actor,
-  query: PlayerSearchQuery,
-  radiusKm: number,
-) {
-  const origin = await resolveOrigin(context.database, query, actor.cityId);
-  const distanceKm = selectDistanceKm('cities', origin);
-  let cities = context.database
+  query: RadiusQuery,
+): Promise<SearchPage> {
+  const cursorConditions = createDistanceCursorConditions(query);
+  const nearbyCities = context.database
     .selectFrom('cities')
-    .select(['cities.id as cityId', distanceKm.as('distanceKm')])
-    .where(isWithinRadius('cities', origin, radiusKm))
+    .select(['cities.id as cityId', selectDistanceKm('cities', query.origin).as('distanceKm')])
+    .where(isWithinRadius('cities', query.origin, query.radiusKm))
+    .where(cursorConditions.city)
     .orderBy('distanceKm')
     .orderBy('cityId');
-  let players = selectMatchingPlayers(context, actor, query).where(
-    sql<SqlBool>`player_profiles.city_id = nearby.city_id`,
-  );
-  if (query.cursor !== undefined) {
-    const [cityId, updatedAt, id] = decodeCursor(radiusCursorSchema, query.cursor);
-    cities = cities.where(
-      sql<SqlBool>`(${distanceKm}, id) >= (select ${distanceKm}, id from cities where id = ${cityId})`,
-    );
-    players = players.where(
-      sql<SqlBool>`(nearby.city_id <> ${cityId} or (player_profiles.updated_at, player_profiles.id) < (${updatedAt}, ${id}))`,
-    );
-  }
+  const cityPlayers = selectRecentPlayers(context, actor, query.limit)
+    .where('playerProfiles.cityId', '=', sql.ref<number>('nearby.cityId'))
+    // IS TRUE keeps the planner off the filters' own indexes, which it would rescan for each city.
+    .where(sql<SqlBool>`(${matchesPlayerFilters(query, getCurrentDate(context.clock))}) is true`)
+    .where(cursorConditions.player);
+
   const rows = await context.database
-    .selectFrom(cities.as('nearby'))
-    .crossJoinLateral(players.as('player'))
+    .selectFrom(nearbyCities.as('nearby'))
+    .crossJoinLateral(cityPlayers.as('player'))
     .selectAll()
     .orderBy('nearby.distanceKm')
     .orderBy('nearby.cityId')
@@ -93,16 +104,35 @@ async function searchByDistance(
   return createPage(rows, query.limit, (row) => [row.cityId, row.updatedAt, row.id]);
 }
 
+async function searchByDistance(
+  context: AppContext,
+  actor: Actor,
+  query: RadiusQuery,
+): Promise<SearchPage> {
+  if (query.radiusKm > INITIAL_RADIUS_KM) {
+    const initialQuery = { ...query, radiusKm: INITIAL_RADIUS_KM };
+    const page = await listNearestPlayers(context, actor, initialQuery);
+    if (page.nextCursor !== null) return page;
+  }
+  return listNearestPlayers(context, actor, query);
+}
+
+async function findSearchPage(
+  context: AppContext,
+  actor: Actor,
+  { radiusKm, ...query }: PlayerSearchQuery,
+): Promise<SearchPage> {
+  if (radiusKm === undefined) return searchByRecency(context, actor, query);
+  const origin = await resolveOrigin(context.database, query, actor.cityId);
+  return searchByDistance(context, actor, { ...query, origin, radiusKm });
+}
+
 export async function searchPlayers(
   context: AppContext,
   actor: Actor,
   query: PlayerSearchQuery,
 ): Promise<Page<PlayerSearchResult>> {
-  const page: Page<SearchRow> =
-    query.radiusKm === undefined
-      ? await searchByRecency(context, actor, query)
-      : await searchByDistance(context, actor, query, query.radiusKm);
-  return mapPage(page, (row) => ({
+  return mapPage(await findSearchPage(context, actor, query), (row) => ({
     ...createPlayerSummary(context, actor, row.summary),
     distanceKm: row.distanceKm ?? null,
   }));

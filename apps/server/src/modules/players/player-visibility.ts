@@ -47,9 +47,3 @@ export function isPlayerVisible(viewer: Viewer, currentDate: string): Expression
     viewer.clubId === undefined ? isPublic : isPublic.or(hasApplicationToClub(viewer.clubId)),
   ]);
 }
-
-/** For media, which a player may load from their own profile even when nobody else can. */
-export function isPlayerVisibleOrViewer(viewer: Viewer, currentDate: string): Expression<SqlBool> {
-  const isVisible = isPlayerVisible(viewer, currentDate);
-  return 'userId' in viewer ? eb('users.id', '=', viewer.userId).or(isVisible) : isVisible;
-}
