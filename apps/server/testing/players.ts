@@ -1,4 +1,4 @@
-import type { createPlayerProfileInputSchema, PlayerProfile } from '@lucarne/contracts';
+import type { createPlayerProfileInputSchema, PlayerProfile, ShareLink } from '@lucarne/contracts';
 import type { z } from 'zod';
 
 import type { AppContext } from '../src/context';
@@ -50,4 +50,9 @@ export async function createTestPlayer(
   const account = { displayName, cityId, language, email };
   const user = await createTestUser(context, { role: 'player', ...account });
   return { ...user, profile: await saveTestProfile(user.client, fields) };
+}
+
+export async function createTestShareToken(client: TestClient): Promise<string> {
+  const { url } = await requireSuccess(client.post<ShareLink>('/profile/share-link'));
+  return url.slice(url.lastIndexOf('/') + 1);
 }

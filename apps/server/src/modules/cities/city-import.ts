@@ -12,7 +12,7 @@ const CITY_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve('@lucarne/geo/data/cities/FR.tsv'),
 );
 
-async function readCityFiles(): Promise<string[]> {
+export async function readCityFiles(): Promise<string[]> {
   const fileNames = (await readdir(CITY_DIRECTORY)).sort();
   return Promise.all(fileNames.map((name) => readFile(path.join(CITY_DIRECTORY, name), 'utf8')));
 }

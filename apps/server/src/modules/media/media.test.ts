@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_IMAGE_SIZE_BYTES } from '@lucarne/contracts';
+import { describe, expect, it } from 'vitest';
+
+import { CLUB_INPUT, createTestClub } from '../../../testing/clubs';
+import { createImageForm, createSolidImage, uploadTestImage } from '../../../testing/images';
+import { createTestPlayer, saveTestProfile } from '../../../testing/players';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { DAY_MS, HOUR_MS } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
+import { lockOwnImage } from './image-ownership';
+import { removeUnusedImages } from './media.jobs';
+import { IMAGE_UPLOAD_LIMIT } from './media.routes';
+
+const server = await setUpTestServer();
+const { client, account } = await createTestPlayer(server);
+
+// HEIC's container with another codec: sharp cannot encode HEVC.
+const HEIF_FILE = await createSolidImage().heif({ compression: 'av1' }).toBuffer();
+
+describe('POST /media', () => {
+  it('returns a URL that needs no header, before the image is attached', async () => {
+    const image = await uploadTestImage(client);
+
+    const response = await server.anonymousClient.get(image.url);
+
+    expect(response.status).toBe(200);
+    expect(response.headers.get('content-type')).toBe('image/webp');
+  });
+
+  it.each([
+    ['a HEIF file', HEIF_FILE],
+    ['an SVG file', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+    ['a text file', 'not an image'],
+    ['an empty file', ''],
+  ])('returns 415 for %s that is declared as JPEG', async (_name, content) => {
+    const response = await client.post('/media', createImageForm(content));
+
+    expect(response.status).toBe(415);
+    expect(response.body.detail).toContain('JPEG, PNG or WebP');
+  });
+
+  it('returns 413 for a file over 20 MB', async () => {
+    const form = createImageForm(Buffer.alloc(MAX_IMAGE_SIZE_BYTES + 1));
+
+    expect((await client.post('/media', form)).status).toBe(413);
+  });
+
+  it.each([
+    ['a form with no file', new FormData()],
+    ['a JSON body', { file: 'photo.jpg' }],
+  ])('returns 400 for %s', async (_name, body) => {
+    expect((await client.post('/media', body)).status).toBe(400);
+  });
+
+  it.each(['multipart/form-data', 'multipart/form-data; boundary=missing'])(
+    'returns 400 for a malformed body of type %s',
+    async (contentType) => {
+      const response = await client
+        .withHeaders({ 'content-type': contentType })
+        .post('/media', 'x');
+
+      expect(response.status).toBe(400);
+    },
+  );
+
+  it('returns 429 only to the account that has reached the upload limit', async () => {
+    const uploader = await createTestPlayer(server);
+    for (let count = 0; count < IMAGE_UPLOAD_LIMIT.maxCount; count++) {
+      await consumeRateLimit(server, IMAGE_UPLOAD_LIMIT, uploader.account.id);
+    }
+
+    await expect(uploadTestImage(uploader.client)).rejects.toThrow('status 429');
+    await expect(uploadTestImage(client)).resolves.toHaveProperty('id');
+  });
+});
+
+describe('removeUnusedImages', () => {
+  async function listImageIdsAfterJob(delayMs: number): Promise<string[]> {
+    server.clock.advanceTime(delayMs);
+    await removeUnusedImages(server);
+    return server.fileStore.listIds('images');
+  }
+
+  it('removes an image that is still unattached after a day', async () => {
+    const image = await uploadTestImage(client);
+
+    expect(await listImageIdsAfterJob(DAY_MS)).not.toContain(image.id);
+  });
+
+  it('keeps a recent unattached image', async () => {
+    const image = await uploadTestImage(client);
+
+    expect(await listImageIdsAfterJob(HOUR_MS)).toContain(image.id);
+  });
+
+  it("keeps a player's photo", async () => {
+    const photo = await uploadTestImage(client);
+    await saveTestProfile(client, { photoId: photo.id });
+
+    expect(await listImageIdsAfterJob(DAY_MS)).toContain(photo.id);
+  });
+
+  it("keeps a club's logo", async () => {
+    const club = await createTestClub(server);
+    const logo = await uploadTestImage(club.client);
+    await club.client.put('/club', { ...CLUB_INPUT, logoId: logo.id });
+
+    expect(await listImageIdsAfterJob(DAY_MS)).toContain(logo.id);
+  });
+
+  it('keeps an image that a concurrent save is attaching', async () => {
+    const image = await uploadTestImage(client);
+
+    const imageIds = await server.database.transaction().execute(async (transaction) => {
+      await lockOwnImage(transaction, account.id, image.id, 'photoId');
+      return listImageIdsAfterJob(DAY_MS);
+    });
+
+    expect(imageIds).toContain(image.id);
+  });
+
+  it('removes a directory that has no row', async () => {
+    const orphanId = randomUUID();
+    await server.fileStore.createDirectory('images', orphanId);
+
+    expect(await listImageIdsAfterJob(0)).not.toContain(orphanId);
+  });
+});

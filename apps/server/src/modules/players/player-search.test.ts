@@ -1,0 +1,118 @@
+import { gzipSync } from 'node:zlib';
+
+import { calculateAge, type Page, type PlayerSearchResult } from '@lucarne/contracts';
+import { calculateDistanceKm, normalizeSearchText } from '@lucarne/geo';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+
+import { listAllItems } from '../../../testing/pages';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { listWeightedCities } from '../../../testing/synthetic/cities';
+import { seedPlayers } from '../../../testing/synthetic/players';
+import { sampleSearchFilters, type SearchFilters } from '../../../testing/synthetic/search-queries';
+import { createTestUser } from '../../../testing/users';
+import { getCurrentDate } from '../../infrastructure/clock';
+
+const server = await setUpTestServer();
+const scout = await createTestUser(server, { role: 'scout' });
+const cities = await listWeightedCities();
+await seedPlayers(server, cities, 2000);
+// Equal timestamps put ties on the page boundaries.
+await sql`
+  update player_profiles set updated_at = date_trunc('month', updated_at);
+  analyze users, player_profiles, videos;
+`.execute(server.database);
+
+const allPlayers = await server.database
+  .selectFrom('playerProfiles')
+  .innerJoin('users', 'users.id', 'playerProfiles.userId')
+  .innerJoin('cities', 'cities.id', 'users.cityId')
+  .selectAll('playerProfiles')
+  .select(['users.displayName', 'users.suspendedAt', 'cities.lat', 'cities.lng'])
+  .select(
+    sql<boolean>`player_profiles.id in (select profile_id from videos where status = 'ready')`.as(
+      'hasReadyVideo',
+    ),
+  )
+  .$narrowType<{ birthDate: string }>()
+  .orderBy('playerProfiles.updatedAt', 'desc')
+  .orderBy('playerProfiles.id', 'desc')
+  .execute();
+
+type Player = (typeof allPlayers)[number];
+
+function includesAny(filterValues: unknown[] | undefined, ...values: unknown[]): boolean {
+  return filterValues === undefined || values.some((value) => filterValues.includes(value));
+}
+
+function isInRange(value: number | null, min?: number, max?: number): boolean {
+  return min === undefined || max === undefined || (value !== null && value >= min && value <= max);
+}
+
+function matchesFilters(player: Player, filters: SearchFilters): boolean {
+  const age = calculateAge(player.birthDate, getCurrentDate(server.clock));
+  const nameWords = filters.displayName ? normalizeSearchText(filters.displayName).split(' ') : [];
+  return (
+    player.visibility === 'public' &&
+    player.suspendedAt === null &&
+    (age >= 16 || player.guardianName !== null) &&
+    nameWords.every((word) => normalizeSearchText(player.displayName).includes(word)) &&
+    isInRange(age, filters.minAge, filters.maxAge) &&
+    isInRange(player.heightCm, filters.minHeightCm, filters.maxHeightCm) &&
+    includesAny(filters.position, ...player.positions) &&
+    includesAny(filters.strongFoot, player.strongFoot) &&
+    includesAny(filters.level, player.level) &&
+    includesAny(filters.genderCategory, player.genderCategory) &&
+    includesAny(filters.nationality, player.nationality, player.secondNationality) &&
+    includesAny(filters.country, player.country) &&
+    includesAny(filters.cityId, player.cityId) &&
+    player.available === (filters.available ?? player.available) &&
+    player.hasReadyVideo === (filters.hasVideo ?? player.hasReadyVideo)
+  );
+}
+
+function searchByBruteForce({ lat = 0, lng = 0, radiusKm, ...filters }: SearchFilters) {
+  const players = allPlayers.filter((player) => matchesFilters(player, filters));
+  if (radiusKm === undefined) return players.map(({ id }) => ({ id, distanceKm: null }));
+  return players
+    .map((player) => ({ ...player, distanceKm: calculateDistanceKm({ lat, lng }, player) }))
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm || first.cityId - second.cityId)
+    .map(({ id, distanceKm }) => ({ id, distanceKm: expect.closeTo(distanceKm, 3) }));
+}
+
+async function searchAllPages(filters: SearchFilters, limit: number) {
+  const query = { ...filters, limit };
+  const players = await listAllItems<PlayerSearchResult>(scout.client, '/players', query);
+  return players.map(({ id, distanceKm }) => ({ id, distanceKm }));
+}
+
+describe('GET /players on 2,000 seeded profiles', () => {
+  it('equals a brute-force filter, across pages, for 100 random searches', async () => {
+    for (const filters of sampleSearchFilters(cities, 100, 7)) {
+      const expected = searchByBruteForce(filters);
+
+      expect(await searchAllPages(filters, 50), JSON.stringify(filters)).toEqual(expected);
+    }
+  });
+
+  it.each<SearchFilters>([
+    { lat: 48.85, lng: 2.35, radiusKm: 500, level: ['academy'] },
+    { lat: 5.35, lng: -4.02, radiusKm: 25 },
+    { lat: 7.69, lng: -5.03, radiusKm: 500, hasVideo: false },
+    { country: ['SN', 'ML', 'CI'], available: false },
+    { displayName: 'dia' },
+  ])('equals a brute-force filter, in pages of 7, for %j', async (filters) => {
+    const expected = searchByBruteForce(filters);
+
+    expect(expected.length).toBeGreaterThan(14);
+    expect(await searchAllPages(filters, 7)).toEqual(expected);
+  });
+
+  it('fits a page of 20 players in 6 KB compressed', async () => {
+    const { body } = await scout.client.get<Page<PlayerSearchResult>>('/players');
+
+    expect(body.items).toHaveLength(20);
+    expect(gzipSync(JSON.stringify(body)).length).toBeLessThan(6000);
+  });
+});

@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+
+import { createTestPlayer, PROFILE_INPUT, updateTestProfile } from '../../../testing/players';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestUser } from '../../../testing/users';
+
+const server = await setUpTestServer();
+const scout = await createTestUser(server, { role: 'scout' });
+
+describe('the 13th birthday', () => {
+  it.each([
+    ['2017-06-15', '2030-06-14T23:59:00Z', 400],
+    ['2017-06-15', '2030-06-15T00:00:00Z', 200],
+    ['2020-02-29', '2033-02-28T23:59:00Z', 400],
+    ['2020-02-29', '2033-03-01T00:00:00Z', 200],
+  ])('answers a save of birthDate %s at %s with %i', async (birthDate, time, expected) => {
+    const { client } = await createTestUser(server, { role: 'player' });
+    server.clock.setTime(time);
+
+    const response = await client.put('/profile', { ...PROFILE_INPUT, birthDate });
+
+    expect(response.status).toBe(expected);
+  });
+});
+
+describe('the 16th birthday, without consent', () => {
+  it.each([
+    ['2015-06-15', '2031-06-14T23:59:00Z', 404],
+    ['2015-06-15', '2031-06-15T00:00:00Z', 200],
+    ['2016-02-29', '2032-02-28T23:59:00Z', 404],
+    ['2016-02-29', '2032-02-29T00:00:00Z', 200],
+  ])('answers a scout for birthDate %s at %s with %i', async (birthDate, time, expected) => {
+    const { profile } = await createTestPlayer(server, { birthDate });
+    server.clock.setTime(time);
+
+    const response = await scout.client.get(`/players/${profile.id}`);
+
+    expect(response.status).toBe(expected);
+  });
+});
+
+describe('a birth date edit', () => {
+  it.each([
+    { rule: 'under-16', birthDate: '2015-01-01', newBirthDate: '2014-01-01' },
+    { rule: 'under-18', birthDate: '2013-01-01', newBirthDate: '2012-01-01' },
+  ])('is refused when it lifts the $rule rule', async ({ birthDate, newBirthDate }) => {
+    const { client } = await createTestPlayer(server, { birthDate });
+
+    const response = await client.put('/profile', { ...PROFILE_INPUT, birthDate: newBirthDate });
+
+    expect(response.status).toBe(400);
+    expect(response.body.fieldErrors?.birthDate).toContain('Contact support');
+  });
+
+  it('is accepted when the same rules still apply', async () => {
+    const { client } = await createTestPlayer(server, { birthDate: '2014-01-01' });
+
+    const profile = await updateTestProfile(client, { birthDate: '2013-01-01' });
+
+    expect(profile.age).toBe(17);
+  });
+});
+
+describe('guardianConsent', () => {
+  const MINOR = { birthDate: '2015-01-01', guardianConsent: { guardianName: 'Aya Koné' } };
+
+  it("stores the guardian's name and the time", async () => {
+    const { profile } = await createTestPlayer(server, MINOR);
+
+    expect(profile.guardianConsent).toEqual({
+      guardianName: 'Aya Koné',
+      consentedAt: profile.updatedAt,
+    });
+  });
+
+  it.each([
+    { input: 'repeated', guardianConsent: { guardianName: 'Aya Koné' } },
+    { input: 'omitted', guardianConsent: undefined },
+  ])('is unchanged when it is $input', async ({ guardianConsent }) => {
+    const { client, profile } = await createTestPlayer(server, MINOR);
+
+    const updatedProfile = await updateTestProfile(client, { guardianConsent });
+
+    expect(updatedProfile.guardianConsent).toEqual(profile.guardianConsent);
+  });
+
+  it('is withdrawn by null', async () => {
+    const { client } = await createTestPlayer(server, MINOR);
+
+    const profile = await updateTestProfile(client, { guardianConsent: null });
+
+    expect(profile.guardianConsent).toBeNull();
+  });
+});

@@ -1,0 +1,137 @@
+import { normalizeSearchText, type City } from '@lucarne/geo';
+import { sql } from 'kysely';
+
+import type { AppContext } from '../../src/context';
+import type { Database } from '../../src/database/client';
+import { getTimestamp } from '../../src/infrastructure/clock';
+import { COMMON_SURNAMES, FIRST_NAMES } from './names';
+
+const RANDOM_SEED = 0.2998;
+
+/** A temporary table whose `index` column counts from 0, for drawing rows at random. */
+async function createLookupTable(
+  transaction: Database,
+  table: string,
+  entries: { name: string; id?: number; country?: string }[],
+): Promise<void> {
+  const rows = entries.map(({ name, id, country }, index) => {
+    return { index, id, country, name, search_name: normalizeSearchText(name) };
+  });
+  await sql`
+    create temporary table ${sql.table(table)} on commit drop as
+    select * from json_to_recordset(${JSON.stringify(rows)})
+      as entry (index integer, id integer, country text, name text, search_name text)
+  `.execute(transaction);
+  await sql`analyze ${sql.table(table)}`.execute(transaction);
+}
+
+/** Four players in ten have a common surname. Names of towns stand in for the rare ones. */
+async function drawPeople(transaction: Database, cities: City[], count: number): Promise<void> {
+  const surnames = [...COMMON_SURNAMES, ...new Set(cities.map((city) => city.name))];
+  const createEntries = (names: string[]) => names.map((name) => ({ name }));
+  await createLookupTable(transaction, 'weighted_cities', cities);
+  await createLookupTable(transaction, 'first_names', createEntries(FIRST_NAMES));
+  await createLookupTable(transaction, 'surnames', createEntries(surnames));
+  await sql`
+    create temporary table people on commit drop as
+    with draws as (
+      select number,
+        floor(random() * ${cities.length})::integer as city_index,
+        floor(random() * ${cities.length})::integer as origin_index,
+        floor(random() ^ 1.3 * ${FIRST_NAMES.length})::integer as first_name_index,
+        floor(case when random() < 0.4 then random() ^ 1.3 * ${COMMON_SURNAMES.length}
+          else random() * ${surnames.length} end)::integer as surname_index
+      from generate_series(1, ${count}::integer) as number
+    )
+    select number, md5('user' || number)::uuid as user_id,
+      first_names.name || ' ' || surnames.name as display_name,
+      first_names.search_name || ' ' || surnames.search_name as search_name,
+      city.id as city_id, city.country, origin.country as origin_country,
+      case when random() < 0.88 then city.country else origin.country end as nationality,
+      case when random() < 0.7 then md5('image' || number)::uuid end as photo_id
+    from draws
+    join weighted_cities as city on city.index = city_index
+    join weighted_cities as origin on origin.index = origin_index
+    join first_names on first_names.index = first_name_index
+    join surnames on surnames.index = surname_index
+    order by number
+  `.execute(transaction);
+}
+
+async function insertUsers(transaction: Database, now: string): Promise<void> {
+  await sql`
+    insert into users (id, role, display_name, search_name, city_id, country, language,
+      created_at, suspended_at)
+    select user_id, 'player', display_name, search_name, city_id, country, 'fr',
+      ${now}::timestamptz - interval '2 years',
+      case when random() < 0.002 then ${now}::timestamptz end
+    from people
+  `.execute(transaction);
+  await sql`
+    insert into images (id, owner_user_id, created_at)
+    select photo_id, user_id, ${now} from people where photo_id is not null
+  `.execute(transaction);
+}
+
+async function insertProfiles(transaction: Database, now: string): Promise<void> {
+  await sql`
+    insert into player_profiles (id, user_id, search_name, city_id, country, photo_id, nationality,
+      second_nationality, birth_date, gender_category, positions, strong_foot, height_cm, weight_kg,
+      level, objectives, available, visibility, guardian_name, guardian_consented_at, updated_at)
+    select md5('profile' || number)::uuid, user_id, search_name, city_id, country, photo_id,
+      nationality,
+      case when random() < 0.12 then nullif(origin_country, nationality) end,
+      ${now}::date - (366 * (13 + 24 * random() * sqrt(random())))::integer,
+      case when random() < 0.1 then null when random() < 0.15 then 'women' else 'men'
+        end::player_gender_category,
+      (array['{GK}', '{GK}', '{CB}', '{CB}', '{CB,DM}', '{CB,FB}', '{FB}', '{FB,W}', '{DM,CM}',
+        '{DM,CB,CM}', '{CM}', '{CM,AM}', '{CM,DM,AM}', '{AM,W}', '{W}', '{W,ST}', '{W,AM,ST}',
+        '{ST}', '{ST}', '{ST,W}'])[1 + floor(random() * 20)]::text[],
+      case when random() < 0.7 then 'right' when random() < 0.75 then 'left' else 'both'
+        end::strong_foot,
+      case when random() < 0.85 then 152 + 16 * (random() + random() + random()) end,
+      case when random() < 0.8 then 50 + 20 * (random() + random()) end,
+      case when random() < 0.6 then 'amateur' when random() < 0.6 then 'academy'
+        when random() < 0.8 then 'semi-pro' else 'pro' end::football_level,
+      repeat('Looking for a club where I can play every week. ', floor(random() * 5)::integer),
+      random() < 0.7,
+      case when random() < 0.93 then 'public' else 'hidden' end::profile_visibility,
+      case when number % 2 = 0 then 'Test guardian' end,
+      case when number % 2 = 0 then ${now}::timestamptz end,
+      ${now}::timestamptz - random() ^ 2 * interval '2 years'
+    from people
+  `.execute(transaction);
+}
+
+async function insertVideos(transaction: Database, now: string): Promise<void> {
+  await sql`
+    with owners as (
+      select number, ceil(random() ^ 2 * 3)::integer as video_count from people where random() < 0.3
+    )
+    insert into videos (id, profile_id, sort_index, title, status, size_bytes, created_at)
+    select md5('video' || number || '-' || sort_index)::uuid, md5('profile' || number)::uuid,
+      sort_index, 'Highlights',
+      case when random() < 0.95 then 'ready' else 'failed' end::video_status, 40000000, ${now}
+    from owners, generate_series(1, video_count) as sort_index
+  `.execute(transaction);
+}
+
+/**
+ * Inserts `count` saved players, the same on every run, with image and video rows but no files.
+ * Player `n`, from 1, has the IDs `md5('user' || n)::uuid` and `md5('profile' || n)::uuid`.
+ */
+export async function seedPlayers(
+  context: AppContext,
+  cities: City[],
+  count: number,
+): Promise<void> {
+  const now = getTimestamp(context.clock);
+  await context.database.transaction().execute(async (transaction) => {
+    await sql`set local work_mem = '256MB'`.execute(transaction);
+    await sql`select setseed(${RANDOM_SEED})`.execute(transaction);
+    await drawPeople(transaction, cities, count);
+    await insertUsers(transaction, now);
+    await insertProfiles(transaction, now);
+    await insertVideos(transaction, now);
+  });
+}
