@@ -18,6 +18,7 @@ const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
   413: 'body_too_large',
   415: 'unsupported_media_type',
+  416: 'range_not_satisfiable',
 };
 
 export function convertToAppError(error: FastifyError | AppError): AppError {
@@ -52,19 +53,21 @@ function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
     detail: ERROR_MESSAGES[error.code][language],
     fieldErrors: error instanceof ValidationError ? formatFieldErrors(error, language) : undefined,
   };
+  reply.header('cache-control', 'no-store');
   if (error.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
   if (error.code === 'rate_limited') reply.header('retry-after', error.extensions.retryAfterSec);
   return reply.code(status).type('application/problem+json').send(problem);
 }
 
+/** A plugin's error can have `headers`, such as the `Content-Range` of a 416. */
 export function handleError(
-  error: FastifyError,
+  error: FastifyError & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
   const appError = convertToAppError(error);
   if (ERROR_STATUSES[appError.code] >= 500) request.log.error({ err: error }, 'request failed');
-  return sendProblem(reply, appError);
+  return sendProblem(reply.headers(error.headers ?? {}), appError);
 }
 
 export function handleUnknownRoute(_request: FastifyRequest, reply: FastifyReply): FastifyReply {

@@ -24,6 +24,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     en: 'This format is not supported.',
     fr: 'Ce format n’est pas pris en charge.',
   },
+  range_not_satisfiable: {
+    en: 'This part of the file does not exist.',
+    fr: 'Cette partie du fichier n’existe pas.',
+  },
   rate_limited: {
     en: 'Too many attempts. Try again later.',
     fr: 'Trop de tentatives. Réessayez plus tard.',

@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
   body_too_large: 413,
   unsupported_media_type: 415,
+  range_not_satisfiable: 416,
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
