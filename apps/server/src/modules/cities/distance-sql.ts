@@ -10,8 +10,8 @@ export function selectDistanceKm(table: string, origin: Geo): RawBuilder<number>
   const lng = sql.ref(`${table}.lng`);
   // Rounding can push the haversine above 1 for antipodal points, where asin raises an error.
   return sql<number>`(2 * ${sql.lit(EARTH_RADIUS_KM)} * asin(sqrt(least(1,
-    (1 - cos(radians(${lat} - ${origin.lat}))) / 2 +
-    (1 - cos(radians(${lng} - ${origin.lng}))) / 2 * cos(radians(${lat})) * cos(radians(${origin.lat}))
+    (1 - cosd(${lat} - ${origin.lat})) / 2 +
+    (1 - cosd(${lng} - ${origin.lng})) / 2 * cosd(${lat}) * cosd(${origin.lat})
   ))))`;
 }
 
