@@ -21,6 +21,7 @@ const en = {
   objectives: 'Objectives',
   contactHint: 'Are you a scout, a club or an agent? Find this player in the Lucarne app.',
   openInApp: 'Open in Lucarne',
+  unavailableHint: 'Check that the link is complete, or ask the player for a new one.',
 };
 
 const fr: typeof en = {
@@ -45,6 +46,7 @@ const fr: typeof en = {
   contactHint:
     'Vous êtes recruteur, club ou agent\u00a0? Retrouvez ce profil dans l’application Lucarne.',
   openInApp: 'Ouvrir dans Lucarne',
+  unavailableHint: 'Vérifiez que le lien est complet, ou demandez-en un nouveau au joueur.',
 };
 
 export const SHARE_PAGE_TEXT: Record<Language, typeof en> = { en, fr };

@@ -11,11 +11,31 @@ import { getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getRequestLanguage } from '../../http/language';
 import { registerPages } from '../../http/page-routes';
-import { getPageLanguage, sendPage } from '../../http/pages';
+import { getPageLanguage, sendMessagePage, sendPage } from '../../http/pages';
+import { ERROR_MESSAGES } from '../../locales/errors';
+import { SHARE_PAGE_TEXT } from '../../locales/share-page';
 import { createSharePageView } from './share-page';
 import { createShareLink, getSharedProfile, getSharePageUrl } from './sharing.service';
 
 const tokenParamsSchema = z.object({ token: z.string() });
+
+async function sendSharePage(context: AppContext, reply: FastifyReply, token: string) {
+  const language = getPageLanguage(reply.request);
+  reply.header('x-robots-tag', 'noindex');
+  try {
+    return sendPage(context, reply, 'share/profile', {
+      ...createSharePageView(await getSharedProfile(context, token, language), language),
+      pageUrl: getSharePageUrl(context, token),
+      deepLink: createSharedProfileDeepLink(token),
+    });
+  } catch (error) {
+    if (!(error instanceof AppError && error.code === 'profile_unavailable')) throw error;
+    return sendMessagePage(context, reply.code(404), {
+      title: ERROR_MESSAGES.profile_unavailable[language],
+      message: SHARE_PAGE_TEXT[language].unavailableHint,
+    });
+  }
+}
 
 export async function registerSharingRoutes(app: App, context: AppContext): Promise<void> {
   app.post('/profile/share-link', {
@@ -43,16 +63,7 @@ export async function registerSharingRoutes(app: App, context: AppContext): Prom
     pages.get('/p/:token', {
       config: { access: 'public' },
       schema: { hide: true, params: tokenParamsSchema },
-      handler: async (request, reply) => {
-        const { token } = request.params;
-        const language = getPageLanguage(request);
-        const player = await getSharedProfile(context, token, language);
-        return sendPage(context, reply.header('x-robots-tag', 'noindex'), 'share/profile', {
-          ...createSharePageView(player, language),
-          pageUrl: getSharePageUrl(context, token),
-          deepLink: createSharedProfileDeepLink(token),
-        });
-      },
+      handler: (request, reply) => sendSharePage(context, reply, request.params.token),
     });
   });
 }
