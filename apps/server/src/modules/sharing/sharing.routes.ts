@@ -4,9 +4,11 @@ import {
   shareLinkInputSchema,
   shareLinkSchema,
 } from '@lucarne/contracts';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
+import { AppError } from '../../errors';
 import { getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getRequestLanguage } from '../../http/language';
