@@ -39,8 +39,6 @@ export const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
     const headers = {
       'Accept-Language': preferences.language,
       ...(accessToken !== null && { Authorization: `Bearer ${accessToken}` }),
-      // Under React Native, axios would label FormData as URL-encoded.
-      ...(body instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
     };
     const config = { url, method, params, data: body, headers, timeout: timeoutMs, signal };
     try {
