@@ -3,14 +3,20 @@ import type {
   ConnectionAnswerInput,
   ConnectionState,
   Message,
+  Problem,
 } from '@lucarne/contracts';
 
+import type { AppContext } from '../src/context';
+import { createTestPlayer, type TestPlayerOptions } from './players';
 import { requireSuccess } from './test-client';
-import type { TestUser } from './users';
+import { createTestUser, type TestUser } from './users';
+
+export function postConnection<Body = Problem>(sender: TestUser, recipient: TestUser) {
+  return sender.client.post<Body>('/connections', { toUserId: recipient.account.id });
+}
 
 export function requestTestConnection(sender: TestUser, recipient: TestUser): Promise<Connection> {
-  const input = { toUserId: recipient.account.id };
-  return requireSuccess(sender.client.post<Connection>('/connections', input));
+  return requireSuccess(postConnection<Connection>(sender, recipient));
 }
 
 /** A request of `sender`, which `recipient` answers with `status`. */
@@ -45,4 +51,10 @@ export async function blockTestUser(blocker: TestUser, user: TestUser): Promise<
 
 export async function unblockTestUser(blocker: TestUser, user: TestUser): Promise<void> {
   await requireSuccess(blocker.client.delete(`/blocks/${user.account.id}`));
+}
+
+/** A scout and a player who are not connected. */
+export async function createTestPair(context: AppContext, playerOptions?: TestPlayerOptions) {
+  const scout = await createTestUser(context, { role: 'scout' });
+  return { scout, player: await createTestPlayer(context, playerOptions) };
 }

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, it } from 'vitest';
+
+import { setUpTestServer } from '../testing/set-up-test-server';
+import { type TestClient } from '../testing/test-client';
+import { createTestIdentity, createTestUser } from '../testing/users';
+import { createApp } from './app';
+
+const server = await setUpTestServer();
+
+const RECRUITERS = ['scout', 'club', 'agent'] as const;
+const ALL_ROLES = ['player', ...RECRUITERS] as const;
+const SIGNED_IN = ['no role', ...ALL_ROLES] as const;
+const EVERYONE = ['anonymous', ...SIGNED_IN] as const;
+type CallerType = (typeof EVERYONE)[number];
+
+/** The callers that each route admits. Ownership and signed URLs have tests in their modules. */
+const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
+  'GET /health': EVERYONE,
+  'GET /terms': EVERYONE,
+  'GET /privacy': EVERYONE,
+  'GET /child-safety': EVERYONE,
+  'GET /account-deletion': EVERYONE,
+  'POST /account-deletion': EVERYONE,
+  'GET /assets/inter-latin-wght-normal.woff2': EVERYONE,
+  'GET /assets/inter-latin-ext-wght-normal.woff2': EVERYONE,
+  'GET /assets/mark.svg': EVERYONE,
+  'GET /auth/authorize': EVERYONE,
+  'POST /auth/authorize': EVERYONE,
+  'GET /auth/forgot-password': EVERYONE,
+  'POST /auth/forgot-password': EVERYONE,
+  'GET /auth/reset-password': EVERYONE,
+  'POST /auth/reset-password': EVERYONE,
+  'POST /auth/token': EVERYONE,
+  'POST /auth/revoke': EVERYONE,
+
+  // The URL carries the credential.
+  'GET /p/:token': EVERYONE,
+  'GET /shared-profiles/:token': EVERYONE,
+  'GET /media/images/:id/:variant.webp': EVERYONE,
+  'GET /media/videos/:id/:fileName': EVERYONE,
+  'GET /exports/download': EVERYONE,
+
+  // These take an upload token, never an access token.
+  'GET /uploads/:id': [],
+  'PUT /uploads/:id': [],
+
+  'GET /profile': ['player', 'scout', 'agent'],
+  'PUT /profile': ['player', 'scout', 'agent'],
+  'POST /profile/share-link': ['player'],
+  'POST /media': ALL_ROLES,
+  'GET /videos': ['player'],
+  'POST /videos': ['player'],
+  'PUT /videos/order': ['player'],
+  'GET /videos/:id': ['player'],
+  'PATCH /videos/:id': ['player'],
+  'DELETE /videos/:id': ['player'],
+  'GET /players': RECRUITERS,
+  'GET /players/:id': RECRUITERS,
+
+  'GET /club': ['club'],
+  'PUT /club': ['club'],
+  'GET /club/opportunities': ['club'],
+  'GET /club/opportunities/:id': ['club'],
+  'GET /clubs/:id': ALL_ROLES,
+  'GET /opportunities': ALL_ROLES,
+  'GET /opportunities/:id': ALL_ROLES,
+  'POST /opportunities': ['club'],
+  'PUT /opportunities/:id': ['club'],
+  'DELETE /opportunities/:id': ['club'],
+  'POST /opportunities/:id/publish': ['club'],
+  'POST /opportunities/:id/close': ['club'],
+  'POST /opportunities/:id/reject-remaining': ['club'],
+  'POST /applications': ['player'],
+  'GET /applications': ['player', 'club'],
+  'GET /applications/:id': ['player', 'club'],
+  'PATCH /applications/:id': ['player', 'club'],
+  'POST /applications/decisions': ['club'],
+
+  'GET /shortlists': RECRUITERS,
+  'POST /shortlists': RECRUITERS,
+  'GET /shortlists/:shortlistId': RECRUITERS,
+  'PATCH /shortlists/:shortlistId': RECRUITERS,
+  'DELETE /shortlists/:shortlistId': RECRUITERS,
+  'GET /shortlists/:shortlistId/items': RECRUITERS,
+  'POST /shortlists/:shortlistId/items': RECRUITERS,
+  'PATCH /shortlists/:shortlistId/items/:itemId': RECRUITERS,
+  'DELETE /shortlists/:shortlistId/items/:itemId': RECRUITERS,
+
+  'GET /professionals': ALL_ROLES,
+  'GET /professionals/:id': ALL_ROLES,
+  'GET /connections': ALL_ROLES,
+  'POST /connections': ALL_ROLES,
+  'GET /connections/state': ALL_ROLES,
+  'GET /connections/:id': ALL_ROLES,
+  'PATCH /connections/:id': ALL_ROLES,
+  'GET /messages': ALL_ROLES,
+  'POST /messages': ALL_ROLES,
+  'GET /notifications': ALL_ROLES,
+  'GET /notifications/unread-count': ALL_ROLES,
+  'POST /notifications/read': ALL_ROLES,
+  'GET /blocks': ALL_ROLES,
+  'POST /blocks': ALL_ROLES,
+  'DELETE /blocks/:userId': ALL_ROLES,
+  'POST /reports': ALL_ROLES,
+
+  'GET /deletion-requests': ALL_ROLES,
+  'POST /deletion-requests': ALL_ROLES,
+  'POST /deletion-requests/:id/download-link': ALL_ROLES,
+  'GET /account': SIGNED_IN,
+  'POST /account': SIGNED_IN,
+  'PATCH /account': ALL_ROLES,
+  // Last, because it revokes the caller's token.
+  'DELETE /account': SIGNED_IN,
+};
+
+const REFUSAL_CODES = ['unauthenticated', 'account_required', 'role_forbidden'];
+
+async function createCallerClient(callerType: CallerType): Promise<TestClient> {
+  if (callerType === 'anonymous') return server.anonymousClient;
+  if (callerType === 'no role') return (await createTestIdentity(server)).client;
+  return (await createTestUser(server, { role: callerType })).client;
+}
+
+/** The request has no body and random IDs, so an admitted caller often gets 400 or 404. */
+async function isAdmitted(client: TestClient, route: string): Promise<boolean> {
+  const [method, pattern = ''] = route.split(' ');
+  const sendRequest = client[method?.toLowerCase() as 'get' | 'post' | 'put' | 'patch' | 'delete'];
+  const { status, body } = await sendRequest(pattern.replace(/:\w+/g, randomUUID()));
+  if (status >= 500) throw new Error(`${route} returned status ${status}`);
+  return !REFUSAL_CODES.includes(body.code);
+}
+
+it('has an access table entry for every route, and no other', async () => {
+  const routes: string[] = [];
+
+  const app = await createApp(server, (observedApp) => {
+    observedApp.addHook('onRoute', ({ method, url }) => {
+      const methods = [method].flat().filter((name) => name !== 'HEAD');
+      routes.push(...methods.map((name) => `${name} ${url}`));
+    });
+  });
+  await app.close();
+
+  expect(routes.sort()).toEqual(Object.keys(EXPECTED_ACCESS).sort());
+});
+
+it.each(EVERYONE)(
+  'admits the caller "%s" to exactly the routes of the table',
+  async (callerType) => {
+    const client = await createCallerClient(callerType);
+    const routes = Object.keys(EXPECTED_ACCESS);
+
+    const admittedRoutes = [];
+    for (const route of routes) {
+      if (await isAdmitted(client, route)) admittedRoutes.push(route);
+    }
+
+    expect(admittedRoutes).toEqual(
+      routes.filter((route) => EXPECTED_ACCESS[route]?.includes(callerType)),
+    );
+  },
+);

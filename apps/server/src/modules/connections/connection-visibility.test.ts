@@ -1,0 +1,150 @@
+import { describe, expect, it } from 'vitest';
+
+import { createTestApplication } from '../../../testing/applications';
+import {
+  connectTestUsers,
+  createTestPair,
+  getTestConnectionState,
+  postConnection,
+  requestTestConnection,
+} from '../../../testing/connections';
+import { uploadTestImage } from '../../../testing/images';
+import { listTestNotifications } from '../../../testing/notifications';
+import { listAllItems } from '../../../testing/pages';
+import { createTestPlayer, updateTestProfile } from '../../../testing/players';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { createTestUser } from '../../../testing/users';
+
+const server = await setUpTestServer();
+
+// Ages on 2030-06-15, the date of the test clock.
+const AGE_15_WITH_CONSENT = { birthDate: '2015-01-01', guardianConsent: { guardianName: 'Aya' } };
+const AGE_17 = { birthDate: '2012-06-16' };
+const AGE_18 = { birthDate: '2012-06-15' };
+
+describe('agents and minors', async () => {
+  const agent = await createTestUser(server, { role: 'agent' });
+
+  it('refuses a request in either direction with a player of 17', async () => {
+    const player = await createTestPlayer(server, AGE_17);
+
+    expect((await postConnection(agent, player)).body.code).toBe('connection_not_allowed');
+    expect((await postConnection(player, agent)).body.code).toBe('connection_not_allowed');
+  });
+
+  it('reports the state not_allowed with a player of 17', async () => {
+    const player = await createTestPlayer(server, AGE_17);
+
+    expect(await getTestConnectionState(agent, player)).toMatchObject({ state: 'not_allowed' });
+  });
+
+  it('connects from the 18th birthday', async () => {
+    const player = await createTestPlayer(server, AGE_18);
+
+    expect(await connectTestUsers(agent, player)).toMatchObject({ status: 'accepted' });
+  });
+
+  it('connects two agents', async () => {
+    const otherAgent = await createTestUser(server, { role: 'agent' });
+
+    expect(await connectTestUsers(agent, otherAgent)).toMatchObject({ status: 'accepted' });
+  });
+
+  it('stops messages in both directions when a contact corrects their age to 17', async () => {
+    const player = await createTestPlayer(server, AGE_18);
+    const message = { connectionId: (await connectTestUsers(agent, player)).id, body: 'Hello' };
+
+    await updateTestProfile(player.client, AGE_17);
+
+    expect((await agent.client.post('/messages', message)).status).toBe(404);
+    expect((await player.client.post('/messages', message)).status).toBe(404);
+  });
+});
+
+describe('players who are not visible', () => {
+  it.each([
+    ['hidden', { visibility: 'hidden' }],
+    ['under 16 without consent', { birthDate: '2015-01-01' }],
+  ] as const)('returns 404 for a request to a player who is %s', async (_label, profile) => {
+    const { scout, player } = await createTestPair(server, profile);
+
+    expect((await postConnection(scout, player)).status).toBe(404);
+  });
+
+  it('returns 404 for a request between two players', async () => {
+    const response = await postConnection(
+      await createTestPlayer(server),
+      await createTestPlayer(server),
+    );
+
+    expect(response.status).toBe(404);
+  });
+
+  it('lets a club reach its hidden applicant', async () => {
+    const { club, player } = await createTestApplication(server, {
+      player: { visibility: 'hidden' },
+    });
+
+    expect((await postConnection(club, player)).status).toBe(201);
+  });
+
+  it('refuses a request from a player whose profile is unsaved', async () => {
+    const player = await createTestUser(server, { role: 'player' });
+    const agent = await createTestUser(server, { role: 'agent' });
+
+    expect((await postConnection(player, agent)).body.code).toBe('profile_incomplete');
+  });
+
+  it('refuses a request from a player under 16 without consent', async () => {
+    const { scout, player } = await createTestPair(server, { birthDate: '2015-01-01' });
+
+    expect((await postConnection(player, scout)).body.code).toBe('guardian_consent_required');
+  });
+
+  it('connects a hidden player who sends the request', async () => {
+    const { scout, player } = await createTestPair(server, { visibility: 'hidden' });
+
+    expect(await connectTestUsers(player, scout)).toMatchObject({ status: 'accepted' });
+  });
+
+  it('keeps a contact who hides their profile, without their photo or profile', async () => {
+    const { scout, player } = await createTestPair(server, { displayName: 'Awa' });
+    await connectTestUsers(scout, player);
+    const photo = await uploadTestImage(player.client);
+
+    await updateTestProfile(player.client, { visibility: 'hidden', photoId: photo.id });
+
+    expect(await listAllItems(scout.client, '/connections')).toMatchObject([
+      { otherUser: { displayName: 'Awa', photoUrl: null, playerProfileId: null } },
+    ]);
+  });
+
+  it('omits an outgoing request once its recipient hides their profile', async () => {
+    const { scout, player } = await createTestPair(server);
+    await requestTestConnection(scout, player);
+
+    await updateTestProfile(player.client, { visibility: 'hidden' });
+
+    expect(await listAllItems(scout.client, '/connections')).toEqual([]);
+  });
+
+  it('omits a contact and their notifications once guardian consent is withdrawn', async () => {
+    const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
+    await connectTestUsers(scout, player);
+
+    await updateTestProfile(player.client, { guardianConsent: null });
+
+    expect(await listAllItems(scout.client, '/connections')).toEqual([]);
+    expect(await listTestNotifications(scout)).toEqual([]);
+  });
+
+  it('refuses a message from a player whose guardian consent is withdrawn', async () => {
+    const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
+    const { id: connectionId } = await connectTestUsers(scout, player);
+    await updateTestProfile(player.client, { guardianConsent: null });
+
+    const response = await player.client.post('/messages', { connectionId, body: 'Hello' });
+
+    expect(response.status).toBe(404);
+  });
+});

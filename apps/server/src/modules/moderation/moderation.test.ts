@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ReportInput } from '@lucarne/contracts';
+import { describe, expect, it } from 'vitest';
+
+import { createTestApplication } from '../../../testing/applications';
+import { connectTestUsers, createTestPair, sendTestMessage } from '../../../testing/connections';
+import { openPage } from '../../../testing/hosted-pages';
+import { uploadTestImage } from '../../../testing/images';
+import { listTestNotifications } from '../../../testing/notifications';
+import { listAllItems } from '../../../testing/pages';
+import { createTestPlayer, updateTestProfile } from '../../../testing/players';
+import { insertReadyVideo } from '../../../testing/ready-videos';
+import { postReport } from '../../../testing/reports';
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { requireSuccess } from '../../../testing/test-client';
+import { createTestIdentity } from '../../../testing/users';
+import { CommandError } from './command-error';
+import { createAdminProgram } from './moderation.commands';
+
+const server = await setUpTestServer();
+
+/** Returns what the command prints. */
+async function runCommand(...commandArguments: string[]): Promise<string> {
+  let output = '';
+  const program = createAdminProgram(async (action) => {
+    output = await action(server);
+  });
+  await program.parseAsync(commandArguments, { from: 'user' });
+  return output;
+}
+
+async function createReportId(fields: Partial<ReportInput> = {}): Promise<string> {
+  const { scout, player } = await createTestPair(server);
+  const { id } = await requireSuccess(postReport(player, 'user', scout.account.id, fields));
+  return id;
+}
+
+describe('reports', () => {
+  it('lists a child safety report before an older report', async () => {
+    const spamId = await createReportId({ reason: 'spam' });
+    const childSafetyId = await createReportId({ reason: 'child_safety' });
+
+    expect(await runCommand('list-reports')).toMatch(
+      new RegExp(`${childSafetyId}.*${spamId}`, 's'),
+    );
+  });
+
+  it('escapes control characters in the text of a report', async () => {
+    await createReportId({ details: 'Payé\nreason: forged\u009b2J\u202e' });
+
+    expect(await runCommand('list-reports')).toContain(
+      'details: Payé\\nreason: forged\\u009b2J\\u202e',
+    );
+  });
+
+  it('lists a resolved report only with --all', async () => {
+    const reportId = await createReportId();
+
+    await runCommand('resolve-report', reportId, 'Warned by email');
+
+    expect(await runCommand('list-reports')).not.toContain(reportId);
+    expect(await runCommand('list-reports', '--all')).toContain('resolution: Warned by email');
+  });
+});
+
+describe('remove-content', () => {
+  it('removes a video and its files', async () => {
+    const player = await createTestPlayer(server);
+    const videoId = await insertReadyVideo(server, player.profile.id);
+
+    await runCommand('remove-content', 'video', videoId);
+
+    expect(await listAllItems(player.client, '/videos')).toEqual([]);
+    expect(await server.fileStore.listIds('videos')).not.toContain(videoId);
+  });
+
+  it('removes a message', async () => {
+    const { scout, player } = await createTestPair(server);
+    const { id, connectionId } = await sendTestMessage(
+      scout,
+      (await connectTestUsers(scout, player)).id,
+    );
+
+    await runCommand('remove-content', 'message', id);
+
+    expect(await listAllItems(player.client, '/messages', { connectionId })).toEqual([]);
+  });
+
+  it('removes an opportunity and notifies its applicant of the cancellation', async () => {
+    const { player, opportunity } = await createTestApplication(server);
+
+    await runCommand('remove-content', 'opportunity', opportunity.id);
+
+    expect((await player.client.get(`/opportunities/${opportunity.id}`)).status).toBe(404);
+    expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(1);
+  });
+
+  it('clears the photo and free text of a profile', async () => {
+    const { client, account } = await createTestPlayer(server);
+    const photo = await uploadTestImage(client);
+    await updateTestProfile(client, { photoId: photo.id, objectives: 'Spam' });
+
+    await runCommand('remove-content', 'profile', account.id);
+
+    expect((await client.get('/profile')).body).toMatchObject({ photoUrl: null, objectives: '' });
+    expect(await server.fileStore.listIds('images')).not.toContain(photo.id);
+  });
+});
+
+describe('accounts', () => {
+  it('suspends an account by email, in any letter case', async () => {
+    const { client, email } = await createTestPlayer(server);
+
+    await runCommand('suspend-account', email.toUpperCase());
+
+    expect((await client.get('/account')).status).toBe(401);
+  });
+
+  it('restores a suspended account by user ID', async () => {
+    const { client, account } = await createTestPlayer(server);
+    await runCommand('suspend-account', account.id);
+
+    await runCommand('restore-account', account.id);
+
+    expect((await client.get('/account')).status).toBe(200);
+  });
+
+  it('prints a link that opens the password reset form', async () => {
+    const { email } = await createTestIdentity(server);
+
+    const page = await openPage(await runCommand('create-reset-link', email));
+
+    expect(page.document.querySelector('input[name="password"]')).not.toBeNull();
+  });
+
+  it('corrects a birth date that the player cannot change', async () => {
+    const { client, email } = await createTestPlayer(server, { birthDate: '2015-03-10' });
+
+    await runCommand('correct-birth-date', email, '2005-03-10');
+
+    expect((await client.get('/profile')).body).toMatchObject({ birthDate: '2005-03-10' });
+  });
+
+  it('refuses a birth date that gives an age below 13', async () => {
+    const { email } = await createTestPlayer(server);
+
+    await expect(runCommand('correct-birth-date', email, '2020-01-01')).rejects.toThrow('below 13');
+  });
+});
+
+it.each([
+  ['resolve-report', [randomUUID()]],
+  ['remove-content', ['video', randomUUID()]],
+  ['suspend-account', ['unknown']],
+  ['create-reset-link', ['unknown@lucarne.example']],
+])('fails %s for an unknown target', async (command, commandArguments) => {
+  await expect(runCommand(command, ...commandArguments)).rejects.toThrow(CommandError);
+});

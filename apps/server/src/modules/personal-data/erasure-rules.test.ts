@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+
+import { setUpTestServer } from '../../../testing/set-up-test-server';
+
+const server = await setUpTestServer();
+
+/** Every table whose rows do not cascade from `users` or `identities`, with its own rule. */
+const ERASURE_EXCEPTIONS = {
+  cities: 'no personal data',
+  city_imports: 'no personal data',
+  kysely_migration: 'no personal data',
+  kysely_migration_lock: 'no personal data',
+  opportunities: 'eraseClubData keeps a title and a date for applicants, and nothing else',
+  rate_limit_counters: 'keys are HMACs, and rows expire',
+  reports: 'kept for 12 months',
+};
+
+it('has an erasure rule for every table', async () => {
+  const { rows } = await sql<{ name: string }>`
+    with recursive cascading_tables (oid) as (
+      values ('users'::regclass::oid), ('identities'::regclass::oid)
+      union
+      select conrelid from pg_constraint
+      join cascading_tables on confrelid = cascading_tables.oid
+      where confdeltype = 'c'
+    )
+    select relname as name from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r'
+      and oid not in (select oid from cascading_tables)
+  `.execute(server.database);
+
+  expect(rows.map((row) => row.name).sort()).toEqual(Object.keys(ERASURE_EXCEPTIONS).sort());
+});
