@@ -75,6 +75,12 @@ export const opportunityInputSchema = z
   );
 export type OpportunityInput = z.output<typeof opportunityInputSchema>;
 
+/** With a client-generated `id`, a repeated request updates the first one's opportunity. */
+export const createOpportunityInputSchema = opportunityInputSchema.safeExtend({
+  id: makeOptional(idSchema),
+});
+export type CreateOpportunityInput = z.output<typeof createOpportunityInputSchema>;
+
 /**
  * What publishing requires of a valid draft. `venueDate` is the current date at the venue. An edit
  * of an open opportunity may keep its `publishedDeadline`, even when that date has passed.
@@ -82,19 +88,25 @@ export type OpportunityInput = z.output<typeof opportunityInputSchema>;
 export function createPublicationSchema(venueDate: string, publishedDeadline?: string | null) {
   const pastDateMessage = withMessage({ key: 'pastDate' });
   return z.object({
-    description: z.string(),
-    levels: z.array(levelSchema).min(1),
-    genderCategory: genderCategorySchema,
+    description: z.string().trim().min(1),
     eventDate: z.string().refine((date) => date >= venueDate, pastDateMessage),
     deadline: z
       .string()
       .refine((date) => date >= venueDate || date === publishedDeadline, pastDateMessage),
     cityId: z.int(),
+    levels: z.array(levelSchema).min(1),
+    genderCategory: genderCategorySchema,
   });
 }
 
+const cancellationReasonSchema = createTextSchema(MAX_CANCELLATION_REASON_LENGTH).min(1);
+
+export const cancelOpportunityInputSchema = z.object({
+  cancellationReason: cancellationReasonSchema,
+});
+
 export const closeOpportunityInputSchema = z.object({
-  cancellationReason: makeOptional(createTextSchema(MAX_CANCELLATION_REASON_LENGTH)),
+  cancellationReason: makeOptional(cancellationReasonSchema),
 });
 export type CloseOpportunityInput = z.output<typeof closeOpportunityInputSchema>;
 

@@ -2,6 +2,7 @@ import {
   closeOpportunityInputSchema,
   clubOpportunityQuerySchema,
   clubOpportunitySchema,
+  createOpportunityInputSchema,
   createPageSchema,
   idParamsSchema,
   opportunityInputSchema,
@@ -69,7 +70,7 @@ function registerWriteRoutes(app: App, context: AppContext): void {
     config: { access: ['club'] },
     schema: {
       summary: 'Create a draft',
-      body: opportunityInputSchema,
+      body: createOpportunityInputSchema,
       response: { 201: opportunitySchema },
     },
     handler: async (request, reply) =>

@@ -1,4 +1,6 @@
-import type { Opportunity, OpportunityInput } from '@lucarne/contracts';
+import { randomUUID } from 'node:crypto';
+
+import type { CreateOpportunityInput, Opportunity, OpportunityInput } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -38,17 +40,21 @@ async function resolveColumns(database: Database, { geo, ...fields }: Opportunit
   };
 }
 
+/** A request with an existing `id` is a retry, possibly with edited fields. */
 export async function createDraft(
   context: AppContext,
   club: ClubActor,
-  input: OpportunityInput,
+  { id: requestedId, ...input }: CreateOpportunityInput,
 ): Promise<Opportunity> {
+  const id = requestedId ?? randomUUID();
   const columns = await resolveColumns(context.database, input);
-  const { id } = await context.database
+  const insertedRow = await context.database
     .insertInto('opportunities')
-    .values({ ...columns, clubId: club.clubId, createdAt: getTimestamp(context.clock) })
+    .values({ ...columns, id, clubId: club.clubId, createdAt: getTimestamp(context.clock) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (insertedRow === undefined) return updateOpportunity(context, club, id, input);
   return getOpportunity(context, club, id);
 }
 
