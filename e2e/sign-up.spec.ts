@@ -5,13 +5,21 @@ import { findAccessibilityViolations } from './support/accessibility';
 import { goOffline, goOnline, pressButton, selectRole, signUp } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('signing up as a player opens the profile editor over the tabs', async ({ openApp }) => {
+test('signing up as a player opens an empty profile editor over the tabs', async ({ openApp }) => {
   const page = await openApp();
 
   await signUp(page, createCredentials());
   await selectRole(page, 'Player', 'Awa Koné');
 
-  await expect(page.getByRole('heading', { level: 1, name: /profile/i })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Create your profile' })).toBeVisible();
+  for (const label of ['Birth date', 'Height', 'Weight', 'Objectives']) {
+    await expect(page.getByLabel(label, { exact: true })).toHaveValue('');
+  }
+  await expect(page.getByRole('button', { name: /^Nationality/ })).toHaveText('Select');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+  await expect(page.getByRole('radio', { checked: true })).toHaveAccessibleName('Public');
+  await expect(page.getByRole('button', { name: 'Add a photo' })).toBeVisible();
+  await expect(page.getByText('Your current club and the ones before it')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
 });

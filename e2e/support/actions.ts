@@ -46,7 +46,7 @@ export async function signOut(page: Page): Promise<void> {
   await pressButton(page, 'Sign out');
 }
 
-async function selectPickerOption(page: Page, fieldName: RegExp, optionName: string) {
+export async function selectPickerOption(page: Page, fieldName: RegExp, optionName: string) {
   await page.getByRole('button', { name: fieldName }).click();
   await page.getByRole('searchbox').fill(optionName);
   await page.getByRole('radio', { name: optionName }).first().click();

@@ -21,6 +21,7 @@ export function Flag({ country, size = 18, decorative = false }: FlagProps) {
       role="img"
       aria-hidden={decorative}
       aria-label={decorative ? undefined : getCountryName(country, language)}
+      className="overflow-hidden rounded-full"
       style={{ width: size, height: size }}
     >
       <SvgXml xml={getFlagSvg(country)} width={size} height={size} />

@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
@@ -39,24 +39,54 @@ function DetailLine({ icon, text }: { icon: LucideIcon; text: string }) {
   );
 }
 
+function Portrait({ player, onPress }: { player: PlayerDetail; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const size = Math.min(Math.round(width * PORTRAIT_WIDTH_RATIO), MAX_PORTRAIT_WIDTH);
+  const nationalities = uniq(compact([player.nationality, player.secondNationality]));
+  const avatar = (
+    <Avatar variant="portrait" name={player.displayName} uri={player.photoUrl} size={size} />
+  );
+
+  return (
+    <View className="items-center">
+      {onPress && player.photoUrl !== null ? (
+        <Pressable
+          role="button"
+          aria-label={t('profile.openPhoto')}
+          className="active:opacity-60"
+          onPress={onPress}
+        >
+          {avatar}
+        </Pressable>
+      ) : (
+        avatar
+      )}
+      <View className="-mt-3.5 flex-row gap-1.5 bg-surface px-1.5 pt-1">
+        {nationalities.map((country) => (
+          <Flag key={country} country={country} size={22} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface PlayerHeaderProps {
+  player: PlayerDetail;
+  onPressPhoto?: () => void;
+}
+
 /** The portrait, the identity and the figures that a recruiter compares first. */
-export function PlayerHeader({ player }: { player: PlayerDetail }) {
+export function PlayerHeader({ player, onPressPhoto }: PlayerHeaderProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width } = useWindowDimensions();
   const [mainPosition] = player.positions;
   const clubName = findCurrentClubName(player);
-  const nationalities = uniq(compact([player.nationality, player.secondNationality]));
 
   return (
     <View className="border border-t-[3px] border-border border-t-primary bg-surface">
       <View className="flex-row gap-3.5 border-b border-border p-3.5">
-        <Avatar
-          variant="portrait"
-          name={player.displayName}
-          uri={player.photoUrl}
-          size={Math.min(Math.round(width * PORTRAIT_WIDTH_RATIO), MAX_PORTRAIT_WIDTH)}
-        />
+        <Portrait player={player} onPress={onPressPhoto} />
         <View className="flex-1 gap-1">
           <Text
             role="heading"
@@ -74,10 +104,7 @@ export function PlayerHeader({ player }: { player: PlayerDetail }) {
           )}
           {clubName !== undefined && <DetailLine icon={Shield} text={clubName} />}
           <DetailLine icon={MapPin} text={formatResidence(player, language)} />
-          <View className="mt-auto flex-row flex-wrap items-center gap-1.5 pt-1.5">
-            {nationalities.map((country) => (
-              <Flag key={country} country={country} size={22} />
-            ))}
+          <View className="mt-auto pt-1.5">
             {player.available ? (
               <StatusChip tone="success" icon={CircleCheck} label={t('profile.available')} />
             ) : (

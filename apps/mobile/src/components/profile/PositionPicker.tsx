@@ -33,7 +33,7 @@ function PositionButton({ position, selected, disabled, rank, onPress }: Positio
       aria-checked={selected}
       accessibilityHint={rank ? t('profile.positionPicker.rank', { rank }) : undefined}
       disabled={disabled}
-      className={`min-h-14 w-[31%] items-center justify-center border px-0.5 py-1.5 active:opacity-60 ${stateClasses} ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-14 max-w-[44%] flex-1 items-center justify-center border px-1 py-1.5 active:opacity-60 ${stateClasses} ${disabled ? 'opacity-50' : ''}`}
       onPress={onPress}
     >
       <Text variant="button" color={selected ? 'primary' : 'foreground'}>
@@ -81,7 +81,7 @@ export function PositionPicker({ value, ordered, onChange, ...fieldProps }: Posi
         {POSITION_ROWS.map((row, rowIndex) => (
           <View
             key={rowIndex}
-            className={`flex-row justify-center gap-1.5 px-0.5 py-1.5 ${rowIndex % 2 === 0 ? 'bg-primary/5' : ''}`}
+            className={`flex-row justify-center gap-1.5 p-1.5 ${rowIndex % 2 === 0 ? 'bg-primary/5' : ''}`}
           >
             {row.map((position) => (
               <PositionButton

@@ -3,10 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 const EDITOR_FIELDS = {
+  public: 'visibility',
   hidden: 'visibility',
   consentRequired: 'guardianConsent',
   unsaved: undefined,
@@ -26,9 +28,14 @@ export function ProfileStatusNotice({ profile, warning }: ProfileStatusNoticePro
   const status = getProfileStatus(profile);
   const title = t(`profile.status.${status}.title`);
   const message = t(`profile.status.${status}.message`);
+  const openEditor = () => navigation.navigate('ProfileEditor', { field: EDITOR_FIELDS[status] });
 
   if (status === 'public') {
-    return <Notice tone="success" icon={Eye} title={title} message={message} />;
+    return (
+      <ListGroup>
+        <ListRow icon={Eye} title={title} description={message} onPress={openEditor} />
+      </ListGroup>
+    );
   }
   return (
     <Notice
@@ -36,10 +43,7 @@ export function ProfileStatusNotice({ profile, warning }: ProfileStatusNoticePro
       icon={EyeOff}
       title={title}
       message={warning ?? message}
-      action={{
-        label: t(`profile.status.${status}.action`),
-        onPress: () => navigation.navigate('ProfileEditor', { field: EDITOR_FIELDS[status] }),
-      }}
+      action={{ label: t(`profile.status.${status}.action`), onPress: openEditor }}
     />
   );
 }

@@ -1,10 +1,19 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { printToFileAsync } from 'expo-print';
 
 import { createCacheFile } from '../../../testing/testFiles';
 import { print } from './print';
 
 jest.mock('expo-print');
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image-manipulator', () => {
+  const image = { saveAsync: () => Promise.resolve({ base64: 'AAAA' }) };
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => ({ renderAsync: () => Promise.resolve(image) }) },
+  };
+});
 
 async function createPdfFile({ html = '<p>CV</p>', fileName = 'CV.pdf', marginPt = 0 }) {
   return new File(await print.createPdf({ html, fileName, marginPt }));
@@ -47,4 +56,11 @@ it('overwrites an earlier PDF with the same name', async () => {
   const file = await createPdfFile({ html: 'second', fileName: 'CV.pdf' });
 
   expect(await file.text()).toBe('second');
+});
+
+it('reads a photo through the image cache as a JPEG data URI', async () => {
+  const source = { uri: 'https://lucarne.test/a.webp?expires=1', cacheKey: 'a.webp' };
+
+  expect(await print.readImageDataUri(source)).toBe('data:image/jpeg;base64,AAAA');
+  expect(Image.loadAsync).toHaveBeenCalledWith(source);
 });

@@ -18,6 +18,7 @@ export const profile = {
     careerEntries: 'Career',
     guardianConsent: 'Guardian consent',
   },
+  openPhoto: 'View the photo',
   attributes: 'Details',
   age: 'Age',
   birthYear: 'Year of birth',

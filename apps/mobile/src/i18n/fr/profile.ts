@@ -20,6 +20,7 @@ export const profile: typeof english = {
     careerEntries: 'Parcours',
     guardianConsent: 'Accord parental',
   },
+  openPhoto: 'Voir la photo',
   attributes: 'Informations',
   age: 'Âge',
   birthYear: 'Génération',

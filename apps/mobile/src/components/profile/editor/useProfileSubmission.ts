@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,14 +29,17 @@ export function useProfileSubmission(form: ProfileForm) {
 
   async function saveEdit(edit: ProfileEdit): Promise<void> {
     await dispatch(saveProfileEdit(edit));
-    const savedValues = { ...edit, photoUri: undefined };
-    form.reset(savedValues);
+    form.reset({ ...edit, photoUri: undefined });
 
-    const status = await dispatch(syncProfileDraft());
+    // During a slow request, the player can continue editing or leave.
+    let hasNewEdits = false;
+    const unsubscribe = form.subscribe({
+      formState: { isDirty: true },
+      callback: ({ isDirty }) => (hasNewEdits = Boolean(isDirty)),
+    });
+    const status = await dispatch(syncProfileDraft()).finally(unsubscribe);
     if (status === 'accepted') toast.showSuccess(t('profile.editor.saved'));
-    // During a slow request, the player can leave or continue editing.
-    const isWaiting = navigation.isFocused() && isEqual(form.getValues(), savedValues);
-    if (status === 'refused' || !isWaiting) return;
+    if (status === 'refused' || hasNewEdits || !navigation.isFocused()) return;
 
     disableGuard();
     // The Profile tab explains a queued or conflicting draft.

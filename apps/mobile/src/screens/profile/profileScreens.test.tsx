@@ -1,0 +1,118 @@
+import type { PlayerProfile } from '@lucarne/contracts';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { createProblemReply } from '../../../testing/fakeServer';
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { createTestPlayer, createTestProfile } from '../../../testing/fixtures/player';
+import { renderScreen } from '../../../testing/renderScreen';
+import { PlayerDetailScreen } from '../players/PlayerDetailScreen';
+import { CvPreviewScreen } from './CvPreviewScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { SharedProfileScreen } from './SharedProfileScreen';
+import { ShareProfileScreen } from './ShareProfileScreen';
+
+jest.mock('expo-clipboard');
+
+const SHARE_URL = 'https://lucarne.test/p/token';
+
+function createOwnerOptions(overrides: Partial<PlayerProfile> = {}) {
+  return {
+    handlers: {
+      'GET /profile': createTestProfile(overrides),
+      'POST /profile/share-link': { url: SHARE_URL },
+    },
+  };
+}
+
+describe('Profile', () => {
+  it.each<[Partial<PlayerProfile>, string]>([
+    [{ visibility: 'public' }, 'Your profile is public'],
+    [{ visibility: 'hidden' }, 'Your profile is hidden'],
+    [{ age: 15, guardianConsent: null }, 'Nobody can see your profile yet'],
+    [{ age: null, isSaved: false }, 'Create my profile'],
+  ])('says who can see a profile with %j', async (overrides, expectedText) => {
+    await renderScreen(ProfileScreen, createOwnerOptions(overrides));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('leads from a missing career to that field of the editor', async () => {
+    const { getRoute } = await renderScreen(
+      ProfileScreen,
+      createOwnerOptions({ careerEntries: [] }),
+    );
+
+    await userEvent.press(await screen.findByText('Add your clubs'));
+
+    expect(getRoute()).toEqual({ name: 'ProfileEditor', params: { field: 'careerEntries' } });
+  });
+});
+
+describe('CV Preview', () => {
+  it('exports neither the birth date nor the guardian’s name', async () => {
+    const guardianConsent = { guardianName: 'Mariam Touré', consentedAt: '2026-02-01T10:00:00Z' };
+    const options = createOwnerOptions({ birthDate: '2012-03-14', guardianConsent });
+    const { device } = await renderScreen(CvPreviewScreen, options);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
+
+    await waitFor(() => expect(device.share.shareFile).toHaveBeenCalled());
+    expect(device.print.createPdf).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.not.stringMatching(/Mariam|2012-03-14|14 Mar/) }),
+    );
+  });
+
+  it('says that the photo failed instead of exporting a CV without it', async () => {
+    const options = createOwnerOptions({ photoUrl: 'https://lucarne.test/photo.webp' });
+    const { device } = await renderScreen(CvPreviewScreen, options);
+    jest.mocked(device.print.readImageDataUri).mockRejectedValue(new Error('Network error'));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
+
+    expect(await screen.findByText(/photo could not be loaded/)).toBeOnTheScreen();
+    expect(device.share.shareFile).not.toHaveBeenCalled();
+  });
+});
+
+describe('Share Profile', () => {
+  it('copies the link', async () => {
+    await renderScreen(ShareProfileScreen, createOwnerOptions());
+
+    await userEvent.press(await screen.findByText('Copy the link'));
+
+    expect(await screen.findByText('Link copied')).toBeOnTheScreen();
+    expect(setStringAsync).toHaveBeenCalledWith(SHARE_URL);
+  });
+
+  it('warns that the link of a hidden profile does not open', async () => {
+    await renderScreen(ShareProfileScreen, createOwnerOptions({ visibility: 'hidden' }));
+
+    expect(await screen.findByText(/your link shows “Profile unavailable”/)).toBeOnTheScreen();
+  });
+});
+
+describe('Player Detail', () => {
+  it('shows "Profile unavailable" for a player who is not visible', async () => {
+    await renderScreen(PlayerDetailScreen, {
+      account: createTestAccount({ role: 'scout' }),
+      params: { profileId: '42' },
+      handlers: { 'GET /players/42': createProblemReply('profile_unavailable') },
+    });
+
+    expect(await screen.findByText('Profile unavailable')).toBeOnTheScreen();
+  });
+});
+
+describe('Shared Profile', () => {
+  it('offers no recruiter action to a signed-out visitor', async () => {
+    await renderScreen(SharedProfileScreen, {
+      account: null,
+      params: { shareToken: 'token' },
+      handlers: { 'GET /shared-profiles/token': createTestPlayer({ displayName: 'Awa Koné' }) },
+    });
+
+    expect(await screen.findByText('Awa Koné')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Download CV' })).toBeNull();
+  });
+});

@@ -1,0 +1,71 @@
+import { createSolidImage } from '../apps/server/testing/images';
+import { createTestPlayer, updateTestProfile } from '../apps/server/testing/players';
+import { createTestUser } from '../apps/server/testing/users';
+import { goOffline, goOnline, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('an offline edit with a photo survives a restart and syncs by itself', async ({
+  server,
+  openApp,
+}) => {
+  const player = await createTestPlayer(server, { heightCm: 170 });
+  const buffer = await createSolidImage().jpeg().toBuffer();
+  const page = await openApp({ user: player });
+  await expect(page.getByText('170 cm')).toBeVisible();
+  await goOffline(page);
+
+  await pressButton(page, 'Edit profile');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a photo');
+  await (await fileChooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Height' }).fill('183');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expect(page.getByText('183 cm')).toBeVisible();
+  await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+  await goOnline(page);
+  await expect(page.getByText('Saved on this phone', { exact: true })).toBeHidden();
+  expect((await player.client.get('/profile')).body).toMatchObject({
+    heightCm: 183,
+    photoId: expect.any(String),
+  });
+});
+
+test('an offline edit replaces a newer save only when the player chooses so', async ({
+  server,
+  openApp,
+}) => {
+  const player = await createTestPlayer(server, { heightCm: 170 });
+  const page = await openApp({ user: player });
+  await pressButton(page, 'Edit profile');
+  await page.getByRole('textbox', { name: 'Height' }).fill('183');
+  await goOffline(page);
+  await pressButton(page, 'Save');
+  await updateTestProfile(player.client, { heightCm: 175 });
+
+  await goOnline(page);
+
+  await expect(page.getByText('Your profile changed on another phone')).toBeVisible();
+  expect((await player.client.get('/profile')).body).toMatchObject({ heightCm: 175 });
+  await pressButton(page, 'Keep this phone’s version');
+  await expect
+    .poll(async () => (await player.client.get('/profile')).body)
+    .toMatchObject({ heightCm: 183 });
+});
+
+test('a viewed player opens offline after a cold start', async ({ server, openApp }) => {
+  const { profile } = await createTestPlayer(server, { displayName: 'Awa Koné' });
+  const scout = await createTestUser(server, { role: 'scout' });
+  const page = await openApp({ user: scout, path: `/players/${profile.id}` });
+  await expect(page.getByRole('heading', { name: 'Awa Koné' })).toBeVisible();
+
+  await goOffline(page);
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Awa Koné' })).toBeVisible();
+  await expect(page.getByText('Showing saved content').last()).toBeVisible();
+});
