@@ -5,6 +5,7 @@ import { api, queriesRehydrated } from '@/services/api';
 import { isUnavailableError } from '@/services/http/apiError';
 import type { PagedData } from '@/services/pagedQuery';
 
+import { redactCacheKey, redactDistances } from './offlineCacheRedaction';
 import { responseCached, responseEvicted } from './offlineCacheSlice';
 import type { RootState } from './rootReducer';
 
@@ -20,20 +21,25 @@ interface QueryRequest {
 /** An unchanged entry this close to the front stays at its index, so polling causes no writes. */
 const RECENT_ENTRY_COUNT = 10;
 
-function isPagedData(data: unknown): data is PagedData<unknown> {
+function isPagedData(data: unknown): data is PagedData<object> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function keepFirstPage(data: unknown): unknown {
-  if (!isPagedData(data) || data.pages.length === 1) return data;
+function keepFirstPage(data: PagedData<object>): PagedData<object> {
+  if (data.pages.length === 1) return data;
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+function getStoredData(query: QueryEntry): unknown {
+  return isPagedData(query.data) ? redactDistances(keepFirstPage(query.data), query) : query.data;
 }
 
 function rehydrateQuery(store: Store, request: QueryRequest): void {
   const { queryCacheKey: cacheKey, endpointName, originalArgs } = request;
   const { api: apiState, offlineCache } = store.getState();
   if (apiState.queries[cacheKey] !== undefined) return;
-  const cachedEntry = offlineCache.entries.find((entry) => entry.cacheKey === cacheKey);
+  const storedKey = redactCacheKey(cacheKey, request);
+  const cachedEntry = offlineCache.entries.find((entry) => entry.cacheKey === storedKey);
   if (cachedEntry === undefined) return;
 
   // The pending action that follows sets the request ID and the timestamp.
@@ -46,14 +52,15 @@ function rehydrateQuery(store: Store, request: QueryRequest): void {
   store.dispatch(queriesRehydrated({ ...apiState, queries: { [cacheKey]: query as QueryEntry } }));
 }
 
-function recordQuery(store: Store, cacheKey: string, query: QueryEntry): void {
+function recordQuery(store: Store, queryCacheKey: string, query: QueryEntry): void {
   const state = store.getState();
+  const cacheKey = redactCacheKey(queryCacheKey, query);
   if (query.status === QueryStatus.rejected && isUnavailableError(query.error)) {
     store.dispatch(responseEvicted(cacheKey));
   }
   if (query.status !== QueryStatus.fulfilled || state.session.status !== 'authenticated') return;
 
-  const data = keepFirstPage(query.data);
+  const data = getStoredData(query);
   const recentEntries = state.offlineCache.entries.slice(0, RECENT_ENTRY_COUNT);
   if (recentEntries.some((entry) => entry.cacheKey === cacheKey && entry.data === data)) return;
 
