@@ -2,11 +2,13 @@ import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { profileDraftSlice, selectHasProfileDraft } from './profileDraftSlice';
+import { savedSearchesSlice } from './savedSearchesSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   offlineCache: offlineCacheSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
+  savedSearches: savedSearchesSlice.reducer,
 };
 
 export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
@@ -18,6 +20,7 @@ export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
 export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
   offlineCache: 1,
   profileDraft: 1,
+  savedSearches: 1,
 } satisfies Partial<Record<keyof AccountState, number>>;
 
 /** Sign-out asks for confirmation when one of these returns true. */

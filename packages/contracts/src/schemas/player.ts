@@ -52,15 +52,31 @@ export type PlayerDetail = z.infer<typeof playerDetailSchema>;
 
 const heightFilterSchema = createIntegerSchema(0, 300).optional();
 
+export const rangeFilterShape = {
+  minAge: ageFilterSchema,
+  maxAge: ageFilterSchema,
+  minHeightCm: heightFilterSchema,
+  maxHeightCm: heightFilterSchema,
+};
+export type RangeFilters = Partial<Record<keyof typeof rangeFilterShape, number>>;
+
+export const RANGE_ORDER_CHECKS = [
+  z.refine<RangeFilters>(
+    (filters) => isOrdered(filters.minAge, filters.maxAge),
+    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+  ),
+  z.refine<RangeFilters>(
+    (filters) => isOrdered(filters.minHeightCm, filters.maxHeightCm),
+    withMessage({ key: 'rangeOrder' }, 'maxHeightCm'),
+  ),
+];
+
 /** The filters that Player Search and the applicant list have in common. */
 export const playerFiltersSchema = z
   .object({
     displayName: createTextSchema(MAX_NAME_LENGTH).optional(),
     position: createMultiValueFilterSchema(positionSchema),
-    minAge: ageFilterSchema,
-    maxAge: ageFilterSchema,
-    minHeightCm: heightFilterSchema,
-    maxHeightCm: heightFilterSchema,
+    ...rangeFilterShape,
     strongFoot: createMultiValueFilterSchema(strongFootSchema),
     level: createMultiValueFilterSchema(levelSchema),
     genderCategory: createMultiValueFilterSchema(playerGenderCategorySchema),
@@ -70,14 +86,7 @@ export const playerFiltersSchema = z
     available: booleanFilterSchema,
     hasVideo: booleanFilterSchema,
   })
-  .refine(
-    (filters) => isOrdered(filters.minAge, filters.maxAge),
-    withMessage({ key: 'rangeOrder' }, 'maxAge'),
-  )
-  .refine(
-    (filters) => isOrdered(filters.minHeightCm, filters.maxHeightCm),
-    withMessage({ key: 'rangeOrder' }, 'maxHeightCm'),
-  );
+  .check(...RANGE_ORDER_CHECKS);
 export type PlayerFilters = z.output<typeof playerFiltersSchema>;
 
 export const playerSearchQuerySchema = playerFiltersSchema

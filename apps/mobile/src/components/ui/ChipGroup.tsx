@@ -8,6 +8,7 @@ import type { Option } from './options';
 
 export interface ChipOptionsProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
+  disabled?: boolean;
 }
 
 interface ChipListProps<Value> extends ChipOptionsProps<Value> {
@@ -18,6 +19,7 @@ interface ChipListProps<Value> extends ChipOptionsProps<Value> {
 
 function ChipList<Value extends string | number>({
   options,
+  disabled,
   chipRole,
   isSelected,
   onPress,
@@ -36,6 +38,7 @@ function ChipList<Value extends string | number>({
             role={chipRole}
             label={label}
             selected={isSelected(value)}
+            disabled={disabled}
             icon={isSelected(value) ? Check : undefined}
             onPress={() => onPress(value)}
           />

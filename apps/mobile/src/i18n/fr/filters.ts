@@ -1,3 +1,56 @@
 import type { filters as english } from '../en/filters';
 
-export const filters: typeof english = {};
+export const filters: typeof english = {
+  title: 'Filtres',
+  apply: 'Voir les résultats',
+  clearAll: 'Tout effacer',
+  more: 'Plus de filtres',
+  searchByName: 'Rechercher un nom',
+  type: 'Type',
+  position: 'Poste',
+  strongFoot: 'Pied fort',
+  footedness: { left: 'Pied\u00a0gauche', right: 'Pied\u00a0droit', both: 'Deux\u00a0pieds' },
+  level: 'Niveau',
+  genderCategory: 'Catégorie',
+  residence: 'Pays de résidence',
+  nationality: 'Nationalité',
+  nationalityChip: 'Nationalité\u00a0: {{countries}}',
+  addCity: 'Ajouter une ville',
+  available: 'Disponible pour un nouveau club',
+  availableChip: 'Disponible',
+  hasVideo: 'Avec vidéo',
+  age: {
+    label: 'Âge',
+    min: 'Âge minimum',
+    max: 'Âge maximum',
+    unit: 'ans',
+    exactly: '{{min}}\u00a0ans',
+    between: '{{min}}–{{max}}\u00a0ans',
+    atLeast: '{{min}}\u00a0ans et plus',
+    atMost: 'Jusqu’à {{max}}\u00a0ans',
+  },
+  height: {
+    min: 'Taille minimum',
+    max: 'Taille maximum',
+    unit: 'cm',
+    exactly: '{{min}}\u00a0cm',
+    between: '{{min}}–{{max}}\u00a0cm',
+    atLeast: '{{min}}\u00a0cm et plus',
+    atMost: 'Jusqu’à {{max}}\u00a0cm',
+  },
+  radius: {
+    label: 'Rayon',
+    chip: 'À moins de {{radiusKm}}\u00a0km',
+    cityChip: '{{city}} +\u00a0{{radiusKm}}\u00a0km',
+    widen: 'Élargir à {{radiusKm}}\u00a0km',
+    permissionHint:
+      'Lucarne vous demandera votre position pour calculer les distances. Elle n’est jamais enregistrée.',
+    loadingHint: 'Recherche de votre position…',
+    deviceHint: 'Calculé depuis votre position actuelle, qui n’est jamais enregistrée.',
+    cityHint:
+      'Votre position est introuvable\u00a0: les distances sont calculées depuis votre ville ({{city}}).',
+    deniedHint:
+      'Le rayon nécessite votre position, à laquelle Lucarne n’a pas accès. Les autres filtres restent disponibles.',
+    allowLocation: 'Autoriser la localisation',
+  },
+};

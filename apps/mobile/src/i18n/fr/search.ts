@@ -1,3 +1,16 @@
 import type { search as english } from '../en/search';
 
-export const search: typeof english = {};
+export const search: typeof english = {
+  noMatch: {
+    title: 'Aucun joueur ne correspond',
+    message: 'Retirez un filtre ou vérifiez l’orthographe du nom pour voir plus de joueurs.',
+    radiusMessage:
+      'Personne ne correspond à cette recherche à moins de {{radiusKm}}\u00a0km. Cherchez plus loin.',
+    clear: 'Effacer la recherche',
+  },
+  noPlayers: {
+    title: 'Aucun joueur pour le moment',
+    message: 'Les joueurs apparaissent ici dès qu’ils publient leur profil.',
+    refresh: 'Actualiser',
+  },
+};

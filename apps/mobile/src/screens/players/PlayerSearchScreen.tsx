@@ -1,6 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { FilterBar } from '@/components/filters/FilterBar';
+import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
+import { useSavedSearch } from '@/components/filters/useSavedSearch';
+import { NoPlayersState } from '@/components/players/NoPlayersState';
+import { PlayerRow } from '@/components/players/PlayerRow';
+import { useOpenPlayer } from '@/components/players/useOpenPlayer';
+import { PagedList } from '@/components/query/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useSearchPlayersInfiniteQuery } from '@/services/playerSearchApi';
 
 export function PlayerSearchScreen() {
-  return <Screen header={<ScreenHeader title="PlayerSearch" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const openPlayer = useOpenPlayer();
+  const { filters, updateFilters, origin, params, isLocating } = useSavedSearch('players');
+  const query = useSearchPlayersInfiniteQuery(params, { skip: isLocating });
+
+  return (
+    <Screen header={<ScreenHeader title={t('navigation.tabs.PlayerSearch')} />}>
+      <FilterBar
+        filters={filters}
+        origin={origin}
+        searchLabel={t('filters.searchByName')}
+        onChange={updateFilters}
+      >
+        <PlayerFilterFields origin={origin} />
+      </FilterBar>
+      <PagedList
+        // A new search starts at the top of the list.
+        key={JSON.stringify(params)}
+        query={query}
+        renderItem={({ item }) => <PlayerRow player={item} onPress={openPlayer} />}
+        emptyState={
+          <NoPlayersState filters={filters} onChange={updateFilters} onRefresh={query.refetch} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { useConfirmDiscard } from '@/components/ui/useConfirm';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { isApiError } from '@/services/http/apiError';
+
+import { applyFieldErrors } from './applyFieldErrors';
+
+interface FormDialogProps<Input extends FieldValues, Output> {
+  visible: boolean;
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel: string;
+  /** Replaces the submit button. */
+  footer?: ReactNode;
+  onSubmit: (values: Output) => Promise<unknown>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Closes when `onSubmit` resolves. When it rejects, the input stays, with the reason. */
+export function FormDialog<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  footer,
+  onSubmit,
+  onClose,
+  children,
+  ...dialogProps
+}: FormDialogProps<Input, Output>) {
+  const confirmDiscard = useConfirmDiscard();
+  const getErrorMessage = useErrorMessage();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function submitValues(values: Output) {
+    setErrorMessage(undefined);
+    try {
+      await onSubmit(values);
+      onClose();
+    } catch (error) {
+      const isFieldError = isApiError(error) && applyFieldErrors(form, error.fieldErrors);
+      if (!isFieldError) setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  async function closeWhenConfirmed() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  function resetDialog() {
+    form.reset();
+    setErrorMessage(undefined);
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      footer={
+        footer ?? (
+          <>
+            {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+            <Button
+              label={submitLabel}
+              busy={isSubmitting}
+              onPress={form.handleSubmit(submitValues)}
+            />
+          </>
+        )
+      }
+      onClose={closeWhenConfirmed}
+      onClosed={resetDialog}
+    >
+      {children}
+    </Dialog>
+  );
+}
