@@ -1,6 +1,56 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import type { ShortlistItem } from '@lucarne/contracts';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ShortlistDetailScreen() {
-  return <Screen header={<ScreenHeader title="ShortlistDetail" />}>{null}</Screen>;
+import { PagedList } from '@/components/query/PagedList';
+import { ShortlistItemRow } from '@/components/shortlists/ShortlistItemRow';
+import { ShortlistMenu } from '@/components/shortlists/ShortlistMenu';
+import { ShortlistNoteDialog } from '@/components/shortlists/ShortlistNoteDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetShortlistQuery, useListShortlistItemsInfiniteQuery } from '@/services/shortlistsApi';
+
+export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'ShortlistDetail'>) {
+  const { t } = useTranslation();
+  const { currentData: shortlist } = useGetShortlistQuery(route.params.shortlistId);
+  const itemsQuery = useListShortlistItemsInfiniteQuery(route.params.shortlistId);
+  const [noteDialog, setNoteDialog] = useState<{ item: ShortlistItem; visible: boolean }>();
+  const editNote = useCallback((item: ShortlistItem) => setNoteDialog({ item, visible: true }), []);
+
+  const header = (
+    <ScreenHeader
+      title={shortlist?.name ?? t('shortlists.fallbackTitle')}
+      subtitle={shortlist && t('shortlists.playerCount', { count: shortlist.itemCount })}
+      actions={shortlist && <ShortlistMenu shortlist={shortlist} />}
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={itemsQuery}
+        renderItem={({ item }) => <ShortlistItemRow item={item} onEditNote={editNote} />}
+        emptyState={
+          <EmptyState
+            icon={UserRoundSearch}
+            title={t('shortlists.noPlayers.title')}
+            message={t('shortlists.noPlayers.message')}
+            action={{
+              label: t('shortlists.findPlayers'),
+              onPress: () => navigation.popTo('Home', { screen: 'PlayerSearch' }),
+            }}
+          />
+        }
+      />
+      {noteDialog && (
+        <ShortlistNoteDialog
+          {...noteDialog}
+          onClose={() => setNoteDialog({ ...noteDialog, visible: false })}
+        />
+      )}
+    </Screen>
+  );
 }

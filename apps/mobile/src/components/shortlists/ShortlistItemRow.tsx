@@ -1,0 +1,91 @@
+import type { ShortlistItem } from '@lucarne/contracts';
+import BookmarkX from 'lucide-react-native/icons/bookmark-x';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { PlayerRow } from '@/components/players/PlayerRow';
+import { useOpenPlayer } from '@/components/players/useOpenPlayer';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowText } from '@/components/ui/RowText';
+import { Text } from '@/components/ui/Text';
+import { useShowError } from '@/hooks/useShowError';
+import { useRemoveShortlistItemMutation } from '@/services/shortlistsApi';
+
+import { useConfirmRemoval } from './useConfirmRemoval';
+
+interface ShortlistItemRowProps {
+  item: ShortlistItem;
+  onEditNote: (item: ShortlistItem) => void;
+}
+
+function RemoveButton({ item }: { item: ShortlistItem }) {
+  const { t } = useTranslation();
+  const confirmRemoval = useConfirmRemoval();
+  const showError = useShowError();
+  const [removeItem, { isLoading }] = useRemoveShortlistItemMutation();
+  const label = item.player?.displayName ?? t('shortlists.unavailable.title');
+
+  async function removeWhenConfirmed() {
+    if (!(await confirmRemoval())) return;
+    await removeItem({ shortlistId: item.shortlistId, itemId: item.id }).unwrap().catch(showError);
+  }
+
+  return (
+    <IconButton
+      icon={BookmarkX}
+      label={t('common.actions.removeItem', { label })}
+      color="foreground-secondary"
+      disabled={isLoading}
+      onPress={removeWhenConfirmed}
+    />
+  );
+}
+
+function ItemFooter({ item, onEditNote }: ShortlistItemRowProps) {
+  const { t } = useTranslation();
+  const hasNote = item.note !== null;
+
+  return (
+    <View className="flex-row border-t border-border bg-surface-inset">
+      <Pressable
+        role="button"
+        accessibilityHint={hasNote ? t('shortlists.note.edit') : undefined}
+        className="min-h-11 flex-1 flex-row gap-2 py-3 pl-3 active:bg-foreground/10"
+        onPress={() => onEditNote(item)}
+      >
+        <View className="pt-0.5">
+          <Icon icon={Pencil} color="primary" size={16} />
+        </View>
+        <Text color={hasNote ? 'foreground' : 'primary'} numberOfLines={4} className="flex-1">
+          {item.note ?? t('shortlists.note.add')}
+        </Text>
+      </Pressable>
+      <RemoveButton item={item} />
+    </View>
+  );
+}
+
+export const ShortlistItemRow = memo(function ShortlistItemRow(props: ShortlistItemRowProps) {
+  const { t } = useTranslation();
+  const openPlayer = useOpenPlayer();
+  const { player } = props.item;
+  const footer = <ItemFooter {...props} />;
+
+  if (player !== null) return <PlayerRow player={player} footer={footer} onPress={openPlayer} />;
+  return (
+    <View className="border border-border bg-surface">
+      <View className="flex-row items-center gap-3 p-3">
+        <Icon icon={EyeOff} />
+        <RowText
+          title={t('shortlists.unavailable.title')}
+          description={t('shortlists.unavailable.message')}
+        />
+      </View>
+      {footer}
+    </View>
+  );
+});

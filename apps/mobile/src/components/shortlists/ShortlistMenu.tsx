@@ -1,0 +1,72 @@
+import type { Shortlist } from '@lucarne/contracts';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useShowError } from '@/hooks/useShowError';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useDeleteShortlistMutation, useRenameShortlistMutation } from '@/services/shortlistsApi';
+
+import { ShortlistNameDialog } from './ShortlistNameDialog';
+
+/** The header action that renames or deletes a shortlist. */
+export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const showError = useShowError();
+  const [renameShortlist] = useRenameShortlistMutation();
+  const [deleteShortlist, { isLoading: isDeleting }] = useDeleteShortlistMutation();
+  const [openModal, setOpenModal] = useState<'menu' | 'rename' | null>(null);
+
+  async function deleteWhenConfirmed() {
+    const isConfirmed = await confirm({
+      title: t('shortlists.delete.title', { name: shortlist.name }),
+      message: t('shortlists.delete.message'),
+      confirmLabel: t('common.actions.delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await deleteShortlist(shortlist.id);
+    if (error) showError(error);
+    else if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('common.actions.more')}
+        disabled={isDeleting}
+        onPress={() => setOpenModal('menu')}
+      />
+      <ActionMenu
+        visible={openModal === 'menu'}
+        title={shortlist.name}
+        actions={[
+          { label: t('shortlists.rename'), icon: Pencil, onPress: () => setOpenModal('rename') },
+          {
+            label: t('shortlists.delete.action'),
+            icon: Trash,
+            destructive: true,
+            onPress: deleteWhenConfirmed,
+          },
+        ]}
+        onClose={() => setOpenModal(null)}
+      />
+      <ShortlistNameDialog
+        visible={openModal === 'rename'}
+        title={t('shortlists.rename')}
+        submitLabel={t('common.actions.save')}
+        name={shortlist.name}
+        onSubmit={({ name }) => renameShortlist({ shortlistId: shortlist.id, name }).unwrap()}
+        onClose={() => setOpenModal(null)}
+      />
+    </>
+  );
+}
