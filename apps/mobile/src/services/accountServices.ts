@@ -3,6 +3,8 @@ import type { AppStore } from '@/store/createAppStore';
 
 import { accountSyncService } from './accountSyncService';
 import { profileDraftService } from './profileDraft/profileDraftService';
+import { uploadQueueService } from './uploads/uploadQueueService';
+import { videoProcessingService } from './videoProcessingService';
 
 /** Work that belongs to no screen and runs while an account is signed in. */
 export interface AccountService {
@@ -12,4 +14,9 @@ export interface AccountService {
   runInBackground?: (store: AppStore, device: DeviceAdapters) => Promise<void>;
 }
 
-export const ACCOUNT_SERVICES: AccountService[] = [accountSyncService, profileDraftService];
+export const ACCOUNT_SERVICES: AccountService[] = [
+  accountSyncService,
+  profileDraftService,
+  uploadQueueService,
+  videoProcessingService,
+];

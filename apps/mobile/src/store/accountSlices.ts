@@ -3,12 +3,16 @@ import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { profileDraftSlice, selectHasProfileDraft } from './profileDraftSlice';
 import { savedSearchesSlice } from './savedSearchesSlice';
+import { uploadProgressSlice } from './uploadProgressSlice';
+import { selectHasUploads, uploadQueueSlice } from './uploadQueueSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   offlineCache: offlineCacheSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
   savedSearches: savedSearchesSlice.reducer,
+  uploadProgress: uploadProgressSlice.reducer,
+  uploadQueue: uploadQueueSlice.reducer,
 };
 
 export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
@@ -21,10 +25,14 @@ export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
   offlineCache: 1,
   profileDraft: 1,
   savedSearches: 1,
+  uploadQueue: 1,
 } satisfies Partial<Record<keyof AccountState, number>>;
 
 /** Sign-out asks for confirmation when one of these returns true. */
-const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [selectHasProfileDraft];
+const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [
+  selectHasProfileDraft,
+  selectHasUploads,
+];
 
 export function selectHasUnsentWork(state: AccountState): boolean {
   return UNSENT_WORK_SELECTORS.some((selector) => selector(state));

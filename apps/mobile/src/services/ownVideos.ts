@@ -1,0 +1,85 @@
+import type { Video, VideoDetailsInput, VideoFailureCode, VideoStatus } from '@lucarne/contracts';
+import sortBy from 'lodash/sortBy';
+
+import type { AppThunk } from '@/store/AppThunk';
+import {
+  type QueuedUpload,
+  selectUpload,
+  type UploadFailureCode,
+  uploadUpdated,
+} from '@/store/uploadQueueSlice';
+
+import { removeUpload } from './uploads/uploadActions';
+import { deleteServerVideo, updateServerVideo, videosApi } from './videosApi';
+
+/** A video of the signed-in player, in this phone's queue or on the server. */
+export interface OwnVideo extends VideoDetailsInput {
+  id: string;
+  status: VideoStatus;
+  failureCode: VideoFailureCode | UploadFailureCode | null;
+  durationSec: number | null;
+  thumbUrl: string | null;
+  /** Set while the video is in this phone's queue. */
+  upload?: QueuedUpload;
+}
+
+function convertUpload(upload: QueuedUpload): OwnVideo {
+  const { id, details, durationSec, failureCode } = upload;
+  const status = failureCode === null ? 'uploading' : 'failed';
+  return { ...details, id, status, failureCode, durationSec, thumbUrl: null, upload };
+}
+
+/** A queued upload replaces the server's video of the same ID. Cancelled uploads are omitted. */
+export function mergeOwnVideos(
+  serverVideos: Video[],
+  uploads: QueuedUpload[],
+  cancelledIds: string[],
+): OwnVideo[] {
+  const localIds = [...uploads.map(({ id }) => id), ...cancelledIds];
+  return [
+    ...serverVideos.filter(({ id }) => !localIds.includes(id)),
+    ...uploads.map(convertUpload),
+  ];
+}
+
+/** An unfinished upload is edited on the phone, and the queue sends the change at its end. */
+export function updateVideoDetails(videoId: string, details: VideoDetailsInput): AppThunk {
+  return async (dispatch, getState) => {
+    const upload = selectUpload(getState(), videoId);
+    const isUnfinished = upload !== undefined && upload.offset < upload.sizeBytes;
+    if (!isUnfinished) await dispatch(updateServerVideo(videoId, details));
+    dispatch(uploadUpdated({ id: videoId, details }));
+  };
+}
+
+/** A queued upload can be deleted offline. */
+export function deleteVideo(videoId: string): AppThunk {
+  return (dispatch, getState) => {
+    const upload = selectUpload(getState(), videoId);
+    if (upload === undefined) return dispatch(deleteServerVideo(videoId));
+    return dispatch(removeUpload(upload, { isCancelled: true }));
+  };
+}
+
+export function retryUpload(videoId: string) {
+  return uploadUpdated({ id: videoId, failureCode: null });
+}
+
+/** Shows the order of `videoIds` at once, and restores the previous one when the request fails. */
+export function reorderVideos(videoIds: string[]): AppThunk {
+  return async (dispatch) => {
+    const patch = dispatch(
+      videosApi.util.updateQueryData('listOwnVideos', undefined, (videos) =>
+        sortBy(videos, ({ id }) => videoIds.indexOf(id)),
+      ),
+    );
+    try {
+      await dispatch(
+        videosApi.endpoints.reorderVideos.initiate(videoIds, { track: false }),
+      ).unwrap();
+    } catch (error) {
+      patch.undo();
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import { uploadStateSchema, type VideoUpload } from '@lucarne/contracts';
+import { z } from 'zod';
+
+import type { RangeResponse } from '@/device/types/uploadFiles';
+import type { AppThunk } from '@/store/AppThunk';
+
+import { RangeResponseError } from './uploadErrors';
+import type { UploadTask } from './UploadTask';
+import { startInactivityTimer } from './uploadTimers';
+
+export type UploadAccess = Pick<VideoUpload, 'uploadUrl' | 'uploadToken'>;
+
+interface Range {
+  offset: number;
+  lengthBytes: number;
+  onProgress?: (sentBytes: number) => void;
+}
+
+/** The fields that the queue reads from an upload state or a problem. */
+const responseBodySchema = z.object({ offset: z.int(), code: z.string() }).partial();
+
+export function fetchOffset({ uploadUrl, uploadToken }: UploadAccess): AppThunk<Promise<number>> {
+  return async (_dispatch, _getState, { http }) => {
+    const headers = { Authorization: `Bearer ${uploadToken}` };
+    const response = await http.get<unknown>(uploadUrl, { headers });
+    return uploadStateSchema.parse(response.data).offset;
+  };
+}
+
+async function putRange(
+  { device, upload, signal }: UploadTask,
+  access: UploadAccess,
+  { offset, lengthBytes, onProgress }: Range,
+): Promise<RangeResponse> {
+  if (signal.aborted) throw new Error(`Upload ${upload.id} was aborted at offset ${offset}`);
+
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const inactivityTimer = startInactivityTimer(abortRequest);
+  signal.addEventListener('abort', abortRequest);
+  try {
+    return await device.uploadFiles.sendRange({
+      path: upload.filePath,
+      offset,
+      lengthBytes,
+      url: access.uploadUrl,
+      headers: {
+        Authorization: `Bearer ${access.uploadToken}`,
+        'Content-Range': `bytes ${offset}-${offset + lengthBytes - 1}/${upload.sizeBytes}`,
+      },
+      signal: controller.signal,
+      onProgress(sentBytes) {
+        inactivityTimer.restart();
+        onProgress?.(sentBytes);
+      },
+    });
+  } finally {
+    inactivityTimer.stop();
+    signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** Returns the server's offset after the request, or `locked` while another request is writing. */
+export async function sendRange(
+  task: UploadTask,
+  access: UploadAccess,
+  range: Range,
+): Promise<number | 'locked'> {
+  const { status, body } = await putRange(task, access, range);
+  // A body that is not JSON comes from a proxy. It throws, and is retried like a network error.
+  const { offset, code } = responseBodySchema.parse(JSON.parse(body));
+  if (code === 'upload_locked') return 'locked';
+  if (offset === undefined) throw new RangeResponseError(status, code);
+  return offset;
+}

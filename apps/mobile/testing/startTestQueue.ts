@@ -1,0 +1,66 @@
+import { startServices } from '@/services/serviceRunner';
+import { enqueueUpload } from '@/services/uploads/uploadActions';
+import { uploadQueueService } from '@/services/uploads/uploadQueueService';
+import { type QueuedUpload, selectUploads } from '@/store/uploadQueueSlice';
+
+import { createTestStore, type TestStoreOptions } from './createTestStore';
+import { installFakeUploadServer } from './fakeUploadServer';
+
+export const MIB = 1024 * 1024;
+export const WIFI = { isOnline: true, isCellular: false };
+export const CELLULAR = { isOnline: true, isCellular: true };
+export const OFFLINE = { isOnline: false, isCellular: false };
+export const DETAILS = { title: 'Goals', shirtNumber: 9, description: null, matchDate: null };
+
+let stopServices: (() => void) | undefined;
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+afterEach(() => {
+  stopServices?.();
+  stopServices = undefined;
+  jest.clearAllTimers();
+});
+
+/** Runs every pending promise callback, and no timer. */
+export function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** A store connected to a fake upload server, with no service started. */
+export async function createTestQueue(options?: TestStoreOptions) {
+  const context = await createTestStore(options);
+  const getUploads = () => selectUploads(context.store.getState());
+
+  function getUpload(): QueuedUpload {
+    const [upload] = getUploads();
+    if (upload === undefined) throw new Error('The upload queue is empty');
+    return upload;
+  }
+
+  /** Resolves when the queue has done all that it can without a timer. */
+  async function addVideo(sizeBytes: number, name = 'clip'): Promise<void> {
+    const uris = { uri: `file:///cache/${name}.mp4`, thumbnailUri: `file:///cache/${name}.jpg` };
+    await context.store.dispatch(enqueueUpload({ ...uris, sizeBytes, durationSec: 120 }, DETAILS));
+    await flushPromises();
+  }
+
+  async function changeNetwork(connectivity: typeof WIFI): Promise<void> {
+    context.device.emitConnectivity(connectivity);
+    await flushPromises();
+  }
+
+  return {
+    ...context,
+    ...installFakeUploadServer(context),
+    addVideo,
+    changeNetwork,
+    getUpload,
+    getUploads,
+  };
+}
+
+export async function startTestQueue(options?: TestStoreOptions) {
+  const queue = await createTestQueue(options);
+  stopServices = startServices(queue.store, queue.device, [uploadQueueService]);
+  return queue;
+}
