@@ -29,6 +29,8 @@ jest.mock('@gluestack-ui/toast/lib/OverlayAnimatePresence', () => ({
     visible ? children : null,
 }));
 
+jest.mock('expo-video', () => jest.requireActual<object>('./fakeExpoVideo'));
+
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } =
     jest.requireActual<typeof import('node:crypto')>('node:crypto');

@@ -63,7 +63,10 @@ export type StackParamList = SignedOutParamList &
     /** Available signed in or not. */
     SharedProfile: { shareToken: string };
     /** Available signed in or not. Without `videoId`, the gallery opens on the photo. */
-    MediaGallery: { player: PlayerDetail; videoId?: string };
+    MediaGallery: {
+      player: Pick<PlayerDetail, 'userId' | 'displayName' | 'photoUrl' | 'videos'>;
+      videoId?: string;
+    };
   };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

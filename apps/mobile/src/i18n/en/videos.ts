@@ -12,6 +12,8 @@ export const videos = {
     emptyTitle: 'Show how you play',
     emptyMessage:
       'Add your best moments, up to 3 minutes per video. If the connection drops, the upload continues where it stopped.',
+    uploads: 'Uploads',
+    published: 'On your profile',
     wifiOnly: 'Upload on Wi-Fi only',
     wifiOnlyHint: 'Saves your mobile data',
     actionsFor: 'Actions for {{title}}',
@@ -89,7 +91,7 @@ export const videos = {
     position: '{{position}} of {{total}}',
     play: 'Play ({{size}})',
     quality: 'Video quality',
-    playerToWatch: 'Player to watch',
+    shirtNumber: 'Shirt number {{number}}',
     matchOf: 'Match of {{date}}',
     photoOf: 'Photo of {{name}}',
     previous: 'Previous',

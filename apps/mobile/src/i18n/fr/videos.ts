@@ -14,6 +14,8 @@ export const videos: typeof english = {
     emptyTitle: 'Montrez votre jeu',
     emptyMessage:
       'Ajoutez vos meilleures actions, jusqu’à 3 minutes par vidéo. Si la connexion coupe, l’envoi reprend là où il s’est arrêté.',
+    uploads: 'Envois',
+    published: 'Sur votre profil',
     wifiOnly: 'Envoyer en Wi-Fi uniquement',
     wifiOnlyHint: 'Économise vos données mobiles',
     actionsFor: 'Actions pour {{title}}',
@@ -101,7 +103,7 @@ export const videos: typeof english = {
     position: '{{position}} sur {{total}}',
     play: 'Lire ({{size}})',
     quality: 'Qualité de la vidéo',
-    playerToWatch: 'À suivre sur le terrain',
+    shirtNumber: 'Maillot numéro {{number}}',
     matchOf: 'Match du {{date}}',
     photoOf: 'Photo de {{name}}',
     previous: 'Précédent',

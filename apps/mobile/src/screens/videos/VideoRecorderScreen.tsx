@@ -1,6 +1,56 @@
-import { Screen } from '@/components/ui/Screen';
+import VideoIcon from 'lucide-react-native/icons/video';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScrollScreen } from '@/components/ui/Screen';
+import { NewVideoModal } from '@/components/videos/NewVideoModal';
+import { Viewfinder } from '@/components/videos/Viewfinder';
+import { useDevice } from '@/device/DeviceContext';
+import { usePermission } from '@/hooks/usePermission';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { NewVideo } from '@/services/uploads/uploadActions';
 
 export function VideoRecorderScreen() {
-  return <Screen header={<ScreenHeader title="VideoRecorder" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { camera, links } = useDevice();
+  const { permission, requestPermission } = usePermission(camera);
+  const [recording, setRecording] = useState<NewVideo | null>(null);
+  const header = <ScreenHeader title={t('videos.manager.record')} />;
+
+  if (permission === undefined) return <Screen header={header}>{null}</Screen>;
+
+  if (permission !== 'granted') {
+    const isBlocked = permission === 'blocked';
+    return (
+      <ScrollScreen header={header}>
+        <EmptyState
+          icon={VideoIcon}
+          title={t('videos.recorder.permissionTitle')}
+          message={t(`videos.recorder.${isBlocked ? 'blockedMessage' : 'permissionMessage'}`)}
+          action={
+            isBlocked
+              ? { label: t('common.actions.openSettings'), onPress: links.openSystemSettings }
+              : { label: t('common.actions.continue'), onPress: requestPermission }
+          }
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      {recording === null ? (
+        <Viewfinder onRecorded={setRecording} />
+      ) : (
+        <NewVideoModal
+          isRecording
+          video={recording}
+          onClosed={(isQueued) => (isQueued ? navigation.goBack() : setRecording(null))}
+        />
+      )}
+    </Screen>
+  );
 }

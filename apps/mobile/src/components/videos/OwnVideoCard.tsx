@@ -1,0 +1,80 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { useDevice } from '@/device/DeviceContext';
+import type { OwnVideo } from '@/services/ownVideos';
+
+import { PendingVideoStatus } from './PendingVideoStatus';
+import { VideoCaption } from './VideoCaption';
+import { VideoStatusChip } from './VideoStatusChip';
+import { VideoThumbnail } from './VideoThumbnail';
+
+function VideoSummary({ video }: { video: OwnVideo }) {
+  const { uploadFiles } = useDevice();
+  const thumbnailPath = video.upload?.thumbnailPath;
+
+  return (
+    <View className="flex-1 flex-row items-start gap-3">
+      <VideoThumbnail
+        uri={thumbnailPath ? uploadFiles.resolveUri(thumbnailPath) : video.thumbUrl}
+        durationSec={video.durationSec}
+        className="w-2/5"
+      />
+      <VideoCaption video={video} />
+    </View>
+  );
+}
+
+interface OwnVideoCardProps {
+  video: OwnVideo;
+  isFeatured?: boolean;
+  onOpen: (videoId: string) => void;
+  onOpenMenu: (video: OwnVideo) => void;
+}
+
+export const OwnVideoCard = memo(function OwnVideoCard({
+  video,
+  isFeatured = false,
+  onOpen,
+  onOpenMenu,
+}: OwnVideoCardProps) {
+  const { t } = useTranslation();
+  const isReady = video.status === 'ready';
+
+  return (
+    <Card className="p-3">
+      <View className="flex-row items-start">
+        {isReady ? (
+          <Pressable
+            role="button"
+            aria-label={t('videos.open', { title: video.title })}
+            className="flex-1 flex-row active:opacity-60"
+            onPress={() => onOpen(video.id)}
+          >
+            <VideoSummary video={video} />
+          </Pressable>
+        ) : (
+          <VideoSummary video={video} />
+        )}
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('videos.manager.actionsFor', { title: video.title })}
+          className="-mr-3 -mt-2"
+          onPress={() => onOpenMenu(video)}
+        />
+      </View>
+      {isReady ? (
+        <View className="flex-row flex-wrap gap-2">
+          <VideoStatusChip status="ready" />
+          {isFeatured && <VideoStatusChip status="featured" />}
+        </View>
+      ) : (
+        <PendingVideoStatus video={video} />
+      )}
+    </Card>
+  );
+});

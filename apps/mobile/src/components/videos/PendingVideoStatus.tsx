@@ -1,0 +1,61 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { type OwnVideo, retryUpload } from '@/services/ownVideos';
+import { useAppDispatch } from '@/store/hooks';
+
+import { UploadProgressBar } from './UploadProgressBar';
+import { useDeleteVideo } from './useDeleteVideo';
+import { VideoStatusChip } from './VideoStatusChip';
+
+function FailureActions({ video }: { video: OwnVideo }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const deleteVideo = useDeleteVideo();
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {video.upload && (
+        <Button
+          label={t('common.actions.retry')}
+          icon={RotateCw}
+          className="grow"
+          onPress={() => dispatch(retryUpload(video.id))}
+        />
+      )}
+      <Button
+        label={t('common.actions.delete')}
+        variant="secondary"
+        className="grow"
+        onPress={() => deleteVideo(video)}
+      />
+    </View>
+  );
+}
+
+/** Says why a video is not on the profile yet, and what the player can do about it. */
+export function PendingVideoStatus({ video }: { video: OwnVideo }) {
+  const { t } = useTranslation();
+
+  if (video.failureCode !== null) {
+    return (
+      <View aria-live="polite" className="gap-2">
+        <VideoStatusChip status="failed" />
+        <Text>{t(`videos.failures.${video.failureCode}`)}</Text>
+        <FailureActions video={video} />
+      </View>
+    );
+  }
+  if (video.upload) return <UploadProgressBar upload={video.upload} />;
+
+  const status = video.status === 'processing' ? 'processing' : 'incomplete';
+  return (
+    <View aria-live="polite" className="gap-2">
+      <VideoStatusChip status={status} />
+      <Text color="foreground-secondary">{t(`videos.status.${status}Hint`)}</Text>
+    </View>
+  );
+}

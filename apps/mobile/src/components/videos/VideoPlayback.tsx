@@ -1,0 +1,61 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { type RefObject, useEffect, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Spinner } from '@/components/ui/Spinner';
+
+interface VideoPlaybackProps {
+  /** Also use it as the `key`: one instance plays one URL. */
+  url: string;
+  isLandscape: boolean;
+  /** In seconds. Playback starts at this position, and writes it back when it unmounts. */
+  positionRef: RefObject<number>;
+  onError: () => void;
+}
+
+/** Downloads and plays while it is mounted. It fills its parent. */
+export function VideoPlayback({ url, isLandscape, positionRef, onError }: VideoPlaybackProps) {
+  const player = useVideoPlayer({ uri: url, useCaching: true });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const hasStartedRef = useRef(false);
+
+  useEffect(() => {
+    if (status === 'error') onError();
+  }, [onError, status]);
+
+  useEffect(() => {
+    // The status returns to readyToPlay after each seek, which must not undo a pause.
+    if (status !== 'readyToPlay' || hasStartedRef.current) return;
+    hasStartedRef.current = true;
+    if (positionRef.current > 0) player.seekBy(positionRef.current);
+    player.play();
+  }, [player, positionRef, status]);
+
+  // A layout effect is cleaned up before useVideoPlayer releases the native player.
+  useLayoutEffect(
+    () => () => {
+      if (!hasStartedRef.current) return;
+      const hasEnded = player.duration > 0 && player.duration - player.currentTime < 1;
+      positionRef.current = hasEnded ? 0 : player.currentTime;
+    },
+    [player, positionRef],
+  );
+
+  return (
+    <View className="absolute inset-0 items-center justify-center">
+      <VideoView
+        nativeControls
+        player={player}
+        contentFit="contain"
+        fullscreenOptions={{ enable: true, orientation: isLandscape ? 'landscape' : 'portrait' }}
+        style={{ width: '100%', height: '100%' }}
+      />
+      {status === 'loading' && (
+        <View className="pointer-events-none absolute bg-surface p-3">
+          <Spinner />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { MAX_VIDEO_DURATION_SEC } from '@lucarne/contracts';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/device/DeviceContext';
+import type { CameraRecorderHandle } from '@/device/types/camera';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { NewVideo } from '@/services/uploads/uploadActions';
+import { formatDuration } from '@/utils/format';
+
+const TIMER_INTERVAL_MS = 250;
+
+function RecordingTimer({ isRunning }: { isRunning: boolean }) {
+  const [elapsedSec, setElapsedSec] = useState(0);
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const startTimeMs = Date.now();
+    const timer = setInterval(() => {
+      setElapsedSec(
+        Math.min(Math.floor((Date.now() - startTimeMs) / 1000), MAX_VIDEO_DURATION_SEC),
+      );
+    }, TIMER_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  return (
+    <Text
+      role="timer"
+      variant="subtitle"
+      color={isRunning ? 'error' : 'foreground'}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {`${formatDuration(elapsedSec)} / ${formatDuration(MAX_VIDEO_DURATION_SEC)}`}
+    </Text>
+  );
+}
+
+type CameraStatus = 'starting' | 'ready' | 'recording' | 'failed';
+
+/** The camera with its timer and shutter. It needs the camera permission. */
+export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => void }) {
+  const { t } = useTranslation();
+  const { camera, videoInspector } = useDevice();
+  const recorderRef = useRef<CameraRecorderHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>('starting');
+  const isRecording = status === 'recording';
+  useDiscardGuard(isRecording);
+
+  const handleReady = useCallback(() => {
+    setStatus((currentStatus) => (currentStatus === 'starting' ? 'ready' : currentStatus));
+  }, []);
+
+  async function recordVideo() {
+    setStatus('recording');
+    const video = await recorderRef.current?.recordVideo(MAX_VIDEO_DURATION_SEC).catch(() => null);
+    if (!video) return setStatus('failed');
+    onRecorded({ ...video, thumbnailUri: await videoInspector.createThumbnail(video.uri) });
+  }
+
+  if (status === 'failed') {
+    return (
+      <ErrorState
+        title={t('videos.recorder.errorTitle')}
+        message={t('videos.recorder.errorMessage')}
+        onRetry={() => setStatus('starting')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-1 bg-black">
+        <camera.Recorder
+          ref={recorderRef}
+          onReady={handleReady}
+          onError={() => setStatus('failed')}
+        />
+        {status === 'ready' && (
+          <View className="absolute inset-x-4 bottom-4 bg-black/80 px-3 py-2">
+            <Text className="text-center text-white">{t('videos.recorder.hint')}</Text>
+          </View>
+        )}
+      </View>
+      <View className="items-center gap-2 p-3">
+        <RecordingTimer isRunning={isRecording} />
+        <Pressable
+          role="button"
+          aria-label={t(isRecording ? 'videos.recorder.stop' : 'videos.recorder.start')}
+          disabled={status === 'starting'}
+          className="h-[72px] w-[72px] items-center justify-center rounded-full border-2 border-foreground active:opacity-60"
+          onPress={isRecording ? () => recorderRef.current?.stopRecording() : recordVideo}
+        >
+          <View className={`bg-error ${isRecording ? 'h-7 w-7' : 'h-14 w-14 rounded-full'}`} />
+        </Pressable>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useShowError } from '@/hooks/useShowError';
+import { deleteVideo, type OwnVideo } from '@/services/ownVideos';
+import { useAppDispatch } from '@/store/hooks';
+
+/** Returns a function that deletes a video after a confirmation. */
+export function useDeleteVideo(): (video: OwnVideo) => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showError = useShowError();
+
+  return async ({ id, title }) => {
+    const isConfirmed = await confirm({
+      title: t('videos.manager.deleteTitle'),
+      message: t('videos.manager.deleteMessage', { title }),
+      confirmLabel: t('common.actions.delete'),
+      destructive: true,
+    });
+    if (isConfirmed) await dispatch(deleteVideo(id)).catch(showError);
+  };
+}

@@ -1,0 +1,96 @@
+import type { PlayerDetail } from '@lucarne/contracts';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { FakeVideoPlayer } from '../../../testing/fakeExpoVideo';
+import { createTestPlayer, createTestVideo } from '../../../testing/fixtures/player';
+import { pressButtons } from '../../../testing/pressButtons';
+import { type RenderOptions, renderScreen } from '../../../testing/renderScreen';
+import { MediaGalleryScreen } from './MediaGalleryScreen';
+
+const HIGH = { resolution: '720p', url: 'https://media.test/720p', sizeBytes: 30_000_000 } as const;
+const LOW = { resolution: '360p', url: 'https://media.test/360p', sizeBytes: 9_000_000 } as const;
+const VIDEO = createTestVideo({ renditions: [LOW, HIGH] });
+const CELLULAR = { isOnline: true, isCellular: true };
+
+function renderGallery(options: RenderOptions = {}, overrides: Partial<PlayerDetail> = {}) {
+  const player = createTestPlayer({ videos: [VIDEO], ...overrides });
+  return renderScreen(MediaGalleryScreen, { ...options, params: { player, videoId: VIDEO.id } });
+}
+
+function getVideoPlayer(): FakeVideoPlayer {
+  return (screen.getByTestId('video-view').props as { player: FakeVideoPlayer }).player;
+}
+
+it('shows the shirt number to a signed-out visitor, with no video loaded', async () => {
+  await renderGallery({ account: null }, { videos: [{ ...VIDEO, shirtNumber: 9 }] });
+
+  expect(screen.getByLabelText('Shirt number 9')).toBeOnTheScreen();
+  expect(screen.queryByTestId('video-view')).toBeNull();
+});
+
+it.each([
+  { playbackQuality: 'auto', isCellular: false, expectedLabel: 'Play (30 MB)' },
+  { playbackQuality: 'auto', isCellular: true, expectedLabel: 'Play (9 MB)' },
+  { playbackQuality: '720p', isCellular: true, expectedLabel: 'Play (30 MB)' },
+] as const)(
+  'offers $expectedLabel for quality $playbackQuality when isCellular is $isCellular',
+  async ({ playbackQuality, isCellular, expectedLabel }) => {
+    const { device } = await renderGallery({ preferences: { playbackQuality } });
+
+    act(() => device.emitConnectivity({ isOnline: true, isCellular }));
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  },
+);
+
+it('offers 720p while the preferred 360p rendition does not exist', async () => {
+  await renderGallery(
+    { preferences: { playbackQuality: '360p' } },
+    { videos: [{ ...VIDEO, renditions: [HIGH] }] },
+  );
+
+  expect(screen.getByRole('button', { name: 'Play (30 MB)' })).toBeOnTheScreen();
+});
+
+it('keeps the playing rendition when the network changes', async () => {
+  const { device } = await renderGallery();
+  await pressButtons('Play (30 MB)');
+
+  act(() => device.emitConnectivity(CELLULAR));
+
+  expect(getVideoPlayer().uri).toBe(HIGH.url);
+});
+
+it('continues at the same position in another resolution', async () => {
+  await renderGallery();
+  await pressButtons('Play (30 MB)');
+  act(() => getVideoPlayer().emitStatus('readyToPlay'));
+  getVideoPlayer().currentTime = 42;
+
+  await fireEventAsync.press(screen.getByRole('radio', { name: '360p · 9 MB' }));
+  act(() => getVideoPlayer().emitStatus('readyToPlay'));
+
+  expect(getVideoPlayer().uri).toBe(LOW.url);
+  expect(getVideoPlayer().seekBy).toHaveBeenCalledWith(42);
+});
+
+it('unloads the video when its page is no longer visible', async () => {
+  await renderGallery({}, { photoUrl: 'https://media.test/photo' });
+  await pressButtons('Play (30 MB)');
+
+  await fireEventAsync(screen.getByTestId('pager'), 'pageChange', 1);
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.queryByTestId('video-view')).toBeNull();
+});
+
+it('plays on Retry after a playback error', async () => {
+  await renderGallery();
+  await pressButtons('Play (30 MB)');
+  act(() => getVideoPlayer().emitStatus('error'));
+
+  await pressButtons('Retry');
+  act(() => getVideoPlayer().emitStatus('readyToPlay'));
+
+  expect(getVideoPlayer().play).toHaveBeenCalledTimes(1);
+});

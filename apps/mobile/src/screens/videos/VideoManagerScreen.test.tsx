@@ -1,0 +1,127 @@
+import type { Video } from '@lucarne/contracts';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import {
+  PROCESSING_POLL_INTERVAL_MS,
+  videoProcessingService,
+} from '@/services/videoProcessingService';
+
+import { Reply } from '../../../testing/fakeServer';
+import { createTestPage } from '../../../testing/fixtures/page';
+import { createTestVideo } from '../../../testing/fixtures/player';
+import { pressButtons } from '../../../testing/pressButtons';
+import { type RenderOptions, renderScreen } from '../../../testing/renderScreen';
+import { VideoManagerScreen } from './VideoManagerScreen';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+const CLIP = { uri: 'file:///cache/clip.mp4', sizeBytes: 42_000_000, durationSec: 120 };
+
+async function renderManager(videos: Video[], options: RenderOptions = {}) {
+  const handlers = { 'GET /videos': createTestPage(videos), ...options.handlers };
+  const context = await renderScreen(VideoManagerScreen, { ...options, handlers });
+  await screen.findByText(`${videos.length} of 10 videos`);
+  return context;
+}
+
+it('queues a picked video while offline', async () => {
+  const { device } = await renderManager([], { isOnline: false });
+  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue(CLIP);
+
+  await pressButtons('Add a highlight', 'Choose from gallery');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Cup final');
+  await pressButtons('Upload later (42 MB)');
+
+  expect(await screen.findByText('Paused until you’re online')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 10 videos')).toBeOnTheScreen();
+});
+
+it('keeps the typed title when the phone cannot store the video', async () => {
+  const { device } = await renderManager([]);
+  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue(CLIP);
+  jest.mocked(device.uploadFiles.storeFile).mockRejectedValue(new Error('ENOSPC'));
+
+  await pressButtons('Add a highlight', 'Choose from gallery');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Cup final');
+  await pressButtons('Upload (42 MB)');
+
+  expect(await screen.findByText(/Free up space/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Cup final')).toBeOnTheScreen();
+});
+
+it('refuses a video of 350 MB and names its size', async () => {
+  const { device } = await renderManager([]);
+  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue({ ...CLIP, sizeBytes: 350_000_000 });
+
+  await pressButtons('Add a highlight', 'Choose from gallery');
+
+  expect(await screen.findByText(/350 MB and the limit is 300 MB/)).toBeOnTheScreen();
+});
+
+it('offers the system settings when the gallery permission is blocked', async () => {
+  const { device } = await renderManager([]);
+  jest.mocked(device.videoPicker.requestPermission).mockResolvedValue('blocked');
+
+  await pressButtons('Add a highlight', 'Choose from gallery', 'Open settings');
+
+  expect(device.links.openSystemSettings).toHaveBeenCalled();
+});
+
+it('replaces the add button with the limit at 10 videos', async () => {
+  await renderManager(times(10, (index) => createTestVideo({ id: `video-${index}` })));
+
+  expect(screen.getByText(/Delete one to add another/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a highlight' })).toBeNull();
+});
+
+it('explains the failureCode of a refused file', async () => {
+  await renderManager([createTestVideo({ status: 'failed', failureCode: 'file_corrupted' })]);
+
+  expect(screen.getByText(/damaged or incomplete/)).toBeOnTheScreen();
+});
+
+it('shows a processing video as ready with no user action', async () => {
+  const { server } = await renderManager([createTestVideo({ status: 'processing' })], {
+    services: [videoProcessingService],
+  });
+
+  server.setHandlers({ 'GET /videos': createTestPage([createTestVideo({ status: 'ready' })]) });
+  await act(() => jest.advanceTimersByTimeAsync(PROCESSING_POLL_INTERVAL_MS));
+
+  expect(await screen.findByText('Ready')).toBeOnTheScreen();
+});
+
+it('shows an edited title in the list', async () => {
+  const video = createTestVideo({ id: 'a', title: 'Goals' });
+  await renderManager([video], {
+    handlers: { 'PATCH /videos/a': ({ body }) => ({ ...video, ...(body as object) }) },
+  });
+
+  await pressButtons('Actions for Goals', 'Edit details');
+  await fireEventAsync.changeText(await screen.findByDisplayValue('Goals'), 'Assists');
+  await pressButtons('Save');
+
+  expect(await screen.findByRole('button', { name: 'Watch Assists' })).toBeOnTheScreen();
+});
+
+it('sends the featured video first in the order', async () => {
+  const videos = ['a', 'b', 'c'].map((id) => createTestVideo({ id, title: id }));
+  const { server } = await renderManager(videos, { handlers: { 'PUT /videos/order': {} } });
+
+  await pressButtons('Actions for c', 'Feature on my profile');
+
+  expect(server.getRequests('PUT /videos/order')).toMatchObject([
+    { body: { videoIds: ['c', 'a', 'b'] } },
+  ]);
+});
+
+it('frees the slot of a deleted video', async () => {
+  await renderManager([createTestVideo({ id: 'a', title: 'Goals' })], {
+    handlers: { 'DELETE /videos/a': new Reply(204) },
+  });
+
+  await pressButtons('Actions for Goals', 'Delete', 'Delete');
+
+  expect(await screen.findByText('0 of 10 videos')).toBeOnTheScreen();
+});

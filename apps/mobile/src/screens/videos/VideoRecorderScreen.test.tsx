@@ -1,0 +1,58 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { selectUploads } from '@/store/uploadQueueSlice';
+
+import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { pressButtons } from '../../../testing/pressButtons';
+import { renderScreen } from '../../../testing/renderScreen';
+import { VideoRecorderScreen } from './VideoRecorderScreen';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+it('shows the elapsed time against the limit', async () => {
+  await renderScreen(VideoRecorderScreen);
+
+  await pressButtons('Start recording');
+  act(() => jest.advanceTimersByTime(65_000));
+
+  expect(screen.getByText('1:05 / 3:00')).toBeOnTheScreen();
+});
+
+it('queues a recording with its title, then goes back', async () => {
+  const { store, getRoute } = await renderScreen(VideoRecorderScreen);
+
+  await pressButtons('Start recording', 'Stop recording');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Free kick');
+  await pressButtons('Upload (5 MB)');
+
+  expect(selectUploads(store.getState())).toMatchObject([{ details: { title: 'Free kick' } }]);
+  expect(getRoute().name).toBe('Previous');
+});
+
+it('asks before discarding a recording', async () => {
+  await renderScreen(VideoRecorderScreen);
+
+  await pressButtons('Start recording', 'Stop recording', 'Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('opens the camera once the permission is granted', async () => {
+  const device = createFakeAdapters();
+  jest.mocked(device.camera.getPermission).mockResolvedValue('undetermined');
+  await renderScreen(VideoRecorderScreen, { device });
+
+  await pressButtons('Continue');
+
+  expect(screen.getByTestId('camera-recorder')).toBeOnTheScreen();
+});
+
+it('offers the system settings when the camera permission is blocked', async () => {
+  const device = createFakeAdapters();
+  jest.mocked(device.camera.getPermission).mockResolvedValue('blocked');
+  await renderScreen(VideoRecorderScreen, { device });
+
+  await pressButtons('Open settings');
+
+  expect(device.links.openSystemSettings).toHaveBeenCalled();
+});
