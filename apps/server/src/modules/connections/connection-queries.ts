@@ -71,10 +71,10 @@ export async function lockConnection(
 function selectConnectionDetails(context: AppContext, actor: Actor) {
   const lastMessage = eb
     .selectFrom('messages')
-    .select(({ fn, lit }) => [
+    .select(({ fn }) => [
       'messages.senderId',
       'messages.sentAt',
-      fn<string>('left', ['messages.body', lit(MESSAGE_PREVIEW_LENGTH)]).as('body'),
+      fn<string>('left', ['messages.body', eb.lit(MESSAGE_PREVIEW_LENGTH)]).as('body'),
     ])
     .whereRef('messages.connectionId', '=', 'connections.id')
     .orderBy('messages.sequenceNumber', 'desc')
