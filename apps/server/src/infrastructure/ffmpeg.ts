@@ -67,7 +67,7 @@ export async function runProgram(
   const { pid } = execution.child;
   if (isLowPriority && pid !== undefined) setPriority(pid, LOW_PRIORITY_NICENESS);
 
-  const { stdout } = await execution.catch((error: ExecFileException) => {
+  const { stdout } = await execution.catch((error: Error & ExecFileException) => {
     signal?.throwIfAborted();
     throw pid === undefined ? error : new FfmpegError(getFailureReason(error), error.stderr ?? '');
   });

@@ -1,13 +1,13 @@
 import type { Readable } from 'node:stream';
 
-export const INACTIVITY_TIMEOUT_MS = 30_000;
+const INACTIVITY_TIMEOUT_MS = 30_000;
 
 /**
  * Yields every byte that arrives. A cut connection ends the sequence with no error, and so does an
  * inactive one, which is closed. Stopping early leaves the connection open for the response.
  */
 export async function* readBody(body: Readable): AsyncGenerator<Buffer> {
-  const inactivityTimer = setTimeout(() => body.destroy(), INACTIVITY_TIMEOUT_MS);
+  const inactivityTimer = setTimeout(() => body.destroy(), INACTIVITY_TIMEOUT_MS).unref();
   try {
     for await (const buffer of body.iterator({ destroyOnReturn: false })) {
       inactivityTimer.refresh();

@@ -30,6 +30,7 @@ const MAX_REMUX_FRAME_RATE = 61;
 
 // The tonemap filter needs linear light in floating point, which is slow, so scaling comes first.
 const TONE_MAPPING_FILTERS = [
+  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
   'zscale=transfer=linear:npl=100',
   'format=gbrpf32le',
   'zscale=primaries=bt709',

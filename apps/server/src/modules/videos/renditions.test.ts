@@ -39,6 +39,15 @@ describe('a valid video', () => {
     expect(video).toMatchObject({ status: 'ready', durationSec: 3 });
   });
 
+  it('may last 181 s', async () => {
+    const outputArguments = ['-ar', '8000'];
+    const file = await createFile({ durationSec: 181, frameRate: 1, outputArguments });
+
+    const video = await processFile(file);
+
+    expect(video).toMatchObject({ status: 'ready', durationSec: 181, renditions: [{}, {}] });
+  });
+
   it('keeps only its renditions and thumbnail', async () => {
     const video = await processFile(await createFile());
 

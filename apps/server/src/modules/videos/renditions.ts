@@ -37,7 +37,7 @@ export interface RenditionRequest extends ProgramOptions {
   outputDirectory: string;
 }
 
-async function probeAndValidate(request: RenditionRequest, filePath: string): Promise<VideoFile> {
+async function probeFile(request: RenditionRequest, filePath: string): Promise<VideoFile> {
   const file = await probeVideoFile(request.config, filePath, request).catch((error: unknown) => {
     if (!isInputRejected(error)) throw error;
     // A camera writes the moov box last, so a truncated recording has none.
@@ -47,10 +47,13 @@ async function probeAndValidate(request: RenditionRequest, filePath: string): Pr
   if (file === null || file.video.width * file.video.height > MAX_FRAME_PIXEL_COUNT) {
     throw new InvalidVideoError('format_unsupported');
   }
+  return file;
+}
+
+function checkDuration(file: VideoFile): void {
   if (findVideoLimitViolation(file) === 'video_too_long') {
     throw new InvalidVideoError('duration_exceeded');
   }
-  return file;
 }
 
 async function runFfmpeg(
@@ -80,16 +83,7 @@ async function remuxOrEncode(request: RenditionRequest, input: VideoFile): Promi
   return runFfmpeg(request, createEncodeArguments(input, request.resolution), fileName);
 }
 
-/** The output is validated too, because its duration is measured and the input's is declared. */
-export async function writeRendition(request: RenditionRequest): Promise<VideoFile> {
-  const input = await probeAndValidate(request, request.inputPath);
-  return probeAndValidate(request, await remuxOrEncode(request, input));
-}
-
-export async function writeThumbnail(
-  request: RenditionRequest,
-  rendition: VideoFile,
-): Promise<void> {
+async function writeThumbnail(request: RenditionRequest, rendition: VideoFile): Promise<void> {
   const outputPath = await runFfmpeg(
     request,
     createThumbnailArguments(rendition),
@@ -97,4 +91,22 @@ export async function writeThumbnail(
   );
   // ffmpeg exits with code 0 when it has decoded no frame.
   if (!existsSync(outputPath)) throw new InvalidVideoError('file_corrupted');
+}
+
+/** Validates the original, then writes its 720p rendition and its thumbnail. */
+async function convertOriginal(request: RenditionRequest, original: VideoFile): Promise<VideoFile> {
+  checkDuration(original);
+  const output = await probeFile(request, await remuxOrEncode(request, original));
+
+  // The original's header can be wrong or absent. Rounding discounts the encoder's audio padding.
+  const rendition = { ...output, durationSec: Math.max(1, Math.round(output.durationSec ?? 0)) };
+  checkDuration(rendition);
+  await writeThumbnail(request, rendition);
+  return rendition;
+}
+
+export async function writeRendition(request: RenditionRequest): Promise<VideoFile> {
+  const input = await probeFile(request, request.inputPath);
+  if (request.resolution === '720p') return convertOriginal(request, input);
+  return probeFile(request, await remuxOrEncode(request, input));
 }

@@ -6,7 +6,7 @@ import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
 import type { AppContext } from '../../context';
 import { FfmpegError } from '../../infrastructure/ffmpeg';
 import { addRenditionJob } from './rendition-queue';
-import { InvalidVideoError, writeRendition, writeThumbnail } from './renditions';
+import { InvalidVideoError, writeRendition } from './renditions';
 import {
   flushToDisk,
   getRenditionFileName,
@@ -57,7 +57,6 @@ async function writeFiles(
   await mkdir(request.outputDirectory);
   try {
     const rendition = await writeRendition(request);
-    if (resolution === '720p') await writeThumbnail(request, rendition);
     await moveFilesToParent(request.outputDirectory);
     return rendition;
   } finally {
@@ -76,7 +75,7 @@ async function recordRendition(
   await context.database.transaction().execute(async (transaction) => {
     await lease.updateVideoAndRelease(transaction, {
       status: 'ready',
-      durationSec: lease.video.durationSec ?? Math.max(1, Math.round(durationSec ?? 0)),
+      durationSec: lease.video.durationSec ?? durationSec,
       pendingResolution,
       attemptCount: 0,
     });
