@@ -42,6 +42,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on connections (from_user_id, status, updated_at, id);
     create index on connections (to_user_id, status, updated_at, id);
+    create index on connections (from_user_id, updated_at, id);
+    create index on connections (to_user_id, updated_at, id);
 
     -- Separate from connections, so that neither a block nor a reverse request resets the delay.
     create table connection_declines (
