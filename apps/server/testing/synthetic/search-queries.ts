@@ -9,26 +9,12 @@ import {
 import { AFRICA_COUNTRY_CODES, EUROPE_COUNTRY_CODES, type City } from '@lucarne/geo';
 import fc from 'fast-check';
 
+import { includeInPercent, sampleFilters, selectOne, selectSome } from './arbitraries';
 import { COMMON_SURNAMES, FIRST_NAMES } from './names';
 
 export type SearchFilters = Omit<PlayerSearchQuery, 'cursor' | 'limit'>;
 
 type FilterArbitrary = fc.Arbitrary<SearchFilters>;
-
-function selectOne<Value>(values: readonly Value[]): fc.Arbitrary<Value> {
-  return fc.nat(values.length - 1).map((index) => values[index] as Value);
-}
-
-function selectSome<Value>(values: readonly Value[], maxLength: number): fc.Arbitrary<Value[]> {
-  return fc.uniqueArray(selectOne(values), { minLength: 1, maxLength });
-}
-
-function includeInPercent(percent: number, arbitrary: FilterArbitrary): FilterArbitrary {
-  return fc.oneof(
-    { weight: percent, arbitrary },
-    { weight: 100 - percent, arbitrary: fc.constant({}) },
-  );
-}
 
 /** A common or rare surname, a full name, or the first letters of a name. */
 function createNameArbitrary(cities: City[]): fc.Arbitrary<string> {
@@ -67,7 +53,7 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
     .tuple(fc.integer({ min: 160, max: 190 }), fc.integer({ min: 5, max: 25 }))
     .map(([minHeightCm, rangeCm]) => ({ minHeightCm, maxHeightCm: minHeightCm + rangeCm }));
 
-  const filterGroups = fc.tuple(
+  const filterGroups = [
     includeInPercent(80, createLocationArbitrary(cities, countries)),
     includeInPercent(70, fc.record({ position: selectSome(POSITIONS, 2) })),
     includeInPercent(60, ageRange),
@@ -79,8 +65,6 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
     includeInPercent(20, heightRange),
     includeInPercent(20, fc.record({ nationality: selectSome(countries, 3) })),
     includeInPercent(15, fc.record({ displayName: createNameArbitrary(cities) })),
-  );
-  return fc
-    .sample(filterGroups, { numRuns: count, seed, unbiased: true })
-    .map((groups) => groups.reduce((filters, group) => ({ ...filters, ...group })));
+  ];
+  return sampleFilters<SearchFilters>(filterGroups, count, seed);
 }
