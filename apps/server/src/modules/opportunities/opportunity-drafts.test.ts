@@ -90,13 +90,13 @@ describe('POST /opportunities/:id/publish', () => {
 
     const response = await club.client.post(`/opportunities/${draft.body.id}/publish`);
 
-    expect(Object.keys(response.body.fieldErrors ?? {})).toEqual([
-      'description',
-      'levels',
-      'genderCategory',
-      'eventDate',
-      'deadline',
+    expect(Object.keys(response.body.fieldErrors ?? {}).sort()).toEqual([
       'cityId',
+      'deadline',
+      'description',
+      'eventDate',
+      'genderCategory',
+      'levels',
     ]);
   });
 
