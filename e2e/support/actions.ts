@@ -11,7 +11,10 @@ export function openTab(page: Page, name: string): Promise<void> {
 
 /** Cuts the network. As on a phone, the app's own files still load, so `page.reload()` works. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.route(`${new URL(page.url()).origin}/**`, async (route) => {
+  const { origin } = new URL(page.url());
+  // Chromium treats a fulfilled document as remote, so it needs this permission to call the API.
+  await page.context().grantPermissions(['local-network-access'], { origin });
+  await page.route(`${origin}/**`, async (route) => {
     await route.fulfill({ response: await route.fetch() });
   });
   await page.context().setOffline(true);

@@ -62,7 +62,7 @@ function Portrait({ player, onPress }: { player: PlayerDetail; onPress?: () => v
       ) : (
         avatar
       )}
-      <View className="-mt-3.5 flex-row gap-1.5 bg-surface px-1.5 pt-1">
+      <View className="-mt-[11px] flex-row gap-1.5">
         {nationalities.map((country) => (
           <Flag key={country} country={country} size={22} />
         ))}
