@@ -79,9 +79,8 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
  * the table. The scalar filters follow the sort key as key columns, which are faster to test.
  */
 async function createSearchIndexes(database: Kysely<unknown>): Promise<void> {
-  const keyColumns = sql`
-    updated_at, id, birth_date, level, strong_foot, available, gender_category, height_cm
-  `;
+  const filterColumns = sql`birth_date, level, strong_foot, available, gender_category, height_cm`;
+  const keyColumns = sql`updated_at, id, ${filterColumns}`;
   const otherColumns = sql`
     user_id, search_name, photo_id, nationality, second_nationality, positions, guardian_consented_at
   `;
@@ -93,8 +92,8 @@ async function createSearchIndexes(database: Kysely<unknown>): Promise<void> {
     create index player_search_by_city on player_profiles (city_id, ${keyColumns})
       include (country, ${otherColumns}) where visibility = 'public';
 
-    create index on player_profiles (nationality, country);
-    create index on player_profiles (second_nationality, country)
+    create index on player_profiles (nationality, country, ${filterColumns});
+    create index on player_profiles (second_nationality, country, ${filterColumns})
       where second_nationality is not null;
     create index on player_profiles using gin (search_name gin_trgm_ops);
 
