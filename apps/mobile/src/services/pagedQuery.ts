@@ -30,6 +30,10 @@ export function createPagedQuery<Argument = void>(
   };
 }
 
+export function isPagedData(data: unknown): data is PagedData<object> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
 export function getPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }

@@ -3,7 +3,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { api, queriesRehydrated } from '@/services/api';
 import { isUnavailableError } from '@/services/http/apiError';
-import type { PagedData } from '@/services/pagedQuery';
+import { isPagedData, type PagedData } from '@/services/pagedQuery';
 
 import { redactCacheKey, redactDistances } from './offlineCacheRedaction';
 import { responseCached, responseEvicted } from './offlineCacheSlice';
@@ -20,10 +20,6 @@ interface QueryRequest {
 
 /** An unchanged entry this close to the front stays at its index, so polling causes no writes. */
 const RECENT_ENTRY_COUNT = 10;
-
-function isPagedData(data: unknown): data is PagedData<object> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
 
 function keepFirstPage(data: PagedData<object>): PagedData<object> {
   if (data.pages.length === 1) return data;

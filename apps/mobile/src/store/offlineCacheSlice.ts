@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isPagedData } from '@/services/pagedQuery';
+
 /** In UTF-16 code units: at most 1.5 MB of UTF-8, and Android allows about 2 MB per value. */
 export const MAX_CACHE_LENGTH = 500_000;
 
@@ -35,8 +37,13 @@ export const offlineCacheSlice = createSlice({
     responseEvicted(state, { payload: cacheKey }: PayloadAction<string>) {
       state.entries = state.entries.filter((entry) => entry.cacheKey !== cacheKey);
     },
+    /** Keeps only the user's own records. A pinned list, such as the inbox, names other users. */
+    otherUsersEvicted(state) {
+      state.entries = state.entries.filter(({ isPinned, data }) => isPinned && !isPagedData(data));
+    },
     offlineCacheCleared: () => initialState,
   },
 });
 
-export const { responseCached, responseEvicted, offlineCacheCleared } = offlineCacheSlice.actions;
+export const { responseCached, responseEvicted, otherUsersEvicted, offlineCacheCleared } =
+  offlineCacheSlice.actions;

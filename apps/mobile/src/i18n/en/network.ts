@@ -1,1 +1,69 @@
-export const network = {};
+export const network = {
+  tabs: { contacts: 'Contacts', incoming: 'Received', outgoing: 'Sent' },
+  empty: {
+    contacts: {
+      title: 'No contacts yet',
+      message: 'Once a connection request is accepted, you can write to each other here.',
+    },
+    incoming: {
+      title: 'No requests to answer',
+      message: 'Nobody can write to you until you accept their request.',
+    },
+    outgoing: {
+      title: 'No requests waiting',
+      message: 'The requests you send stay here until they are answered.',
+    },
+  },
+  connect: {
+    action: 'Connect',
+    message: 'Send a message',
+    outgoing: 'Request sent. You can write once it is accepted.',
+    incoming: 'This account has asked to connect with you.',
+    declined: 'Your request was declined. You can send a new one from {{date}}.',
+    notAllowed: 'Agents and players under 18 cannot connect.',
+  },
+  answer: {
+    accept: 'Accept',
+    decline: 'Decline',
+    declineTitle: 'Decline this request?',
+    declineMessage: 'They won’t be able to send you another one before {{date}}.',
+    declineConfirm: 'Decline request',
+    accepted: '{{name}} is now in your contacts.',
+    declined: 'Request declined.',
+  },
+  requestTime: { incoming: 'Received {{time}}', outgoing: 'Sent {{time}}' },
+  contact: { ownMessage: 'You: {{body}}', unread: 'New' },
+  directory: {
+    title: 'Directory',
+    open: 'Find professionals',
+    search: 'Search by name',
+    roles: { scout: 'Scouts', club: 'Clubs', agent: 'Agents' },
+    emptyTitle: 'No professionals yet',
+    emptyMessage: 'Scouts, agents and clubs appear here as they join Lucarne.',
+    noMatchTitle: 'Nobody matches',
+    noMatchMessage: 'Check the spelling, or try other roles and countries.',
+    showAll: 'Show everyone',
+  },
+  professional: {
+    organisation: 'Organisation',
+    regions: 'Countries covered',
+    bio: 'About',
+    neverPay: 'Never pay for a trial or a contract. Report anyone who asks you for money.',
+  },
+  editor: {
+    title: 'Professional profile',
+    introduction: 'Players and clubs read this before they accept your request.',
+    organisationHint: 'The club or agency you work for',
+    bioHint: 'Your experience, and the players you look for',
+    success: 'Profile saved.',
+  },
+  thread: {
+    title: 'Messages',
+    emptyTitle: 'No messages yet',
+    emptyMessage: 'Introduce yourself and say what you are looking for.',
+    input: 'Message',
+    sending: 'Sending…',
+    failed: 'Not sent',
+    optionsHint: 'Opens the option to report this message',
+  },
+};

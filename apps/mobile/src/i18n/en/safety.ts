@@ -1,1 +1,45 @@
-export const safety = {};
+export const safety = {
+  menu: 'Report or block',
+  report: {
+    targets: {
+      user: 'Report this account',
+      video: 'Report this video',
+      opportunity: 'Report this opportunity',
+      message: 'Report this message',
+    },
+    reason: 'What is the problem?',
+    details: 'What happened',
+    confidentiality: 'They won’t know who reported them.',
+    emergency: 'If a child is in danger right now, call the police first.',
+    submit: 'Send report',
+    success: 'Report sent. Thank you.',
+  },
+  reasons: {
+    asked_for_money: 'Asked me for money',
+    child_safety: 'Child safety',
+    harassment: 'Harassment or threats',
+    impersonation: 'Pretending to be someone else',
+    inappropriate_content: 'Inappropriate content',
+    spam: 'Spam',
+    other: 'Something else',
+  },
+  block: {
+    action: 'Block this account',
+    title: 'Block {{name}}?',
+    message:
+      'You will no longer see or message each other. They won’t be notified, and you can unblock them in Settings.',
+    confirm: 'Block',
+    success: 'You blocked {{name}}.',
+  },
+  blockedUsers: {
+    title: 'Blocked users',
+    blockedOn: 'Blocked on {{date}}',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'To block someone, open the menu at the top of their profile or conversation.',
+  },
+  unblock: {
+    action: 'Unblock',
+    title: 'Unblock {{name}}?',
+    message: 'You will see each other again. To exchange messages, you will need to connect again.',
+  },
+};

@@ -1,3 +1,49 @@
 import type { safety as english } from '../en/safety';
 
-export const safety: typeof english = {};
+export const safety: typeof english = {
+  menu: 'Signaler ou bloquer',
+  report: {
+    targets: {
+      user: 'Signaler ce compte',
+      video: 'Signaler cette vidéo',
+      opportunity: 'Signaler cette offre',
+      message: 'Signaler ce message',
+    },
+    reason: 'Quel est le problème\u00a0?',
+    details: 'Ce qui s’est passé',
+    confidentiality: 'Cette personne ne saura pas qui l’a signalée.',
+    emergency: 'Si un enfant est en danger immédiat, appelez d’abord la police.',
+    submit: 'Envoyer le signalement',
+    success: 'Signalement envoyé. Merci.',
+  },
+  reasons: {
+    asked_for_money: 'On m’a demandé de l’argent',
+    child_safety: 'Sécurité d’un enfant',
+    harassment: 'Harcèlement ou menaces',
+    impersonation: 'Usurpation d’identité',
+    inappropriate_content: 'Contenu inapproprié',
+    spam: 'Spam',
+    other: 'Autre motif',
+  },
+  block: {
+    action: 'Bloquer ce compte',
+    title: 'Bloquer {{name}}\u00a0?',
+    message:
+      'Vous ne pourrez plus vous voir ni vous écrire. Ce compte n’en sera pas averti, et vous pourrez le débloquer dans les réglages.',
+    confirm: 'Bloquer',
+    success: 'Vous avez bloqué {{name}}.',
+  },
+  blockedUsers: {
+    title: 'Comptes bloqués',
+    blockedOn: 'Compte bloqué le {{date}}',
+    emptyTitle: 'Vous n’avez bloqué personne',
+    emptyMessage:
+      'Pour bloquer quelqu’un, ouvrez le menu en haut de son profil ou de votre conversation.',
+  },
+  unblock: {
+    action: 'Débloquer',
+    title: 'Débloquer {{name}}\u00a0?',
+    message:
+      'Vous pourrez de nouveau vous voir. Pour vous écrire, il faudra une nouvelle demande de contact.',
+  },
+};

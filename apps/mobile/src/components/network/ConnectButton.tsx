@@ -1,0 +1,76 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRefetchOnScreenFocus } from '@/components/query/queryResult';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useShowError } from '@/hooks/useShowError';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import {
+  useGetConnectionStateQuery,
+  useRequestConnectionMutation,
+} from '@/services/connectionsApi';
+import { isUnavailableError } from '@/services/http/apiError';
+
+import { RequestAnswerButtons } from './RequestAnswerButtons';
+
+interface ConnectButtonProps {
+  userId: string;
+  variant?: 'primary' | 'secondary';
+}
+
+/** The next step with a user: connect, answer or write. Renders nothing for an unreachable user. */
+export function ConnectButton({ userId, variant = 'secondary' }: ConnectButtonProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const showError = useShowError();
+  const query = useGetConnectionStateQuery(userId);
+  const [requestConnection, { isLoading: isRequesting }] = useRequestConnectionMutation();
+  useRefetchOnScreenFocus(query);
+  const { state, connectionId, resendAt } = query.currentData ?? {};
+
+  async function sendRequest(): Promise<void> {
+    const { error } = await requestConnection({ toUserId: userId });
+    if (error) showError(error);
+  }
+
+  if (isUnavailableError(query.error)) return null;
+  if (state === 'not_allowed') return <Notice message={t('network.connect.notAllowed')} />;
+  if (state === 'outgoing') return <Notice icon={Clock} message={t('network.connect.outgoing')} />;
+  if (state === 'declined' && resendAt) {
+    const date = formatDate(resendAt, 'long');
+    return <Notice icon={Clock} message={t('network.connect.declined', { date })} />;
+  }
+  if (state === 'incoming' && connectionId) {
+    return (
+      <View className="gap-2">
+        <Notice icon={UserRoundPlus} message={t('network.connect.incoming')} />
+        <RequestAnswerButtons connectionId={connectionId} />
+      </View>
+    );
+  }
+  if (state === 'connected' && connectionId) {
+    return (
+      <Button
+        variant={variant}
+        icon={MessageSquare}
+        label={t('network.connect.message')}
+        onPress={() => navigation.navigate('MessageThread', { connectionId })}
+      />
+    );
+  }
+  return (
+    <Button
+      variant={variant}
+      icon={UserRoundPlus}
+      label={t('network.connect.action')}
+      busy={isRequesting || query.isFetching}
+      onPress={sendRequest}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { CONNECTION_RESEND_DELAY_DAYS, type ConnectionAnswerInput } from '@lucarne/contracts';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useToast } from '@/components/ui/useToast';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useShowError } from '@/hooks/useShowError';
+import { useAnswerConnectionMutation } from '@/services/connectionsApi';
+
+export function RequestAnswerButtons({ connectionId }: { connectionId: string }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const showError = useShowError();
+  const [answerConnection, { isLoading, originalArgs }] = useAnswerConnectionMutation();
+  const pendingStatus = isLoading ? originalArgs?.status : undefined;
+
+  async function sendAnswer(status: ConnectionAnswerInput['status']): Promise<void> {
+    const { data, error } = await answerConnection({ connectionId, status });
+    if (!data) return showError(error);
+    toast.showSuccess(t(`network.answer.${status}`, { name: data.otherUser.displayName }));
+  }
+
+  async function declineWhenConfirmed(): Promise<void> {
+    const resendAt = dayjs().add(CONNECTION_RESEND_DELAY_DAYS, 'day').toISOString();
+    const isConfirmed = await confirm({
+      title: t('network.answer.declineTitle'),
+      message: t('network.answer.declineMessage', { date: formatDate(resendAt, 'long') }),
+      confirmLabel: t('network.answer.declineConfirm'),
+      destructive: true,
+    });
+    if (isConfirmed) await sendAnswer('declined');
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        className="min-w-[40%] grow"
+        label={t('network.answer.decline')}
+        busy={pendingStatus === 'declined'}
+        disabled={pendingStatus === 'accepted'}
+        onPress={declineWhenConfirmed}
+      />
+      <Button
+        className="min-w-[40%] grow"
+        label={t('network.answer.accept')}
+        busy={pendingStatus === 'accepted'}
+        disabled={pendingStatus === 'declined'}
+        onPress={() => sendAnswer('accepted')}
+      />
+    </View>
+  );
+}
