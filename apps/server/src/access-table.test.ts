@@ -123,11 +123,17 @@ async function createCallerClient(callerType: CallerType): Promise<TestClient> {
   return (await createTestUser(server, { role: callerType })).client;
 }
 
-/** The request has no body and random IDs, so an admitted caller often gets 400 or 404. */
+/** The request has no fields and random IDs, so an admitted caller often gets 400 or 404. */
+function sendEmptyRequest(client: TestClient, route: string) {
+  const [method = '', pattern = ''] = route.split(' ');
+  const path = pattern.replace(/:\w+/g, randomUUID());
+  // An upload validates its range before its token. The body `{}` is 2 bytes long.
+  if (method === 'PUT') return client.withHeaders({ 'content-range': 'bytes 0-1/2' }).put(path, {});
+  return client[method.toLowerCase() as 'get' | 'post' | 'patch' | 'delete'](path);
+}
+
 async function isAdmitted(client: TestClient, route: string): Promise<boolean> {
-  const [method, pattern = ''] = route.split(' ');
-  const sendRequest = client[method?.toLowerCase() as 'get' | 'post' | 'put' | 'patch' | 'delete'];
-  const { status, body } = await sendRequest(pattern.replace(/:\w+/g, randomUUID()));
+  const { status, body } = await sendEmptyRequest(client, route);
   if (status >= 500) throw new Error(`${route} returned status ${status}`);
   return !REFUSAL_CODES.includes(body.code);
 }
