@@ -37,8 +37,8 @@ export function mergeOwnVideos(
 ): OwnVideo[] {
   const localIds = [...uploads.map(({ id }) => id), ...cancelledIds];
   return [
-    ...serverVideos.filter(({ id }) => !localIds.includes(id)),
     ...uploads.map(convertUpload),
+    ...serverVideos.filter(({ id }) => !localIds.includes(id)),
   ];
 }
 

@@ -10,10 +10,10 @@ import type { OwnVideo } from '@/services/ownVideos';
 
 import { PendingVideoStatus } from './PendingVideoStatus';
 import { VideoCaption } from './VideoCaption';
-import { VideoStatusChip } from './VideoStatusChip';
+import { VideoStatusChips } from './VideoStatusChips';
 import { VideoThumbnail } from './VideoThumbnail';
 
-function VideoSummary({ video }: { video: OwnVideo }) {
+function VideoSummary({ video, isFeatured }: { video: OwnVideo; isFeatured: boolean }) {
   const { uploadFiles } = useDevice();
   const thumbnailPath = video.upload?.thumbnailPath;
 
@@ -24,7 +24,9 @@ function VideoSummary({ video }: { video: OwnVideo }) {
         durationSec={video.durationSec}
         className="w-2/5"
       />
-      <VideoCaption video={video} />
+      <VideoCaption video={video}>
+        <VideoStatusChips video={video} isFeatured={isFeatured} />
+      </VideoCaption>
     </View>
   );
 }
@@ -55,10 +57,10 @@ export const OwnVideoCard = memo(function OwnVideoCard({
             className="flex-1 flex-row active:opacity-60"
             onPress={() => onOpen(video.id)}
           >
-            <VideoSummary video={video} />
+            <VideoSummary video={video} isFeatured={isFeatured} />
           </Pressable>
         ) : (
-          <VideoSummary video={video} />
+          <VideoSummary video={video} isFeatured={isFeatured} />
         )}
         <IconButton
           icon={EllipsisVertical}
@@ -67,14 +69,7 @@ export const OwnVideoCard = memo(function OwnVideoCard({
           onPress={() => onOpenMenu(video)}
         />
       </View>
-      {isReady ? (
-        <View className="flex-row flex-wrap gap-2">
-          <VideoStatusChip status="ready" />
-          {isFeatured && <VideoStatusChip status="featured" />}
-        </View>
-      ) : (
-        <PendingVideoStatus video={video} />
-      )}
+      {!isReady && <PendingVideoStatus video={video} />}
     </Card>
   );
 });

@@ -9,7 +9,6 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { UploadProgressBar } from './UploadProgressBar';
 import { useDeleteVideo } from './useDeleteVideo';
-import { VideoStatusChip } from './VideoStatusChip';
 
 function FailureActions({ video }: { video: OwnVideo }) {
   const { t } = useTranslation();
@@ -42,20 +41,14 @@ export function PendingVideoStatus({ video }: { video: OwnVideo }) {
 
   if (video.failureCode !== null) {
     return (
-      <View aria-live="polite" className="gap-2">
-        <VideoStatusChip status="failed" />
+      <>
         <Text>{t(`videos.failures.${video.failureCode}`)}</Text>
         <FailureActions video={video} />
-      </View>
+      </>
     );
   }
   if (video.upload) return <UploadProgressBar upload={video.upload} />;
 
-  const status = video.status === 'processing' ? 'processing' : 'incomplete';
-  return (
-    <View aria-live="polite" className="gap-2">
-      <VideoStatusChip status={status} />
-      <Text color="foreground-secondary">{t(`videos.status.${status}Hint`)}</Text>
-    </View>
-  );
+  const hintKey = video.status === 'processing' ? 'processingHint' : 'incompleteHint';
+  return <Text color="foreground-secondary">{t(`videos.status.${hintKey}`)}</Text>;
 }

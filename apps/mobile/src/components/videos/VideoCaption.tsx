@@ -1,5 +1,6 @@
 import type { VideoDetailsInput } from '@lucarne/contracts';
 import compact from 'lodash/compact';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 
 /** The title of a video, over its shirt number and match date. It fills the rest of a row. */
-export function VideoCaption({ video }: { video: VideoDetailsInput }) {
+export function VideoCaption({ video, children }: PropsWithChildren<{ video: VideoDetailsInput }>) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const facts = compact([
@@ -25,6 +26,7 @@ export function VideoCaption({ video }: { video: VideoDetailsInput }) {
           {facts.join(' · ')}
         </Text>
       )}
+      {children}
     </View>
   );
 }

@@ -77,15 +77,17 @@ export function VideoPage({ video, isVisible }: { video: Video; isVisible: boole
       </View>
       <View className="gap-3 p-4">
         <VideoDescription video={video} />
-        <SegmentedControl
-          label={t('videos.gallery.quality')}
-          options={video.renditions.map(({ resolution, sizeBytes }) => ({
-            value: resolution,
-            label: `${resolution} · ${formatMegabytes(sizeBytes)}`,
-          }))}
-          value={rendition.resolution}
-          onChange={setSelectedResolution}
-        />
+        {video.renditions.length > 1 && (
+          <SegmentedControl
+            label={t('videos.gallery.quality')}
+            options={video.renditions.map(({ resolution, sizeBytes }) => ({
+              value: resolution,
+              label: `${resolution} · ${formatMegabytes(sizeBytes)}`,
+            }))}
+            value={rendition.resolution}
+            onChange={setSelectedResolution}
+          />
+        )}
       </View>
     </ScrollView>
   );

@@ -21,8 +21,9 @@ export function VideoThumbnail({ uri, durationSec, className, children }: VideoT
     <View
       className={`aspect-video items-center justify-center overflow-hidden bg-primary-tint ${className}`}
     >
-      {uri === null ? <Icon icon={Film} color="primary" /> : <CachedImage uri={uri} />}
-      {children}
+      <Icon icon={Film} color="primary" />
+      {uri !== null && <CachedImage uri={uri} />}
+      <View className="absolute">{children}</View>
       {durationSec !== null && (
         <View className="absolute bottom-0 right-0 bg-black px-1.5 py-0.5">
           <Text variant="label" className="text-white" maxFontSizeMultiplier={1.3}>
