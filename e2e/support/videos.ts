@@ -1,0 +1,25 @@
+import { writeFile } from 'node:fs/promises';
+
+import { type Page, test } from '@playwright/test';
+
+import { pressButton } from './actions';
+
+/** Picks `file` from the Video Manager, in English. */
+export async function pickVideo(page: Page, file: Buffer): Promise<void> {
+  // Playwright takes many seconds to pass a buffer of several megabytes to the page.
+  const filePath = test.info().outputPath('clip.mp4');
+  await writeFile(filePath, file);
+
+  await pressButton(page, 'Add a highlight');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose from gallery'),
+  ]);
+  await fileChooser.setFiles(filePath);
+}
+
+/** Submits the details of a picked video, in English. */
+export async function submitVideo(page: Page, title: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await pressButton(page, /^Upload .*MB/);
+}
