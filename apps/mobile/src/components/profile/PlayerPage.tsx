@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import type { QueryResult } from '@/components/query/queryResult';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SaveToShortlistButton } from '@/components/shortlists/SaveToShortlistButton';
-import { SaveToShortlistButton } from '@/components/shortlists/SaveToShortlistButton';
 import { Button } from '@/components/ui/Button';
 import { AccountContext } from '@/context/AccountContext';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
@@ -23,7 +22,6 @@ function RecruiterActions({ player }: { player: PlayerDetail }) {
 
   return (
     <View className="-mt-3 gap-2">
-      <SaveToShortlistButton profileId={player.id} />
       <SaveToShortlistButton profileId={player.id} />
       <Button
         variant="secondary"
