@@ -6,6 +6,7 @@ export * from './rules/application-status';
 export * from './rules/deep-links';
 export * from './rules/eligibility';
 export * from './rules/initials';
+export * from './rules/opportunity-criteria';
 export * from './rules/profile-status';
 export * from './rules/video-limits';
 export * from './schemas/account';

@@ -10,4 +10,5 @@ export {
   searchCountries,
 } from './countries';
 export { calculateDistanceKm, EARTH_RADIUS_KM, type Coordinates } from './distance';
+export { findNearestCity, selectSpacedCities } from './nearby-cities';
 export { normalizeSearchText } from './search-text';

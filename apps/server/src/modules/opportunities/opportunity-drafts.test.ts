@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Opportunity } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
@@ -20,6 +22,23 @@ describe('POST /opportunities', () => {
 
     expect(response.status).toBe(201);
     expect(response.body).toMatchObject({ status: 'draft', geo: null, isDeadlinePassed: false });
+  });
+
+  it('updates the draft when the request repeats its id', async () => {
+    const id = randomUUID();
+    await club.client.post('/opportunities', { id, title: 'U17', type: 'trial' });
+
+    const response = await club.client.post('/opportunities', { id, title: 'U19', type: 'trial' });
+
+    expect(response.body).toMatchObject({ id, title: 'U19' });
+  });
+
+  it('returns 404 for the id of another club’s opportunity', async () => {
+    const { id } = await createTestOpportunity(await createTestClub(server));
+
+    const response = await club.client.post('/opportunities', { id, title: 'U19', type: 'trial' });
+
+    expect(response.status).toBe(404);
   });
 
   it('uses the coordinates of the city when there is no map pin', async () => {
