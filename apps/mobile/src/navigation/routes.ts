@@ -1,4 +1,4 @@
-import type { ApplicationStatus, PlayerDetail } from '@lucarne/contracts';
+import type { ApplicationStatus, OpportunityStatus, PlayerDetail } from '@lucarne/contracts';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -10,7 +10,8 @@ export type TabParamList = {
   Shortlists: undefined;
   Network: undefined;
   Club: undefined;
-  ClubOpportunities: undefined;
+  /** `status` is the selected top tab. */
+  ClubOpportunities: { status: OpportunityStatus } | undefined;
   Applicants: undefined;
   Settings: undefined;
 };

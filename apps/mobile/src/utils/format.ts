@@ -14,6 +14,8 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 // In French, `Do` is "1er" on the first day of a month and the plain number on the others.
 const DATE_PATTERNS = {
+  day: { en: 'D', fr: 'D' },
+  month: { en: 'MMM', fr: 'MMM' },
   short: { en: 'D MMM', fr: 'Do MMM' },
   medium: { en: 'D MMM YYYY', fr: 'Do MMM YYYY' },
   long: { en: 'D MMMM YYYY', fr: 'Do MMMM YYYY' },

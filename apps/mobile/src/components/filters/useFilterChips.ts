@@ -17,7 +17,7 @@ function createChip(label: string | false | undefined, ...names: FilterName[]): 
   return label ? { label, names } : null;
 }
 
-function formatRange(t: TFunction, range: 'age' | 'height', min?: number, max?: number) {
+export function formatRange(t: TFunction, range: 'age' | 'height', min?: number, max?: number) {
   if (min === undefined) return max !== undefined && t(`filters.${range}.atMost`, { max });
   if (max === undefined) return t(`filters.${range}.atLeast`, { min });
   if (min === max) return t(`filters.${range}.exactly`, { min });

@@ -25,6 +25,7 @@ interface LocationFieldProps {
   hint?: string;
   error?: string;
   onChange: (cityId: number | null) => void;
+  onCountryChange?: (country: string | null) => void;
   /** Receives the city that the user selects, or null when a change of country clears it. */
   onCityChange?: (city: SelectedCity | null) => void;
 }
@@ -35,6 +36,7 @@ function LocationField({
   hint,
   error,
   onChange,
+  onCountryChange,
   onCityChange,
 }: LocationFieldProps) {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ function LocationField({
   function changeLocation(nextCountry: string | null, nextCity: SelectedCity | null) {
     setSelectedCountry(nextCountry);
     onChange(nextCity?.id ?? null);
+    if (nextCountry !== country) onCountryChange?.(nextCountry);
     onCityChange?.(nextCity);
   }
 

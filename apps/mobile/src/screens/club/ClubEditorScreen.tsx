@@ -1,6 +1,15 @@
-import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+
+import { ClubEditor } from '@/components/club/ClubEditor';
+import { QueryScreen } from '@/components/query/QueryScreen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetOwnClubQuery } from '@/services/clubApi';
 
 export function ClubEditorScreen() {
-  return <Screen header={<ScreenHeader title="ClubEditor" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useGetOwnClubQuery();
+  const header = <ScreenHeader title={t('club.editor.title')} />;
+
+  if (query.currentData === undefined) return <QueryScreen header={header} query={query} />;
+  return <ClubEditor header={header} club={query.currentData} />;
 }

@@ -1,6 +1,49 @@
-import { Screen } from '@/components/ui/Screen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+
+import { ClubHeader } from '@/components/club/ClubHeader';
+import { IncompleteClubNotice } from '@/components/club/IncompleteClubNotice';
+import { OpenOpportunities } from '@/components/club/OpenOpportunities';
+import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import { Button } from '@/components/ui/Button';
+import { EmptySlot } from '@/components/ui/EmptySlot';
+import { TextSection } from '@/components/ui/TextSection';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGetOwnClubQuery } from '@/services/clubApi';
 
 export function ClubScreen() {
-  return <Screen header={<ScreenHeader title="Club" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const createAction = useCreateOpportunityAction();
+  const query = useGetOwnClubQuery();
+
+  return (
+    <QueryScreen header={<ScreenHeader title={t('navigation.tabs.Club')} />} query={query}>
+      {(club) => (
+        <>
+          <ClubHeader club={club} />
+          {club.kind === null ? (
+            <IncompleteClubNotice />
+          ) : (
+            <Button
+              variant="secondary"
+              icon={Pencil}
+              label={t('club.edit')}
+              className="-mt-2"
+              onPress={() => navigation.navigate('ClubEditor')}
+            />
+          )}
+          <TextSection title={t('club.about')} text={club.description} />
+          <OpenOpportunities
+            clubId={club.id}
+            emptyState={
+              <EmptySlot {...createAction} description={t('club.opportunities.ownerHint')} />
+            }
+          />
+        </>
+      )}
+    </QueryScreen>
+  );
 }

@@ -1,6 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { FilterBar } from '@/components/filters/FilterBar';
+import { useSavedSearch } from '@/components/filters/useSavedSearch';
+import { NoOpportunitiesState } from '@/components/opportunities/list/NoOpportunitiesState';
+import { OpportunityFilterFields } from '@/components/opportunities/list/OpportunityFilterFields';
+import { OpportunityList } from '@/components/opportunities/list/OpportunityList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useListOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
 
 export function OpportunitiesScreen() {
-  return <Screen header={<ScreenHeader title="Opportunities" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { filters, updateFilters, origin, params, isLocating } = useSavedSearch('opportunities');
+  const query = useListOpportunitiesInfiniteQuery(params, { skip: isLocating });
+
+  return (
+    <Screen header={<ScreenHeader title={t('navigation.tabs.Opportunities')} />}>
+      <FilterBar filters={filters} origin={origin} onChange={updateFilters}>
+        <OpportunityFilterFields origin={origin} />
+      </FilterBar>
+      <OpportunityList
+        // A new search starts at the top of the list.
+        key={JSON.stringify(params)}
+        query={query}
+        emptyState={<NoOpportunitiesState filters={filters} onChange={updateFilters} />}
+      />
+    </Screen>
+  );
 }

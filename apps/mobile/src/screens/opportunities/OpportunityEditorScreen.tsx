@@ -1,6 +1,27 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
 
-export function OpportunityEditorScreen() {
-  return <Screen header={<ScreenHeader title="OpportunityEditor" />}>{null}</Screen>;
+import { OpportunityEditor } from '@/components/opportunities/editor/OpportunityEditor';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetOwnClubQuery } from '@/services/clubApi';
+import { useGetOpportunityQuery } from '@/services/opportunitiesApi';
+
+export function OpportunityEditorScreen({ route }: StackScreenProps<'OpportunityEditor'>) {
+  const { t } = useTranslation();
+  const opportunityId = route.params?.opportunityId;
+  const clubQuery = useGetOwnClubQuery();
+  const opportunityQuery = useGetOpportunityQuery(opportunityId ?? skipToken);
+  const club = clubQuery.currentData;
+  const opportunity = opportunityQuery.currentData;
+  const title = t(opportunityId ? 'opportunities.editor.editTitle' : 'opportunities.create');
+
+  if (club === undefined) {
+    return <QueryScreen header={<ScreenHeader title={title} />} query={clubQuery} />;
+  }
+  if (opportunityId !== undefined && opportunity === undefined) {
+    return <QueryScreen header={<ScreenHeader title={title} />} query={opportunityQuery} />;
+  }
+  return <OpportunityEditor title={title} club={club} opportunity={opportunity} />;
 }

@@ -1,0 +1,37 @@
+import type { OpportunitySummary } from '@lucarne/contracts';
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+
+interface CardHeadingProps {
+  opportunity: OpportunitySummary;
+  leading: ReactNode;
+  subtitle?: string | null;
+}
+
+export function CardHeading({ opportunity, leading, subtitle }: CardHeadingProps) {
+  const { t } = useTranslation();
+  const { type, startTime, title } = opportunity;
+
+  return (
+    <View className="flex-row gap-3">
+      {leading}
+      <View className="flex-1">
+        <Text variant="label" color="primary" className="font-semibold uppercase">
+          {compact([t(`football.opportunityTypes.${type}`), startTime]).join(' · ')}
+        </Text>
+        <Text variant="heading" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text color="foreground-secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}

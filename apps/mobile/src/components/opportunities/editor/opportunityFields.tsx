@@ -1,0 +1,156 @@
+import {
+  GENDER_CATEGORIES,
+  LEVELS,
+  MAX_OPPORTUNITY_TEXT_LENGTH,
+  OPPORTUNITY_TYPES,
+} from '@lucarne/contracts';
+import dayjs from 'dayjs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormChipGroup } from '@/components/form/FormChipGroup';
+import { FormDateField } from '@/components/form/FormDateField';
+import { FormField } from '@/components/form/FormField';
+import { FormNumberField } from '@/components/form/FormNumberField';
+import { FormTextField } from '@/components/form/FormTextField';
+import { FormTimeField } from '@/components/form/FormTimeField';
+import { PositionPicker } from '@/components/profile/PositionPicker';
+
+import { FieldGroup } from './FieldGroup';
+import type { OpportunityForm } from './opportunityForm';
+
+type FieldsProps = Pick<OpportunityForm, 'control'>;
+
+export function SummaryFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FormChipGroup
+        control={control}
+        name="type"
+        label={t('opportunities.fields.type')}
+        options={OPPORTUNITY_TYPES.map((value) => ({
+          value,
+          label: t(`football.opportunityTypes.${value}`),
+        }))}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('opportunities.fields.title')}
+        placeholder={t('opportunities.editor.titlePlaceholder')}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t('opportunities.fields.description')}
+        hint={t('opportunities.editor.descriptionHint')}
+        characterLimit={MAX_OPPORTUNITY_TEXT_LENGTH}
+      />
+    </>
+  );
+}
+
+export function ScheduleFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+  const eventDate = useWatch({ control, name: 'eventDate' });
+  const currentDate = dayjs().format('YYYY-MM-DD');
+
+  return (
+    <FieldGroup icon={CalendarDays} title={t('opportunities.editor.schedule')}>
+      <FormDateField
+        control={control}
+        name="eventDate"
+        label={t('opportunities.fields.eventDate')}
+        minimumDate={currentDate}
+      />
+      <FormTimeField
+        optional
+        control={control}
+        name="startTime"
+        label={t('opportunities.fields.startTime')}
+        hint={t('opportunities.editor.startTimeHint')}
+        initialValue="09:00"
+      />
+      <FormDateField
+        control={control}
+        name="deadline"
+        label={t('opportunities.fields.deadline')}
+        hint={t('opportunities.editor.deadlineHint')}
+        initialValue={eventDate ?? undefined}
+        minimumDate={currentDate}
+      />
+    </FieldGroup>
+  );
+}
+
+export function CriteriaFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <FieldGroup icon={UsersRound} title={t('opportunities.editor.players')}>
+      <FormChipGroup
+        multiple
+        control={control}
+        name="levels"
+        label={t('opportunities.criteria.levels')}
+        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
+      />
+      <FormChipGroup
+        control={control}
+        name="genderCategory"
+        label={t('opportunities.criteria.genderCategory')}
+        options={GENDER_CATEGORIES.map((value) => ({
+          value,
+          label: t(`football.genderCategories.${value}`),
+        }))}
+      />
+      <FormField control={control} name="positions">
+        {(field) => (
+          <PositionPicker
+            optional
+            label={t('opportunities.criteria.positions')}
+            hint={t('opportunities.editor.positionsHint')}
+            {...field}
+          />
+        )}
+      </FormField>
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="minAge"
+          label={t('filters.age.min')}
+          placeholder={t('opportunities.editor.noLimit')}
+          className="flex-1"
+        />
+        <FormNumberField
+          control={control}
+          name="maxAge"
+          label={t('filters.age.max')}
+          placeholder={t('opportunities.editor.noLimit')}
+          className="flex-1"
+        />
+      </View>
+      <FormNumberField
+        control={control}
+        name="places"
+        label={t('opportunities.fields.places')}
+        placeholder={t('opportunities.editor.noLimit')}
+      />
+      <FormTextField
+        optional
+        multiline
+        control={control}
+        name="requirements"
+        label={t('opportunities.fields.requirements')}
+        hint={t('opportunities.editor.requirementsHint')}
+        characterLimit={MAX_OPPORTUNITY_TEXT_LENGTH}
+      />
+    </FieldGroup>
+  );
+}

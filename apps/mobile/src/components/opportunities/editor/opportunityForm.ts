@@ -1,0 +1,63 @@
+import {
+  type Club,
+  createErrorMap,
+  createPublicationSchema,
+  getUtcDate,
+  type Language,
+  type Opportunity,
+  type OpportunityInput,
+  type opportunityInputSchema,
+} from '@lucarne/contracts';
+import dayjs from 'dayjs';
+import pick from 'lodash/pick';
+import type { UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+type OpportunityFormValues = z.input<typeof opportunityInputSchema>;
+export type OpportunityForm = UseFormReturn<OpportunityFormValues, unknown, OpportunityInput>;
+
+const MAX_HOURS_BEHIND_UTC = 12;
+
+const EMPTY_VALUES: OpportunityInput = {
+  title: '',
+  type: 'trial',
+  description: null,
+  requirements: null,
+  positions: [],
+  levels: [],
+  genderCategory: null,
+  minAge: null,
+  maxAge: null,
+  eventDate: null,
+  startTime: null,
+  deadline: null,
+  cityId: null,
+  geo: null,
+  venueAddress: null,
+  places: null,
+};
+
+/** A new opportunity starts in the club's city. */
+export function createFormValues(club: Club, opportunity?: Opportunity): OpportunityFormValues {
+  if (opportunity === undefined) return { ...EMPTY_VALUES, cityId: club.cityId };
+  return {
+    ...EMPTY_VALUES,
+    ...pick(opportunity, Object.keys(EMPTY_VALUES)),
+    geo: opportunity.hasMapPin ? opportunity.geo : null,
+  };
+}
+
+/**
+ * Returns a message for each field that prevents publication. A date is refused here once it has
+ * ended in every time zone; the server then checks it in the venue's.
+ */
+export function findPublicationErrors(
+  values: OpportunityFormValues,
+  language: Language,
+  publishedDeadline?: string | null,
+): Record<string, string> {
+  const earliestVenueDate = getUtcDate(dayjs().subtract(MAX_HOURS_BEHIND_UTC, 'hour').toDate());
+  const schema = createPublicationSchema(earliestVenueDate, publishedDeadline);
+  const issues = schema.safeParse(values, { error: createErrorMap(language) }).error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
+}

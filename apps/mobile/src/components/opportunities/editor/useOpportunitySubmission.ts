@@ -1,0 +1,121 @@
+import type { Opportunity, OpportunityInput, OpportunityStatus } from '@lucarne/contracts';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { applyFieldErrors } from '@/components/form/applyFieldErrors';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useToast } from '@/components/ui/useToast';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useShowError } from '@/hooks/useShowError';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import {
+  useCreateOpportunityMutation,
+  useDeleteDraftMutation,
+  usePublishOpportunityMutation,
+  useUpdateOpportunityMutation,
+} from '@/services/opportunitiesApi';
+
+import { findPublicationErrors, type OpportunityForm } from './opportunityForm';
+
+type EditorAction = 'saveDraft' | 'publish' | 'saveChanges' | 'deleteDraft';
+
+/** The tab of the club's list that shows the result. Without one, the editor goes back. */
+const RESULT_TABS: Partial<Record<EditorAction, OpportunityStatus>> = {
+  saveDraft: 'draft',
+  publish: 'open',
+};
+
+/** Closes the editor after a successful request, and keeps the input after a failed one. */
+function useEditorAction(form: OpportunityForm) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const showError = useShowError();
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const [pendingAction, setPendingAction] = useState<EditorAction | null>(null);
+
+  function closeEditor(status: OpportunityStatus | undefined) {
+    // The user can have left during a slow request.
+    if (!navigation.isFocused()) return;
+    disableDiscardGuard();
+    if (status) navigation.popTo('Home', { screen: 'ClubOpportunities', params: { status } });
+    else navigation.goBack();
+  }
+
+  async function runAction(action: EditorAction, sendRequests: () => Promise<unknown>) {
+    setPendingAction(action);
+    try {
+      await sendRequests();
+      toast.showSuccess(t(`opportunities.${action}.success`));
+      closeEditor(RESULT_TABS[action]);
+    } catch (error) {
+      showError(error, form);
+      setPendingAction(null);
+    }
+  }
+
+  return { pendingAction, runAction };
+}
+
+export type OpportunitySubmission = ReturnType<typeof useOpportunitySubmission>;
+
+export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Opportunity) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const confirm = useConfirm();
+  const { pendingAction, runAction } = useEditorAction(form);
+  const [createOpportunity] = useCreateOpportunityMutation();
+  const [updateOpportunity] = useUpdateOpportunityMutation();
+  const [publishOpportunity] = usePublishOpportunityMutation();
+  const [deleteDraft] = useDeleteDraftMutation();
+  // Every attempt sends the same ID, so a retry creates no second draft.
+  const [id] = useState(() => opportunity?.id ?? randomUUID());
+
+  function saveInput(input: OpportunityInput) {
+    const sendInput = opportunity ? updateOpportunity : createOpportunity;
+    return sendInput({ id, ...input }).unwrap();
+  }
+
+  function validatePublication(): boolean {
+    const publishedDeadline = opportunity?.status === 'open' ? opportunity.deadline : null;
+    const errors = findPublicationErrors(form.getValues(), language, publishedDeadline);
+    return !applyFieldErrors(form, errors);
+  }
+
+  function confirmAction(action: 'publish' | 'deleteDraft') {
+    return confirm({
+      title: t(`opportunities.${action}.title`),
+      message: t(`opportunities.${action}.message`),
+      confirmLabel: t(`opportunities.${action}.confirm`),
+      destructive: action === 'deleteDraft',
+    });
+  }
+
+  async function publishInput(input: OpportunityInput) {
+    if (!validatePublication() || !(await confirmAction('publish'))) return;
+    await runAction('publish', async () => {
+      await saveInput(input);
+      await publishOpportunity(id).unwrap();
+    });
+  }
+
+  async function saveChanges(input: OpportunityInput) {
+    if (validatePublication()) await runAction('saveChanges', () => saveInput(input));
+  }
+
+  async function requestDeletion() {
+    if (await confirmAction('deleteDraft'))
+      await runAction('deleteDraft', () => deleteDraft(id).unwrap());
+  }
+
+  // The second argument adds the publication errors to those of the draft schema.
+  return {
+    pendingAction,
+    submitDraft: form.handleSubmit((input) => runAction('saveDraft', () => saveInput(input))),
+    submitPublication: form.handleSubmit(publishInput, validatePublication),
+    submitChanges: form.handleSubmit(saveChanges, validatePublication),
+    requestDeletion,
+  };
+}

@@ -1,0 +1,23 @@
+import type { ClubOpportunity } from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { FigureRow } from '@/components/profile/FigureRow';
+import { useFormatters } from '@/hooks/useFormatters';
+
+export function ApplicantFigures({ opportunity }: { opportunity: ClubOpportunity }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { totalCount, statusCounts, filledPlaceCount } = opportunity.applicantCounts;
+  const unansweredCount = statusCounts.submitted + statusCounts.in_review;
+  const placeCounts = [filledPlaceCount, opportunity.places].filter((count) => count !== null);
+
+  return (
+    <FigureRow
+      figures={[
+        { label: t('opportunities.owner.applicants'), value: formatNumber(totalCount) },
+        { label: t('opportunities.owner.unanswered'), value: formatNumber(unansweredCount) },
+        { label: t('opportunities.owner.filledPlaces'), value: placeCounts.join(' / ') },
+      ]}
+    />
+  );
+}
