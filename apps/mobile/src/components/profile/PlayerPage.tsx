@@ -4,13 +4,16 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConnectButton } from '@/components/network/ConnectButton';
 import type { QueryResult } from '@/components/query/queryResult';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { SaveToShortlistButton } from '@/components/shortlists/SaveToShortlistButton';
 import { Button } from '@/components/ui/Button';
 import { AccountContext } from '@/context/AccountContext';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { isUnavailableError } from '@/services/http/apiError';
 
 import { PlayerProfileView } from './PlayerProfileView';
 import { ProfileSkeleton } from './ProfileSkeleton';
@@ -23,6 +26,7 @@ function RecruiterActions({ player }: { player: PlayerDetail }) {
   return (
     <View className="-mt-3 gap-2">
       <SaveToShortlistButton profileId={player.id} />
+      <ConnectButton userId={player.userId} />
       <Button
         variant="secondary"
         icon={FileDown}
@@ -38,10 +42,14 @@ export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
   const { t } = useTranslation();
   const account = use(AccountContext);
   const isRecruiter = account !== null && account.role !== 'player';
+  const shownPlayer = isUnavailableError(query.error) ? undefined : query.currentData;
+  const safetyMenu = shownPlayer && (
+    <SafetyMenu userId={shownPlayer.userId} displayName={shownPlayer.displayName} />
+  );
 
   return (
     <QueryScreen
-      header={<ScreenHeader title={t('profile.playerTitle')} />}
+      header={<ScreenHeader title={t('profile.playerTitle')} actions={safetyMenu} />}
       query={query}
       skeleton={<ProfileSkeleton />}
       unavailableState={<UnavailableProfileState error={query.error} />}
