@@ -4,6 +4,7 @@ import { runEntryPoint } from '@lucarne/server/startup';
 import concurrently from 'concurrently';
 
 import { prepareDatabase } from './database';
+import { loadDemoData } from './demo/load';
 import {
   createExpoEnvironment,
   createServerEnvironment,
@@ -34,6 +35,7 @@ await runEntryPoint(async () => {
   const networkAddress = getNetworkAddress();
   const apiUrl = `http://${networkAddress}:${ports.api}`;
   const serverEnvironment = await createServerEnvironment(apiUrl, ports);
+  await loadDemoData(serverEnvironment);
 
   const { result } = concurrently(
     [
@@ -65,6 +67,7 @@ Lucarne is running. Ctrl-C stops it.
   Browser preview    http://localhost:${ports.preview}
   Metro, for phones  http://${networkAddress}:${ports.metro}
   API                ${apiUrl}
+  Test logins        dev/README.md
 `);
   }
   void printAddresses();

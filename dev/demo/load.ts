@@ -1,0 +1,115 @@
+import { createApp } from '@lucarne/server/app';
+import type { AppContext } from '@lucarne/server/context';
+import { hashPassword } from '@lucarne/server/modules/auth/passwords';
+import { submitTestApplication, updateTestApplication } from '@lucarne/server/testing/applications';
+import {
+  connectTestUsers,
+  requestTestConnection,
+  sendTestMessage,
+} from '@lucarne/server/testing/connections';
+import { addTestShortlistItem, createTestShortlist } from '@lucarne/server/testing/shortlists';
+import { requireSuccess } from '@lucarne/server/testing/test-client';
+import { createTestUser, type TestUser } from '@lucarne/server/testing/users';
+
+import { createDevelopmentContext } from '../server/context';
+import { CITIES } from './cities';
+import { createDemoClip } from './clip';
+import { LOGIN_CLUB, OPEN_TRIAL, OTHER_CLUBS } from './clubs';
+import { LOGIN_PLAYER, OTHER_PLAYERS } from './players';
+import { createDemoClub, createDemoPlayer, publishDemoOpportunity } from './records';
+
+const LOGIN_PASSWORD = 'top-corner-demo';
+
+const SCOUT = {
+  account: { role: 'scout', displayName: 'Claire Vasseur', cityId: CITIES.paris },
+  profile: {
+    organisation: 'Horizon Scouting',
+    regions: ['FR', 'SN', 'ML'],
+    bio: 'I follow under-19 defenders in France and West Africa.',
+  },
+} as const;
+
+const AGENT = {
+  account: { role: 'agent', displayName: 'Daniel Owusu', cityId: CITIES.london },
+  profile: {
+    organisation: 'Touchline Partners',
+    regions: ['GB', 'GH', 'NG'],
+    bio: 'I represent players who are signing a first professional contract.',
+  },
+} as const;
+
+async function createProfessional(
+  context: AppContext,
+  { account, profile }: typeof SCOUT | typeof AGENT,
+): Promise<TestUser> {
+  const user = await createTestUser(context, account);
+  await requireSuccess(user.client.put('/profile', profile));
+  return user;
+}
+
+/** Gives the user the test login of its role, as listed in dev/README.md. */
+async function assignLogin(context: AppContext, user: TestUser): Promise<void> {
+  await context.database
+    .updateTable('identities')
+    .set({
+      email: `${user.account.role}@lucarne.example`,
+      passwordHash: await hashPassword(LOGIN_PASSWORD),
+    })
+    .where('id', '=', user.identityId)
+    .execute();
+}
+
+async function createDemoRecords(context: AppContext): Promise<void> {
+  const clip = await createDemoClip(context.config);
+  const player = await createDemoPlayer(context, LOGIN_PLAYER, clip);
+  const club = await createDemoClub(context, LOGIN_CLUB);
+  const scout = await createProfessional(context, SCOUT);
+  const agent = await createProfessional(context, AGENT);
+  for (const user of [player, club, scout, agent]) await assignLogin(context, user);
+
+  for (const otherClub of OTHER_CLUBS) await createDemoClub(context, otherClub);
+
+  const trial = await publishDemoOpportunity(club, OPEN_TRIAL);
+  const shortlist = await createTestShortlist(scout, 'Centre-backs');
+  for (const fields of OTHER_PLAYERS) {
+    const otherPlayer = await createDemoPlayer(context, fields, clip);
+    if (fields.genderCategory === 'men') await submitTestApplication(otherPlayer, trial.id);
+    if (fields.positions.includes('CB'))
+      await addTestShortlistItem(scout, shortlist.id, otherPlayer);
+  }
+
+  const application = await submitTestApplication(
+    player,
+    trial.id,
+    'I live near the ground and can train every evening.',
+  );
+  await updateTestApplication(club, application.id, {
+    status: 'shortlisted',
+    note: 'We liked your movement in the box.',
+  });
+
+  const connection = await connectTestUsers(scout, player);
+  await sendTestMessage(scout, connection.id, 'Hello Ibrahima. When is your next match?');
+  await sendTestMessage(player, connection.id, 'Saturday at 3 pm, at home. I wear number 9.');
+  await requestTestConnection(agent, scout);
+}
+
+/** Loads the demo data through a temporary instance of the API, unless the database has users. */
+export async function loadDemoData(environment: NodeJS.ProcessEnv): Promise<void> {
+  const context = createDevelopmentContext(environment);
+  context.logger.level = 'warn';
+
+  const existingUser = await context.database
+    .selectFrom('users')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  if (existingUser === undefined) {
+    const app = await createApp(context);
+    context.config.publicUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+    await createDemoRecords(context);
+    await app.close();
+    console.log('Loaded the demo data.');
+  }
+  await context.database.destroy();
+}
