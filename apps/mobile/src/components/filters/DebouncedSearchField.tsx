@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { SearchField } from '@/components/ui/SearchField';
 
-export const SEARCH_DEBOUNCE_MS = 350;
+const SEARCH_DEBOUNCE_MS = 350;
 
 interface DebouncedSearchFieldProps {
   label: string;

@@ -40,7 +40,7 @@ export function FilterModal({ visible, filters, onApply, onClose, children }: Fi
     <View className="flex-row gap-2">
       <Button
         variant="secondary"
-        label={t('common.actions.clear')}
+        label={t('filters.reset')}
         onPress={() => form.reset(EMPTY_FORM_VALUES, { keepDefaultValues: true })}
       />
       <Button

@@ -6,23 +6,22 @@ import { FormSwitch } from '@/components/form/FormSwitch';
 
 import { AgeGroupFilter } from './AgeGroupFilter';
 import { CityFilter } from './CityFilter';
-import { useFilterForm } from './filterForm';
+import { type FilterFormValues, useFilterForm } from './filterForm';
 import { MoreFilters } from './MoreFilters';
 import { ChipsFilter, CountriesFilter, LevelFilter, PositionFilter } from './optionFilters';
 import { RadiusFilter } from './RadiusFilter';
 import { RangeFilter } from './RangeFilter';
 import type { SearchOrigin } from './useSearchOrigin';
 
-const SECONDARY_FILTER_NAMES = [
-  'city',
-  'radiusKm',
-  'nationality',
-  'minHeightCm',
-  'maxHeightCm',
-  'genderCategory',
-  'available',
-  'hasVideo',
-] as const;
+const SECONDARY_FIELD_GROUPS: (keyof FilterFormValues)[][] = [
+  ['city'],
+  ['radiusKm'],
+  ['nationality'],
+  ['minHeightCm', 'maxHeightCm'],
+  ['genderCategory'],
+  ['available'],
+  ['hasVideo'],
+];
 
 /** The children of a `FilterBar` over players. Without `origin` there is no radius filter. */
 export function PlayerFilterFields({ origin }: { origin?: SearchOrigin }) {
@@ -40,7 +39,7 @@ export function PlayerFilterFields({ origin }: { origin?: SearchOrigin }) {
       />
       <CountriesFilter name="country" label={t('filters.residence')} />
       <LevelFilter />
-      <MoreFilters names={SECONDARY_FILTER_NAMES}>
+      <MoreFilters fieldGroups={SECONDARY_FIELD_GROUPS}>
         <CityFilter />
         {origin && <RadiusFilter origin={origin} />}
         <CountriesFilter name="nationality" label={t('filters.nationality')} />

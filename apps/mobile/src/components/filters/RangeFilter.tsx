@@ -12,7 +12,7 @@ const BOUND_NAMES = {
 
 export function RangeFilter({ range }: { range: keyof typeof BOUND_NAMES }) {
   const { t } = useTranslation();
-  const { control, trigger } = useFilterForm();
+  const { control } = useFilterForm();
   const names = BOUND_NAMES[range];
 
   return (
@@ -26,7 +26,7 @@ export function RangeFilter({ range }: { range: keyof typeof BOUND_NAMES }) {
           unit={t(`filters.${range}.unit`)}
           className="flex-1"
           // The order error is attached to the maximum, but either bound can cause or correct it.
-          onEndEditing={() => trigger([names.min, names.max])}
+          dependentName={bound === 'min' ? names.max : undefined}
         />
       ))}
     </View>

@@ -1,18 +1,27 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
 import type { ControlledProps } from './FormField';
 
+export type FormTextFieldProps<Values extends FieldValues> = ControlledProps<
+  Values,
+  TextFieldProps
+> & {
+  /** Another field to validate again whenever this one is validated. */
+  dependentName?: FieldPath<Values>;
+};
+
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
+  dependentName,
   ...props
-}: ControlledProps<Values, TextFieldProps>) {
+}: FormTextFieldProps<Values>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <TextField
       {...props}

@@ -26,10 +26,11 @@ export function NoPlayersState({ filters, onChange, onRefresh }: NoPlayersStateP
   }
 
   const widerRadiusKm = findWiderRadiusKm(filters);
+  const messageKey = filters.displayName === undefined ? 'message' : 'nameMessage';
   const clearAction = { label: t('search.noMatch.clear'), onPress: () => onChange(() => ({})) };
   const nextStep =
     widerRadiusKm === undefined
-      ? { message: t('search.noMatch.message'), action: clearAction }
+      ? { message: t(`search.noMatch.${messageKey}`), action: clearAction }
       : {
           message: t('search.noMatch.radiusMessage', { radiusKm: filters.radiusKm }),
           action: {

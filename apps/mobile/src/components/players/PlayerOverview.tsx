@@ -53,7 +53,7 @@ export function PlayerOverview({ player }: { player: ListedPlayer }) {
       <Avatar variant="portrait" size={68} name={player.displayName} uri={player.photoUrl} />
       <View className="flex-1 justify-between gap-0.5">
         <View className="flex-row gap-2">
-          <Text variant="heading" numberOfLines={2} className="flex-1 text-left">
+          <Text variant="heading" numberOfLines={3} className="flex-1 text-left">
             {player.displayName}
           </Text>
           <View className="flex-row gap-1 pt-0.5">
@@ -62,13 +62,11 @@ export function PlayerOverview({ player }: { player: ListedPlayer }) {
             ))}
           </View>
         </View>
-        <View className="flex-row flex-wrap items-center gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
           {player.positions.map((position, index) => (
             <PositionTag key={position} position={position} isMain={index === 0} />
           ))}
-          <Text variant="label" className="px-0.5">
-            {t(`football.levels.${player.level}`)}
-          </Text>
+          <Text variant="label">{t(`football.levels.${player.level}`)}</Text>
         </View>
         <Text variant="label">{attributes.join(' · ')}</Text>
         <View className="flex-row items-end gap-2">

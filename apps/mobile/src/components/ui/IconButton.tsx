@@ -44,7 +44,7 @@ export function IconButton({
       {...props}
     >
       <Icon icon={icon} color={color} size={22} />
-      <View className="absolute right-0.5 top-0.5">
+      <View className={outlined ? 'absolute -right-1.5 -top-1.5' : 'absolute right-0.5 top-0.5'}>
         <CountBadge count={count} />
       </View>
     </Pressable>

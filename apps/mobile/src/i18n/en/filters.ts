@@ -1,6 +1,7 @@
 export const filters = {
   title: 'Filters',
   apply: 'Show results',
+  reset: 'Reset',
   clearAll: 'Clear all',
   more: 'More filters',
   searchByName: 'Search by name',

@@ -1,7 +1,8 @@
 export const search = {
   noMatch: {
     title: 'No players match',
-    message: 'Remove a filter or check the spelling of the name to see more players.',
+    message: 'Remove a filter to see more players.',
+    nameMessage: 'Check the spelling, or type only the first letters of the name.',
     radiusMessage: 'Nobody within {{radiusKm}}\u00a0km matches this search. Try further away.',
     clear: 'Clear the search',
   },

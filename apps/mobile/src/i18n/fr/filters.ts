@@ -3,9 +3,10 @@ import type { filters as english } from '../en/filters';
 export const filters: typeof english = {
   title: 'Filtres',
   apply: 'Voir les résultats',
+  reset: 'Effacer',
   clearAll: 'Tout effacer',
   more: 'Plus de filtres',
-  searchByName: 'Rechercher un nom',
+  searchByName: 'Nom du joueur',
   type: 'Type',
   position: 'Poste',
   strongFoot: 'Pied fort',

@@ -3,7 +3,8 @@ import type { search as english } from '../en/search';
 export const search: typeof english = {
   noMatch: {
     title: 'Aucun joueur ne correspond',
-    message: 'Retirez un filtre ou vérifiez l’orthographe du nom pour voir plus de joueurs.',
+    message: 'Retirez un filtre pour voir plus de joueurs.',
+    nameMessage: 'Vérifiez l’orthographe ou saisissez seulement les premières lettres du nom.',
     radiusMessage:
       'Personne ne correspond à cette recherche à moins de {{radiusKm}}\u00a0km. Cherchez plus loin.',
     clear: 'Effacer la recherche',
