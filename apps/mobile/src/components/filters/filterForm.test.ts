@@ -1,0 +1,22 @@
+import { EMPTY_FORM_VALUES, filterFormSchema } from './filterForm';
+
+it('parses an untouched form as no filters', () => {
+  expect(filterFormSchema.parse(EMPTY_FORM_VALUES)).toStrictEqual({});
+});
+
+it('converts typed bounds to numbers and drops blank ones', () => {
+  const values = { ...EMPTY_FORM_VALUES, minAge: ' 16 ', maxAge: ' ' };
+
+  expect(filterFormSchema.parse(values)).toStrictEqual({ minAge: 16 });
+});
+
+it.each([
+  [{ minAge: '19', maxAge: '16' }, 'maxAge'],
+  [{ minHeightCm: '190', maxHeightCm: '170' }, 'maxHeightCm'],
+  [{ minHeightCm: '1,85' }, 'minHeightCm'],
+  [{ minAge: '2008' }, 'minAge'],
+])('rejects %j with an error on %s', (bounds, fieldName) => {
+  const { error } = filterFormSchema.safeParse({ ...EMPTY_FORM_VALUES, ...bounds });
+
+  expect(error?.issues.map((issue) => issue.path)).toEqual([[fieldName]]);
+});
