@@ -1,7 +1,7 @@
 import { getLatestBirthDate, getUtcDate, type PlayerProfile } from '@lucarne/contracts';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { api } from '@/services/api';
+import { profileApi } from '@/services/profileApi';
 
 import { restartTestStore } from '../../../testing/createTestStore';
 import {
@@ -131,7 +131,9 @@ it('shows a newer version that arrives before the first edit', async () => {
     'GET /profile': createTestProfile({ heightCm: 175, updatedAt: LATER_TIME }),
   });
 
-  act(() => void store.dispatch(api.util.invalidateTags(['OwnProfile'])));
+  await act(() =>
+    store.dispatch(profileApi.endpoints.getOwnProfile.initiate(undefined, { forceRefetch: true })),
+  );
 
-  await waitFor(() => expect(screen.getByLabelText('Height')).toHaveDisplayValue('175'));
+  expect(screen.getByLabelText('Height')).toHaveDisplayValue('175');
 });
