@@ -83,7 +83,11 @@ export function VideoDetailsModal({
   );
 
   return (
-    <FullScreenModal {...modalProps} onClose={closeWhenConfirmed} onClosed={handleClosed}>
+    <FullScreenModal
+      {...modalProps}
+      onClose={() => void closeWhenConfirmed()}
+      onClosed={handleClosed}
+    >
       <FormScreen footer={footer}>
         {children}
         <FormTextField

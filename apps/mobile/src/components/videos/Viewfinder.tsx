@@ -61,6 +61,11 @@ export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => vo
     onRecorded({ ...video, thumbnailUri: await videoInspector.createThumbnail(video.uri) });
   }
 
+  function toggleRecording() {
+    if (isRecording) recorderRef.current?.stopRecording();
+    else void recordVideo();
+  }
+
   if (status === 'failed') {
     return (
       <ErrorState
@@ -92,7 +97,7 @@ export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => vo
           aria-label={t(isRecording ? 'videos.recorder.stop' : 'videos.recorder.start')}
           disabled={status === 'starting'}
           className="h-[72px] w-[72px] items-center justify-center rounded-full border-2 border-foreground active:opacity-60"
-          onPress={isRecording ? () => recorderRef.current?.stopRecording() : recordVideo}
+          onPress={toggleRecording}
         >
           <View className={`bg-error ${isRecording ? 'h-7 w-7' : 'h-14 w-14 rounded-full'}`} />
         </Pressable>

@@ -96,7 +96,6 @@ export const videos = {
     photoOf: 'Photo of {{name}}',
     previous: 'Previous',
     next: 'Next',
-    report: 'Report this video',
     playbackError: 'This video can’t be played right now.',
     offlineError: 'Reconnect to watch this video.',
   },

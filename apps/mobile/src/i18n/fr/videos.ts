@@ -108,7 +108,6 @@ export const videos: typeof english = {
     photoOf: 'Photo de {{name}}',
     previous: 'Précédent',
     next: 'Suivant',
-    report: 'Signaler cette vidéo',
     playbackError: 'Impossible de lire cette vidéo pour le moment.',
     offlineError: 'Reconnectez-vous pour regarder cette vidéo.',
   },

@@ -94,3 +94,18 @@ it('plays on Retry after a playback error', async () => {
 
   expect(getVideoPlayer().play).toHaveBeenCalledTimes(1);
 });
+
+it('reports the video of the visible page', async () => {
+  const { server } = await renderGallery(
+    { handlers: { 'POST /reports': {} } },
+    { videos: [VIDEO, { ...VIDEO, id: 'second' }] },
+  );
+
+  await pressButtons('Next', 'Report or block', 'Report this video');
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Child safety' }));
+  await pressButtons('Send report');
+
+  expect(server.getRequests('POST /reports')).toMatchObject([
+    { body: { targetType: 'video', targetId: 'second', reason: 'child_safety' } },
+  ]);
+});

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { CachedImage } from '@/components/ui/CachedImage';
 import { Screen } from '@/components/ui/Screen';
 import { PageControls } from '@/components/videos/PageControls';
@@ -42,9 +43,18 @@ export function MediaGalleryScreen({ route }: StackScreenProps<'MediaGallery'>) 
     pages.push(<PhotoPage key="photo" uri={player.photoUrl} name={player.displayName} />);
   }
 
+  const visibleVideo = videos[pageIndex];
+  const safetyMenu = (
+    <SafetyMenu
+      userId={player.userId}
+      displayName={player.displayName}
+      content={visibleVideo && { targetType: 'video', targetId: visibleVideo.id }}
+    />
+  );
+
   return (
     <Screen
-      header={<ScreenHeader title={player.displayName} />}
+      header={<ScreenHeader title={player.displayName} actions={safetyMenu} />}
       footer={
         pages.length > 1 && (
           <PageControls
