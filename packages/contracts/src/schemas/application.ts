@@ -33,11 +33,15 @@ export const decisionNoteInputSchema = z.object({
 });
 export type DecisionNoteInput = z.output<typeof decisionNoteInputSchema>;
 
+export const privateNoteInputSchema = z.object({
+  privateNote: createTextSchema(MAX_PRIVATE_NOTE_LENGTH),
+});
+
 export const updateApplicationInputSchema = decisionNoteInputSchema
   .extend({
     status: applicationStatusSchema.nullish(),
     /** Club only. Null or blank erases the note; when omitted, the note is unchanged. */
-    privateNote: createTextSchema(MAX_PRIVATE_NOTE_LENGTH).nullish(),
+    privateNote: privateNoteInputSchema.shape.privateNote.nullish(),
     /** Player only. */
     attendanceStatus: attendanceStatusSchema.nullish(),
   })
@@ -63,12 +67,19 @@ export const bulkDecisionResultSchema = z.object({
 });
 export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;
 
-export const applicationQuerySchema = playerFiltersSchema.safeExtend({
-  ...pageQuerySchema.shape,
+export const applicationFiltersSchema = playerFiltersSchema.safeExtend({
   opportunityId: idSchema.optional(),
   status: createMultiValueFilterSchema(applicationStatusSchema),
 });
+export type ApplicationFilters = z.output<typeof applicationFiltersSchema>;
+
+export const applicationQuerySchema = applicationFiltersSchema.safeExtend(pageQuerySchema.shape);
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
+
+/** What a bulk decision needs to know about an application. */
+export const applicationStateSchema = z.object({ id: z.string(), status: applicationStatusSchema });
+export type ApplicationState = z.infer<typeof applicationStateSchema>;
+export const applicationStateListSchema = z.object({ items: z.array(applicationStateSchema) });
 
 /**
  * The opportunity as an application embeds it. When the club is deleted, suspended or blocked,

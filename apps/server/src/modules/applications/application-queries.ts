@@ -1,19 +1,23 @@
-import type {
-  Application,
-  ApplicationQuery,
-  ApplicationSummary,
-  Page,
-  PlayerFilters,
+import {
+  MAX_BULK_DECISION_SIZE,
+  type Application,
+  type ApplicationFilters,
+  type ApplicationQuery,
+  type ApplicationState,
+  type ApplicationSummary,
+  type Page,
+  type PlayerFilters,
 } from '@lucarne/contracts';
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters, type Condition } from '../../database/filters';
 import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { matchesPlayerFilters } from '../players/player-filters';
-import type { ApplicationActor } from './application-access';
+import { selectOwnApplications, type ApplicationActor } from './application-access';
 import {
   createApplicationSummary,
   selectApplicationSummaries,
@@ -34,18 +38,44 @@ function matchesApplicantFilters(
   return sql`${matchingApplicant} is not null`;
 }
 
+function createFilterConditions(
+  context: AppContext,
+  actor: ApplicationActor,
+  { opportunityId, status, ...playerFilters }: ApplicationFilters,
+): (Condition | undefined)[] {
+  const eb = expressionBuilder<DB, 'applications'>();
+  return [
+    applyFilter(opportunityId, (id) => eb('applications.opportunityId', '=', id)),
+    applyFilter(status, (statuses) => eb('applications.status', 'in', statuses)),
+    matchesApplicantFilters(actor, playerFilters, getCurrentDate(context.clock)),
+  ];
+}
+
+/** The first rows of `listApplications` that one bulk decision can take. */
+export function listApplicationStates(
+  context: AppContext,
+  actor: ApplicationActor,
+  filters: ApplicationFilters,
+): Promise<ApplicationState[]> {
+  return selectOwnApplications(context.database, actor)
+    .select(['applications.id', 'applications.status'])
+    .where(combineFilters(createFilterConditions(context, actor, filters)))
+    .orderBy('applications.createdAt', 'desc')
+    .orderBy('applications.id', 'desc')
+    .limit(MAX_BULK_DECISION_SIZE)
+    .execute();
+}
+
 /** Newest first. */
 export async function listApplications(
   context: AppContext,
   actor: ApplicationActor,
-  { opportunityId, status, cursor, limit, ...playerFilters }: ApplicationQuery,
+  { cursor, limit, ...filters }: ApplicationQuery,
 ): Promise<Page<ApplicationSummary>> {
   const rows = await selectApplicationSummaries(context, actor)
-    .where((eb) =>
+    .where(
       combineFilters([
-        applyFilter(opportunityId, (id) => eb('applications.opportunityId', '=', id)),
-        applyFilter(status, (statuses) => eb('applications.status', 'in', statuses)),
-        matchesApplicantFilters(actor, playerFilters, getCurrentDate(context.clock)),
+        ...createFilterConditions(context, actor, filters),
         isOlderThanCursor('applications.createdAt', 'applications.id', cursor),
       ]),
     )

@@ -1,6 +1,8 @@
 import {
+  applicationFiltersSchema,
   applicationQuerySchema,
   applicationSchema,
+  applicationStateListSchema,
   applicationSummarySchema,
   bulkDecisionInputSchema,
   bulkDecisionResultSchema,
@@ -16,7 +18,7 @@ import type { AppContext } from '../../context';
 import { getActor, getClubActor, getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import type { ApplicationActor } from './application-access';
-import { getApplication, listApplications } from './application-queries';
+import { getApplication, listApplications, listApplicationStates } from './application-queries';
 import { submitApplication } from './application-submission';
 import { updateApplication } from './application-updates';
 import { decideApplications, rejectRemainingApplications } from './bulk-decisions';
@@ -45,6 +47,18 @@ export function registerApplicationRoutes(app: App, context: AppContext): void {
       response: { 200: createPageSchema(applicationSummarySchema) },
     },
     handler: (request) => listApplications(context, getApplicationActor(request), request.query),
+  });
+
+  app.get('/applications/states', {
+    config: { access: ['club'] },
+    schema: {
+      summary: 'List the ID and status of up to 1,000 matching applications, for a bulk decision',
+      querystring: applicationFiltersSchema,
+      response: { 200: applicationStateListSchema },
+    },
+    handler: async (request) => ({
+      items: await listApplicationStates(context, getClubActor(request), request.query),
+    }),
   });
 
   app.get('/applications/:id', {

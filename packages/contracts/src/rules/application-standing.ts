@@ -1,0 +1,24 @@
+import type { ApplicationOpportunity } from '../schemas/application';
+import { UNDECIDED_STATUSES, type ApplicationStatus } from './application-status';
+
+export type ApplicationStanding =
+  ApplicationStatus | 'cancelled' | 'club_unavailable' | 'closed_undecided';
+
+interface StandingInput {
+  status: ApplicationStatus;
+  opportunity: Pick<ApplicationOpportunity, 'status' | 'isCancelled' | 'club'>;
+}
+
+/** What the player reads first: the status, unless the opportunity's state makes it misleading. */
+export function getApplicationStanding({
+  status,
+  opportunity,
+}: StandingInput): ApplicationStanding {
+  if (status === 'rejected' || status === 'withdrawn') return status;
+  if (opportunity.isCancelled) return 'cancelled';
+  if (opportunity.club === null) return 'club_unavailable';
+  if (opportunity.status === 'closed' && UNDECIDED_STATUSES.includes(status)) {
+    return 'closed_undecided';
+  }
+  return status;
+}

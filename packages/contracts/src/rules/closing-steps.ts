@@ -1,0 +1,25 @@
+import type { ClubOpportunity } from '../schemas/club-opportunity';
+import { UNDECIDED_STATUSES } from './application-status';
+
+type CountedOpportunity = Pick<
+  ClubOpportunity,
+  'status' | 'isCancelled' | 'places' | 'applicantCounts'
+>;
+
+export function countUndecidedApplicants({ applicantCounts }: CountedOpportunity): number {
+  return UNDECIDED_STATUSES.reduce((sum, status) => sum + applicantCounts.statusCounts[status], 0);
+}
+
+/** Infinite without a limit, and negative when the club accepted more players than `places`. */
+export function countFreePlaces({ places, applicantCounts }: CountedOpportunity): number {
+  return (places ?? Infinity) - applicantCounts.filledPlaceCount;
+}
+
+/** The action that the club is prompted to take next, if any. */
+export function getClosingStep(
+  opportunity: CountedOpportunity,
+): 'close' | 'reject_remaining' | null {
+  if (opportunity.isCancelled) return null;
+  if (opportunity.status === 'open') return countFreePlaces(opportunity) <= 0 ? 'close' : null;
+  return countUndecidedApplicants(opportunity) > 0 ? 'reject_remaining' : null;
+}
