@@ -2,6 +2,7 @@ import type { Role } from '@lucarne/contracts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ComponentType, useEffect } from 'react';
 
+import { useAlertTaps } from '@/components/notifications/useOpenNotification';
 import { useAccount } from '@/context/AccountContext';
 import { ApplicantsScreen } from '@/screens/applicants/ApplicantsScreen';
 import { ApplicationsScreen } from '@/screens/applications/ApplicationsScreen';
@@ -62,6 +63,7 @@ function useOpenEditorForNewAccount(role: Role): void {
 export function RoleTabs() {
   const { role } = useAccount();
   useOpenEditorForNewAccount(role);
+  useAlertTaps();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

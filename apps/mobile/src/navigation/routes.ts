@@ -2,6 +2,8 @@ import type { ApplicationStatus, OpportunityStatus, PlayerDetail } from '@lucarn
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ApplicantParams } from '@/services/applicantsApi';
+
 export type TabParamList = {
   Profile: undefined;
   Opportunities: undefined;
@@ -40,8 +42,8 @@ export type SignedInParamList = {
   OpportunityEditor: { opportunityId: string } | undefined;
   ApplicationDetail: { applicationId: string };
   OpportunityApplicants: { opportunityId: string; status?: ApplicationStatus };
-  /** `applicationIds` is the order for next and previous. */
-  ApplicantDetail: { applicationId: string; applicationIds?: string[] };
+  /** Next and previous follow the list of `listParams`, which has `totalCount` rows. */
+  ApplicantDetail: { applicationId: string; listParams?: ApplicantParams; totalCount?: number };
   Notifications: undefined;
   /** Also a tab. The stack route serves the roles and screens that cannot reach that tab. */
   Shortlists: undefined;

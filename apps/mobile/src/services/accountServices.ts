@@ -2,6 +2,8 @@ import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import type { AppStore } from '@/store/createAppStore';
 
 import { accountSyncService } from './accountSyncService';
+import { notificationService } from './notifications/notificationService';
+import { privateNoteService } from './privateNoteService';
 import { profileDraftService } from './profileDraft/profileDraftService';
 import { uploadQueueService } from './uploads/uploadQueueService';
 import { videoProcessingService } from './videoProcessingService';
@@ -16,6 +18,8 @@ export interface AccountService {
 
 export const ACCOUNT_SERVICES: AccountService[] = [
   accountSyncService,
+  notificationService,
+  privateNoteService,
   profileDraftService,
   uploadQueueService,
   videoProcessingService,

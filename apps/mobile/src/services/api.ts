@@ -6,6 +6,7 @@ import { sendApiRequest } from './http/baseQuery';
 /** Every query provides at least one tag, so that a language change can refetch it. */
 export const TAG_TYPES = [
   'Account',
+  'Applicant',
   'Application',
   'Block',
   'Club',

@@ -1,16 +1,20 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import { offlineCacheSlice } from './offlineCacheSlice';
+import { privateNoteQueueSlice, selectHasQueuedNotes } from './privateNoteQueueSlice';
 import { profileDraftSlice, selectHasProfileDraft } from './profileDraftSlice';
 import { savedSearchesSlice } from './savedSearchesSlice';
+import { seenNotificationsSlice } from './seenNotificationsSlice';
 import { uploadProgressSlice } from './uploadProgressSlice';
 import { selectHasUploads, uploadQueueSlice } from './uploadQueueSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   offlineCache: offlineCacheSlice.reducer,
+  privateNoteQueue: privateNoteQueueSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
   savedSearches: savedSearchesSlice.reducer,
+  seenNotifications: seenNotificationsSlice.reducer,
   uploadProgress: uploadProgressSlice.reducer,
   uploadQueue: uploadQueueSlice.reducer,
 };
@@ -23,14 +27,17 @@ export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
  */
 export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
   offlineCache: 1,
+  privateNoteQueue: 1,
   profileDraft: 1,
   savedSearches: 1,
+  seenNotifications: 1,
   uploadQueue: 1,
 } satisfies Partial<Record<keyof AccountState, number>>;
 
 /** Sign-out asks for confirmation when one of these returns true. */
 const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [
   selectHasProfileDraft,
+  selectHasQueuedNotes,
   selectHasUploads,
 ];
 

@@ -15,6 +15,7 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
+  destructive?: boolean;
   /** Replaces the submit button. */
   footer?: ReactNode;
   onSubmit: (values: Output) => Promise<unknown>;
@@ -26,6 +27,7 @@ interface FormDialogProps<Input extends FieldValues, Output> {
 export function FormDialog<Input extends FieldValues, Output>({
   form,
   submitLabel,
+  destructive,
   footer,
   onSubmit,
   onClose,
@@ -65,6 +67,7 @@ export function FormDialog<Input extends FieldValues, Output>({
           <>
             {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
             <Button
+              variant={destructive ? 'destructive' : 'primary'}
               label={submitLabel}
               busy={isSubmitting}
               onPress={form.handleSubmit(submitValues)}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 
 interface CardHeadingProps {
-  opportunity: OpportunitySummary;
+  opportunity: Pick<OpportunitySummary, 'type' | 'startTime' | 'title'>;
   leading: ReactNode;
   subtitle?: string | null;
 }

@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ApplicationStatusChip } from '@/components/applications/ApplicationStatusChip';
 import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -31,7 +32,7 @@ function PlayerMark({ opportunity, profile }: OpportunityCardProps) {
   const { t } = useTranslation();
 
   if (opportunity.application?.status === 'withdrawn') {
-    return <StatusChip label={t('football.applicationStatuses.withdrawn')} />;
+    return <ApplicationStatusChip status="withdrawn" />;
   }
   if (opportunity.application !== null) {
     return <StatusChip tone="info" icon={Send} label={t('opportunities.card.applied')} />;

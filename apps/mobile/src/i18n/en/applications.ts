@@ -1,1 +1,50 @@
-export const applications = {};
+import { football } from './football';
+
+export const applications = {
+  detailTitle: 'Application',
+  browse: 'Find a trial',
+  empty: {
+    title: 'No applications yet',
+    message: 'Apply to a trial, then follow the club’s answer here.',
+  },
+  standings: {
+    ...football.applicationStatuses,
+    cancelled: 'Event cancelled',
+    closed_undecided: 'Closed without a decision',
+    club_unavailable: 'Club unavailable',
+  },
+  explanations: {
+    submitted: 'The club has your application. You’ll be notified when it answers.',
+    in_review: 'The club is looking at your profile and your highlights.',
+    shortlisted: 'You’re on the club’s shortlist. The final decision is still to come.',
+    accepted: 'The club wants to see you. Taking part is free: never pay anyone.',
+    rejected: 'The club didn’t select you this time. Other clubs are looking for players.',
+    withdrawn: 'You withdrew this application, and can’t apply to this opportunity again.',
+    cancelled: 'This event won’t take place. Don’t travel to the venue.',
+    closed_undecided:
+      'Applications have closed and the club hasn’t answered yours. You’ll be notified if it does.',
+    club_unavailable:
+      'This club can no longer be reached on Lucarne. Don’t travel, and don’t pay anyone in its name.',
+  },
+  cancellationReason: 'Reason: {{reason}}',
+  viewOpportunity: 'View the opportunity',
+  history: 'History',
+  clubNote: 'Note from the club',
+  ownMessage: 'Your message',
+  attendance: {
+    title: 'Will you be there?',
+    hint: 'If you can’t go, your place is freed for another player.',
+    pending: 'To confirm',
+    confirmed: 'Attending',
+    declined: 'Not attending',
+    answers: { confirmed: 'I’ll be there', declined: 'I can’t go' },
+  },
+  withdraw: {
+    action: 'Withdraw application',
+    title: 'Withdraw your application?',
+    message: 'This is final: you won’t be able to apply to this opportunity again.',
+    confirm: 'Withdraw',
+    cancel: 'Keep it',
+    success: 'Application withdrawn',
+  },
+};

@@ -1,1 +1,35 @@
-export const notifications = {};
+export const notifications = {
+  channelName: 'Applications and messages',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  unknownClub: 'The club',
+  empty: {
+    title: 'No notifications yet',
+    player: 'Clubs’ answers, connection requests and messages appear here.',
+    club: 'New applicants, their answers and your messages appear here.',
+    professional: 'Connection requests and messages appear here.',
+  },
+  permission: {
+    message: 'Allow alerts to hear about answers and messages without opening Lucarne.',
+    enable: 'Allow alerts',
+  },
+  summary: { title: 'Several new notifications', message: 'Open Lucarne to read them.' },
+  decisions: {
+    in_review: '{{name}} is reviewing your application',
+    shortlisted: '{{name}} shortlisted you',
+    accepted: '{{name}} accepted your application',
+    rejected: '{{name}} didn’t select your application',
+  },
+  types: {
+    application_status_changed: '{{name}} updated your application',
+    opportunity_changed: '{{name}} changed the date, time or venue',
+    opportunity_cancelled: '{{name}} cancelled the event',
+    application_submitted: '{{name}} applied',
+    application_withdrawn: '{{name}} withdrew their application',
+    attendance_confirmed: '{{name}} will attend',
+    attendance_declined: '{{name}} can’t attend',
+    connection_requested: '{{name}} wants to connect',
+    connection_accepted: '{{name}} accepted your request',
+    message_received: '{{name}} sent you a message',
+  },
+};

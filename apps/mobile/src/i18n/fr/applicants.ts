@@ -1,3 +1,112 @@
 import type { applicants as english } from '../en/applicants';
 
-export const applicants: typeof english = {};
+export const applicants: typeof english = {
+  count_one: '{{count}} candidature',
+  count_other: '{{count}} candidatures',
+  detailTitle: 'Candidature',
+  position: '{{position}} sur {{total}}',
+  previous: 'Candidature précédente',
+  next: 'Candidature suivante',
+  message: 'Message du joueur',
+  quotedMessage: '«\u00a0{{message}}\u00a0»',
+  tabs: {
+    all: 'Toutes',
+    submitted: 'Nouvelles',
+    in_review: 'À l’étude',
+    shortlisted: 'Présélection',
+    accepted: 'Acceptées',
+    rejected: 'Refusées',
+    withdrawn: 'Retirées',
+  },
+  noOpportunities: 'Publiez un essai, puis répondez ici aux candidats.',
+  noApplicants: {
+    title: 'Aucune candidature',
+    message: 'Vous recevrez une notification à chaque candidature.',
+    action: 'Actualiser',
+  },
+  noMatch: {
+    title: 'Aucune candidature ici',
+    message: 'Choisissez un autre statut ou retirez un filtre.',
+    action: 'Tout afficher',
+  },
+  unavailable: {
+    title: 'Profil indisponible',
+    message: 'Votre club n’a plus accès à ce profil.',
+  },
+  selection: {
+    start: 'Sélectionner des candidatures',
+    selectAll: 'Tout cocher',
+    count_one: '{{count}} cochée',
+    count_other: '{{count}} cochées',
+    dialogTitle_one: '{{count}} candidature cochée',
+    dialogTitle_other: '{{count}} candidatures cochées',
+    excluded_one:
+      '{{count}} candidature sera ignorée\u00a0: son statut ne permet pas ce changement.',
+    excluded_other:
+      '{{count}} candidatures seront ignorées\u00a0: leur statut ne permet pas ce changement.',
+    skipped_one: '{{outcome}}. {{count}} ignorée\u00a0: déjà traitée ou retirée.',
+    skipped_other: '{{outcome}}. {{count}} ignorées\u00a0: déjà traitées ou retirées.',
+  },
+  decisions: {
+    in_review: {
+      action: 'Étudier',
+      confirm_one: 'Mettre à l’étude',
+      confirm_other: 'Mettre les {{count}} à l’étude',
+      success_one: '{{count}} candidature à l’étude',
+      success_other: '{{count}} candidatures à l’étude',
+      placeholder: 'Ex.\u00a0: nous répondrons d’ici vendredi.',
+    },
+    shortlisted: {
+      action: 'Présélectionner',
+      confirm_one: 'Confirmer la présélection',
+      confirm_other: 'Présélectionner les {{count}}',
+      success_one: '{{count}} candidature présélectionnée',
+      success_other: '{{count}} candidatures présélectionnées',
+      placeholder: 'Ex.\u00a0: la liste finale sera connue lundi.',
+    },
+    accepted: {
+      action: 'Accepter',
+      confirm_one: 'Accepter la candidature',
+      confirm_other: 'Accepter {{count}} candidatures',
+      success_one: '{{count}} candidature acceptée',
+      success_other: '{{count}} candidatures acceptées',
+      placeholder: 'Ex.\u00a0: venez 30 minutes avant, avec crampons et pièce d’identité.',
+    },
+    rejected: {
+      action: 'Refuser',
+      confirm_one: 'Refuser la candidature',
+      confirm_other: 'Refuser {{count}} candidatures',
+      success_one: '{{count}} candidature refusée',
+      success_other: '{{count}} candidatures refusées',
+      placeholder: 'Ex.\u00a0: merci pour votre candidature. Notre effectif est complet.',
+    },
+  },
+  note: {
+    label_one: 'Mot au joueur',
+    label_other: 'Mot aux joueurs',
+    hint_one: 'Le joueur est prévenu de votre décision.',
+    hint_other: 'Chaque joueur est prévenu de votre décision.',
+  },
+  overbooking_one: 'Vous dépasserez le nombre de places de {{count}} joueur.',
+  overbooking_other: 'Vous dépasserez le nombre de places de {{count}} joueurs.',
+  filled: {
+    title: 'Toutes les places sont prises. Clôturer\u00a0?',
+    notice: 'Toutes les places sont prises, et les candidatures restent ouvertes.',
+  },
+  remaining: {
+    action: 'Refuser les restantes',
+    title: 'Refuser les candidatures restantes\u00a0?',
+    message:
+      'Toutes les candidatures nouvelles ou à l’étude reçoivent une réponse\u00a0: personne ne reste dans l’attente.',
+    notice_one: '{{count}} candidature attend encore votre réponse.',
+    notice_other: '{{count}} candidatures attendent encore votre réponse.',
+    shortlisted_one: 'La candidature présélectionnée n’est pas concernée.',
+    shortlisted_other: 'Les {{count}} candidatures présélectionnées ne sont pas concernées.',
+  },
+  privateNote: {
+    label: 'Note privée',
+    add: 'Ajouter une note privée',
+    hint: 'Seul votre club peut la lire.',
+    queued: 'Note privée · enregistrée sur ce téléphone, en attente d’envoi',
+  },
+};

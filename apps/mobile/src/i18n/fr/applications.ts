@@ -1,3 +1,52 @@
 import type { applications as english } from '../en/applications';
+import { football } from './football';
 
-export const applications: typeof english = {};
+export const applications: typeof english = {
+  detailTitle: 'Candidature',
+  browse: 'Trouver un essai',
+  empty: {
+    title: 'Aucune candidature',
+    message: 'Postulez à un essai, puis suivez ici la réponse du club.',
+  },
+  standings: {
+    ...football.applicationStatuses,
+    cancelled: 'Événement annulé',
+    closed_undecided: 'Clôturée sans décision',
+    club_unavailable: 'Club indisponible',
+  },
+  explanations: {
+    submitted: 'Le club a reçu votre candidature. Une notification vous annoncera sa réponse.',
+    in_review: 'Le club étudie votre profil et vos vidéos.',
+    shortlisted: 'Vous faites partie de la présélection. La décision finale reste à venir.',
+    accepted:
+      'Le club veut vous voir jouer. La participation est gratuite\u00a0: ne payez personne.',
+    rejected: 'Le club n’a pas retenu votre candidature cette fois. D’autres clubs recrutent.',
+    withdrawn: 'Vous avez retiré cette candidature et ne pouvez plus postuler à cette opportunité.',
+    cancelled: 'Cet événement n’aura pas lieu. Ne vous déplacez pas.',
+    closed_undecided:
+      'Les candidatures sont closes et le club n’a pas répondu à la vôtre. S’il le fait, vous recevrez une notification.',
+    club_unavailable:
+      'Ce club n’est plus joignable sur Lucarne. Ne vous déplacez pas et ne payez personne en son nom.',
+  },
+  cancellationReason: 'Motif\u00a0: {{reason}}',
+  viewOpportunity: 'Voir l’opportunité',
+  history: 'Historique',
+  clubNote: 'Mot du club',
+  ownMessage: 'Votre message',
+  attendance: {
+    title: 'Serez-vous là\u00a0?',
+    hint: 'Si vous ne venez pas, votre place est libérée pour quelqu’un d’autre.',
+    pending: 'À confirmer',
+    confirmed: 'Présence confirmée',
+    declined: 'Désistement',
+    answers: { confirmed: 'Je serai là', declined: 'Je me désiste' },
+  },
+  withdraw: {
+    action: 'Retirer ma candidature',
+    title: 'Retirer votre candidature\u00a0?',
+    message: 'C’est définitif\u00a0: vous ne pourrez plus postuler à cette opportunité.',
+    confirm: 'Retirer',
+    cancel: 'La garder',
+    success: 'Candidature retirée',
+  },
+};

@@ -1,6 +1,44 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { skipToken } from '@reduxjs/toolkit/query';
 
-export function ApplicantDetailScreen() {
-  return <Screen header={<ScreenHeader title="ApplicantDetail" />}>{null}</Screen>;
+import { ApplicantView } from '@/components/applicants/ApplicantView';
+import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
+import { DecisionFooter } from '@/components/applicants/DecisionFooter';
+import { SequenceHeader } from '@/components/applicants/SequenceHeader';
+import { useApplicantSequence } from '@/components/applicants/useApplicantSequence';
+import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useGetApplicationQuery } from '@/services/applicationsApi';
+import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
+import { useGetPlayerQuery } from '@/services/profileApi';
+
+export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDetail'>) {
+  const { applicationId, listParams, totalCount } = route.params;
+  const sequence = useApplicantSequence(applicationId, listParams);
+  const query = useGetApplicationQuery(sequence.applicationId);
+  const playerQuery = useGetPlayerQuery(
+    query.currentData?.player?.id ?? sequence.listedProfileId ?? skipToken,
+  );
+  const { currentData: opportunity } = useGetClubOpportunityQuery(
+    listParams?.opportunityId ?? query.currentData?.opportunityId ?? skipToken,
+  );
+  useMarkApplicationRead(query);
+
+  return (
+    <>
+      <SequenceHeader sequence={sequence} totalCount={totalCount} subtitle={opportunity?.title} />
+      <QueryScreen
+        // Each applicant starts at the top. The header stays mounted, so Next keeps the focus.
+        key={sequence.applicationId}
+        header={null}
+        query={query}
+        renderFooter={(application) => (
+          <DecisionFooter application={application} opportunity={opportunity} />
+        )}
+      >
+        {(application) => <ApplicantView application={application} playerQuery={playerQuery} />}
+      </QueryScreen>
+      {opportunity && <ClosingPrompt noticeHidden opportunity={opportunity} />}
+    </>
+  );
 }

@@ -1,6 +1,33 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+
+import { ApplicantCountsCard } from '@/components/applicants/ApplicantCountsCard';
+import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
+import { PagedList } from '@/components/query/PagedList';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
 
 export function ApplicantsScreen() {
-  return <Screen header={<ScreenHeader title="Applicants" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const createAction = useCreateOpportunityAction();
+  const query = useListClubOpportunitiesInfiniteQuery({ status: ['open', 'closed'] });
+
+  return (
+    <Screen header={<ScreenHeader title={t('navigation.tabs.Applicants')} />}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <ApplicantCountsCard opportunity={item} />}
+        emptyState={
+          <EmptyState
+            icon={Inbox}
+            title={t('applicants.noApplicants.title')}
+            message={t('applicants.noOpportunities')}
+            action={createAction}
+          />
+        }
+      />
+    </Screen>
+  );
 }

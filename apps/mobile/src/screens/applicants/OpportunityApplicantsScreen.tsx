@@ -1,6 +1,110 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import type { ApplicationStatus } from '@lucarne/contracts';
+import isEmpty from 'lodash/isEmpty';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function OpportunityApplicantsScreen() {
-  return <Screen header={<ScreenHeader title="OpportunityApplicants" />}>{null}</Screen>;
+import { ApplicantList } from '@/components/applicants/ApplicantList';
+import { ApplicantStatusTabs } from '@/components/applicants/ApplicantStatusTabs';
+import { BulkDecisionDialog } from '@/components/applicants/BulkDecisionDialog';
+import { DecisionButtons } from '@/components/applicants/DecisionButtons';
+import { SelectionHeader } from '@/components/applicants/SelectionHeader';
+import { useApplicantSelection } from '@/components/applicants/useApplicantSelection';
+import { useDecisionDialog } from '@/components/applicants/useDecisionDialog';
+import { FilterBar } from '@/components/filters/FilterBar';
+import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
+import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMenu';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
+import { createFilterParams, type SearchFilters, type UpdateFilters } from '@/utils/searchFilters';
+
+export function OpportunityApplicantsScreen({ route }: StackScreenProps<'OpportunityApplicants'>) {
+  const { t } = useTranslation();
+  const { opportunityId } = route.params;
+  const { currentData: opportunity, refetch } = useGetClubOpportunityQuery(opportunityId);
+  const [status, setStatus] = useState(route.params.status);
+  const [filters, setFilters] = useState<SearchFilters>({});
+  const params = useMemo(
+    () => ({ ...createFilterParams(filters), opportunityId, status }),
+    [filters, opportunityId, status],
+  );
+  const selection = useApplicantSelection(params);
+  const { isSelecting, applications } = selection;
+  const { decision, isOpen, openDialog, closeDialog } = useDecisionDialog();
+
+  // Both changes clear the selection, so that a decision never reaches an unlisted applicant.
+  function changeStatus(nextStatus: ApplicationStatus | undefined) {
+    setStatus(nextStatus);
+    selection.clearSelection();
+  }
+  const changeFilters: UpdateFilters = (update) => {
+    setFilters(update);
+    selection.clearSelection();
+  };
+
+  function showAllApplicants() {
+    changeStatus(undefined);
+    setFilters({});
+  }
+
+  const actions = opportunity && (
+    <>
+      {opportunity.applicantCounts.totalCount > 0 && (
+        <IconButton
+          icon={ListChecks}
+          label={t('applicants.selection.start')}
+          onPress={selection.startSelection}
+        />
+      )}
+      <OpportunityMenu opportunity={opportunity} />
+    </>
+  );
+  const header = isSelecting ? (
+    <SelectionHeader selection={selection} />
+  ) : (
+    <ScreenHeader
+      title={t('navigation.tabs.Applicants')}
+      subtitle={opportunity?.title}
+      actions={actions}
+    />
+  );
+  const footer = isSelecting && (
+    <DecisionButtons
+      applications={applications}
+      onPress={(nextStatus) => openDialog({ status: nextStatus, applications })}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ApplicantStatusTabs
+        status={status}
+        counts={opportunity?.applicantCounts}
+        onChange={changeStatus}
+      />
+      <FilterBar filters={filters} searchLabel={t('filters.searchByName')} onChange={changeFilters}>
+        <PlayerFilterFields />
+      </FilterBar>
+      <ApplicantList
+        // A new tab or filter starts at the top of the list.
+        key={JSON.stringify(params)}
+        params={params}
+        hasPlayerFilters={!isEmpty(filters)}
+        opportunity={opportunity}
+        selection={selection}
+        onShowAll={showAllApplicants}
+        onRefreshCounts={refetch}
+      />
+      <BulkDecisionDialog
+        visible={isOpen}
+        decision={decision}
+        opportunity={opportunity}
+        onDecided={selection.endSelection}
+        onClose={closeDialog}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,67 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import {
+  type Application,
+  type ApplicationStanding,
+  getApplicationStanding,
+  isWithdrawable,
+} from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
 
-export function ApplicationDetailScreen() {
-  return <Screen header={<ScreenHeader title="ApplicationDetail" />}>{null}</Screen>;
+import { AttendanceSection } from '@/components/applications/AttendanceSection';
+import { HistorySection } from '@/components/applications/HistorySection';
+import { OpportunityLink } from '@/components/applications/OpportunityLink';
+import { StandingPanel } from '@/components/applications/StandingPanel';
+import { WithdrawButton } from '@/components/applications/WithdrawButton';
+import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import { Button } from '@/components/ui/Button';
+import { TextSection } from '@/components/ui/TextSection';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetApplicationQuery } from '@/services/applicationsApi';
+
+const ACTIVE_STANDINGS: ApplicationStanding[] = [
+  'submitted',
+  'in_review',
+  'shortlisted',
+  'accepted',
+];
+
+export function ApplicationDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ApplicationDetail'>) {
+  const { t } = useTranslation();
+  const query = useGetApplicationQuery(route.params.applicationId);
+  useMarkApplicationRead(query);
+
+  function renderFooter(application: Application) {
+    if (ACTIVE_STANDINGS.includes(getApplicationStanding(application))) return null;
+    return (
+      <Button
+        label={t('applications.browse')}
+        onPress={() => navigation.popTo('Home', { screen: 'Opportunities' })}
+      />
+    );
+  }
+
+  return (
+    <QueryScreen
+      header={<ScreenHeader title={t('applications.detailTitle')} />}
+      query={query}
+      renderFooter={renderFooter}
+    >
+      {(application) => (
+        <>
+          <StandingPanel application={application} />
+          {getApplicationStanding(application) === 'accepted' && (
+            <AttendanceSection application={application} />
+          )}
+          <OpportunityLink opportunity={application.opportunity} />
+          <HistorySection history={application.history} />
+          <TextSection title={t('applications.ownMessage')} text={application.message} />
+          {isWithdrawable(application.status) && <WithdrawButton applicationId={application.id} />}
+        </>
+      )}
+    </QueryScreen>
+  );
 }

@@ -1,6 +1,37 @@
+import Send from 'lucide-react-native/icons/send';
+import { useTranslation } from 'react-i18next';
+
+import { ApplicationCard } from '@/components/applications/ApplicationCard';
+import { PagedList } from '@/components/query/PagedList';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useListOwnApplicationsInfiniteQuery } from '@/services/applicationsApi';
 
 export function ApplicationsScreen() {
-  return <Screen header={<ScreenHeader title="Applications" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useListOwnApplicationsInfiniteQuery();
+  const browseAction = {
+    label: t('applications.browse'),
+    onPress: () => navigation.navigate('Home', { screen: 'Opportunities' }),
+  };
+
+  return (
+    <Screen header={<ScreenHeader title={t('navigation.tabs.Applications')} />}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <ApplicationCard application={item} />}
+        emptyState={
+          <EmptyState
+            icon={Send}
+            title={t('applications.empty.title')}
+            message={t('applications.empty.message')}
+            action={browseAction}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -20,7 +20,9 @@ import { useToast } from '@/components/ui/useToast';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { hasErrorCode } from '@/services/http/apiError';
+import { requestAlertPermission } from '@/services/notifications/alerts';
 import { useSubmitApplicationMutation } from '@/services/opportunitiesApi';
+import { useAppDispatch } from '@/store/hooks';
 
 import { usePlayerProfileQuery } from '../usePlayerProfileQuery';
 
@@ -64,6 +66,7 @@ interface ApplyDialogProps {
 /** Keeps the message when it closes, so the player can read the opportunity again. */
 export function ApplyDialog({ opportunity, visible, onClose }: ApplyDialogProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
   const profileQuery = usePlayerProfileQuery();
@@ -79,6 +82,7 @@ export function ApplyDialog({ opportunity, visible, onClose }: ApplyDialogProps)
     if (isSubmissionFailure(result.error)) return;
     onClose();
     toast.showSuccess(t('opportunities.apply.success'));
+    void dispatch(requestAlertPermission());
   });
 
   const footer = (

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ApplicationStatusChip } from '@/components/applications/ApplicationStatusChip';
 import { type Action, Button } from '@/components/ui/Button';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -59,7 +59,7 @@ function OwnApplication({ application }: { application: NonNullable<Opportunity[
         <Text variant="label" color="foreground-secondary">
           {t('opportunities.apply.ownApplication')}
         </Text>
-        <StatusChip label={t(`football.applicationStatuses.${application.status}`)} />
+        <ApplicationStatusChip status={application.status} />
       </View>
       <Button
         variant="secondary"

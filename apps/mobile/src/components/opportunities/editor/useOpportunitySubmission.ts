@@ -10,12 +10,14 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useShowError } from '@/hooks/useShowError';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { requestAlertPermission } from '@/services/notifications/alerts';
 import {
   useCreateOpportunityMutation,
   useDeleteDraftMutation,
   usePublishOpportunityMutation,
   useUpdateOpportunityMutation,
 } from '@/services/opportunitiesApi';
+import { useAppDispatch } from '@/store/hooks';
 
 import { findPublicationErrors, type OpportunityForm } from './opportunityForm';
 
@@ -65,6 +67,7 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
   const { t } = useTranslation();
   const language = useLanguage();
   const confirm = useConfirm();
+  const dispatch = useAppDispatch();
   const { pendingAction, runAction } = useEditorAction(form);
   const [createOpportunity] = useCreateOpportunityMutation();
   const [updateOpportunity] = useUpdateOpportunityMutation();
@@ -98,6 +101,7 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
     await runAction('publish', async () => {
       await saveInput(input);
       await publishOpportunity(id).unwrap();
+      void dispatch(requestAlertPermission());
     });
   }
 

@@ -1,4 +1,4 @@
-import type { ClubOpportunity } from '@lucarne/contracts';
+import { type ClubOpportunity, countUndecidedApplicants } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { FigureRow } from '@/components/profile/FigureRow';
@@ -7,8 +7,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 export function ApplicantFigures({ opportunity }: { opportunity: ClubOpportunity }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { totalCount, statusCounts, filledPlaceCount } = opportunity.applicantCounts;
-  const unansweredCount = statusCounts.submitted + statusCounts.in_review;
+  const { totalCount, filledPlaceCount } = opportunity.applicantCounts;
+  const unansweredCount = countUndecidedApplicants(opportunity);
   const placeCounts = [filledPlaceCount, opportunity.places].filter((count) => count !== null);
 
   return (

@@ -15,12 +15,10 @@ import { useCloseOpportunity } from './useCloseOpportunity';
 
 interface OpportunityMenuProps {
   opportunity: Pick<OpportunitySummary, 'id' | 'title' | 'status' | 'isCancelled'>;
-  /** Called after closing, not after cancelling. */
-  onOpportunityClosed?: () => void;
 }
 
 /** The header action with which a club edits, closes or cancels its published opportunity. */
-export function OpportunityMenu({ opportunity, onOpportunityClosed }: OpportunityMenuProps) {
+export function OpportunityMenu({ opportunity }: OpportunityMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const closeOpportunity = useCloseOpportunity();
@@ -35,9 +33,7 @@ export function OpportunityMenu({ opportunity, onOpportunityClosed }: Opportunit
     label: t('opportunities.close.action'),
     description: t('opportunities.close.description'),
     icon: Lock,
-    onPress: async () => {
-      if (await closeOpportunity(opportunity.id)) onOpportunityClosed?.();
-    },
+    onPress: () => closeOpportunity(opportunity.id),
   };
   const cancelAction: MenuAction = {
     label: t('opportunities.cancel.action'),

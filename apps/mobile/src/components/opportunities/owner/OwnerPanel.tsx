@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
 import { Button } from '@/components/ui/Button';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
@@ -24,6 +25,9 @@ export function OwnerPanel({ opportunity: { id, status } }: { opportunity: Oppor
         <View className="border border-border bg-surface">
           <ApplicantFigures opportunity={clubOpportunity} />
         </View>
+      )}
+      {clubOpportunity && (
+        <ClosingPrompt opportunity={clubOpportunity} noticeHidden={status === 'open'} />
       )}
       {status === 'open' && (
         <View className="flex-row flex-wrap gap-2">

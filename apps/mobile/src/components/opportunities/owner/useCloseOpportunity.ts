@@ -7,8 +7,8 @@ import { useShowError } from '@/hooks/useShowError';
 import { useCloseOpportunityMutation } from '@/services/opportunitiesApi';
 
 /**
- * Returns a function that closes an opportunity after a confirmation, and resolves to true once it
- * is closed. `confirmOptions` rewords the question.
+ * Returns a function that closes an opportunity after a confirmation. `confirmOptions` rewords the
+ * question.
  */
 export function useCloseOpportunity() {
   const { t } = useTranslation();
@@ -25,11 +25,10 @@ export function useCloseOpportunity() {
       cancelLabel: t('opportunities.close.keepOpen'),
       ...confirmOptions,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
 
     const { error } = await closeOpportunity({ id: opportunityId });
     if (error) showError(error);
     else toast.showSuccess(t('opportunities.close.success'));
-    return !error;
   };
 }

@@ -1,0 +1,55 @@
+import {
+  decisionNoteInputSchema,
+  type DecisionStatus,
+  MAX_DECISION_NOTE_LENGTH,
+} from '@lucarne/contracts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormDialog } from '@/components/form/FormDialog';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useZodForm } from '@/components/form/useZodForm';
+
+interface DecisionDialogProps {
+  visible: boolean;
+  title: string;
+  status: DecisionStatus;
+  applicantCount: number;
+  onSubmit: (note: string | null) => Promise<unknown>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Confirms a decision, with an optional note to the players. */
+export function DecisionDialog({
+  status,
+  applicantCount: count,
+  onSubmit,
+  children,
+  ...dialogProps
+}: DecisionDialogProps) {
+  const { t } = useTranslation();
+  const form = useZodForm(decisionNoteInputSchema, { defaultValues: { note: '' } });
+
+  return (
+    <FormDialog
+      {...dialogProps}
+      form={form}
+      submitLabel={t(`applicants.decisions.${status}.confirm`, { count })}
+      destructive={status === 'rejected'}
+      onSubmit={({ note }) => onSubmit(note)}
+    >
+      {children}
+      <FormTextField
+        optional
+        multiline
+        control={form.control}
+        name="note"
+        label={t('applicants.note.label', { count })}
+        hint={t('applicants.note.hint', { count })}
+        placeholder={t(`applicants.decisions.${status}.placeholder`)}
+        characterLimit={MAX_DECISION_NOTE_LENGTH}
+      />
+    </FormDialog>
+  );
+}

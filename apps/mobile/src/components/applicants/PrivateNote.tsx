@@ -1,0 +1,62 @@
+import {
+  type Application,
+  MAX_PRIVATE_NOTE_LENGTH,
+  privateNoteInputSchema,
+} from '@lucarne/contracts';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormDialog } from '@/components/form/FormDialog';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { ListRow } from '@/components/ui/ListRow';
+import { savePrivateNote } from '@/services/privateNoteService';
+import { useAppDispatch } from '@/store/hooks';
+
+import { usePrivateNote } from './usePrivateNote';
+
+/** A row of a `ListGroup` that shows the club's note and edits it, online or not. */
+export function PrivateNote({ application }: { application: Application }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { privateNote, isQueued } = usePrivateNote(application);
+  const [isEditing, setIsEditing] = useState(false);
+  const form = useZodForm(privateNoteInputSchema, { defaultValues: { privateNote } });
+  const label = t('applicants.privateNote.label');
+  const description = isQueued ? t('applicants.privateNote.queued') : label;
+
+  function startEditing() {
+    form.reset({ privateNote });
+    setIsEditing(true);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={NotebookPen}
+        title={privateNote || t('applicants.privateNote.add')}
+        description={privateNote ? description : undefined}
+        onPress={startEditing}
+      />
+      <FormDialog
+        visible={isEditing}
+        title={application.player?.displayName ?? label}
+        form={form}
+        submitLabel={t('common.actions.save')}
+        onSubmit={(input) => dispatch(savePrivateNote(application.id, input.privateNote))}
+        onClose={() => setIsEditing(false)}
+      >
+        <FormTextField
+          autoFocus
+          multiline
+          control={form.control}
+          name="privateNote"
+          label={label}
+          hint={t('applicants.privateNote.hint')}
+          characterLimit={MAX_PRIVATE_NOTE_LENGTH}
+        />
+      </FormDialog>
+    </>
+  );
+}

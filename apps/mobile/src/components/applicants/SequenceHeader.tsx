@@ -1,0 +1,45 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+
+import type { ApplicantSequence } from './useApplicantSequence';
+
+interface SequenceHeaderProps {
+  sequence: ApplicantSequence;
+  /** The length of the whole list, when it is known. */
+  totalCount: number | undefined;
+  subtitle: string | undefined;
+}
+
+export function SequenceHeader({ sequence, totalCount, subtitle }: SequenceHeaderProps) {
+  const { t } = useTranslation();
+  const { index, loadedCount, isComplete } = sequence;
+  if (index === -1) return <ScreenHeader title={t('applicants.detailTitle')} subtitle={subtitle} />;
+
+  const total = isComplete ? loadedCount : (totalCount ?? `${loadedCount}+`);
+  return (
+    <ScreenHeader
+      title={t('applicants.position', { position: index + 1, total })}
+      subtitle={subtitle}
+      actions={
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('applicants.previous')}
+            disabled={index === 0}
+            onPress={sequence.showPrevious}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('applicants.next')}
+            disabled={!sequence.hasNext}
+            onPress={sequence.showNext}
+          />
+        </>
+      }
+    />
+  );
+}

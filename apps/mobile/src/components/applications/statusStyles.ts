@@ -1,0 +1,37 @@
+import type { ApplicationStanding, AttendanceStatus } from '@lucarne/contracts';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import Star from 'lucide-react-native/icons/star';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+
+import type { Tone } from '@/components/ui/tones';
+
+export interface StatusStyle {
+  tone: Tone;
+  icon: LucideIcon;
+}
+
+export const STATUS_STYLES: Record<ApplicationStanding, StatusStyle> = {
+  submitted: { tone: 'info', icon: Send },
+  in_review: { tone: 'warning', icon: Eye },
+  shortlisted: { tone: 'tertiary', icon: Star },
+  accepted: { tone: 'success', icon: CircleCheck },
+  rejected: { tone: 'error', icon: CircleX },
+  withdrawn: { tone: 'neutral', icon: Undo2 },
+  cancelled: { tone: 'error', icon: Ban },
+  closed_undecided: { tone: 'neutral', icon: Lock },
+  club_unavailable: { tone: 'neutral', icon: EyeOff },
+};
+
+export const ATTENDANCE_STYLES: Record<AttendanceStatus, StatusStyle> = {
+  confirmed: { tone: 'success', icon: CalendarCheck },
+  declined: { tone: 'neutral', icon: CalendarX },
+};

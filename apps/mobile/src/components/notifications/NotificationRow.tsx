@@ -1,0 +1,78 @@
+import type { InboxNotification, NotificationType } from '@lucarne/contracts';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  ATTENDANCE_STYLES,
+  STATUS_STYLES,
+  type StatusStyle,
+} from '@/components/applications/statusStyles';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TONES } from '@/components/ui/tones';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatNotification } from '@/services/notifications/notificationText';
+
+const TYPE_STYLES: Record<Exclude<NotificationType, 'application_status_changed'>, StatusStyle> = {
+  opportunity_changed: { tone: 'warning', icon: CalendarClock },
+  opportunity_cancelled: { tone: 'error', icon: Ban },
+  application_submitted: STATUS_STYLES.submitted,
+  application_withdrawn: STATUS_STYLES.withdrawn,
+  attendance_confirmed: ATTENDANCE_STYLES.confirmed,
+  attendance_declined: ATTENDANCE_STYLES.declined,
+  connection_requested: { tone: 'info', icon: UserRoundPlus },
+  connection_accepted: { tone: 'success', icon: UserRoundCheck },
+  message_received: { tone: 'info', icon: MessageSquare },
+};
+
+interface NotificationRowProps {
+  notification: InboxNotification;
+  onPress: (notification: InboxNotification) => void;
+}
+
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+  onPress,
+}: NotificationRowProps) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const { type, status, isRead, opportunityTitle, createdAt } = notification;
+  const { tone, icon } =
+    type === 'application_status_changed'
+      ? STATUS_STYLES[status ?? 'submitted']
+      : TYPE_STYLES[type];
+  const { color, boxClasses } = TONES[isRead ? 'neutral' : tone];
+
+  return (
+    <Card className="flex-row p-3" onPress={() => onPress(notification)}>
+      <View className={`h-10 w-10 items-center justify-center border ${boxClasses}`}>
+        <Icon icon={icon} color={color} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant={isRead ? 'body' : 'strong'}>{formatNotification(notification, t)}</Text>
+        {opportunityTitle !== null && (
+          <Text color="foreground-secondary" numberOfLines={1}>
+            {opportunityTitle}
+          </Text>
+        )}
+        <Text variant="caption" color="foreground-secondary">
+          {formatRelativeTime(createdAt)}
+        </Text>
+      </View>
+      {!isRead && (
+        <View
+          role="img"
+          aria-label={t('notifications.unread')}
+          className="mt-1.5 h-2.5 w-2.5 bg-primary"
+        />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,74 @@
+import type { Application } from '@lucarne/contracts';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createProblemReply } from '../../../testing/fakeServer';
+import { createTestApplication } from '../../../testing/fixtures/application';
+import { createTestOpportunity } from '../../../testing/fixtures/opportunity';
+import { createTestPage } from '../../../testing/fixtures/page';
+import { pressButtons } from '../../../testing/pressButtons';
+import { renderScreen } from '../../../testing/renderScreen';
+import { ApplicationDetailScreen } from './ApplicationDetailScreen';
+import { ApplicationsScreen } from './ApplicationsScreen';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+function renderDetail(overrides: Partial<Application>) {
+  return renderScreen(ApplicationDetailScreen, {
+    params: { applicationId: 'application' },
+    handlers: { 'GET /applications/application': createTestApplication(overrides) },
+  });
+}
+
+it('opens an application from the list', async () => {
+  const page = createTestPage([createTestApplication({ id: '7', status: 'shortlisted' })]);
+  const { getRoute } = await renderScreen(ApplicationsScreen, {
+    handlers: { 'GET /applications': page },
+  });
+
+  await fireEventAsync.press(await screen.findByText('Shortlisted'));
+
+  expect(getRoute()).toEqual({ name: 'ApplicationDetail', params: { applicationId: '7' } });
+});
+
+it('leads from an empty list to the opportunities', async () => {
+  const { getRoute } = await renderScreen(ApplicationsScreen, {
+    handlers: { 'GET /applications': createTestPage([]) },
+  });
+
+  await pressButtons('Find a trial');
+
+  expect(getRoute().params).toEqual({ screen: 'Opportunities' });
+});
+
+it('shows the decision that overtook a withdrawal', async () => {
+  const { server } = await renderDetail({ status: 'submitted' });
+  await pressButtons('Withdraw application');
+  server.setHandlers({
+    'PATCH /applications/application': createProblemReply('application_already_decided'),
+    'GET /applications/application': createTestApplication({ status: 'shortlisted' }),
+  });
+
+  await pressButtons('Withdraw');
+
+  expect(await screen.findByRole('heading', { name: 'Shortlisted' })).toBeOnTheScreen();
+});
+
+it('replaces the attendance question with the reason of a cancellation', async () => {
+  const opportunity = createTestOpportunity({
+    isCancelled: true,
+    cancellationReason: 'Flooded pitch',
+  });
+  await renderDetail({ status: 'accepted', opportunity });
+
+  expect(await screen.findByText('Reason: Flooded pitch')).toBeOnTheScreen();
+  expect(screen.queryByText('Will you be there?')).toBeNull();
+});
+
+it('keeps the title of a deleted club’s opportunity, without a link', async () => {
+  await renderDetail({
+    opportunity: { ...createTestOpportunity({ title: 'U19 trial' }), club: null },
+  });
+
+  expect(await screen.findByText('U19 trial')).toBeOnTheScreen();
+  expect(screen.queryByText('View the opportunity')).toBeNull();
+});

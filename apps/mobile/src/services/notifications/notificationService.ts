@@ -1,0 +1,83 @@
+import type { InboxNotification, UnreadSummary } from '@lucarne/contracts';
+
+import type { AppThunk } from '@/store/AppThunk';
+import { observeStore } from '@/store/observeStore';
+import { notificationsSeen, selectIsNewNotification } from '@/store/seenNotificationsSlice';
+
+import type { AccountService } from '../accountServices';
+import { INBOX_TAG, notificationsApi, selectUnreadSummaryQuery } from '../notificationsApi';
+import { showAlerts } from './alerts';
+
+export const NOTIFICATION_POLL_INTERVAL_MS = 30_000;
+
+const SINGLE_REQUEST = { subscribe: false, forceRefetch: true };
+const { getUnreadSummary, listUnreadNotifications } = notificationsApi.endpoints;
+
+function getAffectedTags({ type, connectionId }: InboxNotification) {
+  if (connectionId !== null) return ['Connection', 'Message'] as const;
+  if (type === 'opportunity_changed' || type === 'opportunity_cancelled') {
+    return ['Application', 'Opportunity'] as const;
+  }
+  return ['Application'] as const;
+}
+
+function handleUnreadSummary({ latestUnreadId }: UnreadSummary): AppThunk {
+  return async (dispatch, getState, { saveState }) => {
+    const { hasPolled, ids } = getState().seenNotifications;
+    if (latestUnreadId === null) {
+      if (!hasPolled) dispatch(notificationsSeen([]));
+      return;
+    }
+    if (ids.includes(latestUnreadId)) return;
+
+    // After a failure `latestUnreadId` is still unseen, so the next poll retries.
+    const result = await dispatch(listUnreadNotifications.initiate(undefined, SINGLE_REQUEST));
+    if (!result.isSuccess) return;
+
+    // No await separates the check from the record: of two concurrent polls, only one alerts.
+    const newItems = result.data.items.filter((item) => selectIsNewNotification(getState(), item));
+    dispatch(notificationsSeen(result.data.items));
+    // What was unread before sign-in shows on the bell only.
+    if (!hasPolled || newItems.length === 0) return;
+
+    dispatch(
+      notificationsApi.util.invalidateTags([INBOX_TAG, ...newItems.flatMap(getAffectedTags)]),
+    );
+    await saveState();
+    await dispatch(showAlerts(newItems));
+  };
+}
+
+/** Polls the unread count. A new notification refreshes the data it concerns and alerts once. */
+export const notificationService: AccountService = {
+  start(store) {
+    const subscription = store.dispatch(
+      getUnreadSummary.initiate(undefined, {
+        subscriptionOptions: {
+          pollingInterval: NOTIFICATION_POLL_INTERVAL_MS,
+          skipPollingIfUnfocused: true,
+        },
+      }),
+    );
+    const stopObserving = observeStore(
+      store,
+      (state) => selectUnreadSummaryQuery(state).fulfilledTimeStamp,
+      () => {
+        const query = selectUnreadSummaryQuery(store.getState());
+        if (!query.isSuccess) return;
+        store.dispatch(handleUnreadSummary(query.data)).catch((error: unknown) => {
+          console.warn('Cannot show the alerts of new notifications', error);
+        });
+      },
+    );
+    return () => {
+      stopObserving();
+      subscription.unsubscribe();
+    };
+  },
+
+  async runInBackground(store) {
+    const result = await store.dispatch(getUnreadSummary.initiate(undefined, SINGLE_REQUEST));
+    if (result.isSuccess) await store.dispatch(handleUnreadSummary(result.data));
+  },
+};
