@@ -8,23 +8,9 @@ import { findAccessibilityViolations } from './support/accessibility';
 import { openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { dropResponses } from './support/lost-responses';
+import { confirmPublication, fillNewTrial, filterOpportunities } from './support/opportunities';
 
 const SAINT_ETIENNE = { latitude: 45.43, longitude: 4.39 };
-
-async function confirmPublication(page: Page): Promise<void> {
-  await pressButton(page, 'Publish');
-  await pressButton(page, 'Agree and publish');
-}
-
-async function fillNewTrial(page: Page, title: string): Promise<void> {
-  await pressButton(page, 'New opportunity');
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('textbox', { name: 'Description' }).fill('Two sessions and a match.');
-  await page.getByLabel('Date', { exact: true }).fill('2090-07-20');
-  await page.getByLabel('Application deadline').fill('2090-07-10');
-  await page.getByRole('checkbox', { name: 'Academy' }).click();
-  await page.getByRole('radio', { name: 'Mixed' }).click();
-}
 
 async function searchAroundSaintEtienne(page: Page, radiusKm: number): Promise<void> {
   await page.context().grantPermissions(['geolocation']);
@@ -72,14 +58,7 @@ test('a player finds a trial by country and level, also after a restart', async 
   const page = await openApp({ user: await createTestPlayer(server) });
   const cards = page.getByRole('button', { name: / trial/ });
 
-  await openTab(page, 'Opportunities');
-  await pressButton(page, /^Filters/);
-  await page.getByRole('checkbox', { name: 'Pro', exact: true }).click();
-  await pressButton(page, 'Countries');
-  await page.getByRole('searchbox').fill('Senegal');
-  await page.getByRole('checkbox', { name: 'Senegal' }).click();
-  await pressButton(page, /^Done/);
-  await pressButton(page, 'Show results');
+  await filterOpportunities(page, { country: 'Senegal', level: 'Pro' });
   await expect(cards).toHaveText([/Dakar pro trial/]);
   await page.reload();
   await openTab(page, 'Opportunities');

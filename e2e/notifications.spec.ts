@@ -1,0 +1,58 @@
+import { createTestApplication, updateTestApplication } from '@lucarne/server/testing/applications';
+import type { Page } from '@playwright/test';
+
+import { pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const POLL_INTERVAL_MS = 30_000;
+
+function getBell(page: Page, unreadCount: number) {
+  const name = unreadCount === 0 ? 'Notifications' : `Notifications (${unreadCount})`;
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('an alert appears once across a restart, and its tap opens the application', async ({
+  server,
+  openApp,
+}) => {
+  const { club, player, application } = await createTestApplication(server, {
+    status: 'in_review',
+  });
+  const page = await openApp({ user: player });
+  const alerts = page.getByTestId('system-notification');
+  await page.context().grantPermissions(['notifications']);
+  await page.clock.install();
+  await page.reload();
+  await expect(getBell(page, 1)).toBeVisible();
+
+  await updateTestApplication(club, application.id, { status: 'shortlisted' });
+  await page.clock.fastForward(POLL_INTERVAL_MS);
+  await expect(alerts).toHaveText([/FC Confluence shortlisted you/]);
+
+  // The first notification is still unread, so a repeated alert would appear beside the second.
+  await updateTestApplication(club, application.id, { status: 'accepted' });
+  await page.reload();
+  await expect(alerts).toHaveText([/FC Confluence accepted your application/]);
+
+  await alerts.click();
+  await expect(page.getByRole('heading', { name: 'Accepted' })).toBeVisible();
+});
+
+test('a club opens a new applicant from its inbox, which clears the bell', async ({
+  server,
+  openApp,
+}) => {
+  const { club } = await createTestApplication(server, {
+    player: { displayName: 'Awa Koné' },
+    message: 'Free all summer',
+  });
+  const page = await openApp({ user: club });
+
+  await getBell(page, 1).click();
+  await pressButton(page, /^Awa Koné applied/);
+
+  await expect(page.getByText('Free all summer')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expect(getBell(page, 0)).toBeVisible();
+});
