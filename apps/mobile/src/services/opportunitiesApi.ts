@@ -65,6 +65,16 @@ export const opportunitiesApi = api.injectEndpoints({
     deleteDraft: build.mutation<void, string>({
       query: (id) => ({ url: `/opportunities/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Opportunity'],
+      // The editor returns to the list of drafts before its refetch ends.
+      async onQueryStarted(id, { dispatch, queryFulfilled }) {
+        if ((await queryFulfilled.catch(() => null)) === null) return;
+        const params: ClubOpportunityParams = { status: ['draft'] };
+        dispatch(
+          opportunitiesApi.util.updateQueryData('listClubOpportunities', params, ({ pages }) => {
+            for (const page of pages) page.items = page.items.filter((item) => item.id !== id);
+          }),
+        );
+      },
     }),
     submitApplication: build.mutation<Application, CreateApplicationInput>({
       query: (body) => ({ url: '/applications', method: 'POST', body }),

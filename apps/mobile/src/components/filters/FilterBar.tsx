@@ -21,13 +21,22 @@ interface FilterBarProps {
   origin?: SearchOrigin;
   /** Adds a search field for `displayName`. */
   searchLabel?: string;
+  /** A chip that sets several filters at once, shown while none is active. */
+  preset?: ReactNode;
   onChange: UpdateFilters;
   /** The fields of the filter modal. */
   children: ReactNode;
 }
 
 /** The active filters as removable chips, and the button that opens the filter modal. */
-export function FilterBar({ filters, origin, searchLabel, onChange, children }: FilterBarProps) {
+export function FilterBar({
+  filters,
+  origin,
+  searchLabel,
+  preset,
+  onChange,
+  children,
+}: FilterBarProps) {
   const { t } = useTranslation();
   const chips = useFilterChips(filters, origin);
   const [isModalOpen, setIsModalOpen] = useState(false);
@@ -76,6 +85,7 @@ export function FilterBar({ filters, origin, searchLabel, onChange, children }: 
           {!hasSearchField && (
             <Chip icon={SlidersHorizontal} label={t('filters.title')} onPress={openModal} />
           )}
+          {chips.length === 0 && preset}
           {chips.map(({ label, names }) => (
             <RemovableChip
               key={names.join()}

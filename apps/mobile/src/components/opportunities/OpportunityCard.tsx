@@ -1,6 +1,7 @@
 import { compareCriteria, type OpportunitySummary, type PlayerProfile } from '@lucarne/contracts';
 import compact from 'lodash/compact';
 import Send from 'lucide-react-native/icons/send';
+import Shirt from 'lucide-react-native/icons/shirt';
 import Target from 'lucide-react-native/icons/target';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { ApplicationStatusChip } from '@/components/applications/ApplicationStat
 import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -78,16 +80,19 @@ export const OpportunityCard = memo(function OpportunityCard({
       ) : (
         <CardHeading opportunity={opportunity} leading={<DateTile date={eventDate} />} />
       )}
-      <View className="flex-row items-center gap-2">
-        {country !== null && <Flag country={country} />}
-        <Text className="shrink font-medium">
-          {compact([city, distanceKm !== null && formatDistance(distanceKm)]).join(' · ')}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        {Object.entries(criteria).map(([criterion, label]) => (
-          <StatusChip key={criterion} label={label} />
-        ))}
+      <View className="gap-1.5">
+        <View className="flex-row items-center gap-2">
+          {country !== null && <Flag country={country} />}
+          <Text className="shrink font-medium">
+            {compact([city, distanceKm !== null && formatDistance(distanceKm)]).join(' · ')}
+          </Text>
+        </View>
+        <View className="flex-row gap-2">
+          <Icon icon={Shirt} size={18} />
+          <Text color="foreground-secondary" className="flex-1">
+            {Object.values(criteria).join('\u00a0· ')}
+          </Text>
+        </View>
       </View>
       <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-2 border-t border-border pt-2.5">
         <DeadlineLabel opportunity={opportunity} />

@@ -7,7 +7,7 @@ import type { MapViewProps } from '@/device/types/map';
 import { useLanguage } from '@/i18n/useLanguage';
 
 // At the initial zoom, the radius covers the view and the spacing is about the width of a label.
-const LABEL_LIMITS = { radiusKm: 100, spacingKm: 25 };
+const LABEL_LIMITS = { radiusKm: 160, spacingKm: 45 };
 
 interface VenueMapProps extends Pick<MapViewProps, 'initialCenter' | 'pin' | 'onPinChange'> {
   /** The most populous first, which gives them priority as labels. */

@@ -1,4 +1,9 @@
-import type { ComparedPlayer, Criterion, OpportunityCriteria } from '@lucarne/contracts';
+import {
+  type ComparedPlayer,
+  type Criterion,
+  LEVELS,
+  type OpportunityCriteria,
+} from '@lucarne/contracts';
 import type { TFunction } from 'i18next';
 
 import { formatRange } from '@/components/filters/useFilterChips';
@@ -11,7 +16,8 @@ export function formatCriteria(
   positionTerms: PositionTerms = 'positions',
 ): Record<Criterion, string> {
   const positionNames = positions.map((position) => t(`football.${positionTerms}.${position}`));
-  const levelNames = levels.map((level) => t(`football.levels.${level}`));
+  const restrictedLevels = levels.length < LEVELS.length ? levels : [];
+  const levelNames = restrictedLevels.map((level) => t(`football.levels.${level}`));
   const ageRange = formatRange(t, 'age', minAge ?? undefined, maxAge ?? undefined);
   return {
     age: ageRange || t('opportunities.criteria.anyAge'),

@@ -12,6 +12,7 @@ export const opportunities = {
     nearbyEmpty: 'No trials near you yet – widen the radius',
     nearbyEmptyMessage: 'Nothing matches your search within {{radius}}.',
     removeRadius: 'Search at any distance',
+    profileFilters: 'For my profile',
     clearFilters: 'Clear filters',
     filteredEmpty: 'No opportunity matches',
     filteredEmptyMessage: 'Remove a filter, or add countries and levels.',
@@ -46,7 +47,7 @@ export const opportunities = {
     noFeeTitle: 'Never pay for a trial',
     noFeeMessage:
       'Trials on Lucarne are free. If anyone asks you for money, even for travel or a visa, don’t pay and report it.',
-    report: 'Report this opportunity',
+    report: 'Report',
   },
   apply: {
     action: 'Apply',

@@ -4,8 +4,8 @@ export const opportunities: typeof english = {
   create: 'Nouvelle opportunité',
   cancelled: 'Annulée',
   card: {
-    applied: 'Candidature envoyée',
-    match: 'Pour votre profil',
+    applied: 'Déjà postulé',
+    match: 'Pour vous',
     ageMismatch: 'Autre tranche d’âge',
     applyBy: 'Jusqu’au {{date}}',
     deadlinePassed: 'Date limite dépassée',
@@ -14,6 +14,7 @@ export const opportunities: typeof english = {
     nearbyEmpty: 'Pas encore d’essai près de chez vous – élargissez le rayon',
     nearbyEmptyMessage: 'Rien ne correspond à votre recherche dans un rayon de {{radius}}.',
     removeRadius: 'Chercher sans limite de distance',
+    profileFilters: 'Pour mon profil',
     clearFilters: 'Effacer les filtres',
     filteredEmpty: 'Aucune opportunité ne correspond',
     filteredEmptyMessage: 'Retirez un filtre, ou ajoutez des pays et des niveaux.',
@@ -48,7 +49,7 @@ export const opportunities: typeof english = {
     noFeeTitle: 'Ne payez jamais pour un essai',
     noFeeMessage:
       'Sur Lucarne, les essais sont gratuits. Si l’on vous demande de l’argent, même pour un voyage ou un visa, ne payez pas et signalez-le.',
-    report: 'Signaler cette opportunité',
+    report: 'Signaler',
   },
   apply: {
     action: 'Postuler',

@@ -2,22 +2,30 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubHeader } from '@/components/club/ClubHeader';
 import { OpenOpportunities } from '@/components/club/OpenOpportunities';
+import { ConnectButton } from '@/components/network/ConnectButton';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { Text } from '@/components/ui/Text';
 import { TextSection } from '@/components/ui/TextSection';
+import { useAccount } from '@/context/AccountContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useGetClubQuery } from '@/services/clubApi';
 
 export function ClubPageScreen({ route }: StackScreenProps<'ClubPage'>) {
   const { t } = useTranslation();
+  const account = useAccount();
   const query = useGetClubQuery(route.params.clubId);
+  const actions = query.currentData && (
+    <SafetyMenu userId={query.currentData.ownerUserId} displayName={query.currentData.name} />
+  );
 
   return (
-    <QueryScreen header={<ScreenHeader title={t('club.title')} />} query={query}>
+    <QueryScreen header={<ScreenHeader title={t('club.title')} actions={actions} />} query={query}>
       {(club) => (
         <>
           <ClubHeader club={club} />
+          {club.ownerUserId !== account.id && <ConnectButton userId={club.ownerUserId} />}
           <TextSection title={t('club.about')} text={club.description} />
           <OpenOpportunities
             clubId={club.id}

@@ -5,6 +5,7 @@ import { useSavedSearch } from '@/components/filters/useSavedSearch';
 import { NoOpportunitiesState } from '@/components/opportunities/list/NoOpportunitiesState';
 import { OpportunityFilterFields } from '@/components/opportunities/list/OpportunityFilterFields';
 import { OpportunityList } from '@/components/opportunities/list/OpportunityList';
+import { ProfileFilterChip } from '@/components/opportunities/list/ProfileFilterChip';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useListOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
@@ -16,7 +17,12 @@ export function OpportunitiesScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('navigation.tabs.Opportunities')} />}>
-      <FilterBar filters={filters} origin={origin} onChange={updateFilters}>
+      <FilterBar
+        filters={filters}
+        origin={origin}
+        preset={<ProfileFilterChip onChange={updateFilters} />}
+        onChange={updateFilters}
+      >
         <OpportunityFilterFields origin={origin} />
       </FilterBar>
       <OpportunityList

@@ -1,10 +1,11 @@
 import type { Opportunity } from '@lucarne/contracts';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { ApplyFooter } from '@/components/opportunities/detail/ApplyFooter';
 import { CriteriaSection } from '@/components/opportunities/detail/CriteriaSection';
+import { NoFeeNotice } from '@/components/opportunities/detail/NoFeeNotice';
 import { OpportunityHeader } from '@/components/opportunities/detail/OpportunityHeader';
+import { OpportunitySafetyMenu } from '@/components/opportunities/detail/OpportunitySafetyMenu';
 import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMenu';
 import { OwnerPanel } from '@/components/opportunities/owner/OwnerPanel';
 import { usePlayerProfileQuery } from '@/components/opportunities/usePlayerProfileQuery';
@@ -42,9 +43,8 @@ export function OpportunityDetailScreen({
     );
   }
 
-  const actions = query.currentData && isOwner && (
-    <OpportunityMenu opportunity={query.currentData} />
-  );
+  const Menu = isOwner ? OpportunityMenu : OpportunitySafetyMenu;
+  const actions = query.currentData && <Menu opportunity={query.currentData} />;
 
   return (
     <QueryScreen
@@ -72,13 +72,7 @@ export function OpportunityDetailScreen({
             title={t('opportunities.fields.requirements')}
             text={opportunity.requirements}
           />
-          {role === 'player' && (
-            <Notice
-              icon={ShieldAlert}
-              title={t('opportunities.detail.noFeeTitle')}
-              message={t('opportunities.detail.noFeeMessage')}
-            />
-          )}
+          {role === 'player' && <NoFeeNotice opportunityId={opportunity.id} />}
         </>
       )}
     </QueryScreen>

@@ -67,10 +67,10 @@ export function EventFacts({ opportunity }: { opportunity: Opportunity }) {
           trailing={<VenueMapButton opportunity={opportunity} />}
         />
       )}
-      {deadline !== null && (
+      {deadline !== null && opportunity.status !== 'closed' && (
         <FactRow
           icon={Hourglass}
-          title={t('opportunities.detail.deadline', { date: formatDate(deadline, 'long') })}
+          title={t('opportunities.detail.deadline', { date: formatDate(deadline) })}
           description={t(
             opportunity.isDeadlinePassed
               ? 'opportunities.card.deadlinePassed'

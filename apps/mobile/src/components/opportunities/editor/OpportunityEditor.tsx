@@ -53,7 +53,7 @@ export function OpportunityEditor({ title, club, opportunity }: OpportunityEdito
   // A refetch replaces the cached values, except in the fields that the user has edited.
   const form = useZodForm(opportunityInputSchema, {
     values: createFormValues(club, opportunity),
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const submission = useOpportunitySubmission(form, opportunity);
   const isPublished = opportunity !== undefined && opportunity.status !== 'draft';

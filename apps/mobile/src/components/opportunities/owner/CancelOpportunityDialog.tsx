@@ -1,14 +1,15 @@
-import { cancelOpportunityInputSchema, MAX_CANCELLATION_REASON_LENGTH } from '@lucarne/contracts';
+import {
+  cancelOpportunityInputSchema,
+  type CloseOpportunityInput,
+  MAX_CANCELLATION_REASON_LENGTH,
+} from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
+import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useCloseOpportunityMutation } from '@/services/opportunitiesApi';
 
 interface CancelOpportunityDialogProps {
@@ -19,42 +20,28 @@ interface CancelOpportunityDialogProps {
 
 export function CancelOpportunityDialog({
   opportunityId,
-  visible,
-  onClose,
+  ...dialogProps
 }: CancelOpportunityDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
-  const [closeOpportunity, { error, isLoading }] = useCloseOpportunityMutation();
+  const [closeOpportunity] = useCloseOpportunityMutation();
   const form = useZodForm(cancelOpportunityInputSchema, {
     defaultValues: { cancellationReason: '' },
   });
 
-  const submitCancellation = form.handleSubmit(async (input) => {
-    const result = await closeOpportunity({ id: opportunityId, ...input });
-    if (result.error) return;
-    onClose();
+  async function submitCancellation(input: CloseOpportunityInput) {
+    await closeOpportunity({ id: opportunityId, ...input }).unwrap();
     toast.showSuccess(t('opportunities.cancel.success'));
-  });
-
-  const footer = (
-    <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        variant="destructive"
-        label={t('opportunities.cancel.confirm')}
-        busy={isLoading}
-        onPress={submitCancellation}
-      />
-    </>
-  );
+  }
 
   return (
-    <Dialog
-      visible={visible}
+    <FormDialog
+      {...dialogProps}
+      destructive
       title={t('opportunities.cancel.title')}
-      footer={footer}
-      onClose={onClose}
+      form={form}
+      submitLabel={t('opportunities.cancel.confirm')}
+      onSubmit={submitCancellation}
     >
       <Text>{t('opportunities.cancel.message')}</Text>
       <FormTextField
@@ -64,6 +51,6 @@ export function CancelOpportunityDialog({
         label={t('opportunities.cancel.reason')}
         characterLimit={MAX_CANCELLATION_REASON_LENGTH}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,0 +1,87 @@
+import type { IneligibilityReason, Opportunity, PlayerProfile } from '@lucarne/contracts';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
+import { createTestProfile } from '../../../testing/fixtures/player';
+import { renderScreen } from '../../../testing/renderScreen';
+import { OpportunityDetailScreen } from './OpportunityDetailScreen';
+
+function renderForPlayer(opportunity: Partial<Opportunity>, profile: Partial<PlayerProfile> = {}) {
+  return renderScreen(OpportunityDetailScreen, {
+    params: { opportunityId: 'trial' },
+    handlers: {
+      'GET /opportunities/trial': createTestOpportunity(opportunity),
+      'GET /profile': createTestProfile(profile),
+    },
+  });
+}
+
+function renderForClub(clubId: string) {
+  return renderScreen(OpportunityDetailScreen, {
+    account: createTestAccount({ role: 'club' }),
+    params: { opportunityId: 'trial' },
+    handlers: {
+      'GET /opportunities/trial': createTestOpportunity({ id: 'trial', clubId: 'owner' }),
+      'GET /club': createTestClub({ id: clubId }),
+      'POST /opportunities/trial/close': {},
+    },
+  });
+}
+
+it('shows the player’s own value beside a criterion that differs', async () => {
+  await renderForPlayer({ positions: ['GK'] }, { positions: ['ST', 'W'] });
+
+  expect(await screen.findByText('You: Striker, Winger')).toBeOnTheScreen();
+});
+
+it.each<[IneligibilityReason, RegExp, string]>([
+  ['opportunity_closed', /no longer takes applications/, 'See other trials'],
+  ['deadline_passed', /deadline to apply has passed/, 'See other trials'],
+  ['age_out_of_range', /age is outside the range/, 'See other trials'],
+  ['profile_incomplete', /needs your profile/, 'Complete my profile'],
+  ['guardian_consent_required', /guardian’s consent/, 'Add consent'],
+])('disables Apply for %s, with a next step', async (ineligibilityReason, reasonText, nextStep) => {
+  await renderForPlayer({ ineligibilityReason });
+
+  expect(await screen.findByText(reasonText)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: nextStep })).toBeEnabled();
+});
+
+it('shows the FIFA notice to a minor who applies abroad', async () => {
+  await renderForPlayer({ country: 'FR' }, { age: 17, country: 'CI' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Apply' }));
+
+  expect(screen.getByText(/^FIFA bans/)).toBeOnTheScreen();
+});
+
+it('tells a hidden player that the club will see the profile', async () => {
+  await renderForPlayer({}, { visibility: 'hidden' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Apply' }));
+
+  expect(screen.getByText(/This club will see it/)).toBeOnTheScreen();
+});
+
+it('offers no Edit button to another club', async () => {
+  await renderForClub('other');
+  await screen.findByText('Who the club is looking for');
+
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+});
+
+it('sends the owner’s reason with a cancellation', async () => {
+  const { server } = await renderForClub('owner');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'More actions' }));
+  await userEvent.press(screen.getByText('Cancel the event'));
+  await userEvent.paste(await screen.findByLabelText('Reason'), 'The pitch is flooded.');
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel and notify applicants' }));
+
+  await screen.findByText('Event cancelled');
+  expect(server.getRequests('POST /opportunities/trial/close')).toMatchObject([
+    { body: { cancellationReason: 'The pitch is flooded.' } },
+  ]);
+});

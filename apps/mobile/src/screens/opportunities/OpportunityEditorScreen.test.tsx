@@ -1,0 +1,106 @@
+import type { Opportunity } from '@lucarne/contracts';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { readCityAsset } from '../../../testing/cityAssets';
+import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { createProblemReply, Reply } from '../../../testing/fakeServer';
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
+import { renderScreen } from '../../../testing/renderScreen';
+import { OpportunityEditorScreen } from './OpportunityEditorScreen';
+
+const TOUBA_ID = 2244322;
+
+async function renderEditor(fields: Partial<Opportunity>, device = createFakeAdapters()) {
+  const opportunity = createTestOpportunity({ id: 'trial', status: 'draft', ...fields });
+  const context = await renderScreen(OpportunityEditorScreen, {
+    device,
+    account: createTestAccount({ role: 'club' }),
+    params: { opportunityId: 'trial' },
+    handlers: {
+      'GET /club': createTestClub(),
+      'GET /opportunities/trial': opportunity,
+      'PUT /opportunities/trial': opportunity,
+    },
+  });
+  await screen.findByLabelText('Title');
+  return context;
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('shows every missing field at once on Publish', async () => {
+  await renderEditor({ title: '', description: ' ', eventDate: null });
+
+  await pressButton('Publish');
+
+  expect(await screen.findAllByText('This field is required.')).toHaveLength(3);
+});
+
+it('saves a draft that is not ready for publication', async () => {
+  await renderEditor({ description: null, eventDate: null });
+
+  await pressButton('Save draft');
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+});
+
+it('shows the server’s refusal of a date beside its field', async () => {
+  const { server } = await renderEditor({});
+  const fieldErrors = { deadline: 'This date has passed at the venue.' };
+  server.setHandlers({
+    'POST /opportunities/trial/publish': createProblemReply('invalid_input', { fieldErrors }),
+  });
+
+  await pressButton('Publish');
+  await pressButton('Agree and publish');
+
+  expect(await screen.findByText(fieldErrors.deadline)).toBeOnTheScreen();
+});
+
+it('saves an open opportunity that keeps its past deadline', async () => {
+  await renderEditor({ status: 'open', deadline: '2020-01-01' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+});
+
+it('selects the nearest city of a map pin', async () => {
+  const assets = { readText: () => Promise.resolve(readCityAsset('SN')) };
+  const dakar = { country: 'SN', city: 'Dakar', cityId: 2253354 };
+  const { server } = await renderEditor(dakar, { ...createFakeAdapters(), assets });
+  const geo = { lat: 14.86, lng: -15.88 };
+
+  await pressButton('Map pin');
+  fireEvent(await screen.findByTestId('map'), 'pinChange', geo);
+  await pressButton('Use this location');
+  await pressButton('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(server.getRequests('PUT /opportunities/trial')).toMatchObject([
+    { body: { geo, cityId: TOUBA_ID } },
+  ]);
+});
+
+it('offers no pin when the map is unavailable', async () => {
+  const device = createFakeAdapters();
+  device.map.isAvailable = false;
+
+  await renderEditor({}, device);
+
+  expect(screen.queryByText('Map pin')).not.toBeOnTheScreen();
+});
+
+it('closes after deleting a draft', async () => {
+  const { server, getRoute } = await renderEditor({});
+  server.setHandlers({ 'DELETE /opportunities/trial': new Reply(204) });
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  await screen.findByText('Draft deleted');
+  expect(getRoute().name).toBe('Previous');
+});
