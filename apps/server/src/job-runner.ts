@@ -13,6 +13,7 @@ import {
   PERSONAL_DATA_CRONTAB,
 } from './modules/personal-data/personal-data.jobs';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
+import { GRACE_PERIOD_MS } from './shutdown';
 
 const CRONTAB = [
   ...AUTH_CRONTAB,
@@ -52,6 +53,7 @@ export async function startJobRunner(
         connectionString: context.config.databaseUrl,
         logger: createWorkerLogger(context.logger),
         noHandleSignals: true,
+        gracefulShutdownAbortTimeout: GRACE_PERIOD_MS,
       }),
     ),
   );

@@ -2,6 +2,7 @@ import { createApp } from './app';
 import { parseConfig } from './config';
 import { createContext } from './context';
 import { migrateDatabase } from './database/migrate';
+import { closeApp, scheduleForcedExit } from './shutdown';
 import { runEntryPoint, waitForShutdownSignal } from './startup';
 
 await runEntryPoint(async () => {
@@ -12,6 +13,7 @@ await runEntryPoint(async () => {
   await app.listen({ host: context.config.host, port: context.config.port });
 
   await waitForShutdownSignal();
-  await app.close();
-  await context.database.destroy();
+  scheduleForcedExit(context.logger);
+  // The pool stays open, because an upload commits its offset after its connection has closed.
+  await closeApp(app);
 });

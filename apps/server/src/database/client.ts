@@ -29,6 +29,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     options: PLANNER_OPTIONS,
     max: POOL_SIZE,
+    allowExitOnIdle: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });

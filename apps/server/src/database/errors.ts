@@ -12,6 +12,7 @@ export function isConnectionError(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   return (
     error.syscall === 'connect' ||
+    error.syscall === 'getaddrinfo' ||
     SOCKET_ERROR_CODES.includes(error.code ?? '') ||
     DRIVER_MESSAGE_PATTERN.test(error.message)
   );

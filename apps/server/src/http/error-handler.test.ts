@@ -67,6 +67,13 @@ it.each([
   expect((await app.inject('/failure')).statusCode).toBe(expectedStatus);
 });
 
+it('answers 503 while the host name of the database does not resolve', async () => {
+  const error = Object.assign(new Error('unused'), { code: 'ENOTFOUND', syscall: 'getaddrinfo' });
+  const app = await createTestApp(error);
+
+  expect((await app.inject('/failure')).statusCode).toBe(503);
+});
+
 it('keys fieldErrors by dotted path', async () => {
   const app = await createTestApp();
 
