@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { access, readdir, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readdir, rename } from 'node:fs/promises';
 
 import { pino } from 'pino';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { createFfmpegWrapper, createPausedEncoder } from '../../../testing/ffmpeg-wrappers';
 import { startWorkerProcess } from '../../../testing/processes';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestEnvironment } from '../../../testing/test-environment';
@@ -32,26 +31,15 @@ async function uploadVideo() {
   return { client, id, getVideo: () => getTestVideo(client, id) };
 }
 
-/** Configures an ffmpeg that runs `shellCommand` before it does its work. */
 async function wrapFfmpeg(shellCommand: string): Promise<void> {
-  server.config.ffmpegPath = path.join(mediaDirectory, `ffmpeg-${randomUUID()}`);
-  const script = `#!/bin/sh\n${shellCommand}\nexec "${realFfmpegPath}" "$@"\n`;
-  await writeFile(server.config.ffmpegPath, script, { mode: 0o755 });
+  server.config.ffmpegPath = await createFfmpegWrapper(server.config, shellCommand);
 }
 
-/** Blocks each ffmpeg process that would write `fileName` until `resume` is called. */
 async function pauseEncoder(fileName: string) {
-  const markerPath = path.join(mediaDirectory, `paused-${randomUUID()}`);
-  await writeFile(markerPath, '');
-  await wrapFfmpeg(`case "$*" in *${fileName})
-    while [ -e "${markerPath}" ]; do touch "${markerPath}.started"; sleep 0.1; done
-  esac`);
-  const resume = () => rm(markerPath, { force: true });
+  const { ffmpegPath, resume, hasStarted } = await createPausedEncoder(server.config, fileName);
+  server.config.ffmpegPath = ffmpegPath;
   onTestFinished(resume);
-  return {
-    resume,
-    waitForStart: () => vi.waitFor(() => access(`${markerPath}.started`), POLL_OPTIONS),
-  };
+  return { resume, waitForStart: () => vi.waitUntil(hasStarted, POLL_OPTIONS) };
 }
 
 async function startWorker() {
@@ -153,6 +141,18 @@ describe('encoder faults', () => {
     await server.runJobs();
 
     expect(await getVideo()).toEqual(expectedVideo);
+  });
+});
+
+describe('restored backup', () => {
+  it('completes a processing video whose original has been replaced by its rendition', async () => {
+    const { id, getVideo } = await uploadVideo();
+    const getPath = (fileName: string) => server.fileStore.getPath('videos', id, fileName);
+    await rename(getPath('original'), getPath('720p.mp4'));
+
+    await server.runJobs();
+
+    expect(await getVideo()).toMatchObject({ status: 'ready' });
   });
 });
 

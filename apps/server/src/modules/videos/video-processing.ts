@@ -5,6 +5,7 @@ import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import { FfmpegError } from '../../infrastructure/ffmpeg';
+import type { FileStore } from '../../infrastructure/file-store';
 import { addRenditionJob } from './rendition-queue';
 import { InvalidVideoError, writeRendition } from './renditions';
 import {
@@ -24,7 +25,16 @@ import type { VideoFile } from './video-probe';
  */
 export const MAX_ATTEMPT_COUNT = 100;
 
-const INPUT_FILE_NAMES = { '720p': ORIGINAL_FILE_NAME, '360p': getRenditionFileName('720p') };
+/** A backup copies the files after the database, so a rendition can have replaced the original. */
+async function selectInputFileName(
+  fileStore: FileStore,
+  videoId: string,
+  resolution: Resolution,
+): Promise<string> {
+  const fileNames = await readdir(fileStore.getPath('videos', videoId, '.'));
+  const isOriginalUsed = resolution === '720p' && fileNames.includes(ORIGINAL_FILE_NAME);
+  return isOriginalUsed ? ORIGINAL_FILE_NAME : getRenditionFileName('720p');
+}
 
 async function moveFilesToParent(directory: string): Promise<void> {
   const parentDirectory = path.dirname(directory);
@@ -43,17 +53,18 @@ async function writeFiles(
   shutdownSignal: AbortSignal,
 ): Promise<VideoFile> {
   const videoId = lease.video.id;
+  const inputFileName = await selectInputFileName(fileStore, videoId, resolution);
   const request = {
     config,
     resolution,
-    inputPath: fileStore.getPath('videos', videoId, INPUT_FILE_NAMES[resolution]),
+    inputPath: fileStore.getPath('videos', videoId, inputFileName),
     outputDirectory: fileStore.getPath('videos', videoId, `attempt-${lease.id}`),
     signal: AbortSignal.any([lease.signal, shutdownSignal]),
     isLowPriority: resolution === '360p',
   };
   // ffprobe would report a storage fault as an invalid video.
   await access(request.inputPath);
-  await removeFilesExcept(fileStore, videoId, [INPUT_FILE_NAMES[resolution], THUMBNAIL_FILE_NAME]);
+  await removeFilesExcept(fileStore, videoId, [inputFileName, THUMBNAIL_FILE_NAME]);
   await mkdir(request.outputDirectory);
   try {
     const rendition = await writeRendition(request);
