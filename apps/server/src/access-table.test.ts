@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, it } from 'vitest';
 
+import { listRoutes } from '../testing/route-table';
 import { setUpTestServer } from '../testing/set-up-test-server';
 import { type TestClient } from '../testing/test-client';
 import { createTestIdentity, createTestUser } from '../testing/users';
-import { createApp } from './app';
 
 const server = await setUpTestServer();
 
@@ -140,15 +140,7 @@ async function isAdmitted(client: TestClient, route: string): Promise<boolean> {
 }
 
 it('has an access table entry for every route, and no other', async () => {
-  const routes: string[] = [];
-
-  const app = await createApp(server, (observedApp) => {
-    observedApp.addHook('onRoute', ({ method, url }) => {
-      const methods = [method].flat().filter((name) => name !== 'HEAD');
-      routes.push(...methods.map((name) => `${name} ${url}`));
-    });
-  });
-  await app.close();
+  const routes = (await listRoutes(server)).map((route) => route.name);
 
   expect(routes.sort()).toEqual(Object.keys(EXPECTED_ACCESS).sort());
 });
