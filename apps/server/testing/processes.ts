@@ -8,19 +8,38 @@ const WORKER_ENTRY_POINT = new URL('../src/worker.ts', import.meta.url);
 
 export interface TestProcess {
   pid: number | undefined;
+  /** Null while the process runs, and after a signal has killed it. */
+  getExitCode(): number | null;
   /** Resolves when the process has exited. The default signal is SIGTERM. */
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
+export interface ServerProcess extends TestProcess {
+  url: string;
+}
+
+/** Receives each line of standard output and standard error. */
+export type OutputListener = (line: string) => void;
+
 /** Resolves at the first line of standard output that matches `readyPattern`. */
-async function startProcess(entryPoint: URL, environment: NodeJS.ProcessEnv, readyPattern: RegExp) {
+async function startProcess(
+  entryPoint: URL,
+  environment: NodeJS.ProcessEnv,
+  readyPattern: RegExp,
+  onOutput: OutputListener = () => undefined,
+) {
   const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entryPoint)], {
     env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  createInterface(child.stderr).on('line', (line) => {
+    onOutput(line);
+    console.error(line);
   });
   const exit = once(child, 'exit');
   const readyText = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      onOutput(line);
       const match = readyPattern.exec(line);
       if (match) resolve(match[0]);
     });
@@ -29,6 +48,7 @@ async function startProcess(entryPoint: URL, environment: NodeJS.ProcessEnv, rea
   return {
     pid: child.pid,
     readyText,
+    getExitCode: () => child.exitCode,
     async stop(signal?: NodeJS.Signals) {
       child.kill(signal);
       await exit;
@@ -40,11 +60,15 @@ async function startProcess(entryPoint: URL, environment: NodeJS.ProcessEnv, rea
 export async function startServerProcess(
   entryPoint: URL,
   environment: NodeJS.ProcessEnv,
-): Promise<TestProcess & { url: string }> {
-  const server = await startProcess(entryPoint, environment, /http:\/\/127\.0\.0\.1:\d+/);
+  onOutput?: OutputListener,
+): Promise<ServerProcess> {
+  const server = await startProcess(entryPoint, environment, /http:\/\/127\.0\.0\.1:\d+/, onOutput);
   return { ...server, url: server.readyText };
 }
 
-export function startWorkerProcess(environment: NodeJS.ProcessEnv): Promise<TestProcess> {
-  return startProcess(WORKER_ENTRY_POINT, environment, /looking for jobs/);
+export function startWorkerProcess(
+  environment: NodeJS.ProcessEnv,
+  onOutput?: OutputListener,
+): Promise<TestProcess> {
+  return startProcess(WORKER_ENTRY_POINT, environment, /looking for jobs/, onOutput);
 }
