@@ -119,7 +119,7 @@ it('clears the name and the filters from the empty state', async () => {
 
 it('waits for the device position before a radius search', async () => {
   const device = createFakeAdapters();
-  device.location.getPosition.mockResolvedValue({ lat: 14.72, lng: -17.27 });
+  jest.mocked(device.location.getPosition).mockResolvedValue({ lat: 14.72, lng: -17.27 });
 
   const { getQueries } = await renderSearch({ radiusKm: 50 }, { device });
 
@@ -128,7 +128,7 @@ it('waits for the device position before a radius search', async () => {
 
 it('names the account’s city as the origin when the device has no fix', async () => {
   const device = createFakeAdapters();
-  device.location.getPosition.mockResolvedValue(null);
+  jest.mocked(device.location.getPosition).mockResolvedValue(null);
 
   await renderSearch({ radiusKm: 50 }, { device });
 
@@ -137,7 +137,7 @@ it('names the account’s city as the origin when the device has no fix', async 
 
 it('ignores a saved radius once location is denied', async () => {
   const device = createFakeAdapters();
-  device.location.getPermission.mockResolvedValue('blocked');
+  jest.mocked(device.location.getPermission).mockResolvedValue('blocked');
 
   const { getQueries } = await renderSearch({ radiusKm: 50, country: ['SN'] }, { device });
 
@@ -146,8 +146,8 @@ it('ignores a saved radius once location is denied', async () => {
 
 it('disables the radius when the location prompt is refused', async () => {
   const device = createFakeAdapters();
-  device.location.getPermission.mockResolvedValue('undetermined');
-  device.location.requestPermission.mockResolvedValue('denied');
+  jest.mocked(device.location.getPermission).mockResolvedValue('undetermined');
+  jest.mocked(device.location.requestPermission).mockResolvedValue('denied');
   await renderSearch({}, { device });
   await pressButtons('Filters', 'More filters');
 
