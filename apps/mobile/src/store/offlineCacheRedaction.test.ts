@@ -11,7 +11,9 @@ const { searchPlayers } = playerSearchApi.endpoints;
 const filters = { radiusKm: 50, country: ['SN', 'ML'], maxAge: 18 };
 
 async function searchFromDevicePosition() {
-  const handlers = { 'GET /players': createTestPage([{ id: '1', distanceKm: 19.37 }]) };
+  const handlers = {
+    'GET /players': createTestPage([{ id: '1', distanceKm: 19.37 }], 'after-19.37'),
+  };
   const context = await createTestStore({ handlers });
   await context.store.dispatch(searchPlayers.initiate({ ...filters, lat: 14.72, lng: -17.27 }));
   return context;

@@ -20,12 +20,12 @@ export function redactCacheKey(cacheKey: string, { endpointName, originalArgs }:
   return `${endpointName}(${JSON.stringify(Object.fromEntries(entries))})`;
 }
 
-/** Distances from the device position to three cities would reveal it by trilateration. */
+/** Distances from the device position would reveal it by trilateration. A cursor can encode one. */
 export function redactDistances(data: PagedData<object>, query: Query): PagedData<object> {
   if (!hasDevicePosition(query.originalArgs)) return data;
   const pages = data.pages.map((page) => ({
-    ...page,
     items: page.items.map((item) => ({ ...item, distanceKm: null })),
+    nextCursor: null,
   }));
   return { ...data, pages };
 }
