@@ -1,15 +1,11 @@
 import { postOAuthForm } from '@lucarne/server/testing/oauth';
 import { createTestUser } from '@lucarne/server/testing/users';
-import type { Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './support/accessibility';
 import { createUserWithPassword } from './support/accounts';
 import { goOffline, openTab, signIn, signOut } from './support/actions';
+import { readStorage } from './support/app-storage';
 import { expect, test } from './support/fixtures';
-
-function readStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 test('signing in through the hosted page opens the tabs of the role', async ({
   server,

@@ -1,6 +1,7 @@
 import type { AppContext } from '@lucarne/server/context';
 import { createSession } from '@lucarne/server/modules/auth/sessions.service';
 import type { TestIdentity, TestUser } from '@lucarne/server/testing/users';
+import type { Page } from '@playwright/test';
 
 /** The preview's localStorage entries after `user` has signed in. */
 export async function createSignedInStorage(context: AppContext, user: TestUser | TestIdentity) {
@@ -11,4 +12,8 @@ export async function createSignedInStorage(context: AppContext, user: TestUser 
     { name: 'secure-store.refreshToken', value: tokens.refresh_token },
     { name: 'lucarne.session.v1', value: JSON.stringify(session) },
   ];
+}
+
+export function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
 }

@@ -5,7 +5,7 @@ import { signOut } from '@/services/session/signOut';
 import { selectHasUnsentWork } from '@/store/accountSlices';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-/** Returns a function that signs out, after a confirmation when edits or uploads are unsent. */
+/** Returns a function that signs out, after a confirmation when work is unsent. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

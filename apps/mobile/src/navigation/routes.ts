@@ -4,13 +4,15 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApplicantParams } from '@/services/applicantsApi';
 
+type NetworkParams = { tab: 'contacts' | 'incoming' | 'outgoing' } | undefined;
+
 export type TabParamList = {
   Profile: undefined;
   Opportunities: undefined;
   Applications: undefined;
   PlayerSearch: undefined;
   Shortlists: undefined;
-  Network: undefined;
+  Network: NetworkParams;
   Club: undefined;
   /** `status` is the selected top tab. */
   ClubOpportunities: { status: OpportunityStatus } | undefined;
@@ -49,7 +51,7 @@ export type SignedInParamList = {
   Shortlists: undefined;
   ShortlistDetail: { shortlistId: string };
   /** Also a tab, like Shortlists. */
-  Network: undefined;
+  Network: NetworkParams;
   Directory: undefined;
   ProfessionalDetail: { userId: string };
   MessageThread: { connectionId: string };

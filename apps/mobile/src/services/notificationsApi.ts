@@ -37,6 +37,9 @@ export const notificationsApi = api.injectEndpoints({
     /** An empty filter marks every notification. */
     markNotificationsRead: build.mutation<UnreadSummary, ReadFilter>({
       query: (body) => ({ url: '/notifications/read', method: 'POST', body }),
+      // A connection's `hasUnreadMessages` derives from its notifications.
+      invalidatesTags: (summary, _error, { connectionId }) =>
+        summary && connectionId ? ['Connection'] : [],
       async onQueryStarted(filter, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
         if (result === null) return;

@@ -1,5 +1,6 @@
 import type { StateFromReducersMapObject } from '@reduxjs/toolkit';
 
+import { messageOutboxSlice, selectHasUnsentMessages } from './messageOutboxSlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { privateNoteQueueSlice, selectHasQueuedNotes } from './privateNoteQueueSlice';
 import { profileDraftSlice, selectHasProfileDraft } from './profileDraftSlice';
@@ -10,6 +11,7 @@ import { selectHasUploads, uploadQueueSlice } from './uploadQueueSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
+  messageOutbox: messageOutboxSlice.reducer,
   offlineCache: offlineCacheSlice.reducer,
   privateNoteQueue: privateNoteQueueSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
@@ -26,6 +28,7 @@ export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
  * keep fast-changing values in another one. Incrementing a version discards the stored state.
  */
 export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
+  messageOutbox: 1,
   offlineCache: 1,
   privateNoteQueue: 1,
   profileDraft: 1,
@@ -38,6 +41,7 @@ export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
 const UNSENT_WORK_SELECTORS: ((state: AccountState) => boolean)[] = [
   selectHasProfileDraft,
   selectHasQueuedNotes,
+  selectHasUnsentMessages,
   selectHasUploads,
 ];
 

@@ -15,6 +15,8 @@ import {
   useRequestConnectionMutation,
 } from '@/services/connectionsApi';
 import { isUnavailableError } from '@/services/http/apiError';
+import { requestAlertPermission } from '@/services/notifications/alerts';
+import { useAppDispatch } from '@/store/hooks';
 
 import { RequestAnswerButtons } from './RequestAnswerButtons';
 
@@ -28,6 +30,7 @@ export function ConnectButton({ userId, variant = 'secondary' }: ConnectButtonPr
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const showError = useShowError();
   const query = useGetConnectionStateQuery(userId);
   const [requestConnection, { isLoading: isRequesting }] = useRequestConnectionMutation();
@@ -37,6 +40,7 @@ export function ConnectButton({ userId, variant = 'secondary' }: ConnectButtonPr
   async function sendRequest(): Promise<void> {
     const { error } = await requestConnection({ toUserId: userId });
     if (error) showError(error);
+    else await dispatch(requestAlertPermission());
   }
 
   if (isUnavailableError(query.error)) return null;

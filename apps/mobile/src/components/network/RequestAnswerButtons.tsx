@@ -9,6 +9,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShowError } from '@/hooks/useShowError';
 import { useAnswerConnectionMutation } from '@/services/connectionsApi';
+import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
 
 export function RequestAnswerButtons({ connectionId }: { connectionId: string }) {
   const { t } = useTranslation();
@@ -17,11 +18,13 @@ export function RequestAnswerButtons({ connectionId }: { connectionId: string })
   const toast = useToast();
   const showError = useShowError();
   const [answerConnection, { isLoading, originalArgs }] = useAnswerConnectionMutation();
+  const [markRead] = useMarkNotificationsReadMutation();
   const pendingStatus = isLoading ? originalArgs?.status : undefined;
 
   async function sendAnswer(status: ConnectionAnswerInput['status']): Promise<void> {
     const { data, error } = await answerConnection({ connectionId, status });
     if (!data) return showError(error);
+    void markRead({ connectionId });
     toast.showSuccess(t(`network.answer.${status}`, { name: data.otherUser.displayName }));
   }
 

@@ -25,7 +25,7 @@ export function useOpenNotification() {
           applicationId,
         });
       } else if (type === 'connection_requested') {
-        navigation.push('Network');
+        navigation.push('Network', { tab: 'incoming' });
       } else if (connectionId) {
         navigation.push('MessageThread', { connectionId });
       } else {

@@ -41,7 +41,7 @@ function getItemKey(item: { id: string }): string {
 }
 
 /** FlashList reports the end only once, so a request made during a refetch waits for its end. */
-function useNextPageRequest(query: PagedQueryResult<unknown>): () => void {
+export function useNextPageRequest(query: PagedQueryResult<unknown>): () => void {
   const isRequestedRef = useRef(false);
 
   function fetchRequestedPage(): void {

@@ -12,7 +12,7 @@ export function TopTabs<Value extends string>({
   options,
   value,
   onChange,
-}: SingleSelectProps<Value, { count?: number }>) {
+}: SingleSelectProps<Value, { count?: number | string }>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
   const selectedOffset = tabOffsets[value ?? ''] ?? 0;

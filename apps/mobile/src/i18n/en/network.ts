@@ -64,6 +64,11 @@ export const network = {
     input: 'Message',
     sending: 'Sending…',
     failed: 'Not sent',
+    delete: 'Delete this message',
+    deleteTitle: 'Delete this message?',
+    deleteMessage: 'It will be removed from this phone.',
+    showEarlier: 'Show earlier messages',
+    viewProfile: 'View profile',
     optionsHint: 'Opens the option to report this message',
   },
 };

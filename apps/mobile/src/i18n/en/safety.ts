@@ -39,6 +39,7 @@ export const safety = {
   },
   unblock: {
     action: 'Unblock',
+    confirm: 'Unblock account',
     title: 'Unblock {{name}}?',
     message: 'You will see each other again. To exchange messages, you will need to connect again.',
   },

@@ -66,6 +66,11 @@ export const network: typeof english = {
     input: 'Message',
     sending: 'Envoi en cours…',
     failed: 'Non envoyé',
+    delete: 'Supprimer ce message',
+    deleteTitle: 'Supprimer ce message\u00a0?',
+    deleteMessage: 'Il sera retiré de ce téléphone.',
+    showEarlier: 'Voir les messages précédents',
+    viewProfile: 'Voir le profil',
     optionsHint: 'Permet de signaler ce message',
   },
 };

@@ -6,7 +6,7 @@ export const safety: typeof english = {
     targets: {
       user: 'Signaler ce compte',
       video: 'Signaler cette vidéo',
-      opportunity: 'Signaler cette offre',
+      opportunity: 'Signaler cette opportunité',
       message: 'Signaler ce message',
     },
     reason: 'Quel est le problème\u00a0?',
@@ -42,6 +42,7 @@ export const safety: typeof english = {
   },
   unblock: {
     action: 'Débloquer',
+    confirm: 'Débloquer le compte',
     title: 'Débloquer {{name}}\u00a0?',
     message:
       'Vous pourrez de nouveau vous voir. Pour vous écrire, il faudra une nouvelle demande de contact.',

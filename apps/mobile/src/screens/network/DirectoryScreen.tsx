@@ -1,6 +1,52 @@
+import isEqual from 'lodash/isEqual';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DirectoryFilterBar } from '@/components/network/DirectoryFilterBar';
+import { ProfessionalRow } from '@/components/network/ProfessionalRow';
+import { PagedList } from '@/components/query/PagedList';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import {
+  type DirectoryFilters,
+  useListProfessionalsInfiniteQuery,
+} from '@/services/professionalsApi';
+
+const NO_FILTERS: DirectoryFilters = { displayName: '', role: [], country: [] };
 
 export function DirectoryScreen() {
-  return <Screen header={<ScreenHeader title="Directory" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const query = useListProfessionalsInfiniteQuery(filters);
+
+  const emptyState = isEqual(filters, NO_FILTERS) ? (
+    <EmptyState
+      icon={UserRoundSearch}
+      title={t('network.directory.emptyTitle')}
+      message={t('network.directory.emptyMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={UserRoundSearch}
+      title={t('network.directory.noMatchTitle')}
+      message={t('network.directory.noMatchMessage')}
+      action={{ label: t('network.directory.showAll'), onPress: () => setFilters(NO_FILTERS) }}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('network.directory.title')} />}>
+      <DirectoryFilterBar
+        filters={filters}
+        onChange={(changes) => setFilters((currentFilters) => ({ ...currentFilters, ...changes }))}
+      />
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <ProfessionalRow user={item} />}
+        emptyState={emptyState}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,27 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useTranslation } from 'react-i18next';
 
-export function ProfessionalDetailScreen() {
-  return <Screen header={<ScreenHeader title="ProfessionalDetail" />}>{null}</Screen>;
+import { ProfessionalProfile } from '@/components/network/ProfessionalProfile';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import type { StackScreenProps } from '@/navigation/routes';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useGetProfessionalQuery } from '@/services/professionalsApi';
+
+export function ProfessionalDetailScreen({ route }: StackScreenProps<'ProfessionalDetail'>) {
+  const { t } = useTranslation();
+  const query = useGetProfessionalQuery(route.params.userId);
+  const user = query.currentData;
+
+  const header = (
+    <ScreenHeader
+      title={user ? t(`football.roles.${user.role}`) : t('navigation.tabs.Profile')}
+      actions={user && <SafetyMenu userId={user.id} displayName={user.displayName} />}
+    />
+  );
+
+  return (
+    <QueryScreen header={header} query={query}>
+      {(professional) => <ProfessionalProfile professional={professional} />}
+    </QueryScreen>
+  );
 }

@@ -1,6 +1,48 @@
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { createAccountInputSchema } from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { FormLocationField } from '@/components/geo/FormLocationField';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { useAccount } from '@/context/AccountContext';
+import { useUpdateAccountMutation } from '@/services/accountApi';
+
+const accountFormSchema = createAccountInputSchema.pick({ displayName: true, cityId: true });
 
 export function AccountEditorScreen() {
-  return <Screen header={<ScreenHeader title="AccountEditor" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [updateAccount] = useUpdateAccountMutation();
+  const { displayName, cityId, email, role } = account;
+  const form = useZodForm(accountFormSchema, { defaultValues: { displayName, cityId } });
+
+  return (
+    <EditorScreen
+      title={t('settings.account.title')}
+      successMessage={t('settings.account.success')}
+      form={form}
+      onSubmit={(values) => updateAccount(values).unwrap()}
+    >
+      {role === 'club' && <Notice message={t('settings.account.clubNotice')} />}
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('settings.account.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+      />
+      <FormLocationField control={form.control} name="cityId" initialLocation={account} />
+      <ListGroup>
+        <ListRow title={t('settings.account.email')} description={email} />
+        <ListRow
+          title={t(`football.roles.${role}`)}
+          description={t('auth.rolePicker.permanentRole')}
+        />
+      </ListGroup>
+    </EditorScreen>
+  );
 }

@@ -1,6 +1,31 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '@/components/query/PagedList';
+import { BlockedUserRow } from '@/components/safety/BlockedUserRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useListBlockedUsersInfiniteQuery } from '@/services/safetyApi';
 
 export function BlockedUsersScreen() {
-  return <Screen header={<ScreenHeader title="BlockedUsers" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useListBlockedUsersInfiniteQuery();
+
+  return (
+    <Screen header={<ScreenHeader title={t('safety.blockedUsers.title')} />}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <BlockedUserRow user={item} />}
+        emptyState={
+          <EmptyState
+            icon={Ban}
+            tone="neutral"
+            title={t('safety.blockedUsers.emptyTitle')}
+            message={t('safety.blockedUsers.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,73 @@
-import { Screen } from '@/components/ui/Screen';
+import { MAX_BIO_LENGTH, type ProProfile, proProfileInputSchema } from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { FormField } from '@/components/form/FormField';
+import { FormTextField } from '@/components/form/FormTextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { CountriesField } from '@/components/geo/CountriesField';
+import { QueryScreen } from '@/components/query/QueryScreen';
+import { Text } from '@/components/ui/Text';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import {
+  useGetOwnProProfileQuery,
+  useSaveOwnProProfileMutation,
+} from '@/services/professionalsApi';
+
+function ProProfileEditor({ profile: { organisation, regions, bio } }: { profile: ProProfile }) {
+  const { t } = useTranslation();
+  const [saveProfile] = useSaveOwnProProfileMutation();
+  // The first `profile` can come from the cache; a newer one updates the unedited fields.
+  const form = useZodForm(proProfileInputSchema, {
+    values: { organisation: organisation ?? '', regions, bio },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
+
+  return (
+    <EditorScreen
+      title={t('network.editor.title')}
+      successMessage={t('network.editor.success')}
+      form={form}
+      onSubmit={(values) => saveProfile(values).unwrap()}
+    >
+      <Text color="foreground-secondary">{t('network.editor.introduction')}</Text>
+      <FormTextField
+        optional
+        control={form.control}
+        name="organisation"
+        label={t('network.professional.organisation')}
+        hint={t('network.editor.organisationHint')}
+        autoCapitalize="words"
+        autoComplete="organization"
+      />
+      <FormField control={form.control} name="regions">
+        {(field) => (
+          <CountriesField
+            {...field}
+            optional
+            value={field.value ?? []}
+            label={t('network.professional.regions')}
+            placeholder={t('common.actions.select')}
+          />
+        )}
+      </FormField>
+      <FormTextField
+        multiline
+        optional
+        control={form.control}
+        name="bio"
+        label={t('network.professional.bio')}
+        hint={t('network.editor.bioHint')}
+        characterLimit={MAX_BIO_LENGTH}
+      />
+    </EditorScreen>
+  );
+}
 
 export function ProProfileEditorScreen() {
-  return <Screen header={<ScreenHeader title="ProProfileEditor" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const query = useGetOwnProProfileQuery();
+
+  if (query.currentData) return <ProProfileEditor profile={query.currentData} />;
+  return <QueryScreen header={<ScreenHeader title={t('network.editor.title')} />} query={query} />;
 }

@@ -14,7 +14,8 @@ const SINGLE_REQUEST = { subscribe: false, forceRefetch: true };
 const { getUnreadSummary, listUnreadNotifications } = notificationsApi.endpoints;
 
 function getAffectedTags({ type, connectionId }: InboxNotification) {
-  if (connectionId !== null) return ['Connection', 'Message'] as const;
+  // An open thread fetches its new messages when its connection changes.
+  if (connectionId !== null) return ['Connection'] as const;
   if (type === 'opportunity_changed' || type === 'opportunity_cancelled') {
     return ['Application', 'Opportunity'] as const;
   }

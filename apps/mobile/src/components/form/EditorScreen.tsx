@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useToast } from '@/components/ui/useToast';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useShowError } from '@/hooks/useShowError';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+interface EditorScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  successMessage: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  onSubmit: (values: Output) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A form with Save. Closes when `onSubmit` resolves; otherwise the input stays, with the reason. */
+export function EditorScreen<Input extends FieldValues, Output>({
+  title,
+  successMessage,
+  form,
+  onSubmit,
+  children,
+}: EditorScreenProps<Input, Output>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const showError = useShowError();
+  const { isDirty, isSubmitting } = form.formState;
+  const disableDiscardGuard = useDiscardGuard(isDirty);
+
+  async function saveValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      return showError(error, form);
+    }
+    toast.showSuccess(successMessage);
+    disableDiscardGuard();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={title} />}
+      footer={
+        <Button
+          label={t('common.actions.save')}
+          busy={isSubmitting}
+          onPress={form.handleSubmit(saveValues)}
+        />
+      }
+    >
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Message } from '@lucarne/contracts';
+import dayjs from 'dayjs';
+import Flag from 'lucide-react-native/icons/flag';
+import { type Ref, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, Keyboard, type ListRenderItemInfo, View } from 'react-native';
+
+import { type PagedQueryResult, useNextPageRequest } from '@/components/query/PagedList';
+import { ReportDialog } from '@/components/safety/ReportDialog';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { MessageBubble } from './MessageBubble';
+import type { ThreadMessage } from './useMessageOutbox';
+
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
+
+interface MessageListProps {
+  ref: Ref<FlatList<ThreadMessage>>;
+  /** Newest first. */
+  messages: ThreadMessage[];
+  query: PagedQueryResult<Message>;
+  onRetry: (message: Message) => unknown;
+}
+
+export function MessageList({ ref, messages, query, onRetry }: MessageListProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const requestNextPage = useNextPageRequest(query);
+  const [openModal, setOpenModal] = useState<'menu' | 'report' | null>(null);
+  const [selectedMessageId, setSelectedMessageId] = useState('');
+
+  const openMenu = useCallback((messageId: string) => {
+    Keyboard.dismiss();
+    setSelectedMessageId(messageId);
+    setOpenModal('menu');
+  }, []);
+
+  function renderMessage({ item, index }: ListRenderItemInfo<ThreadMessage>) {
+    const isFirstOfDay = !dayjs(item.sentAt).isSame(messages[index + 1]?.sentAt ?? 0, 'day');
+    return (
+      <View className="py-1">
+        {isFirstOfDay && (
+          <Text variant="label" color="foreground-secondary" className="pb-3 pt-2 text-center">
+            {formatDate(item.sentAt, 'long')}
+          </Text>
+        )}
+        <MessageBubble message={item} onRetry={onRetry} onOpenMenu={openMenu} />
+      </View>
+    );
+  }
+
+  const earlierMessagesButton = (
+    <Button
+      variant="tertiary"
+      label={t('network.thread.showEarlier')}
+      busy={query.isFetchingNextPage}
+      onPress={() => query.fetchNextPage()}
+    />
+  );
+  const reportAction = {
+    label: t('safety.report.targets.message'),
+    icon: Flag,
+    onPress: () => setOpenModal('report'),
+  };
+
+  return (
+    <>
+      {/* FlashList 2.0 has no `inverted`, which keeps the last message above an opening keyboard. */}
+      <FlatList
+        ref={ref}
+        inverted
+        data={messages}
+        renderItem={renderMessage}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        ListFooterComponent={query.hasNextPage ? earlierMessagesButton : null}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={0.3}
+      />
+      <ActionMenu
+        visible={openModal === 'menu'}
+        title={t('network.thread.input')}
+        actions={[reportAction]}
+        onClose={() => setOpenModal(null)}
+      />
+      <ReportDialog
+        visible={openModal === 'report'}
+        targetType="message"
+        targetId={selectedMessageId}
+        onClose={() => setOpenModal(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useGetConnectionQuery } from '@/services/connectionsApi';
+import { useFetchNewMessagesMutation, useListMessagesInfiniteQuery } from '@/services/messagesApi';
+import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
+import { getPagedItems } from '@/services/pagedQuery';
+import { useAppSelector } from '@/store/hooks';
+
+export const THREAD_POLL_INTERVAL_MS = 3000;
+
+/** Polls only the connection, and requests messages when its `lastMessage` is not loaded yet. */
+export function useMessageThread(connectionId: string) {
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useAppSelector((state) => state.api.config.focused);
+  const isLive = useIsOnline() && isScreenFocused && isAppActive;
+  const connectionQuery = useGetConnectionQuery(connectionId, {
+    pollingInterval: isLive ? THREAD_POLL_INTERVAL_MS : 0,
+  });
+  const historyQuery = useListMessagesInfiniteQuery(connectionId, {
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+    refetchCachedPages: false,
+  });
+  const [fetchNewMessages, { isLoading: isFetchingNew }] = useFetchNewMessagesMutation();
+  const [markRead] = useMarkNotificationsReadMutation();
+
+  const { currentData: connection, fulfilledTimeStamp: pollTime } = connectionQuery;
+  const { currentData: history } = historyQuery;
+  const messages = useMemo(() => getPagedItems(history), [history]);
+  const isOutdated = dayjs(connection?.lastMessage?.sentAt ?? 0).isAfter(messages[0]?.sentAt ?? 0);
+
+  const fetchMissingMessages = useEffectEvent(() => {
+    if (historyQuery.isFetching || isFetchingNew) return;
+    if (history === undefined) void historyQuery.refetch();
+    else if (isOutdated) void fetchNewMessages(connectionId);
+  });
+  useEffect(() => fetchMissingMessages(), [pollTime]);
+
+  const isRead = isLive && connection !== undefined && history !== undefined;
+  const lastReceivedId = messages.find(({ senderId }) => senderId === connection?.otherUser.id)?.id;
+  useEffect(() => {
+    if (isRead) void markRead({ connectionId });
+  }, [connectionId, isRead, lastReceivedId, markRead]);
+
+  return { connectionQuery, historyQuery, messages };
+}

@@ -1,0 +1,65 @@
+import { RECRUITER_ROLES } from '@lucarne/contracts';
+import xor from 'lodash/xor';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { DebouncedSearchField } from '@/components/filters/DebouncedSearchField';
+import { CountriesPicker } from '@/components/geo/CountriesPicker';
+import { useCountrySummary } from '@/components/geo/useCountrySummary';
+import { Chip } from '@/components/ui/Chip';
+import type { DirectoryFilters } from '@/services/professionalsApi';
+
+interface DirectoryFilterBarProps {
+  filters: DirectoryFilters;
+  onChange: (changes: Partial<DirectoryFilters>) => void;
+}
+
+export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProps) {
+  const { t } = useTranslation();
+  const summarizeCountries = useCountrySummary();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <View className="gap-2 border-b border-border bg-header py-2">
+      <DebouncedSearchField
+        label={t('network.directory.search')}
+        value={filters.displayName}
+        className="mx-4"
+        onChange={(displayName) => onChange({ displayName })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        <Chip
+          label={summarizeCountries(filters.country) || t('geo.allCountries')}
+          selected={filters.country.length > 0}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        {RECRUITER_ROLES.map((role) => (
+          <Chip
+            key={role}
+            role="checkbox"
+            label={t(`network.directory.roles.${role}`)}
+            selected={filters.role.includes(role)}
+            icon={filters.role.includes(role) ? Check : undefined}
+            onPress={() => onChange({ role: xor(filters.role, [role]) })}
+          />
+        ))}
+      </ScrollView>
+      <CountriesPicker
+        visible={isPickerOpen}
+        title={t('geo.countries')}
+        value={filters.country}
+        onChange={(country) => onChange({ country })}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Professional } from '@lucarne/contracts';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Flag } from '@/components/geo/Flag';
+import { useCountrySummary } from '@/components/geo/useCountrySummary';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/context/AccountContext';
+import { useLanguage } from '@/i18n/useLanguage';
+import { formatResidence } from '@/utils/playerFacts';
+
+import { ConnectButton } from './ConnectButton';
+
+function TextSection({ title, text }: { title: string; text: string }) {
+  if (text === '') return null;
+  return (
+    <Section title={title}>
+      <Card>
+        <Text>{text}</Text>
+      </Card>
+    </Section>
+  );
+}
+
+export function ProfessionalProfile({ professional }: { professional: Professional }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const account = useAccount();
+  const summarizeCountries = useCountrySummary();
+  const { id, displayName, role, organisation, country, regions, bio } = professional;
+
+  return (
+    <>
+      <Card className="flex-row border-t-[3px] border-t-primary">
+        <Avatar name={displayName} uri={professional.photoUrl} size={64} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" aria-level={2} variant="subtitle" className="text-left">
+            {displayName}
+          </Text>
+          <Text variant="button" color="primary">
+            {organisation ?? t(`football.roles.${role}`)}
+          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Flag decorative country={country} size={16} />
+            <Text color="foreground-secondary" className="shrink">
+              {formatResidence(professional, language)}
+            </Text>
+          </View>
+        </View>
+      </Card>
+      <ConnectButton userId={id} variant="primary" />
+      <TextSection title={t('network.professional.bio')} text={bio} />
+      <TextSection
+        title={t('network.professional.regions')}
+        text={summarizeCountries(regions, regions.length)}
+      />
+      {account.role === 'player' && <Notice message={t('network.professional.neverPay')} />}
+    </>
+  );
+}

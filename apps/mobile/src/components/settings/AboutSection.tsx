@@ -1,0 +1,45 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useShowError } from '@/hooks/useShowError';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { openHostedPage } from '@/services/openHostedPage';
+import { useAppDispatch } from '@/store/hooks';
+
+const LEGAL_PAGES = [
+  { name: 'childSafety', path: '/child-safety', icon: ShieldCheck },
+  { name: 'privacy', path: '/privacy', icon: Lock },
+  { name: 'terms', path: '/terms', icon: FileText },
+] as const;
+
+export function AboutSection() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const showError = useShowError();
+
+  return (
+    <Section title={t('settings.about')}>
+      <ListGroup>
+        {LEGAL_PAGES.map(({ name, path, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`settings.legal.${name}`)}
+            onPress={() => dispatch(openHostedPage(path)).catch(showError)}
+          />
+        ))}
+        <ListRow
+          icon={Info}
+          title={t('settings.credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

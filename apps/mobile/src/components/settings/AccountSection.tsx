@@ -1,0 +1,37 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { useAccount } from '@/context/AccountContext';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { formatResidence } from '@/utils/playerFacts';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { displayName, email, role } = account;
+
+  return (
+    <ListGroup>
+      <ListRow leading={<Avatar name={displayName} />} title={displayName} description={email} />
+      <ListRow
+        icon={UserRoundPen}
+        title={t('settings.account.title')}
+        description={`${t(`football.roles.${role}`)} · ${formatResidence(account, language)}`}
+        onPress={() => navigation.navigate('AccountEditor')}
+      />
+      {(role === 'scout' || role === 'agent') && (
+        <ListRow
+          icon={BriefcaseBusiness}
+          title={t('network.editor.title')}
+          onPress={() => navigation.navigate('ProProfileEditor')}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import type { DeletionRequest } from '@lucarne/contracts';
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useToast } from '@/components/ui/useToast';
+import { useDevice } from '@/device/DeviceContext';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { isApiError } from '@/services/http/apiError';
+import { useCreateDownloadLinkMutation } from '@/services/personalDataApi';
+import { useAppStore } from '@/store/hooks';
+import { selectAccount } from '@/store/sessionSlice';
+
+/** Downloads a finished export and opens the share sheet, from which the user saves it. */
+export function ExportDownloadButton({ request }: { request: DeletionRequest }) {
+  const { t } = useTranslation();
+  const { formatMegabytes } = useFormatters();
+  const { share } = useDevice();
+  const store = useAppStore();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [createDownloadLink] = useCreateDownloadLinkMutation();
+  const [isDownloading, setIsDownloading] = useState(false);
+
+  async function downloadAndShare(): Promise<void> {
+    setIsDownloading(true);
+    try {
+      const { url } = await createDownloadLink(request.id).unwrap();
+      const uri = await share.downloadFile({ url, fileName: t('settings.export.fileName') });
+      // A long download can outlast the session, and must not reach the phone's next user.
+      if (selectAccount(store.getState())?.id !== request.userId) return;
+      const dialogTitle = t('settings.export.title');
+      await share.shareFile({ uri, mimeType: 'application/zip', dialogTitle });
+    } catch (error) {
+      toast.showError(isApiError(error) ? getErrorMessage(error) : t('settings.export.error'));
+    } finally {
+      setIsDownloading(false);
+    }
+  }
+
+  return (
+    <Button
+      icon={Download}
+      label={t('settings.export.download', { size: formatMegabytes(request.sizeBytes ?? 0) })}
+      busy={isDownloading}
+      onPress={downloadAndShare}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import type { Message } from '@lucarne/contracts';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { THREAD_POLL_INTERVAL_MS } from '@/components/messages/useMessageThread';
+
+import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
+import { createTestConnection, createTestMessage } from '../../../testing/fixtures/network';
+import { createTestPage } from '../../../testing/fixtures/page';
+import { pressButtons } from '../../../testing/pressButtons';
+import { renderScreen } from '../../../testing/renderScreen';
+import { MessageThreadScreen } from './MessageThreadScreen';
+
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
+/** The server reads `latestMessages` at each request. `olderMessages` is the second page. */
+function renderThread(latestMessages: Message[], olderMessages?: Message[]) {
+  return renderScreen(MessageThreadScreen, {
+    params: { connectionId: 'connection-1' },
+    handlers: {
+      'GET /connections/connection-1': () =>
+        createTestConnection({ lastMessage: latestMessages[0] ?? null }),
+      'GET /messages': ({ query }: RecordedRequest) =>
+        query.has('cursor')
+          ? createTestPage(olderMessages ?? [])
+          : createTestPage(latestMessages, olderMessages && 'older'),
+      'POST /notifications/read': { unreadCount: 0, latestUnreadId: null },
+      'POST /reports': {},
+    },
+  });
+}
+
+function advanceToNextPoll() {
+  return act(() => jest.advanceTimersByTimeAsync(THREAD_POLL_INTERVAL_MS));
+}
+
+it('requests no messages while a poll finds nothing new', async () => {
+  const { server } = await renderThread([createTestMessage({ body: 'Hello' })]);
+  await screen.findByText('Hello');
+
+  await advanceToNextPoll();
+
+  expect(server.getRequests('GET /messages')).toHaveLength(1);
+});
+
+it('shows a new message without requesting the older pages again', async () => {
+  const latestMessages = [createTestMessage({ id: '2' })];
+  const { server } = await renderThread(latestMessages, [createTestMessage({ body: 'First' })]);
+  await pressButtons('Show earlier messages');
+  await screen.findByText('First');
+
+  latestMessages.unshift(createTestMessage({ id: '3', body: 'Third', sentAt: '2026-02-02' }));
+  await advanceToNextPoll();
+
+  expect(await screen.findByText('Third')).toBeOnTheScreen();
+  expect(screen.getByText('First')).toBeOnTheScreen();
+  const cursors = server.getRequests('GET /messages').map(({ query }) => query.get('cursor'));
+  expect(cursors).toEqual([null, 'older', null]);
+});
+
+it('marks the notifications of the thread as read', async () => {
+  const { server } = await renderThread([createTestMessage()]);
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /notifications/read')).toMatchObject([
+      { body: { connectionId: 'connection-1' } },
+    ]),
+  );
+});
+
+it('keeps an oversized message in the composer and names the limit', async () => {
+  await renderThread([]);
+  await screen.findByText('No messages yet');
+
+  await fireEventAsync.changeText(screen.getByLabelText('Message'), 'a'.repeat(2001));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/2,?000/);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('reports a received message', async () => {
+  const { server } = await renderThread([createTestMessage({ id: '7', body: 'Send 200 euros' })]);
+
+  await fireEventAsync.press(await screen.findByText('Send 200 euros'));
+  await pressButtons('Report this message');
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Asked me for money' }));
+  await pressButtons('Send report');
+
+  await screen.findByText('Report sent. Thank you.');
+  expect(server.getRequests('POST /reports')).toMatchObject([
+    { body: { targetType: 'message', targetId: '7' } },
+  ]);
+});
+
+it('hides the messages once the connection has ended', async () => {
+  const { server } = await renderThread([createTestMessage({ body: 'Hello' })]);
+  await screen.findByText('Hello');
+
+  server.setHandlers({ 'GET /connections/connection-1': createProblemReply('not_found') });
+  await advanceToNextPoll();
+
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+  expect(screen.queryByText('Hello')).toBeNull();
+});

@@ -1,0 +1,137 @@
+import type { ConnectionState } from '@lucarne/contracts';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { responseCached } from '@/store/offlineCacheSlice';
+
+import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
+import { createTestConnection, createTestUserSummary } from '../../../testing/fixtures/network';
+import { createTestPage } from '../../../testing/fixtures/page';
+import { pressButtons } from '../../../testing/pressButtons';
+import { renderScreen } from '../../../testing/renderScreen';
+import { DirectoryScreen } from './DirectoryScreen';
+import { NetworkScreen } from './NetworkScreen';
+import { ProfessionalDetailScreen } from './ProfessionalDetailScreen';
+
+describe('Network', () => {
+  function renderIncomingRequest() {
+    const connection = createTestConnection({ status: 'pending' });
+    return renderScreen(NetworkScreen, {
+      params: { tab: 'incoming' },
+      handlers: {
+        'GET /connections': ({ query }: RecordedRequest) =>
+          createTestPage(query.get('status') === connection.status ? [connection] : []),
+        'PATCH /connections/connection-1': ({ body }: RecordedRequest) =>
+          Object.assign(connection, body),
+      },
+    });
+  }
+
+  it('moves an accepted request to the contacts', async () => {
+    await renderIncomingRequest();
+
+    await pressButtons('Accept');
+    await screen.findByText('No requests to answer');
+    await fireEventAsync.press(screen.getByRole('tab', { name: 'Contacts' }));
+
+    expect(await screen.findByText('Inès Diallo')).toBeOnTheScreen();
+  });
+
+  it('declines a request after a confirmation', async () => {
+    const { server } = await renderIncomingRequest();
+
+    await pressButtons('Decline', 'Decline request');
+
+    await screen.findByText('No requests to answer');
+    expect(server.getRequests('PATCH /connections/connection-1')).toMatchObject([
+      { body: { status: 'declined' } },
+    ]);
+  });
+});
+
+describe('Directory', () => {
+  const club = createTestUserSummary({ role: 'club', displayName: 'AS Pikine', clubId: 'club-1' });
+
+  it('filters by role', async () => {
+    await renderScreen(DirectoryScreen, {
+      handlers: {
+        'GET /professionals': ({ query }: RecordedRequest) =>
+          createTestPage(query.get('role') === 'agent' ? [] : [club]),
+      },
+    });
+
+    await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Agents' }));
+
+    expect(await screen.findByText('Nobody matches')).toBeOnTheScreen();
+  });
+
+  it('opens the club page for a club', async () => {
+    const { getRoute } = await renderScreen(DirectoryScreen, {
+      handlers: { 'GET /professionals': createTestPage([club]) },
+    });
+
+    await fireEventAsync.press(await screen.findByText('AS Pikine'));
+
+    expect(getRoute()).toEqual({ name: 'ClubPage', params: { clubId: 'club-1' } });
+  });
+});
+
+describe('Professional detail', () => {
+  function renderProfessional(state: Partial<ConnectionState> = {}, isOnline = true) {
+    const professional = { ...createTestUserSummary(), city: 'Dakar', regions: [], bio: '' };
+    return renderScreen(ProfessionalDetailScreen, {
+      params: { userId: 'scout-1' },
+      isOnline,
+      handlers: {
+        'GET /professionals/scout-1': professional,
+        'GET /connections/state': { state: 'none', connectionId: null, resendAt: null, ...state },
+        'POST /reports': {},
+        'POST /blocks': {},
+      },
+    });
+  }
+
+  it('gives the date from which a declined request can be sent again', async () => {
+    await renderProfessional({ state: 'declined', resendAt: '2026-03-14T11:00:00.000Z' });
+
+    expect(await screen.findByText(/send a new one from 14 March 2026/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
+  });
+
+  it('fails Connect offline without sending a request', async () => {
+    const { server } = await renderProfessional({ state: 'none' }, false);
+    await screen.findByRole('button', { name: 'Connect', busy: false });
+
+    await pressButtons('Connect');
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+    expect(server.getRequests('POST /connections')).toEqual([]);
+  });
+
+  it('reports the user with the selected reason', async () => {
+    const { server } = await renderProfessional();
+
+    await pressButtons('Report or block', 'Report this account');
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Asked me for money' }));
+    await pressButtons('Send report');
+
+    await screen.findByText('Report sent. Thank you.');
+    expect(server.getRequests('POST /reports')).toMatchObject([
+      { body: { targetType: 'user', targetId: 'scout-1', reason: 'asked_for_money' } },
+    ]);
+  });
+
+  it('keeps only the account’s own records in the offline cache after a block', async () => {
+    const { server, store, getRoute } = await renderProfessional();
+    await pressButtons('Report or block', 'Block this account');
+    store.dispatch(responseCached({ cacheKey: 'ownProfile', data: {}, isPinned: true }));
+    server.setHandlers({
+      'GET /professionals/scout-1': createProblemReply('not_found'),
+      'GET /connections/state': createProblemReply('not_found'),
+    });
+
+    await pressButtons('Block');
+
+    await waitFor(() => expect(getRoute().name).toBe('Previous'));
+    expect(store.getState().offlineCache.entries).toMatchObject([{ cacheKey: 'ownProfile' }]);
+  });
+});

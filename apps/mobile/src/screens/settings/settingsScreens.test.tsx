@@ -1,0 +1,152 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { createTestAccount } from '../../../testing/fixtures/account';
+import { createTestPage } from '../../../testing/fixtures/page';
+import { pressButtons } from '../../../testing/pressButtons';
+import { renderScreen } from '../../../testing/renderScreen';
+import { AccountEditorScreen } from './AccountEditorScreen';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { CreditsScreen } from './CreditsScreen';
+import { PersonalDataScreen } from './PersonalDataScreen';
+import { ProProfileEditorScreen } from './ProProfileEditorScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+async function confirmDeletion(text: string): Promise<void> {
+  await fireEventAsync.changeText(await screen.findByLabelText('Type DELETE to confirm'), text);
+  await pressButtons('Delete my account');
+}
+
+describe('Settings', () => {
+  it.each(['DELETE', ' Delete '])('deletes the account after typing "%s"', async (text) => {
+    const { store } = await renderScreen(SettingsScreen, { handlers: { 'DELETE /account': {} } });
+
+    await pressButtons('Delete account');
+    await confirmDeletion(text);
+
+    await waitFor(() => expect(store.getState().session.status).toBe('signedOut'));
+  });
+
+  it('sends no deletion after another word', async () => {
+    const { server } = await renderScreen(SettingsScreen);
+
+    await pressButtons('Delete account');
+    await confirmDeletion('yes');
+
+    expect(await screen.findByText('Type the word DELETE.')).toBeOnTheScreen();
+    expect(server.getRequests('DELETE /account')).toEqual([]);
+  });
+
+  it('keeps the session when the deletion fails', async () => {
+    const { store } = await renderScreen(SettingsScreen, { isOnline: false });
+
+    await pressButtons('Delete account');
+    await confirmDeletion('DELETE');
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+    expect(store.getState().session.status).toBe('authenticated');
+  });
+
+  it('opens the system settings for a blocked location permission', async () => {
+    const device = createFakeAdapters();
+    jest.mocked(device.location.getPermission).mockResolvedValue('blocked');
+    await renderScreen(SettingsScreen, { device });
+
+    await fireEventAsync.press(await screen.findByText('Off'));
+
+    expect(device.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('asks for the permission when notifications are turned on', async () => {
+    const device = createFakeAdapters();
+    jest.mocked(device.notifications.getPermission).mockResolvedValue('denied');
+    await renderScreen(SettingsScreen, { device });
+
+    await fireEventAsync(screen.getByLabelText('Notifications'), 'valueChange', true);
+
+    expect(device.notifications.requestPermission).toHaveBeenCalled();
+  });
+});
+
+describe('Your data', () => {
+  it('shows a requested export as being prepared', async () => {
+    const requests: object[] = [];
+    await renderScreen(PersonalDataScreen, {
+      handlers: {
+        'GET /deletion-requests': () => createTestPage(requests),
+        'POST /deletion-requests': () => requests.push({ status: 'pending', expiresAt: null }),
+      },
+    });
+
+    await pressButtons('Request an export');
+
+    expect(await screen.findByText(/is being prepared/)).toBeOnTheScreen();
+  });
+
+  it('signs out after a deletion request', async () => {
+    const { server, store } = await renderScreen(PersonalDataScreen, {
+      handlers: { 'GET /deletion-requests': createTestPage([]), 'POST /deletion-requests': {} },
+    });
+
+    await pressButtons('Request deletion');
+    await confirmDeletion('DELETE');
+
+    await waitFor(() => expect(store.getState().session.status).toBe('signedOut'));
+    expect(server.getRequests('POST /deletion-requests')[0]?.body).toEqual({ kind: 'delete' });
+  });
+});
+
+it('saves a new account name', async () => {
+  const { server } = await renderScreen(AccountEditorScreen, {
+    handlers: { 'PATCH /account': createTestAccount() },
+  });
+
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), ' Awa  Traoré ');
+  await pressButtons('Save');
+
+  await screen.findByText('Account details saved.');
+  expect(server.getRequests('PATCH /account')[0]?.body).toMatchObject({
+    displayName: 'Awa Traoré',
+  });
+});
+
+it('saves the organisation of a scout with the unedited fields', async () => {
+  const profile = { organisation: null, regions: ['SN', 'ML'], bio: 'Youth scout' };
+  const { server } = await renderScreen(ProProfileEditorScreen, {
+    account: createTestAccount({ role: 'scout' }),
+    handlers: { 'GET /profile': profile, 'PUT /profile': profile },
+  });
+
+  await fireEventAsync.changeText(await screen.findByLabelText('Organisation'), 'AS Pikine');
+  await pressButtons('Save');
+
+  await screen.findByText('Profile saved.');
+  expect(server.getRequests('PUT /profile')[0]?.body).toEqual({
+    ...profile,
+    organisation: 'AS Pikine',
+  });
+});
+
+it('removes an unblocked user from the list', async () => {
+  const users = [{ id: 'agent-1', role: 'agent', displayName: 'Marc', blockedAt: '2026-02-01' }];
+  await renderScreen(BlockedUsersScreen, {
+    handlers: {
+      'GET /blocks': () => createTestPage(users),
+      'DELETE /blocks/agent-1': () => users.pop(),
+    },
+  });
+
+  await pressButtons('Unblock', 'Unblock account');
+
+  expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+});
+
+it('links the city data credit to its licence', async () => {
+  const { device } = await renderScreen(CreditsScreen);
+
+  await fireEventAsync.press(screen.getByText('CC BY 4.0'));
+
+  expect(device.browser.openPage).toHaveBeenCalledWith(
+    'https://creativecommons.org/licenses/by/4.0/',
+  );
+});

@@ -1,0 +1,38 @@
+import type { DeletionRequest, DownloadLink, Page } from '@lucarne/contracts';
+
+import { api } from './api';
+
+export const personalDataApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Null when no export is pending or available. */
+    getLatestExport: build.query<DeletionRequest | null, void>({
+      query: () => ({ url: '/deletion-requests', params: { limit: 1 } }),
+      transformResponse: (page: Page<DeletionRequest>) => page.items[0] ?? null,
+      providesTags: ['DeletionRequest'],
+    }),
+    requestExport: build.mutation<DeletionRequest, void>({
+      query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'export' } }),
+      invalidatesTags: ['DeletionRequest'],
+    }),
+    createDownloadLink: build.mutation<DownloadLink, string>({
+      query: (requestId) => ({
+        url: `/deletion-requests/${requestId}/download-link`,
+        method: 'POST',
+      }),
+    }),
+    requestDeletion: build.mutation<DeletionRequest, void>({
+      query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'delete' } }),
+    }),
+    deleteAccount: build.mutation<void, void>({
+      query: () => ({ url: '/account', method: 'DELETE' }),
+    }),
+  }),
+});
+
+export const {
+  useGetLatestExportQuery,
+  useRequestExportMutation,
+  useCreateDownloadLinkMutation,
+  useRequestDeletionMutation,
+  useDeleteAccountMutation,
+} = personalDataApi;
