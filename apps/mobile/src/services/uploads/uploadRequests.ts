@@ -50,12 +50,12 @@ async function putRange(
       },
       signal: controller.signal,
       onProgress(sentBytes) {
-        inactivityTimer.restart();
+        inactivityTimer.restartTimer();
         onProgress?.(sentBytes);
       },
     });
   } finally {
-    inactivityTimer.stop();
+    inactivityTimer.stopTimer();
     signal.removeEventListener('abort', abortRequest);
   }
 }

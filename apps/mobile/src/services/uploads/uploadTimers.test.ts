@@ -13,7 +13,7 @@ it('does not time out in the background', () => {
   const timer = startInactivityTimer(onTimeout);
 
   changeAppState('background');
-  timer.restart();
+  timer.restartTimer();
   jest.advanceTimersByTime(10 * INACTIVITY_TIMEOUT_MS);
 
   expect(onTimeout).not.toHaveBeenCalled();

@@ -19,28 +19,28 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
 }
 
 /**
- * Calls `onTimeout` after a period in the foreground with no call of `restart`. A suspended iOS app
+ * Calls `onTimeout` after a foreground period with no call of `restartTimer`. A suspended iOS app
  * gets no progress event while its request continues, so background time must not count.
  */
 export function startInactivityTimer(onTimeout: () => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let appState = AppState.currentState;
 
-  function restart() {
+  function restartTimer() {
     clearTimeout(timer);
     if (appState !== 'background') timer = setTimeout(onTimeout, INACTIVITY_TIMEOUT_MS);
   }
 
   const subscription = AppState.addEventListener('change', (nextAppState) => {
     appState = nextAppState;
-    restart();
+    restartTimer();
   });
 
-  function stop() {
+  function stopTimer() {
     clearTimeout(timer);
     subscription.remove();
   }
 
-  restart();
-  return { restart, stop };
+  restartTimer();
+  return { restartTimer, stopTimer };
 }
