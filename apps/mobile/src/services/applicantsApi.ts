@@ -54,11 +54,11 @@ function patchApplicantLists(
   isMatch: (application: ApplicationSummary) => boolean,
   changes: Partial<ApplicationSummary>,
 ): ThunkAction<void, ApiState, unknown, UnknownAction> {
-  const { getRunningQueryThunk, selectCachedArgsForQuery, updateQueryData } = applicantListApi.util;
+  const { util } = applicantListApi;
 
   return (dispatch, getState) => {
-    for (const params of selectCachedArgsForQuery(getState(), 'listApplicants')) {
-      const patch = updateQueryData('listApplicants', params, ({ pages }) => {
+    for (const params of util.selectCachedArgsForQuery(getState(), 'listApplicants')) {
+      const patch = util.updateQueryData('listApplicants', params, ({ pages }) => {
         for (const page of pages) {
           for (const item of page.items.filter(isMatch)) Object.assign(item, changes);
           if (params.status)
@@ -67,7 +67,9 @@ function patchApplicantLists(
       });
       dispatch(patch);
       // A request in flight overwrites the list with the rows that it had at its start.
-      void dispatch(getRunningQueryThunk('listApplicants', params))?.then(() => dispatch(patch));
+      void dispatch(util.getRunningQueryThunk('listApplicants', params))?.then(() =>
+        dispatch(patch),
+      );
     }
   };
 }

@@ -1,6 +1,6 @@
 import type { Application } from '@lucarne/contracts';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { QueryResult } from '@/components/query/queryResult';
 import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
@@ -16,9 +16,13 @@ export function useMarkApplicationRead(query: QueryResult<Application>): void {
   const hasUnread = useUnreadCount() > 0;
   const applicationId = query.currentData?.id;
   const isCurrent = !query.isFetching && query.error === undefined;
-  const shouldMark = hasUnread && isCurrent && isScreenFocused && isAppActive;
+  const isShown = isCurrent && isScreenFocused && isAppActive;
 
+  // A new count must not trigger this: polling refetches the application only for an unread item.
+  const markUnreadItems = useEffectEvent((id: string) => {
+    if (hasUnread) void markRead({ applicationId: id });
+  });
   useEffect(() => {
-    if (shouldMark && applicationId !== undefined) void markRead({ applicationId });
-  }, [applicationId, markRead, shouldMark]);
+    if (isShown && applicationId !== undefined) markUnreadItems(applicationId);
+  }, [applicationId, isShown]);
 }

@@ -59,7 +59,9 @@ export function ApplicationDetailScreen({
           <OpportunityLink opportunity={application.opportunity} />
           <HistorySection history={application.history} />
           <TextSection title={t('applications.ownMessage')} text={application.message} />
-          {isWithdrawable(application.status) && <WithdrawButton applicationId={application.id} />}
+          {isWithdrawable(application.status) && application.opportunity.club !== null && (
+            <WithdrawButton applicationId={application.id} />
+          )}
         </>
       )}
     </QueryScreen>

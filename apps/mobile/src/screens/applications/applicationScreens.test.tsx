@@ -1,8 +1,16 @@
 import type { Application } from '@lucarne/contracts';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { createProblemReply } from '../../../testing/fakeServer';
-import { createTestApplication } from '../../../testing/fixtures/application';
+import {
+  NOTIFICATION_POLL_INTERVAL_MS,
+  notificationService,
+} from '@/services/notifications/notificationService';
+
+import { createDeferredHandler, createProblemReply } from '../../../testing/fakeServer';
+import {
+  createTestApplication,
+  createTestNotification,
+} from '../../../testing/fixtures/application';
 import { createTestOpportunity } from '../../../testing/fixtures/opportunity';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { pressButtons } from '../../../testing/pressButtons';
@@ -12,10 +20,16 @@ import { ApplicationsScreen } from './ApplicationsScreen';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
+const NO_UNREAD = { unreadCount: 0, latestUnreadId: null };
+
 function renderDetail(overrides: Partial<Application>) {
   return renderScreen(ApplicationDetailScreen, {
     params: { applicationId: 'application' },
-    handlers: { 'GET /applications/application': createTestApplication(overrides) },
+    services: [notificationService],
+    handlers: {
+      'GET /applications/application': createTestApplication(overrides),
+      'GET /notifications/unread-count': NO_UNREAD,
+    },
   });
 }
 
@@ -51,6 +65,24 @@ it('shows the decision that overtook a withdrawal', async () => {
   await pressButtons('Withdraw');
 
   expect(await screen.findByRole('heading', { name: 'Shortlisted' })).toBeOnTheScreen();
+});
+
+it('leaves a decision unread until the open application has been refetched', async () => {
+  const { server } = await renderDetail({ status: 'submitted' });
+  await screen.findByRole('heading', { name: 'Submitted' });
+  const { handler, respond } = createDeferredHandler();
+  server.setHandlers({
+    'GET /notifications/unread-count': { unreadCount: 1, latestUnreadId: 'notification' },
+    'GET /notifications': createTestPage([createTestNotification({ status: 'accepted' })]),
+    'GET /applications/application': handler,
+  });
+
+  await act(() => jest.advanceTimersByTimeAsync(NOTIFICATION_POLL_INTERVAL_MS));
+  expect(server.getRequests('POST /notifications/read')).toHaveLength(0);
+  respond(createTestApplication({ status: 'accepted' }));
+
+  await screen.findByRole('heading', { name: 'Accepted' });
+  expect(server.getRequests('POST /notifications/read')).toHaveLength(1);
 });
 
 it('replaces the attendance question with the reason of a cancellation', async () => {
