@@ -37,7 +37,7 @@ export const network: typeof english = {
   contact: { ownMessage: 'Vous\u00a0: {{body}}', unread: 'Non lu' },
   directory: {
     title: 'Annuaire',
-    open: 'Trouver des professionnels',
+    open: 'Ouvrir l’annuaire',
     search: 'Rechercher par nom',
     roles: { scout: 'Recruteurs', club: 'Clubs', agent: 'Agents' },
     emptyTitle: 'Aucun professionnel pour le moment',

@@ -35,7 +35,7 @@ export const safety: typeof english = {
   },
   blockedUsers: {
     title: 'Comptes bloqués',
-    blockedOn: 'Compte bloqué le {{date}}',
+    blockedOn: 'Depuis le {{date}}',
     emptyTitle: 'Vous n’avez bloqué personne',
     emptyMessage:
       'Pour bloquer quelqu’un, ouvrez le menu en haut de son profil ou de votre conversation.',

@@ -1,5 +1,5 @@
 import type { ConnectionState } from '@lucarne/contracts';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { responseCached } from '@/store/offlineCacheSlice';
 
@@ -39,7 +39,8 @@ describe('Network', () => {
   it('declines a request after a confirmation', async () => {
     const { server } = await renderIncomingRequest();
 
-    await pressButtons('Decline', 'Decline request');
+    fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+    await pressButtons('Decline request');
 
     await screen.findByText('No requests to answer');
     expect(server.getRequests('PATCH /connections/connection-1')).toMatchObject([

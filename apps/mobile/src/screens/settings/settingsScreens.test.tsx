@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { createTestAccount } from '../../../testing/fixtures/account';
@@ -136,7 +136,8 @@ it('removes an unblocked user from the list', async () => {
     },
   });
 
-  await pressButtons('Unblock', 'Unblock account');
+  fireEvent.press(await screen.findByRole('button', { name: 'Unblock' }));
+  await pressButtons('Unblock account');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
