@@ -63,10 +63,22 @@ describe('liftsAgeRestriction', () => {
   it.each([
     { change: '15 to 16', oldDate: '2015-01-01', newDate: '2014-01-01', expected: true },
     { change: '17 to 18', oldDate: '2013-01-01', newDate: '2012-01-01', expected: true },
+    { change: '13 to 16 tomorrow', oldDate: '2017-01-01', newDate: '2014-06-16', expected: true },
+    { change: '16 to 18 in 30 days', oldDate: '2014-01-01', newDate: '2012-07-15', expected: true },
+    {
+      change: '16 to 18 in 31 days',
+      oldDate: '2014-01-01',
+      newDate: '2012-07-16',
+      expected: false,
+    },
     { change: '14 to 15', oldDate: '2016-01-01', newDate: '2015-01-01', expected: false },
     { change: '16 to 17', oldDate: '2014-01-01', newDate: '2013-01-01', expected: false },
     { change: '25 to 15', oldDate: '2005-01-01', newDate: '2015-01-01', expected: false },
   ])('is $expected for a change from age $change', ({ oldDate, newDate, expected }) => {
     expect(liftsAgeRestriction(oldDate, newDate, '2030-06-15')).toBe(expected);
+  });
+
+  it('is false for an unchanged date on the day before the 16th birthday', () => {
+    expect(liftsAgeRestriction('2014-06-16', '2014-06-16', '2030-06-15')).toBe(false);
   });
 });
