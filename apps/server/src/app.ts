@@ -7,6 +7,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type { AppContext } from './context';
 import { enforceAccessPolicies } from './http/access-policy';
 import type { App } from './http/app-type';
+import { removeEmptyBodyContentType } from './http/empty-body';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
@@ -30,6 +31,7 @@ export async function createApp(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onRequest', removeEmptyBodyContentType);
 
   await registerPlugins?.(app);
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

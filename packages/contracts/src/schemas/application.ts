@@ -40,7 +40,7 @@ export const privateNoteInputSchema = z.object({
 export const updateApplicationInputSchema = decisionNoteInputSchema
   .extend({
     status: applicationStatusSchema.nullish(),
-    /** Club only. Null or blank erases the note; when omitted, the note is unchanged. */
+    /** Club only. Blank erases the note, and so does null in a request with no `status`. */
     privateNote: privateNoteInputSchema.shape.privateNote.nullish(),
     /** Player only. */
     attendanceStatus: attendanceStatusSchema.nullish(),

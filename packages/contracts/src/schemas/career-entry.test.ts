@@ -12,6 +12,12 @@ describe('createCareerEntryInputSchema', () => {
     expect(entry).toMatchObject({ fromYear: 2028, toYear: null });
   });
 
+  it('reads null positions as an empty list', () => {
+    expect(schema.parse({ clubName: 'ASEC', fromYear: 2028, positions: null }).positions).toEqual(
+      [],
+    );
+  });
+
   it('accepts a season that starts in the current year and ends in the next', () => {
     expect(schema.safeParse({ clubName: 'ASEC', fromYear: 2030, toYear: 2031 }).success).toBe(true);
   });

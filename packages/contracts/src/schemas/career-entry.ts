@@ -4,7 +4,7 @@ import { withMessage } from '../validation/issues';
 import { createIntegerSchema, isOrdered } from '../validation/number-fields';
 import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
-import { countryCodeSchema, createUniqueListSchema } from './common';
+import { countryCodeSchema, createDefaultedListSchema, createUniqueListSchema } from './common';
 import { levelSchema, positionSchema } from './enums';
 
 export const MAX_CAREER_ENTRY_COUNT = 40;
@@ -24,7 +24,7 @@ export function createCareerEntryInputSchema(currentDate: string) {
       ),
       /** Null marks the current club. */
       toYear: makeOptional(yearSchema),
-      positions: createUniqueListSchema(positionSchema).default([]),
+      positions: createDefaultedListSchema(createUniqueListSchema(positionSchema)),
       country: makeOptional(countryCodeSchema),
       level: makeOptional(levelSchema),
       appearanceCount: statisticSchema,

@@ -38,3 +38,8 @@ export function createUniqueListSchema<Item extends z.ZodType>(item: Item) {
     .array(item)
     .refine((items) => new Set(items).size === items.length, withMessage({ key: 'duplicateItem' }));
 }
+
+/** A list in which omitted and null become the empty list. */
+export function createDefaultedListSchema<Item extends z.ZodType>(list: z.ZodArray<Item>) {
+  return list.nullish().transform((items) => items ?? []);
+}

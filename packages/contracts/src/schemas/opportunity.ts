@@ -11,6 +11,7 @@ import {
   calendarDateSchema,
   cityIdSchema,
   countryCodeSchema,
+  createDefaultedListSchema,
   createUniqueListSchema,
   geoSchema,
   idSchema,
@@ -47,12 +48,8 @@ export const opportunityInputSchema = z
     description: makeOptional(createTextSchema(MAX_OPPORTUNITY_TEXT_LENGTH)),
     requirements: makeOptional(createTextSchema(MAX_OPPORTUNITY_TEXT_LENGTH)),
     /** Empty means any position. */
-    positions: createUniqueListSchema(positionSchema)
-      .nullish()
-      .transform((positions) => positions ?? []),
-    levels: createUniqueListSchema(levelSchema)
-      .nullish()
-      .transform((levels) => levels ?? []),
+    positions: createDefaultedListSchema(createUniqueListSchema(positionSchema)),
+    levels: createDefaultedListSchema(createUniqueListSchema(levelSchema)),
     genderCategory: makeOptional(genderCategorySchema),
     minAge: ageSchema,
     maxAge: ageSchema,

@@ -13,6 +13,7 @@ import { createCareerEntryInputSchema, MAX_CAREER_ENTRY_COUNT } from './career-e
 import {
   calendarDateSchema,
   countryCodeSchema,
+  createDefaultedListSchema,
   createUniqueListSchema,
   idSchema,
   timestampSchema,
@@ -66,11 +67,9 @@ export function createPlayerProfileInputSchema(currentDate: string) {
     objectives: createDefaultedTextSchema(MAX_OBJECTIVES_LENGTH),
     available: z.boolean(),
     visibility: profileVisibilitySchema,
-    careerEntries: z
-      .array(createCareerEntryInputSchema(currentDate))
-      .max(MAX_CAREER_ENTRY_COUNT)
-      .nullish()
-      .transform((entries) => entries ?? []),
+    careerEntries: createDefaultedListSchema(
+      z.array(createCareerEntryInputSchema(currentDate)).max(MAX_CAREER_ENTRY_COUNT),
+    ),
     /** Null withdraws the consent. When omitted, the stored consent is unchanged. */
     guardianConsent: z.object({ guardianName: createLineSchema(MAX_NAME_LENGTH) }).nullish(),
     expectedUpdatedAt: makeOptional(z.iso.datetime({ offset: true })),

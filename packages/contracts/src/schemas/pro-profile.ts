@@ -6,14 +6,17 @@ import {
   makeOptional,
 } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
-import { createUniqueListSchema } from './common';
+import { createDefaultedListSchema, createUniqueListSchema } from './common';
 
 export const MAX_BIO_LENGTH = 1000;
+const MAX_REGION_COUNT = 300;
 
 export const proProfileInputSchema = z.object({
   organisation: makeOptional(createLineSchema(MAX_NAME_LENGTH)),
   /** Country codes, or the names of other areas. */
-  regions: createUniqueListSchema(createLineSchema(MAX_NAME_LENGTH)).max(300).default([]),
+  regions: createDefaultedListSchema(
+    createUniqueListSchema(createLineSchema(MAX_NAME_LENGTH)).max(MAX_REGION_COUNT),
+  ),
   bio: createDefaultedTextSchema(MAX_BIO_LENGTH),
 });
 export type ProProfileInput = z.output<typeof proProfileInputSchema>;

@@ -78,13 +78,19 @@ describe('privateNote', () => {
     return created;
   }
 
-  it('is kept by a later decision', async () => {
-    const { club, application } = await createApplicationWithNote('Weak left foot');
+  it.each([undefined, null])(
+    'is kept by a decision whose privateNote is %s',
+    async (privateNote) => {
+      const { club, application } = await createApplicationWithNote('Weak left foot');
 
-    const updated = await updateTestApplication(club, application.id, { status: 'in_review' });
+      const updated = await updateTestApplication(club, application.id, {
+        status: 'in_review',
+        privateNote,
+      });
 
-    expect(updated.privateNote).toBe('Weak left foot');
-  });
+      expect(updated.privateNote).toBe('Weak left foot');
+    },
+  );
 
   it.each([null, '  '])('is erased by %j', async (privateNote) => {
     const { club, application } = await createApplicationWithNote('Weak left foot');

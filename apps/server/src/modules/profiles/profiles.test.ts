@@ -130,6 +130,14 @@ describe('PUT /profile for a scout or agent', () => {
     expect((await client.get('/profile')).body).toMatchObject(input);
   });
 
+  it('accepts null for every field', async () => {
+    const { client } = await createTestUser(server, { role: 'scout' });
+
+    const response = await client.put('/profile', { organisation: null, regions: null, bio: null });
+
+    expect(response.body).toMatchObject({ organisation: null, regions: [], bio: '' });
+  });
+
   it('reports a bio over the limit as a field error', async () => {
     const { client } = await createTestUser(server, { role: 'scout' });
 
