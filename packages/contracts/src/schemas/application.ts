@@ -5,7 +5,12 @@ import { withMessage } from '../validation/issues';
 import { createTextSchema, makeOptional } from '../validation/text-fields';
 import { clubSummarySchema } from './club';
 import { idSchema, timestampSchema } from './common';
-import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
+import {
+  createMultiValueFilterSchema,
+  hasCompleteOrigin,
+  pageQuerySchema,
+  radiusFilterShape,
+} from './lists';
 import { opportunitySchema } from './opportunity';
 import { playerFiltersSchema, playerSummarySchema } from './player';
 
@@ -67,10 +72,13 @@ export const bulkDecisionResultSchema = z.object({
 });
 export type BulkDecisionResult = z.infer<typeof bulkDecisionResultSchema>;
 
-export const applicationFiltersSchema = playerFiltersSchema.safeExtend({
-  opportunityId: idSchema.optional(),
-  status: createMultiValueFilterSchema(applicationStatusSchema),
-});
+export const applicationFiltersSchema = playerFiltersSchema
+  .safeExtend({
+    ...radiusFilterShape,
+    opportunityId: idSchema.optional(),
+    status: createMultiValueFilterSchema(applicationStatusSchema),
+  })
+  .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
 export type ApplicationFilters = z.output<typeof applicationFiltersSchema>;
 
 export const applicationQuerySchema = applicationFiltersSchema.safeExtend(pageQuerySchema.shape);

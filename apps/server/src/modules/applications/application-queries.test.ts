@@ -35,6 +35,8 @@ describe('GET /applications', async () => {
     ['status', { status: ['shortlisted', 'accepted'] }, ['Awa']],
     ['position', { position: 'GK' }, ['Léo']],
     ['country', { country: 'SN' }, ['Awa']],
+    ['a radius around its city', { radiusKm: 50 }, ['Yao', 'Léo']],
+    ['a radius around a point', { radiusKm: 50, lat: 14.7, lng: -17.4 }, ['Awa']],
     ['maxAge', { maxAge: 18 }, ['Yao']],
     ['displayName', { displayName: 'leo' }, ['Léo']],
     ['status and position', { status: 'submitted', position: 'ST' }, ['Yao']],

@@ -6,60 +6,24 @@ import {
   type ApplicationState,
   type ApplicationSummary,
   type Page,
-  type PlayerFilters,
 } from '@lucarne/contracts';
-import { expressionBuilder, sql } from 'kysely';
 
 import type { AppContext } from '../../context';
-import { applyFilter, combineFilters, type Condition } from '../../database/filters';
 import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
-import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
-import { getCurrentDate } from '../../infrastructure/clock';
-import { matchesPlayerFilters } from '../players/player-filters';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
-import {
-  createApplicationSummary,
-  selectApplicationSummaries,
-  selectVisibleApplicant,
-} from './application-summary';
-
-/** A player whom `actor` cannot see matches no filter: a match would reveal their attributes. */
-function matchesApplicantFilters(
-  actor: ApplicationActor,
-  filters: PlayerFilters,
-  currentDate: string,
-): Condition | undefined {
-  if (Object.keys(filters).length === 0) return undefined;
-  const matchingApplicant = selectVisibleApplicant(actor, currentDate)
-    .select('playerProfiles.id')
-    .where(matchesPlayerFilters(filters, currentDate));
-  // PostgreSQL can plan EXISTS as a search of all players; a scalar subquery reads only applicants.
-  return sql`${matchingApplicant} is not null`;
-}
-
-function createFilterConditions(
-  context: AppContext,
-  actor: ApplicationActor,
-  { opportunityId, status, ...playerFilters }: ApplicationFilters,
-): (Condition | undefined)[] {
-  const eb = expressionBuilder<DB, 'applications'>();
-  return [
-    applyFilter(opportunityId, (id) => eb('applications.opportunityId', '=', id)),
-    applyFilter(status, (statuses) => eb('applications.status', 'in', statuses)),
-    matchesApplicantFilters(actor, playerFilters, getCurrentDate(context.clock)),
-  ];
-}
+import { createFilterCondition } from './application-filters';
+import { createApplicationSummary, selectApplicationSummaries } from './application-summary';
 
 /** The first rows of `listApplications` that one bulk decision can take. */
-export function listApplicationStates(
+export async function listApplicationStates(
   context: AppContext,
   actor: ApplicationActor,
   filters: ApplicationFilters,
 ): Promise<ApplicationState[]> {
   return selectOwnApplications(context.database, actor)
     .select(['applications.id', 'applications.status'])
-    .where(combineFilters(createFilterConditions(context, actor, filters)))
+    .where(await createFilterCondition(context, actor, filters))
     .orderBy('applications.createdAt', 'desc')
     .orderBy('applications.id', 'desc')
     .limit(MAX_BULK_DECISION_SIZE)
@@ -73,12 +37,8 @@ export async function listApplications(
   { cursor, limit, ...filters }: ApplicationQuery,
 ): Promise<Page<ApplicationSummary>> {
   const rows = await selectApplicationSummaries(context, actor)
-    .where(
-      combineFilters([
-        ...createFilterConditions(context, actor, filters),
-        isOlderThanCursor('applications.createdAt', 'applications.id', cursor),
-      ]),
-    )
+    .where(await createFilterCondition(context, actor, filters))
+    .where(isOlderThanCursor('applications.createdAt', 'applications.id', cursor))
     .orderBy('applications.createdAt', 'desc')
     .orderBy('applications.id', 'desc')
     .limit(limit + 1)
