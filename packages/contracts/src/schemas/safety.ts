@@ -14,7 +14,7 @@ export type BlockInput = z.output<typeof blockInputSchema>;
 export const blockedUserSchema = z.object({
   id: z.string(),
   role: roleSchema,
-  /** Null for a player under 16 who has no guardian consent. */
+  /** Null for a player who has blocked the caller, or is under 16 with no guardian consent. */
   displayName: z.string().nullable(),
   blockedAt: timestampSchema,
 });

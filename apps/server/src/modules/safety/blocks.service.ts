@@ -1,7 +1,10 @@
 import type { BlockedUser, Page, PageQuery } from '@lucarne/contracts';
+import { expressionBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
+import type { Condition } from '../../database/filters';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
+import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import { lockUsers } from '../accounts/user-lock';
@@ -10,7 +13,7 @@ import type { Actor } from '../auth/actor';
 import { isConnectionBetween } from '../connections/connection-visibility';
 import { meetsConsentRule } from '../players/player-visibility';
 import { selectKnownUser } from './known-users';
-import { isUserActive } from './user-visibility';
+import { isUserActive, selectBlockerUserIds } from './user-visibility';
 
 export async function blockUser(
   context: AppContext,
@@ -47,6 +50,13 @@ export async function unblockUser(
     .execute();
 }
 
+/** Blocking a player in return must not let `actor` keep reading that player's current name. */
+function isNameVisible(actor: Actor, currentDate: string): Condition {
+  const eb = expressionBuilder<DB, 'users'>();
+  const hasNotBlockedActor = eb('users.id', 'not in', selectBlockerUserIds(actor.userId));
+  return eb('users.role', '!=', 'player').or(hasNotBlockedActor.and(meetsConsentRule(currentDate)));
+}
+
 export async function listBlockedUsers(
   context: AppContext,
   actor: Actor,
@@ -60,7 +70,7 @@ export async function listBlockedUsers(
       'blocks.createdAt as blockedAt',
       eb
         .case()
-        .when(eb('users.role', '!=', 'player').or(meetsConsentRule(getCurrentDate(context.clock))))
+        .when(isNameVisible(actor, getCurrentDate(context.clock)))
         .then(selectPublicName())
         .end()
         .as('displayName'),

@@ -86,3 +86,12 @@ it('omits the name of a blocked player under 16 without consent', async () => {
 
   expect(await listAllItems(scout.client, '/blocks')).toMatchObject([{ displayName: null }]);
 });
+
+it('omits the name of a player who has blocked the caller', async () => {
+  const { scout, player } = await createTestPair(server);
+  await blockTestUser(player, scout);
+
+  await blockTestUser(scout, player);
+
+  expect(await listAllItems(scout.client, '/blocks')).toMatchObject([{ displayName: null }]);
+});

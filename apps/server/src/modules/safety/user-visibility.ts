@@ -1,26 +1,30 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
+import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 
+const eb = expressionBuilder<DB, 'users'>();
+
 /** The `users` row is neither deleted nor suspended. */
-export function isUserActive(): Expression<SqlBool> {
-  const eb = expressionBuilder<DB, 'users'>();
+export function isUserActive(): Condition {
   return eb.and([eb('users.deletedAt', 'is', null), eb('users.suspendedAt', 'is', null)]);
 }
 
+export function selectBlockerUserIds(blockedUserId: string) {
+  return eb
+    .selectFrom('blocks')
+    .select('blocks.blockerUserId as userId')
+    .where('blocks.blockedUserId', '=', blockedUserId);
+}
+
 /** The `users` row is active, and neither it nor the viewer has blocked the other. */
-export function isUserVisible(viewerUserId: string): Expression<SqlBool> {
-  const eb = expressionBuilder<DB, 'users'>();
+export function isUserVisible(viewerUserId: string): Condition {
   const blockedUserIds = eb
     .selectFrom('blocks')
     .select('blocks.blockedUserId as userId')
     .where('blocks.blockerUserId', '=', viewerUserId);
-  const blockerUserIds = eb
-    .selectFrom('blocks')
-    .select('blocks.blockerUserId as userId')
-    .where('blocks.blockedUserId', '=', viewerUserId);
   return eb.and([
     isUserActive(),
-    eb('users.id', 'not in', blockedUserIds.unionAll(blockerUserIds)),
+    eb('users.id', 'not in', blockedUserIds.unionAll(selectBlockerUserIds(viewerUserId))),
   ]);
 }
