@@ -7,10 +7,9 @@ import {
 } from '../../../testing/applications';
 import { createTestClub } from '../../../testing/clubs';
 import { listTestNotifications } from '../../../testing/notifications';
-import { createTestOpportunity } from '../../../testing/opportunities';
+import { closeTestOpportunity, createTestOpportunity } from '../../../testing/opportunities';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import type { TestUser } from '../../../testing/users';
-import { getTimestamp } from '../../infrastructure/clock';
 import {
   cancelClubOpportunities,
   deleteOrphanedOpportunities,
@@ -20,7 +19,7 @@ import {
 const server = await setUpTestServer();
 
 async function purgeUser({ account }: TestUser): Promise<void> {
-  await cancelClubOpportunities(server.database, account.id, getTimestamp(server.clock));
+  await cancelClubOpportunities(server.database, account.id, server.clock);
   await eraseClubData(server.database, account.id);
   await server.database.deleteFrom('users').where('id', '=', account.id).execute();
 }
@@ -59,6 +58,27 @@ describe('the purge of a club', () => {
       { type: 'opportunity_cancelled', senderName: null },
     ]);
   });
+
+  it.each([
+    { time: '2030-07-20T12:00:00Z', expectedCount: 1 },
+    { time: '2030-07-21T12:00:00Z', expectedCount: 0 },
+  ])(
+    'sends $expectedCount cancellations at $time for a closed trial of 20 July',
+    async ({ time, expectedCount }) => {
+      const { club, player, opportunity } = await createTestApplication(server, {
+        status: 'accepted',
+        opportunity: { eventDate: '2030-07-20', deadline: '2030-07-10' },
+      });
+      await closeTestOpportunity(club, opportunity.id);
+      server.clock.setTime(time);
+
+      await purgeUser(club);
+
+      expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   it('erases the other text that the club wrote', async () => {
     const { club, opportunity, application } = await createTestApplication(server, {

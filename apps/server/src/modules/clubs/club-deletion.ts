@@ -3,7 +3,9 @@ import { expressionBuilder } from 'kysely';
 import type { Database } from '../../database/client';
 import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
+import { getTimestamp, type Clock } from '../../infrastructure/clock';
 import { notifyActiveApplicants } from '../opportunities/applicant-notifications';
+import { selectVenueDate } from '../opportunities/venue-date';
 
 const ERASED_OPPORTUNITY_FIELDS = {
   clubId: null,
@@ -33,16 +35,20 @@ function belongsToOwner(ownerUserId: string): Condition {
   return eb('opportunities.clubId', '=', clubId);
 }
 
+/** A closed opportunity is cancelled too while its accepted players still expect to attend. */
 async function cancelOpportunities(
   transaction: Database,
   condition: Condition,
-  timestamp: string,
+  clock: Clock,
 ): Promise<void> {
+  const timestamp = getTimestamp(clock);
   const opportunities = await transaction
     .updateTable('opportunities')
     .set({ status: 'closed', closedAt: timestamp, isCancelled: true })
     .where(condition)
-    .where('status', '=', 'open')
+    .where('status', '!=', 'draft')
+    .where('isCancelled', '=', false)
+    .where(eb('status', '=', 'open').or('eventDate', '>=', selectVenueDate(clock)))
     .returning('id')
     .execute();
 
@@ -90,9 +96,9 @@ async function eraseOpportunities(transaction: Database, condition: Condition): 
 export function cancelClubOpportunities(
   transaction: Database,
   ownerUserId: string,
-  timestamp: string,
+  clock: Clock,
 ): Promise<void> {
-  return cancelOpportunities(transaction, belongsToOwner(ownerUserId), timestamp);
+  return cancelOpportunities(transaction, belongsToOwner(ownerUserId), clock);
 }
 
 /** Runs in the purge transaction, before the `users` row is deleted. */
@@ -104,10 +110,10 @@ export function eraseClubData(transaction: Database, ownerUserId: string): Promi
 export async function removeOpportunity(
   transaction: Database,
   opportunityId: string,
-  timestamp: string,
+  clock: Clock,
 ): Promise<void> {
   const condition = eb('opportunities.id', '=', opportunityId);
-  await cancelOpportunities(transaction, condition, timestamp);
+  await cancelOpportunities(transaction, condition, clock);
   await eraseOpportunities(transaction, condition);
 }
 

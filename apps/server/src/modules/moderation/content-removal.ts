@@ -48,10 +48,9 @@ async function deleteVideo(context: AppContext, videoId: string): Promise<void> 
 }
 
 function deleteOpportunity(context: AppContext, opportunityId: string): Promise<void> {
-  const timestamp = getTimestamp(context.clock);
   return context.database
     .transaction()
-    .execute((transaction) => removeOpportunity(transaction, opportunityId, timestamp));
+    .execute((transaction) => removeOpportunity(transaction, opportunityId, context.clock));
 }
 
 async function deleteMessage(context: AppContext, messageId: string): Promise<void> {

@@ -80,7 +80,7 @@ function registerWriteRoutes(app: App, context: AppContext): void {
   app.put('/opportunities/:id', {
     config: { access: ['club'] },
     schema: {
-      summary: 'Replace the fields of a draft or an open opportunity',
+      summary: 'Replace the fields of an opportunity that is neither cancelled nor past',
       params: idParamsSchema,
       body: opportunityInputSchema,
       response: { 200: opportunitySchema },

@@ -62,9 +62,31 @@ describe('PUT /opportunities/:id', async () => {
     expect(response.body.fieldErrors).toEqual({ deadline: 'This date has already passed.' });
   });
 
-  it('refuses a closed opportunity', async () => {
+  it('does not reopen a closed opportunity', async () => {
     const trial = await createTestOpportunity(club);
     await closeTestOpportunity(club, trial.id);
+
+    const response = await club.client.put(`/opportunities/${trial.id}`, { ...trial, places: 30 });
+
+    expect(response.body).toMatchObject({ status: 'closed', places: 30 });
+  });
+
+  it('refuses a cancelled opportunity', async () => {
+    const trial = await createTestOpportunity(club);
+    await closeTestOpportunity(club, trial.id, 'Flooded pitch');
+
+    const response = await club.client.put(`/opportunities/${trial.id}`, trial);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'opportunity_cancelled' });
+  });
+
+  it('refuses a closed opportunity whose event has passed', async () => {
+    const trial = await createTestOpportunity(club, {
+      eventDate: '2030-06-20',
+      deadline: '2030-06-20',
+    });
+    await closeTestOpportunity(club, trial.id);
+    server.clock.setTime('2030-06-21T12:00:00Z');
 
     const response = await club.client.put(`/opportunities/${trial.id}`, trial);
 
@@ -92,6 +114,20 @@ describe('the notification of an edit', () => {
 
     expect(response.status).toBe(200);
     expect(await listTestNotifications(player, 'opportunity_changed')).toHaveLength(expectedCount);
+  });
+
+  it('reaches an accepted player after closing', async () => {
+    const { club, player, opportunity } = await createTestApplication(server, {
+      status: 'accepted',
+    });
+    await closeTestOpportunity(club, opportunity.id);
+
+    await club.client.put(`/opportunities/${opportunity.id}`, {
+      ...opportunity,
+      startTime: '15:00',
+    });
+
+    expect(await listTestNotifications(player, 'opportunity_changed')).toHaveLength(1);
   });
 
   it.each([

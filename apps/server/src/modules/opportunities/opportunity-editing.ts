@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CreateOpportunityInput, Opportunity, OpportunityInput } from '@lucarne/contracts';
+import {
+  isOrdered,
+  type CreateOpportunityInput,
+  type Opportunity,
+  type OpportunityInput,
+} from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -10,8 +15,9 @@ import type { ClubActor } from '../auth/actor';
 import { getCity } from '../cities/cities.service';
 import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';
-import { lockOwnOpportunity } from './opportunity-lock';
+import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
 import { assertPublishable } from './opportunity-publication';
+import { getVenueDate } from './venue-date';
 
 /** The date, time and venue. Applicants are notified when one of these changes. */
 const SCHEDULE_COLUMNS = [
@@ -58,6 +64,18 @@ export async function createDraft(
   return getOpportunity(context, club, id);
 }
 
+/** Closing only stops applications: until the event, its date or venue can still change. */
+async function assertEditable(
+  database: Database,
+  clock: Clock,
+  stored: StoredOpportunity,
+): Promise<void> {
+  if (stored.status !== 'closed') return;
+  if (stored.isCancelled) throw new AppError('opportunity_cancelled');
+  const venueDate = await getVenueDate(database, clock, stored.timeZone);
+  if (!isOrdered(venueDate, stored.eventDate)) throw new AppError('opportunity_closed');
+}
+
 export async function updateOpportunity(
   context: AppContext,
   club: ClubActor,
@@ -66,10 +84,10 @@ export async function updateOpportunity(
 ): Promise<Opportunity> {
   await context.database.transaction().execute(async (transaction) => {
     const stored = await lockOwnOpportunity(transaction, club, opportunityId);
-    if (stored.status === 'closed') throw new AppError('opportunity_closed');
+    await assertEditable(transaction, context.clock, stored);
 
     const columns = await resolveColumns(transaction, input);
-    if (stored.status === 'open') {
+    if (stored.status !== 'draft') {
       await assertPublishable(transaction, context.clock, columns, stored.deadline);
     }
     await transaction

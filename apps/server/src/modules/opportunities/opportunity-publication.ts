@@ -1,5 +1,4 @@
 import { createPublicationSchema, type Opportunity } from '@lucarne/contracts';
-import { sql } from 'kysely';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -9,7 +8,7 @@ import type { ClubActor } from '../auth/actor';
 import { isUserActive } from '../safety/user-visibility';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';
-import { selectVenueDate } from './venue-date';
+import { getVenueDate } from './venue-date';
 
 /** Throws a validation error that names each field of `opportunity` that prevents publication. */
 export async function assertPublishable(
@@ -18,9 +17,7 @@ export async function assertPublishable(
   opportunity: { timeZone: string | null },
   publishedDeadline?: string | null,
 ): Promise<void> {
-  const { venueDate } = await database
-    .selectNoFrom(selectVenueDate(clock, sql.val(opportunity.timeZone)).as('venueDate'))
-    .executeTakeFirstOrThrow();
+  const venueDate = await getVenueDate(database, clock, opportunity.timeZone);
   parseInput(createPublicationSchema(venueDate, publishedDeadline), opportunity);
 }
 

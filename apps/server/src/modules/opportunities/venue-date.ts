@@ -1,5 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
+import type { Database } from '../../database/client';
 import { getTimestamp, type Clock } from '../../infrastructure/clock';
 
 /** The current calendar date in `timeZone`, which defaults to that of the `opportunities` row. */
@@ -9,4 +10,15 @@ export function selectVenueDate(
 ): RawBuilder<string> {
   // A draft with no city has no time zone.
   return sql`(${getTimestamp(clock)}::timestamptz at time zone coalesce(${timeZone}, 'UTC'))::date`;
+}
+
+export async function getVenueDate(
+  database: Database,
+  clock: Clock,
+  timeZone: string | null,
+): Promise<string> {
+  const { venueDate } = await database
+    .selectNoFrom(selectVenueDate(clock, sql.val(timeZone)).as('venueDate'))
+    .executeTakeFirstOrThrow();
+  return venueDate;
 }

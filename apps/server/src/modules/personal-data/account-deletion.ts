@@ -34,7 +34,7 @@ export function deleteAccount(
       .where('authSubject', '=', identityId)
       .returning('id')
       .executeTakeFirst();
-    if (user !== undefined) await cancelClubOpportunities(database, user.id, deletedAt);
+    if (user !== undefined) await cancelClubOpportunities(database, user.id, context.clock);
     // This clears `authSubject`, which blocks new references to the user, so it follows other locks.
     await database.deleteFrom('identities').where('id', '=', identityId).execute();
     return user === undefined ? null : insertRequest(transactionContext, user.id, 'delete');
