@@ -2,7 +2,7 @@ import type { Account, CreateAccountInput, UpdateAccountInput } from '@lucarne/c
 import { normalizeSearchText } from '@lucarne/geo';
 import type { Selectable } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { Users } from '../../database/schema.generated';
 import { AppError, createNotFoundError } from '../../errors';
@@ -56,8 +56,8 @@ export async function createAccount(
   input: CreateAccountInput,
 ): Promise<Account> {
   const city = await getCity(context.database, input.cityId);
-  await context.database.transaction().execute(async (transaction) => {
-    const user = await transaction
+  await runInTransaction(context, async ({ database }) => {
+    const user = await database
       .insertInto('users')
       .values({
         ...input,
@@ -69,7 +69,7 @@ export async function createAccount(
       .onConflict((conflict) => conflict.column('authSubject').doNothing())
       .returningAll()
       .executeTakeFirstOrThrow(() => new AppError('account_already_exists'));
-    await insertEmptyProfile(transaction, user);
+    await insertEmptyProfile(database, user);
   });
   return getAccount(context, caller);
 }

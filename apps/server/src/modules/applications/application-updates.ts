@@ -8,7 +8,7 @@ import {
 } from '@lucarne/contracts';
 import type { InferResult } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
@@ -69,21 +69,21 @@ export async function updateApplication(
   // A client can send its unused fields as null, which must not erase the note during a decision.
   const hasPrivateNote = status ? typeof privateNote === 'string' : privateNote !== undefined;
 
-  await context.database.transaction().execute(async (transaction) => {
-    const application = await selectOwnApplicationsForUpdate(transaction, actor)
+  await runInTransaction(context, async ({ database }) => {
+    const application = await selectOwnApplicationsForUpdate(database, actor)
       .where('applications.id', '=', applicationId)
       .executeTakeFirstOrThrow(createNotFoundError);
     const createdAt = getTimestamp(context.clock);
 
     if (status && status !== application.status) {
       assertTransitionAllowed(actor, application.status, status);
-      await changeStatuses(transaction, actor, [applicationId], { status, note, createdAt });
+      await changeStatuses(database, actor, [applicationId], { status, note, createdAt });
     }
     if (attendanceStatus && attendanceStatus !== application.attendanceStatus) {
-      await saveAttendance(transaction, actor, application, { attendanceStatus, createdAt });
+      await saveAttendance(database, actor, application, { attendanceStatus, createdAt });
     }
     if (actor.role === 'club' && hasPrivateNote) {
-      await transaction
+      await database
         .updateTable('applications')
         .set({ privateNote: privateNote || null })
         .where('id', '=', applicationId)

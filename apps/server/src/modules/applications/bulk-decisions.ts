@@ -6,7 +6,7 @@ import {
   type DecisionNoteInput,
 } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
 import type { ClubActor } from '../auth/actor';
 import { lockOwnOpportunity } from '../opportunities/opportunity-lock';
@@ -18,8 +18,8 @@ export function decideApplications(
   club: ClubActor,
   { applicationIds, status, note }: BulkDecisionInput,
 ): Promise<BulkDecisionResult> {
-  return context.database.transaction().execute(async (transaction) => {
-    const applications = await selectOwnApplicationsForUpdate(transaction, club)
+  return runInTransaction(context, async ({ database }) => {
+    const applications = await selectOwnApplicationsForUpdate(database, club)
       .where('applications.id', 'in', applicationIds)
       .execute();
     const updatedIds = applications
@@ -27,7 +27,7 @@ export function decideApplications(
       .map((application) => application.id);
 
     const createdAt = getTimestamp(context.clock);
-    await changeStatuses(transaction, club, updatedIds, { status, note, createdAt });
+    await changeStatuses(database, club, updatedIds, { status, note, createdAt });
 
     const skippedIds = new Set(applicationIds);
     for (const id of updatedIds) skippedIds.delete(id);
@@ -42,16 +42,16 @@ export function rejectRemainingApplications(
   opportunityId: string,
   { note }: DecisionNoteInput,
 ): Promise<BulkDecisionResult> {
-  return context.database.transaction().execute(async (transaction) => {
-    await lockOwnOpportunity(transaction, club, opportunityId);
-    const applications = await selectOwnApplicationsForUpdate(transaction, club)
+  return runInTransaction(context, async ({ database }) => {
+    await lockOwnOpportunity(database, club, opportunityId);
+    const applications = await selectOwnApplicationsForUpdate(database, club)
       .where('applications.opportunityId', '=', opportunityId)
       .where('applications.status', 'in', UNDECIDED_STATUSES)
       .execute();
     const updatedIds = applications.map((application) => application.id);
 
     const createdAt = getTimestamp(context.clock);
-    await changeStatuses(transaction, club, updatedIds, { status: 'rejected', note, createdAt });
+    await changeStatuses(database, club, updatedIds, { status: 'rejected', note, createdAt });
     return { updatedCount: updatedIds.length, skippedIds: [] };
   });
 }

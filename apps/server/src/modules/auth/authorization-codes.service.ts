@@ -1,6 +1,6 @@
 import type { TokenResponse } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
 import type { Identity } from './credentials.service';
@@ -16,16 +16,16 @@ export async function createAuthorizationCode(
   request: { codeChallenge: string; redirectUri: string },
 ): Promise<string> {
   const code = createOpaqueToken();
-  await context.database.transaction().execute(async (transaction) => {
+  await runInTransaction(context, async ({ database }) => {
     // A password reset or a deletion can commit between the verification and this transaction.
-    await transaction
+    await database
       .selectFrom('identities')
       .select('id')
       .where('id', '=', identityId)
       .where('passwordHash', '=', passwordHash)
       .forShare()
       .executeTakeFirstOrThrow(() => new AppError('unauthenticated'));
-    await transaction
+    await database
       .insertInto('authorizationCodes')
       .values({
         ...request,
@@ -42,8 +42,9 @@ export function exchangeAuthorizationCode(
   context: AppContext,
   grant: { code: string; codeVerifier: string; redirectUri: string },
 ): Promise<TokenResponse> {
-  return context.database.transaction().execute(async (transaction) => {
-    const authorization = await transaction
+  return runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const authorization = await database
       .deleteFrom('authorizationCodes')
       .where('codeHash', '=', hashToken(grant.code))
       .where('expiresAt', '>', getTimestamp(context.clock))
@@ -58,6 +59,6 @@ export function exchangeAuthorizationCode(
     if (authorization.redirectUri !== grant.redirectUri) {
       throw new OAuthError('invalid_grant', 'redirect_uri differs from the authorization request');
     }
-    return createSession(context, transaction, authorization.identityId);
+    return createSession(transactionContext, authorization.identityId);
   });
 }

@@ -1,7 +1,6 @@
 import type { Language } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
-import type { Database } from '../../database/client';
+import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp, HOUR_MS } from '../../infrastructure/clock';
 import {
   consumeRateLimit,
@@ -83,8 +82,8 @@ export async function sendPasswordResetEmail(
   });
 }
 
-function selectResetIdentity(context: AppContext, database: Database, token: string) {
-  return database
+function selectResetIdentity(context: AppContext, token: string) {
+  return context.database
     .selectFrom('identities')
     .innerJoin('passwordResetTokens', 'passwordResetTokens.identityId', 'identities.id')
     .select(['identities.id', 'identities.email'])
@@ -97,7 +96,7 @@ export async function findResetEmail(
   context: AppContext,
   token: string,
 ): Promise<string | undefined> {
-  const identity = await selectResetIdentity(context, context.database, token).executeTakeFirst();
+  const identity = await selectResetIdentity(context, token).executeTakeFirst();
   return identity?.email;
 }
 
@@ -108,22 +107,19 @@ export async function resetPassword(
   password: string,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
-  const email = await context.database.transaction().execute(async (transaction) => {
-    const identity = await selectResetIdentity(context, transaction, token)
+  const email = await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const identity = await selectResetIdentity(transactionContext, token)
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (identity === undefined) return null;
 
     const { id } = identity;
-    await transaction
-      .updateTable('identities')
-      .set({ passwordHash })
-      .where('id', '=', id)
-      .execute();
-    await transaction.deleteFrom('passwordResetTokens').where('identityId', '=', id).execute();
+    await database.updateTable('identities').set({ passwordHash }).where('id', '=', id).execute();
+    await database.deleteFrom('passwordResetTokens').where('identityId', '=', id).execute();
     // Codes go first: this waits for an exchange in progress, whose session is then deleted too.
-    await transaction.deleteFrom('authorizationCodes').where('identityId', '=', id).execute();
-    await transaction.deleteFrom('sessions').where('identityId', '=', id).execute();
+    await database.deleteFrom('authorizationCodes').where('identityId', '=', id).execute();
+    await database.deleteFrom('sessions').where('identityId', '=', id).execute();
     return identity.email;
   });
   if (email === null) return false;

@@ -1,7 +1,7 @@
 import type { TokenResponse } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
@@ -23,12 +23,11 @@ async function assertNotSuspended(database: Database, identityId: string): Promi
 
 async function issueTokens(
   context: AppContext,
-  transaction: Database,
   sessionId: string,
   generation: number,
 ): Promise<TokenResponse> {
   const refreshToken = createOpaqueToken();
-  await transaction
+  await context.database
     .insertInto('refreshTokens')
     .values({
       tokenHash: hashToken(refreshToken),
@@ -48,25 +47,23 @@ async function issueTokens(
 /** A session is one token family: deleting its row revokes all its access and refresh tokens. */
 export async function createSession(
   context: AppContext,
-  transaction: Database,
   identityId: string,
 ): Promise<TokenResponse> {
-  await assertNotSuspended(transaction, identityId);
-  const session = await transaction
+  await assertNotSuspended(context.database, identityId);
+  const session = await context.database
     .insertInto('sessions')
     .values({ identityId, createdAt: getTimestamp(context.clock) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return issueTokens(context, transaction, session.id, 1);
+  return issueTokens(context, session.id, 1);
 }
 
 /** Returns null instead of throwing, so that the revocation of a reused token's family commits. */
 async function rotateRefreshToken(
   context: AppContext,
-  transaction: Database,
   refreshToken: string,
 ): Promise<TokenResponse | null> {
-  const token = await transaction
+  const token = await context.database
     .updateTable('sessions')
     .from('refreshTokens')
     .set({ lastUsedGeneration: sql`greatest(last_used_generation, generation)` })
@@ -78,11 +75,11 @@ async function rotateRefreshToken(
   if (token === undefined) return null;
 
   if (token.generation < token.lastUsedGeneration) {
-    await transaction.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
+    await context.database.deleteFrom('sessions').where('id', '=', token.sessionId).execute();
     return null;
   }
-  await assertNotSuspended(transaction, token.identityId);
-  return issueTokens(context, transaction, token.sessionId, token.generation + 1);
+  await assertNotSuspended(context.database, token.identityId);
+  return issueTokens(context, token.sessionId, token.generation + 1);
 }
 
 /**
@@ -93,9 +90,9 @@ export async function refreshSession(
   context: AppContext,
   refreshToken: string,
 ): Promise<TokenResponse> {
-  const tokens = await context.database
-    .transaction()
-    .execute((transaction) => rotateRefreshToken(context, transaction, refreshToken));
+  const tokens = await runInTransaction(context, (transactionContext) =>
+    rotateRefreshToken(transactionContext, refreshToken),
+  );
   if (tokens === null) {
     throw new OAuthError('invalid_grant', 'refresh_token is unknown, expired or revoked');
   }

@@ -19,7 +19,7 @@ import {
 const server = await setUpTestServer();
 
 async function purgeUser({ account }: TestUser): Promise<void> {
-  await cancelClubOpportunities(server.database, account.id, server.clock);
+  await cancelClubOpportunities(server, account.id);
   await eraseClubData(server.database, account.id);
   await server.database.deleteFrom('users').where('id', '=', account.id).execute();
 }

@@ -1,9 +1,10 @@
 import { expressionBuilder } from 'kysely';
 
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
-import { getTimestamp, type Clock } from '../../infrastructure/clock';
+import { getTimestamp } from '../../infrastructure/clock';
 import { notifyActiveApplicants } from '../opportunities/applicant-notifications';
 import { selectVenueDate } from '../opportunities/venue-date';
 
@@ -37,12 +38,11 @@ function belongsToOwner(ownerUserId: string): Condition {
 
 /** A closed opportunity is cancelled too while its accepted players still expect to attend. */
 async function cancelOpportunities(
-  transaction: Database,
+  { database, clock }: AppContext,
   condition: Condition,
-  clock: Clock,
 ): Promise<void> {
   const timestamp = getTimestamp(clock);
-  const opportunities = await transaction
+  const opportunities = await database
     .updateTable('opportunities')
     .set({ status: 'closed', closedAt: timestamp, isCancelled: true })
     .where(condition)
@@ -53,7 +53,7 @@ async function cancelOpportunities(
     .execute();
 
   for (const { id } of opportunities) {
-    await notifyActiveApplicants(transaction, id, {
+    await notifyActiveApplicants(database, id, {
       type: 'opportunity_cancelled',
       senderUserId: null,
       createdAt: timestamp,
@@ -93,12 +93,8 @@ async function eraseOpportunities(transaction: Database, condition: Condition): 
 }
 
 /** Runs in the transaction that deletes an account. It does nothing for a user with no club. */
-export function cancelClubOpportunities(
-  transaction: Database,
-  ownerUserId: string,
-  clock: Clock,
-): Promise<void> {
-  return cancelOpportunities(transaction, belongsToOwner(ownerUserId), clock);
+export function cancelClubOpportunities(context: AppContext, ownerUserId: string): Promise<void> {
+  return cancelOpportunities(context, belongsToOwner(ownerUserId));
 }
 
 /** Runs in the purge transaction, before the `users` row is deleted. */
@@ -107,14 +103,12 @@ export function eraseClubData(transaction: Database, ownerUserId: string): Promi
 }
 
 /** For the operator: treats one opportunity as the deletion of its club would. */
-export async function removeOpportunity(
-  transaction: Database,
-  opportunityId: string,
-  clock: Clock,
-): Promise<void> {
+export function removeOpportunity(context: AppContext, opportunityId: string): Promise<void> {
   const condition = eb('opportunities.id', '=', opportunityId);
-  await cancelOpportunities(transaction, condition, clock);
-  await eraseOpportunities(transaction, condition);
+  return runInTransaction(context, async (transactionContext) => {
+    await cancelOpportunities(transactionContext, condition);
+    await eraseOpportunities(transactionContext.database, condition);
+  });
 }
 
 /** Deletes what `eraseClubData` kept, once the last applicant has been purged too. */

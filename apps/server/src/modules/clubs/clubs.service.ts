@@ -1,7 +1,7 @@
 import type { Club, ClubInput } from '@lucarne/contracts';
 import { normalizeSearchText } from '@lucarne/geo';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import type { Actor, ClubActor } from '../auth/actor';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
@@ -40,9 +40,9 @@ export async function saveClub(
   input: ClubInput,
 ): Promise<Club> {
   await getCity(context.database, input.cityId);
-  await context.database.transaction().execute(async (transaction) => {
-    await lockOwnImage(transaction, club.userId, input.logoId, 'logoId');
-    await transaction
+  await runInTransaction(context, async ({ database }) => {
+    await lockOwnImage(database, club.userId, input.logoId, 'logoId');
+    await database
       .updateTable('clubs')
       .set({ ...input, searchName: normalizeSearchText(input.name) })
       .where('id', '=', club.clubId)

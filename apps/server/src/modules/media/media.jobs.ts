@@ -1,7 +1,7 @@
 import type { TaskList } from 'graphile-worker';
 import { sql, type SqlBool } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { removeOrphanDirectories } from './orphan-directories';
 
@@ -16,8 +16,8 @@ const isUnattached = sql<SqlBool>`(
 )`;
 
 async function deleteUnattachedImages(context: AppContext): Promise<void> {
-  await context.database.transaction().execute(async (transaction) => {
-    const images = await transaction
+  await runInTransaction(context, async ({ database }) => {
+    const images = await database
       .selectFrom('images')
       .select('id')
       .where('createdAt', '<', getTimestamp(context.clock, -ATTACHMENT_TIMEOUT_MS))
@@ -26,7 +26,7 @@ async function deleteUnattachedImages(context: AppContext): Promise<void> {
       .skipLocked()
       .execute();
     // A second statement sees a save that committed while the first was acquiring its locks.
-    await transaction
+    await database
       .deleteFrom('images')
       .where('id', '=', sql<string>`any(${images.map((image) => image.id)})`)
       .where(isUnattached)

@@ -1,4 +1,4 @@
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
 import { removeOpportunity } from '../clubs/club-deletion';
 import { CommandError } from './command-error';
@@ -8,32 +8,32 @@ export type ContentType = (typeof CONTENT_TYPES)[number];
 
 /** Clears the images and free text of any role's profile. The account and its name remain. */
 async function clearProfile(context: AppContext, userId: string): Promise<void> {
-  const images = await context.database.transaction().execute(async (transaction) => {
-    const profileId = transaction
+  const images = await runInTransaction(context, async ({ database }) => {
+    const profileId = database
       .selectFrom('playerProfiles')
       .select('id')
       .where('userId', '=', userId);
-    await transaction
+    await database
       .updateTable('playerProfiles')
       .set({ objectives: '', updatedAt: getTimestamp(context.clock) })
       .where('userId', '=', userId)
       .execute();
-    await transaction
+    await database
       .updateTable('careerEntries')
       .set({ notes: null })
       .where('profileId', '=', profileId)
       .execute();
-    await transaction
+    await database
       .updateTable('proProfiles')
       .set({ organisation: null, regions: [], bio: '' })
       .where('userId', '=', userId)
       .execute();
-    await transaction
+    await database
       .updateTable('clubs')
       .set({ description: '' })
       .where('ownerUserId', '=', userId)
       .execute();
-    return transaction
+    return database
       .deleteFrom('images')
       .where('ownerUserId', '=', userId)
       .returning('id')
@@ -47,12 +47,6 @@ async function deleteVideo(context: AppContext, videoId: string): Promise<void> 
   await context.fileStore.removeDirectory('videos', videoId);
 }
 
-function deleteOpportunity(context: AppContext, opportunityId: string): Promise<void> {
-  return context.database
-    .transaction()
-    .execute((transaction) => removeOpportunity(transaction, opportunityId, context.clock));
-}
-
 async function deleteMessage(context: AppContext, messageId: string): Promise<void> {
   await context.database.deleteFrom('messages').where('id', '=', messageId).execute();
 }
@@ -60,7 +54,7 @@ async function deleteMessage(context: AppContext, messageId: string): Promise<vo
 const REMOVALS = {
   profile: { table: 'users', removeRecord: clearProfile },
   video: { table: 'videos', removeRecord: deleteVideo },
-  opportunity: { table: 'opportunities', removeRecord: deleteOpportunity },
+  opportunity: { table: 'opportunities', removeRecord: removeOpportunity },
   message: { table: 'messages', removeRecord: deleteMessage },
 } as const;
 

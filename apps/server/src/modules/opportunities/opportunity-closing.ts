@@ -1,6 +1,6 @@
 import type { CloseOpportunityInput, Opportunity } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import type { ClubActor } from '../auth/actor';
@@ -16,14 +16,14 @@ export async function closeOpportunity(
   opportunityId: string,
   { cancellationReason }: CloseOpportunityInput,
 ): Promise<Opportunity> {
-  await context.database.transaction().execute(async (transaction) => {
-    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+  await runInTransaction(context, async ({ database }) => {
+    const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status === 'draft') throw new AppError('opportunity_not_published');
     if (stored.isCancelled) return;
 
     const timestamp = getTimestamp(context.clock);
     const isCancelled = cancellationReason !== null;
-    await transaction
+    await database
       .updateTable('opportunities')
       .set({
         status: 'closed',
@@ -35,7 +35,7 @@ export async function closeOpportunity(
       .execute();
 
     if (isCancelled) {
-      await notifyActiveApplicants(transaction, opportunityId, {
+      await notifyActiveApplicants(database, opportunityId, {
         type: 'opportunity_cancelled',
         senderUserId: club.userId,
         createdAt: timestamp,

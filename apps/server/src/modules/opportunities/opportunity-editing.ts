@@ -7,7 +7,7 @@ import {
   type OpportunityInput,
 } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
@@ -65,14 +65,10 @@ export async function createDraft(
 }
 
 /** Closing only stops applications: until the event, its date or venue can still change. */
-async function assertEditable(
-  database: Database,
-  clock: Clock,
-  stored: StoredOpportunity,
-): Promise<void> {
+async function assertEditable(context: AppContext, stored: StoredOpportunity): Promise<void> {
   if (stored.status !== 'closed') return;
   if (stored.isCancelled) throw new AppError('opportunity_cancelled');
-  const venueDate = await getVenueDate(database, clock, stored.timeZone);
+  const venueDate = await getVenueDate(context, stored.timeZone);
   if (!isOrdered(venueDate, stored.eventDate)) throw new AppError('opportunity_closed');
 }
 
@@ -82,22 +78,23 @@ export async function updateOpportunity(
   opportunityId: string,
   input: OpportunityInput,
 ): Promise<Opportunity> {
-  await context.database.transaction().execute(async (transaction) => {
-    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
-    await assertEditable(transaction, context.clock, stored);
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const stored = await lockOwnOpportunity(database, club, opportunityId);
+    await assertEditable(transactionContext, stored);
 
-    const columns = await resolveColumns(transaction, input);
+    const columns = await resolveColumns(database, input);
     if (stored.status !== 'draft') {
-      await assertPublishable(transaction, context.clock, columns, stored.deadline);
+      await assertPublishable(transactionContext, columns, stored.deadline);
     }
-    await transaction
+    await database
       .updateTable('opportunities')
       .set(columns)
       .where('id', '=', opportunityId)
       .execute();
 
     if (SCHEDULE_COLUMNS.some((column) => columns[column] !== stored[column])) {
-      await notifyActiveApplicants(transaction, opportunityId, {
+      await notifyActiveApplicants(database, opportunityId, {
         type: 'opportunity_changed',
         senderUserId: club.userId,
         createdAt: getTimestamp(context.clock),
@@ -112,9 +109,9 @@ export async function deleteDraft(
   club: ClubActor,
   opportunityId: string,
 ): Promise<void> {
-  await context.database.transaction().execute(async (transaction) => {
-    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+  await runInTransaction(context, async ({ database }) => {
+    const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status !== 'draft') throw new AppError('opportunity_already_published');
-    await transaction.deleteFrom('opportunities').where('id', '=', opportunityId).execute();
+    await database.deleteFrom('opportunities').where('id', '=', opportunityId).execute();
   });
 }

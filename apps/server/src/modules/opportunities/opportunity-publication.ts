@@ -1,9 +1,8 @@
 import { createPublicationSchema, type Opportunity } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError, parseInput } from '../../errors';
-import type { Clock } from '../../infrastructure/clock';
 import type { ClubActor } from '../auth/actor';
 import { isUserActive } from '../safety/user-visibility';
 import { getOpportunity } from './opportunity-detail';
@@ -12,12 +11,11 @@ import { getVenueDate } from './venue-date';
 
 /** Throws a validation error that names each field of `opportunity` that prevents publication. */
 export async function assertPublishable(
-  database: Database,
-  clock: Clock,
+  context: AppContext,
   opportunity: { timeZone: string | null },
   publishedDeadline?: string | null,
 ): Promise<void> {
-  const venueDate = await getVenueDate(database, clock, opportunity.timeZone);
+  const venueDate = await getVenueDate(context, opportunity.timeZone);
   parseInput(createPublicationSchema(venueDate, publishedDeadline), opportunity);
 }
 
@@ -40,14 +38,15 @@ export async function publishOpportunity(
   club: ClubActor,
   opportunityId: string,
 ): Promise<Opportunity> {
-  await context.database.transaction().execute(async (transaction) => {
-    await lockSavedClub(transaction, club.clubId);
-    const stored = await lockOwnOpportunity(transaction, club, opportunityId);
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    await lockSavedClub(database, club.clubId);
+    const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status === 'open') return;
     if (stored.status === 'closed') throw new AppError('opportunity_closed');
 
-    await assertPublishable(transaction, context.clock, stored);
-    await transaction
+    await assertPublishable(transactionContext, stored);
+    await database
       .updateTable('opportunities')
       .set({ status: 'open' })
       .where('id', '=', opportunityId)

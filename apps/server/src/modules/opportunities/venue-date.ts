@@ -1,6 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
-import type { Database } from '../../database/client';
+import type { AppContext } from '../../context';
 import { getTimestamp, type Clock } from '../../infrastructure/clock';
 
 /** The current calendar date in `timeZone`, which defaults to that of the `opportunities` row. */
@@ -13,8 +13,7 @@ export function selectVenueDate(
 }
 
 export async function getVenueDate(
-  database: Database,
-  clock: Clock,
+  { database, clock }: AppContext,
   timeZone: string | null,
 ): Promise<string> {
   const { venueDate } = await database

@@ -34,7 +34,7 @@ export function deleteAccount(
       .where('authSubject', '=', identityId)
       .returning('id')
       .executeTakeFirst();
-    if (user !== undefined) await cancelClubOpportunities(database, user.id, context.clock);
+    if (user !== undefined) await cancelClubOpportunities(transactionContext, user.id);
     // This clears `authSubject`, which blocks new references to the user, so it follows other locks.
     await database.deleteFrom('identities').where('id', '=', identityId).execute();
     return user === undefined ? null : insertRequest(transactionContext, user.id, 'delete');
@@ -47,9 +47,9 @@ export async function purgeUser(context: AppContext, userId: string): Promise<vo
   for (const { category, id } of await listUserDirectories(context.database, userId)) {
     await context.fileStore.removeDirectory(category, id);
   }
-  await context.database.transaction().execute(async (transaction) => {
-    await eraseClubData(transaction, userId);
-    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  await runInTransaction(context, async ({ database }) => {
+    await eraseClubData(database, userId);
+    await database.deleteFrom('users').where('id', '=', userId).execute();
   });
   await deleteOrphanedOpportunities(context.database);
 }

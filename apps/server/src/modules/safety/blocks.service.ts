@@ -1,7 +1,7 @@
 import type { BlockedUser, Page, PageQuery } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
@@ -22,14 +22,14 @@ export async function blockUser(
 ): Promise<void> {
   await selectKnownUser(context, actor, blockedUserId).executeTakeFirstOrThrow(createNotFoundError);
   const createdAt = getTimestamp(context.clock);
-  await context.database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actor.userId, blockedUserId]);
-    await transaction
+  await runInTransaction(context, async ({ database }) => {
+    await lockUsers(database, [actor.userId, blockedUserId]);
+    await database
       .insertInto('blocks')
       .values({ blockerUserId: actor.userId, blockedUserId, createdAt })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    await transaction
+    await database
       .updateTable('connections')
       .set({ isEnded: true })
       .where(isConnectionBetween(actor.userId, blockedUserId))

@@ -1,7 +1,7 @@
 import type { ReportInput, ReportReceipt } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
 import { lockUsers } from '../accounts/user-lock';
@@ -19,9 +19,9 @@ export async function createReport(
   const getTarget = REPORT_TARGET_GETTERS[input.targetType];
   const { authorUserId, texts } = await getTarget(context, actor, input.targetId);
 
-  return context.database.transaction().execute(async (transaction) => {
-    await lockUsers(transaction, [actor.userId, authorUserId]);
-    return transaction
+  return runInTransaction(context, async ({ database }) => {
+    await lockUsers(database, [actor.userId, authorUserId]);
+    return database
       .insertInto('reports')
       .values({
         ...input,

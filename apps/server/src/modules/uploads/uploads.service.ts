@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 
 import type { UploadState } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { addRenditionJob } from '../videos/rendition-queue';
@@ -95,13 +95,14 @@ async function commitOffset(context: AppContext, lease: VideoLease, offset: numb
   if (offset < lease.video.sizeBytes)
     return lease.updateVideoAndRelease(context.database, progress);
 
-  await context.database.transaction().execute(async (transaction) => {
-    await lease.updateVideoAndRelease(transaction, {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    await lease.updateVideoAndRelease(database, {
       ...progress,
       status: 'processing',
       pendingResolution: '720p',
     });
-    await addRenditionJob(context, transaction, lease.video.id, '720p');
+    await addRenditionJob(transactionContext, lease.video.id, '720p');
   });
 }
 

@@ -1,18 +1,16 @@
 import type { Resolution } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
-import type { Database } from '../../database/client';
 
 /** A video has at most one waiting job for each resolution. */
 export function addRenditionJob(
   context: AppContext,
-  database: Database,
   videoId: string,
   resolution: Resolution,
 ): Promise<void> {
   const taskName = `create_${resolution}_rendition` as const;
   return context.jobQueue.addJob(
-    database,
+    context.database,
     taskName,
     { videoId },
     { jobKey: `${taskName}:${videoId}` },

@@ -17,7 +17,7 @@ export async function recoverRenditionJobs(context: AppContext): Promise<void> {
     .$narrowType<{ pendingResolution: NotNull }>()
     .execute();
   for (const video of videos) {
-    await addRenditionJob(context, context.database, video.id, video.pendingResolution);
+    await addRenditionJob(context, video.id, video.pendingResolution);
   }
 }
 

@@ -137,7 +137,7 @@ describe('encoder faults', () => {
     await server.runJobs();
     const expectedVideo = await getVideo();
 
-    await addRenditionJob(server, server.database, id, '720p');
+    await addRenditionJob(server, id, '720p');
     await server.runJobs();
 
     expect(await getVideo()).toEqual(expectedVideo);

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { FfmpegError } from '../../infrastructure/ffmpeg';
 import type { FileStore } from '../../infrastructure/file-store';
 import { addRenditionJob } from './rendition-queue';
@@ -83,18 +83,19 @@ async function recordRendition(
 ): Promise<void> {
   const videoId = lease.video.id;
   const pendingResolution = resolution === '720p' ? '360p' : null;
-  await context.database.transaction().execute(async (transaction) => {
-    await lease.updateVideoAndRelease(transaction, {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    await lease.updateVideoAndRelease(database, {
       status: 'ready',
       durationSec: lease.video.durationSec ?? durationSec,
       pendingResolution,
       attemptCount: 0,
     });
-    await transaction
+    await database
       .insertInto('videoRenditions')
       .values({ videoId, resolution, sizeBytes })
       .execute();
-    if (pendingResolution) await addRenditionJob(context, transaction, videoId, pendingResolution);
+    if (pendingResolution) await addRenditionJob(transactionContext, videoId, pendingResolution);
   });
   await rm(context.fileStore.getPath('videos', videoId, ORIGINAL_FILE_NAME), { force: true });
 }
