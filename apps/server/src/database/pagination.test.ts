@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../testing/set-up-test-server';
-import { createPage, isOlderThanCursor } from './pagination';
+import { createPage, isOlderThanCursor, paginateByRecency } from './pagination';
 
 const { database } = await setUpTestServer();
 
@@ -11,10 +11,7 @@ async function listIdentities(limit: number, cursor?: string | null) {
   const rows = await database
     .selectFrom('identities')
     .select(['id', 'email', 'createdAt'])
-    .where(isOlderThanCursor('createdAt', 'id', cursor ?? undefined))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('createdAt', 'id', { cursor: cursor ?? undefined, limit }))
     .execute();
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
@@ -35,7 +32,7 @@ describe('createPage', () => {
   });
 });
 
-describe('isOlderThanCursor', () => {
+describe('paginateByRecency', () => {
   it('neither skips nor repeats rows that share a timestamp', async () => {
     const emails = ['a', 'b', 'c', 'd', 'e'];
     const createdAt = '2030-01-01T00:00:00.123Z';

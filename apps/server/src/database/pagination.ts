@@ -1,5 +1,5 @@
-import { idSchema, type Page } from '@lucarne/contracts';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { idSchema, type Page, type PageQuery } from '@lucarne/contracts';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 import { AppError } from '../errors';
@@ -31,6 +31,20 @@ export function isOlderThanCursor(
   if (cursor === undefined) return sql.lit(true);
   const [timestamp, id] = decodeCursor(recencyCursorSchema, cursor);
   return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`;
+}
+
+/** For `$call`: selects the rows that `createPage` needs, newest first. */
+export function paginateByRecency(
+  timestampColumn: string,
+  idColumn: string,
+  { cursor, limit }: PageQuery,
+) {
+  return <Tables, Table extends keyof Tables, Row>(query: SelectQueryBuilder<Tables, Table, Row>) =>
+    query
+      .where(isOlderThanCursor(timestampColumn, idColumn, cursor))
+      .orderBy(sql.ref(timestampColumn), 'desc')
+      .orderBy(sql.ref(idColumn), 'desc')
+      .limit(limit + 1);
 }
 
 /** `rows` comes from a query limited to `limit + 1`: the extra row signals a next page. */

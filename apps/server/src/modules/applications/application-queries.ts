@@ -9,7 +9,7 @@ import {
 } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
-import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 import { createFilterCondition } from './application-filters';
@@ -38,10 +38,7 @@ export async function listApplications(
 ): Promise<Page<ApplicationSummary>> {
   const rows = await selectApplicationSummaries(context, actor)
     .where(await createFilterCondition(context, actor, filters))
-    .where(isOlderThanCursor('applications.createdAt', 'applications.id', cursor))
-    .orderBy('applications.createdAt', 'desc')
-    .orderBy('applications.id', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('applications.createdAt', 'applications.id', { cursor, limit }))
     .execute();
 
   const page = createPage(rows, limit, (row) => [row.createdAt, row.id]);

@@ -5,7 +5,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { applyFilter, combineFilters } from '../../database/filters';
-import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
@@ -127,12 +127,9 @@ export async function listConnections(
       combineFilters([
         applyFilter(status, (value) => eb('connections.status', '=', value)),
         applyFilter(direction, (value) => eb(ACTOR_COLUMNS[value], '=', actor.userId)),
-        isOlderThanCursor('connections.updatedAt', 'connections.id', cursor),
       ]),
     )
-    .orderBy('connections.updatedAt', 'desc')
-    .orderBy('connections.id', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('connections.updatedAt', 'connections.id', { cursor, limit }))
     .execute();
   const page = createPage(rows, limit, (row) => [row.updatedAt, row.id]);
   return mapPage(page, (row) => mapConnection(context, actor, row));

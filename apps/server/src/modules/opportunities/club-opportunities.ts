@@ -3,7 +3,7 @@ import type { InferResult } from 'kysely';
 
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
-import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { createApplicantCounts, selectApplicantGroups } from '../applications/applicant-counts';
 import type { ClubActor } from '../auth/actor';
@@ -40,12 +40,9 @@ export async function listClubOpportunities(
     .where((eb) =>
       combineFilters([
         applyFilter(query.status, (statuses) => eb('opportunities.status', 'in', statuses)),
-        isOlderThanCursor('opportunities.createdAt', 'opportunities.id', query.cursor),
       ]),
     )
-    .orderBy('opportunities.createdAt', 'desc')
-    .orderBy('opportunities.id', 'desc')
-    .limit(query.limit + 1)
+    .$call(paginateByRecency('opportunities.createdAt', 'opportunities.id', query))
     .execute();
 
   const page = createPage(rows, query.limit, (row) => [row.createdAt, row.id]);

@@ -1,7 +1,7 @@
 import type { DeletionRequest, DownloadLink, Page, PageQuery } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
-import { createPage, isOlderThanCursor } from '../../database/pagination';
+import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { DAY_MS, getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
@@ -34,16 +34,13 @@ export function requestExport(context: AppContext, actor: Actor): Promise<Deleti
 export async function listExports(
   context: AppContext,
   actor: Actor,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<DeletionRequest>> {
   const requests = await selectUserRequests(context.database, actor.userId)
     .where((eb) => eb('status', '=', 'pending').or('expiresAt', '>', getTimestamp(context.clock)))
-    .where(isOlderThanCursor('createdAt', 'id', cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('createdAt', 'id', query))
     .execute();
-  return createPage(requests, limit, (request) => [request.createdAt, request.id]);
+  return createPage(requests, query.limit, (request) => [request.createdAt, request.id]);
 }
 
 function selectAvailableExport(context: AppContext, requestId: string) {

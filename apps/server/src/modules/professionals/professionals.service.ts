@@ -3,7 +3,7 @@ import { expressionBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters, matchesName } from '../../database/filters';
-import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import {
@@ -38,12 +38,9 @@ export async function listProfessionals(
         applyFilter(query.displayName, (name) => matchesName(searchName, name)),
         applyFilter(query.role, (roles) => eb('users.role', 'in', roles)),
         applyFilter(query.country, (countries) => eb('cities.country', 'in', countries)),
-        isOlderThanCursor('users.createdAt', 'users.id', query.cursor),
       ]),
     )
-    .orderBy('users.createdAt', 'desc')
-    .orderBy('users.id', 'desc')
-    .limit(query.limit + 1)
+    .$call(paginateByRecency('users.createdAt', 'users.id', query))
     .execute();
   const page = createPage(rows, query.limit, (row) => [row.createdAt, row.summary.id]);
   return mapPage(page, (row) => createUserSummary(context, actor, row.summary));

@@ -3,7 +3,7 @@ import { expressionBuilder } from 'kysely';
 
 import { runInTransaction, type AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
-import { createPage, isOlderThanCursor } from '../../database/pagination';
+import { createPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
@@ -60,7 +60,7 @@ function isNameVisible(actor: Actor, currentDate: string): Condition {
 export async function listBlockedUsers(
   context: AppContext,
   actor: Actor,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<BlockedUser>> {
   const rows = await selectUsersWithProfiles(context.database)
     .innerJoin('blocks', 'blocks.blockedUserId', 'users.id')
@@ -77,10 +77,7 @@ export async function listBlockedUsers(
     ])
     .where('blocks.blockerUserId', '=', actor.userId)
     .where(isUserActive())
-    .where(isOlderThanCursor('blocks.createdAt', 'blocks.blockedUserId', cursor))
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blocks.blockedUserId', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('blocks.createdAt', 'blocks.blockedUserId', query))
     .execute();
-  return createPage(rows, limit, (row) => [row.blockedAt, row.id]);
+  return createPage(rows, query.limit, (row) => [row.blockedAt, row.id]);
 }

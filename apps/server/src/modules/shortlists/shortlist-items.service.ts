@@ -2,7 +2,7 @@ import type { Page, PageQuery, ShortlistItem, ShortlistItemInput } from '@lucarn
 import type { InferResult } from 'kysely';
 
 import { runInTransaction, type AppContext } from '../../context';
-import { createPage, isOlderThanCursor, mapPage } from '../../database/pagination';
+import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { AppError, createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import type { Actor } from '../auth/actor';
@@ -60,19 +60,16 @@ export async function listShortlistItems(
   context: AppContext,
   actor: Actor,
   shortlistId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<ShortlistItem>> {
   await selectOwnShortlistId(context, actor, shortlistId).executeTakeFirstOrThrow(
     createNotFoundError,
   );
   const rows = await selectItems(context, actor, shortlistId)
-    .where(isOlderThanCursor('addedAt', 'id', cursor))
-    .orderBy('addedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
+    .$call(paginateByRecency('addedAt', 'id', query))
     .execute();
-  const page = createPage(rows, limit, (row) => [row.addedAt, row.id]);
-  return mapPage(page, (row) => mapItem(context, actor, row));
+  const page = createPage(rows, query.limit, (row) => [row.addedAt, row.id]);
+  return mapPage(page, (row) => mapShortlistItem(context, actor, row));
 }
 
 /** `context.database` must be a transaction. Returns false when the list holds the player already. */

@@ -2,7 +2,7 @@ import type { CreateShortlistInput, Page, Shortlist, ShortlistQuery } from '@luc
 
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
-import { createPage, isOlderThanCursor } from '../../database/pagination';
+import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import type { Actor } from '../auth/actor';
@@ -31,10 +31,7 @@ export async function listShortlists(
   query: ShortlistQuery,
 ): Promise<Page<Shortlist>> {
   const rows = await selectOwnShortlists(context.database, actor, query.playerProfileId)
-    .where(isOlderThanCursor('createdAt', 'id', query.cursor))
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(query.limit + 1)
+    .$call(paginateByRecency('createdAt', 'id', query))
     .execute();
   return createPage(rows, query.limit, (row) => [row.createdAt, row.id]);
 }
