@@ -1,8 +1,9 @@
 import { idSchema, type Page, type PageQuery } from '@lucarne/contracts';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import { AppError } from '../errors';
+import type { Condition } from './filters';
 
 const CURSOR_SEPARATOR = '|';
 
@@ -27,7 +28,7 @@ export function isOlderThanCursor(
   timestampColumn: string,
   idColumn: string,
   cursor: string | undefined,
-): Expression<SqlBool> {
+): Condition {
   if (cursor === undefined) return sql.lit(true);
   const [timestamp, id] = decodeCursor(recencyCursorSchema, cursor);
   return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`;

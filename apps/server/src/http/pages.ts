@@ -9,7 +9,7 @@ import { LAYOUT_TEXT } from '../locales/layout';
 import { renderView } from '../view-engine';
 import { getRequestLanguage } from './language';
 
-export interface MessagePage {
+interface MessagePage {
   title: string;
   message?: string;
   link?: { label: string; url: string };

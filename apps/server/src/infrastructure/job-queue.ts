@@ -1,8 +1,23 @@
+import type { Language } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/client';
 
-export interface JobOptions {
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker reads payload types from this namespace.
+  namespace GraphileWorker {
+    interface Tasks {
+      create_360p_rendition: { videoId: string };
+      create_720p_rendition: { videoId: string };
+      create_export: { requestId: string };
+      delete_expired_auth_rows: object;
+      purge_user: { userId: string };
+      send_password_reset_email: { identityId: string; language: Language };
+    }
+  }
+}
+
+interface JobOptions {
   /** A pending job with the same key is replaced. */
   jobKey?: string;
   /** Lower values run first. The default is 0. */
@@ -11,10 +26,7 @@ export interface JobOptions {
 }
 
 export interface JobQueue {
-  /**
-   * When `database` is a transaction, the job commits with it. Each `*.jobs.ts` file declares its
-   * payloads in `GraphileWorker.Tasks`.
-   */
+  /** When `database` is a transaction, the job commits with it. */
   addJob<Name extends keyof GraphileWorker.Tasks>(
     database: Database,
     name: Name,

@@ -32,7 +32,6 @@ const en = {
   rangeOrder: 'The maximum cannot be below the minimum.',
   deadlineOrder: 'The deadline cannot be after the event date.',
   pastDate: 'This date has already passed.',
-  futureDate: 'This date cannot be in the future.',
   coordinatePair: 'Latitude and longitude go together.',
 };
 
@@ -70,7 +69,6 @@ const fr: Record<ValidationMessageKey, string> = {
   rangeOrder: 'Le maximum ne peut pas être inférieur au minimum.',
   deadlineOrder: 'La date limite ne peut pas être après la date de l’événement.',
   pastDate: 'Cette date est déjà passée.',
-  futureDate: 'Cette date ne peut pas être dans le futur.',
   coordinatePair: 'La latitude et la longitude vont ensemble.',
 };
 

@@ -33,19 +33,19 @@ export function selectPublicName() {
 
 /** One JSON column of `selectUsersWithProfiles`, for `createUserSummary`. */
 export function selectUserSummary(context: AppContext, actor: Actor): RawBuilder<UserSummaryRow> {
-  const ifPlayerVisible = eb.case().when(isPlayerVisible(actor, getCurrentDate(context.clock)));
+  const visiblePlayerCase = eb.case().when(isPlayerVisible(actor, getCurrentDate(context.clock)));
   return jsonBuildObject({
     id: eb.ref('users.id'),
     role: eb.ref('users.role'),
     displayName: selectPublicName(),
     country: eb.ref('cities.country'),
-    photoId: ifPlayerVisible
+    photoId: visiblePlayerCase
       .then(eb.ref('playerProfiles.photoId'))
       .else(eb.ref('clubs.logoId'))
       .end(),
     organisation: eb.ref('proProfiles.organisation'),
     clubId: eb.ref('clubs.id'),
-    playerProfileId: ifPlayerVisible.then(eb.ref('playerProfiles.id')).end(),
+    playerProfileId: visiblePlayerCase.then(eb.ref('playerProfiles.id')).end(),
   });
 }
 

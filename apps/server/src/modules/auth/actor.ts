@@ -17,7 +17,7 @@ export interface ClubActor extends BaseActor {
   clubId: string;
 }
 
-export interface ProActor extends BaseActor {
+interface ProActor extends BaseActor {
   role: 'scout' | 'agent';
 }
 

@@ -1,20 +1,9 @@
-import type { Language } from '@lucarne/contracts';
 import type { TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
 import { sendPasswordResetEmail } from './password-reset.service';
 import { REFRESH_TOKEN_LIFETIME_MS } from './sessions.service';
-
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker types payloads through this namespace.
-  namespace GraphileWorker {
-    interface Tasks {
-      send_password_reset_email: { identityId: string; language: Language };
-      delete_expired_auth_rows: object;
-    }
-  }
-}
 
 const EXPIRING_TABLES = [
   'authorizationCodes',
@@ -32,10 +21,10 @@ async function deleteExpiredAuthRows({ database, clock }: AppContext): Promise<v
   await database
     .deleteFrom('sessions')
     .where('createdAt', '<=', getTimestamp(clock, -REFRESH_TOKEN_LIFETIME_MS))
-    .where((builder) =>
-      builder.not(
-        builder.exists(
-          builder
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
             .selectFrom('refreshTokens')
             .select('sessionId')
             .whereRef('refreshTokens.sessionId', '=', 'sessions.id'),

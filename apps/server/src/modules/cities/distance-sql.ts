@@ -1,6 +1,7 @@
 import type { Geo } from '@lucarne/contracts';
 import { EARTH_RADIUS_KM } from '@lucarne/geo';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { Condition } from '../../database/filters';
 
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
@@ -16,7 +17,7 @@ export function selectDistanceKm(table: string, origin: Geo): RawBuilder<number>
 }
 
 /** The bounding box contains the whole circle, and lets an index on `(lat, lng)` serve the filter. */
-export function isWithinRadius(table: string, origin: Geo, radiusKm: number): Expression<SqlBool> {
+export function isWithinRadius(table: string, origin: Geo, radiusKm: number): Condition {
   const angularRadius = radiusKm / EARTH_RADIUS_KM;
   const latDelta = angularRadius * DEGREES_PER_RADIAN;
   const containsPole = Math.abs(origin.lat) + latDelta >= 90;

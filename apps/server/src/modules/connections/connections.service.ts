@@ -26,7 +26,7 @@ export const CONNECTION_REQUEST_LIMIT: RateLimit = {
 const PAIR_INDEX = sql`least(from_user_id, to_user_id), greatest(from_user_id, to_user_id)`;
 
 /** A request shows the sender's name, and the agent rule needs their age. */
-async function checkPlayerCanRequest(context: AppContext, player: PlayerActor): Promise<void> {
+async function assertPlayerCanRequest(context: AppContext, player: PlayerActor): Promise<void> {
   const profile = await context.database
     .selectFrom('playerProfiles')
     .select((eb) => [
@@ -39,7 +39,7 @@ async function checkPlayerCanRequest(context: AppContext, player: PlayerActor): 
   if (!profile.meetsConsentRule) throw new AppError('guardian_consent_required');
 }
 
-function checkStateAllowsRequest({ state, resendAt }: ConnectionState): void {
+function assertStateAllowsRequest({ state, resendAt }: ConnectionState): void {
   if (state === 'not_allowed') throw new AppError('connection_not_allowed');
   if (resendAt !== null) throw new AppError('connection_recently_declined', { resendAt });
   if (state === 'outgoing' || state === 'connected') {
@@ -117,9 +117,9 @@ export function requestConnection(
 ): Promise<Connection> {
   return runInTransaction(context, async (transactionContext) => {
     await lockUsers(transactionContext.database, [actor.userId, toUserId]);
-    if (actor.role === 'player') await checkPlayerCanRequest(transactionContext, actor);
+    if (actor.role === 'player') await assertPlayerCanRequest(transactionContext, actor);
     const state = await getConnectionState(transactionContext, actor, toUserId);
-    checkStateAllowsRequest(state);
+    assertStateAllowsRequest(state);
 
     const incomingId = state.connectionId;
     if (incomingId !== null) {

@@ -3,14 +3,14 @@ import sharp, { type Sharp } from 'sharp';
 import { AppError } from '../../errors';
 import type { ImageVariant } from './image-urls';
 
-export const MAX_IMAGE_PIXEL_COUNT = 60_000_000;
-export const MAX_SMALL_IMAGE_SIZE_BYTES = 15_000;
+const MAX_IMAGE_PIXEL_COUNT = 60_000_000;
+const MAX_SMALL_IMAGE_SIZE_BYTES = 15_000;
 
 const INPUT_FORMATS = ['jpeg', 'png', 'webp'];
 const LARGE_SIDE_PX = 800;
 const SMALL_SIDE_PX = 192;
 
-function refuseUnreadableImage(): never {
+function throwUnsupportedImageError(): never {
   throw new AppError('image_unsupported');
 }
 
@@ -19,12 +19,12 @@ function limitSize(image: Sharp, maxSidePx: number): Sharp {
 }
 
 /** Reads only the header, so an oversized image is refused before any pixel is decoded. */
-async function checkHeader(input: Buffer): Promise<void> {
-  if (input.length === 0) refuseUnreadableImage();
+async function assertHeaderSupported(input: Buffer): Promise<void> {
+  if (input.length === 0) throwUnsupportedImageError();
   const { format, width, height } = await sharp(input, { limitInputPixels: false })
     .metadata()
-    .catch(refuseUnreadableImage);
-  if (!INPUT_FORMATS.includes(format)) refuseUnreadableImage();
+    .catch(throwUnsupportedImageError);
+  if (!INPUT_FORMATS.includes(format)) throwUnsupportedImageError();
   if (width * height > MAX_IMAGE_PIXEL_COUNT) throw new AppError('image_too_large');
 }
 
@@ -37,12 +37,12 @@ async function encodeSmallVariant(large: Buffer, maxSidePx: number): Promise<Buf
 
 /** Upright WebP files that keep transparency. sharp converts to sRGB and drops all metadata. */
 export async function encodeImageVariants(input: Buffer): Promise<Record<ImageVariant, Buffer>> {
-  await checkHeader(input);
+  await assertHeaderSupported(input);
   // Some phone cameras write JPEG files that decode correctly but with warnings.
   const image = sharp(input, { autoOrient: true, failOn: 'truncated' });
   const large = await limitSize(image, LARGE_SIDE_PX)
     .webp({ quality: 82 })
     .toBuffer()
-    .catch(refuseUnreadableImage);
+    .catch(throwUnsupportedImageError);
   return { large, small: await encodeSmallVariant(large, SMALL_SIDE_PX) };
 }

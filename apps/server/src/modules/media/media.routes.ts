@@ -12,7 +12,7 @@ import { HOUR_MS } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
 import { IMAGE_VARIANTS } from './image-urls';
 import { verifyMediaUrl } from './media-urls';
-import { checkImageAccess, createImage, getImageFilePath } from './media.service';
+import { assertImageVisible, createImage, getImageFilePath } from './media.service';
 
 export const IMAGE_UPLOAD_LIMIT: RateLimit = {
   name: 'image-upload',
@@ -59,7 +59,7 @@ export async function registerMediaRoutes(app: App, context: AppContext): Promis
     },
     handler: async (request, reply) => {
       const { id, variant } = request.params;
-      await checkImageAccess(context, await verifyMediaUrl(context, request.url), id);
+      await assertImageVisible(context, await verifyMediaUrl(context, request.url), id);
       return sendMediaFile(reply, getImageFilePath(context, id, variant));
     },
   });

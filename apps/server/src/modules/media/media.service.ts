@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
 import type { UploadedImage } from '@lucarne/contracts';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
+import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
@@ -42,7 +43,7 @@ export async function createImage(
 }
 
 /** Other users see an image only while it is a visible player's photo or a visible club's logo. */
-function isImageVisible(viewer: Viewer, currentDate: string): Expression<SqlBool> {
+function isImageVisible(viewer: Viewer, currentDate: string): Condition {
   const eb = expressionBuilder<DB, 'users' | 'clubs'>();
   const isVisiblePhoto = isPlayerVisible(viewer, currentDate);
   if ('shareToken' in viewer) return isVisiblePhoto;
@@ -50,7 +51,7 @@ function isImageVisible(viewer: Viewer, currentDate: string): Expression<SqlBool
   return eb.or([eb('users.id', '=', viewer.userId), isVisiblePhoto, isVisibleLogo]);
 }
 
-export async function checkImageAccess(
+export async function assertImageVisible(
   context: AppContext,
   viewer: Viewer,
   imageId: string,

@@ -25,7 +25,7 @@ export const MESSAGE_LIMIT: RateLimit = { name: 'message', maxCount: 300, window
 
 const sequenceCursorSchema = z.tuple([createIntegerSchema(1, Number.MAX_SAFE_INTEGER)]);
 
-function checkConnectionAccepted(connection: StoredConnection): void {
+function assertConnectionAccepted(connection: StoredConnection): void {
   if (connection.status !== 'accepted') throw new AppError('connection_not_accepted');
 }
 
@@ -34,7 +34,7 @@ export async function listMessages(
   actor: Actor,
   { connectionId, cursor, limit }: MessageQuery,
 ): Promise<Page<Message>> {
-  checkConnectionAccepted(await getStoredConnection(context, actor, connectionId));
+  assertConnectionAccepted(await getStoredConnection(context, actor, connectionId));
   const [cursorNumber] = cursor === undefined ? [] : decodeCursor(sequenceCursorSchema, cursor);
   const rows = await context.database
     .selectFrom('messages')
@@ -97,7 +97,7 @@ export function sendMessage(
 ): Promise<{ message: Message; isNew: boolean }> {
   return runInTransaction(context, async (transactionContext) => {
     const connection = await lockConnection(transactionContext, actor, input.connectionId);
-    checkConnectionAccepted(connection);
+    assertConnectionAccepted(connection);
     const sentMessage = await findSentMessage(transactionContext, actor, input);
     if (sentMessage !== undefined) return { message: sentMessage, isNew: false };
 

@@ -14,6 +14,7 @@ import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
+import { selectPublicName } from '../accounts/user-summary';
 import type { Actor } from '../auth/actor';
 import { isConnectionVisible } from '../connections/connection-visibility';
 import { isPlayerVisible } from '../players/player-visibility';
@@ -54,7 +55,7 @@ export async function listNotifications(
     .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
     .leftJoin('applications', 'applications.id', 'notifications.applicationId')
     .leftJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
-    .select(({ fn }) => [
+    .select([
       'notifications.id',
       'notifications.type',
       'notifications.applicationId',
@@ -64,7 +65,7 @@ export async function listNotifications(
       'notifications.createdAt',
       'applications.opportunityId',
       'opportunities.title as opportunityTitle',
-      fn.coalesce('clubs.name', 'users.displayName').as('senderName'),
+      selectPublicName().as('senderName'),
     ])
     .where(
       combineFilters([

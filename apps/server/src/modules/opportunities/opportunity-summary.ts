@@ -69,9 +69,7 @@ export function selectOpportunitySummaries(context: AppContext, actor: Actor, or
     .where(isUserVisible(actor.userId));
 }
 
-export type OpportunitySummaryRow = InferResult<
-  ReturnType<typeof selectOpportunitySummaries>
->[number];
+type OpportunitySummaryRow = InferResult<ReturnType<typeof selectOpportunitySummaries>>[number];
 
 export function createOpportunitySummary(
   context: AppContext,

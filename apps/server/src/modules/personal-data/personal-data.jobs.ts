@@ -7,16 +7,6 @@ import { createExport } from './export-archive';
 import { deleteExpiredExports } from './exports.service';
 import { recoverPendingRequests } from './request-queue';
 
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker reads payload types from this namespace.
-  namespace GraphileWorker {
-    interface Tasks {
-      purge_user: { userId: string };
-      create_export: { requestId: string };
-    }
-  }
-}
-
 export const PERSONAL_DATA_CRONTAB = [
   '*/2 * * * * recover_deletion_requests ?max=1',
   '10 * * * * delete_expired_exports ?max=1',

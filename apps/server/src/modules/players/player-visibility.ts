@@ -1,6 +1,7 @@
 import { CONSENT_AGE, getLatestBirthDate } from '@lucarne/contracts';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
+import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 import { isUserActive, isUserVisible } from '../safety/user-visibility';
 
@@ -10,14 +11,14 @@ export type Viewer = { userId: string; clubId?: string } | { shareToken: string 
 const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
 
 /** False for an unsaved profile, which has neither a birth date nor a consent. */
-export function meetsConsentRule(currentDate: string): Expression<SqlBool> {
+export function meetsConsentRule(currentDate: string): Condition {
   return eb.or([
     eb('playerProfiles.birthDate', '<=', getLatestBirthDate(CONSENT_AGE, currentDate)),
     eb('playerProfiles.guardianConsentedAt', 'is not', null),
   ]);
 }
 
-function hasApplicationToClub(clubId: string): Expression<SqlBool> {
+function hasApplicationToClub(clubId: string): Condition {
   return eb.exists(
     eb
       .selectFrom('applications')
@@ -33,7 +34,7 @@ function hasApplicationToClub(clubId: string): Expression<SqlBool> {
  * Decides whether `viewer` may see a player, for every query and media URL that exposes one.
  * The query must join `playerProfiles` to that player's `users` row.
  */
-export function isPlayerVisible(viewer: Viewer, currentDate: string): Expression<SqlBool> {
+export function isPlayerVisible(viewer: Viewer, currentDate: string): Condition {
   const isPublic = eb('playerProfiles.visibility', '=', 'public');
 
   if ('shareToken' in viewer) {

@@ -23,7 +23,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
 
   app.get('/profile', {
     config: { access: PROFILE_ROLES },
-    schema: { summary: "Get the caller's profile", response: { 200: profileSchema } },
+    schema: { summary: 'Get the caller’s profile', response: { 200: profileSchema } },
     handler: async (request) => {
       const actor = getActor(request);
       return actor.role === 'player'
@@ -35,7 +35,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
   app.put('/profile', {
     config: { access: PROFILE_ROLES },
     schema: {
-      summary: "Replace the caller's profile",
+      summary: 'Replace the caller’s profile',
       body: z.union([createPlayerInputSchema(), proProfileInputSchema]),
       response: { 200: profileSchema },
     },

@@ -40,7 +40,7 @@ function selectItems(context: AppContext, actor: Actor, shortlistId: string) {
 
 type ItemRow = InferResult<ReturnType<typeof selectItems>>[number];
 
-function mapItem(context: AppContext, actor: Actor, row: ItemRow): ShortlistItem {
+function mapShortlistItem(context: AppContext, actor: Actor, row: ItemRow): ShortlistItem {
   return { ...row, player: row.player && createPlayerSummary(context, actor, row.player) };
 }
 
@@ -53,7 +53,7 @@ async function getPlayerItem(
   const row = await selectItems(context, actor, shortlistId)
     .where('playerProfileId', '=', playerProfileId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return mapItem(context, actor, row);
+  return mapShortlistItem(context, actor, row);
 }
 
 export async function listShortlistItems(
@@ -68,7 +68,7 @@ export async function listShortlistItems(
   const rows = await selectItems(context, actor, shortlistId)
     .$call(paginateByRecency('addedAt', 'id', query))
     .execute();
-  const page = createPage(rows, query.limit, (row) => [row.addedAt, row.id]);
+  const page = createPage(rows, limit, (row) => [row.addedAt, row.id]);
   return mapPage(page, (row) => mapShortlistItem(context, actor, row));
 }
 

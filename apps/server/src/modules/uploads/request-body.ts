@@ -1,4 +1,5 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 
 const INACTIVITY_TIMEOUT_MS = 30_000;
 
@@ -34,5 +35,5 @@ export async function* skipBytes(
 }
 
 export async function discardBody(body: Readable): Promise<void> {
-  await skipBytes(readBody(body), Infinity).next();
+  await finished(Readable.from(readBody(body)).resume());
 }

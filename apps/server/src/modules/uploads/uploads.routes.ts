@@ -16,8 +16,8 @@ export function registerUploadRoutes(app: App, context: AppContext): void {
   // Mobile HTTP stacks read the response only after sending the whole body. A connection that is
   // not kept alive closes with the response, so that response has to wait for the body's end.
   app.addHook('onSend', async (request, reply) => {
-    const discarding = discardBody(request.raw);
-    if (!reply.raw.shouldKeepAlive) await discarding;
+    const bodyEnd = discardBody(request.raw);
+    if (!reply.raw.shouldKeepAlive) await bodyEnd;
   });
 
   app.get('/uploads/:id', {

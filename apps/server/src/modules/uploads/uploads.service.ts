@@ -24,7 +24,7 @@ export const CHECKPOINT_INTERVAL_MS = 2000;
 
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
-export interface Chunk {
+interface Chunk {
   range: ByteRange;
   body: Readable;
 }
@@ -50,7 +50,7 @@ async function prepareFile(context: AppContext, lease: VideoLease): Promise<numb
   return offset;
 }
 
-function createProgress(context: AppContext, uploadOffset: number) {
+function createProgressChanges(context: AppContext, uploadOffset: number) {
   return { uploadOffset, uploadExpiresAt: getTimestamp(context.clock, UPLOAD_LIFETIME_MS) };
 }
 
@@ -79,7 +79,7 @@ async function writeBuffers(
     for await (const buffer of buffers) {
       const timeMs = context.clock.getTime().getTime();
       if (timeMs - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS) {
-        await lease.updateVideo(createProgress(context, await flushOutput()));
+        await lease.updateVideo(createProgressChanges(context, await flushOutput()));
         checkpointTimeMs = timeMs;
       }
       yield buffer;
@@ -91,7 +91,7 @@ async function writeBuffers(
 }
 
 async function commitOffset(context: AppContext, lease: VideoLease, offset: number): Promise<void> {
-  const progress = createProgress(context, offset);
+  const progress = createProgressChanges(context, offset);
   if (offset < lease.video.sizeBytes)
     return lease.updateVideoAndRelease(context.database, progress);
 

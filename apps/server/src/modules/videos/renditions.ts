@@ -50,7 +50,7 @@ async function probeFile(request: RenditionRequest, filePath: string): Promise<V
   return file;
 }
 
-function checkDuration(file: VideoFile): void {
+function assertDurationAllowed(file: VideoFile): void {
   if (findVideoLimitViolation(file) === 'video_too_long') {
     throw new InvalidVideoError('duration_exceeded');
   }
@@ -95,12 +95,12 @@ async function writeThumbnail(request: RenditionRequest, rendition: VideoFile): 
 
 /** Validates the original, then writes its 720p rendition and its thumbnail. */
 async function convertOriginal(request: RenditionRequest, original: VideoFile): Promise<VideoFile> {
-  checkDuration(original);
+  assertDurationAllowed(original);
   const output = await probeFile(request, await remuxOrEncode(request, original));
 
   // The original's header can be wrong or absent. Rounding discounts the encoder's audio padding.
   const rendition = { ...output, durationSec: Math.max(1, Math.round(output.durationSec ?? 0)) };
-  checkDuration(rendition);
+  assertDurationAllowed(rendition);
   await writeThumbnail(request, rendition);
   return rendition;
 }

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  expressionBuilder,
-  type Expression,
-  type Selectable,
-  type SqlBool,
-  type Updateable,
-} from 'kysely';
+import { expressionBuilder, type Selectable, type Updateable } from 'kysely';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import type { Condition } from '../../database/filters';
 import type { DB, Videos } from '../../database/schema.generated';
 import { getTimestamp, type Clock } from '../../infrastructure/clock';
 
@@ -37,7 +32,7 @@ export interface VideoLease {
 
 const NO_LEASE = { leaseId: null, leaseExpiresAt: null };
 
-export function isLeaseAvailable(clock: Clock): Expression<SqlBool> {
+export function isLeaseAvailable(clock: Clock): Condition {
   const eb = expressionBuilder<DB, 'videos'>();
   return eb('leaseId', 'is', null).or('leaseExpiresAt', '<=', getTimestamp(clock));
 }

@@ -42,7 +42,7 @@ const audioStreamSchema = z.object({
   codec_name: z.string(),
   channels: z.int().min(1),
 });
-export type AudioStream = z.output<typeof audioStreamSchema>;
+type AudioStream = z.output<typeof audioStreamSchema>;
 
 const probeOutputSchema = z.object({
   streams: z.array(z.unknown()),

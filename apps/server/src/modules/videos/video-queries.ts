@@ -1,8 +1,9 @@
 import type { Video } from '@lucarne/contracts';
-import { expressionBuilder, type Expression, type InferResult, type SqlBool } from 'kysely';
+import { expressionBuilder, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../../context';
+import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
@@ -11,7 +12,7 @@ import { isPlayerVisible, type Viewer } from '../players/player-visibility';
 import { getRenditionFileName, THUMBNAIL_FILE_NAME, type ServedFileName } from './video-files';
 
 /** The owner sees every video. Others see the ready videos of a player who is visible to them. */
-function isVideoVisible(viewer: Viewer, currentDate: string): Expression<SqlBool> {
+function isVideoVisible(viewer: Viewer, currentDate: string): Condition {
   const eb = expressionBuilder<DB, 'videos' | 'users'>();
   const isPublished = eb('videos.status', '=', 'ready').and(isPlayerVisible(viewer, currentDate));
   return 'shareToken' in viewer ? isPublished : eb('users.id', '=', viewer.userId).or(isPublished);

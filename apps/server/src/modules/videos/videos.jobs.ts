@@ -5,16 +5,6 @@ import type { AppContext } from '../../context';
 import { cleanUpVideos, recoverRenditionJobs } from './video-maintenance';
 import { createRendition } from './video-processing';
 
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- graphile-worker reads payload types from this namespace.
-  namespace GraphileWorker {
-    interface Tasks {
-      create_720p_rendition: { videoId: string };
-      create_360p_rendition: { videoId: string };
-    }
-  }
-}
-
 export const VIDEO_CRONTAB = [
   '* * * * * recover_rendition_jobs ?max=1',
   '40 * * * * clean_up_videos ?max=1',
