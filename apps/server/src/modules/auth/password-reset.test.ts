@@ -7,11 +7,11 @@ import {
   signUpThroughForm,
   submitSignInForm,
 } from '../../../testing/oauth';
+import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createApp } from '../../app';
 import { HOUR_MS } from '../../infrastructure/clock';
 import type { Email } from '../../infrastructure/mailer';
-import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { SIGN_IN_LIMIT } from './credentials.service';
 import { createPasswordResetLink } from './password-reset.service';
 
@@ -52,7 +52,7 @@ describe('reset request', () => {
     expect(emails).toMatchObject([{ subject: 'Réinitialisez votre mot de passe Lucarne' }]);
   });
 
-  it('shows the same page for an unknown email, and sends nothing', async () => {
+  it('shows the same page for an unknown email', async () => {
     const { credentials } = await signUpThroughForm(server);
 
     const known = await submitResetRequest(credentials.email);
@@ -60,7 +60,12 @@ describe('reset request', () => {
 
     expect(unknown.page.status).toBe(known.page.status);
     expect(getPageText(unknown.page, 'main')).toBe(getPageText(known.page, 'main'));
-    expect(unknown.emails).toEqual([]);
+  });
+
+  it('sends nothing to an unknown email', async () => {
+    const { emails } = await submitResetRequest('unknown@lucarne.example');
+
+    expect(emails).toEqual([]);
   });
 
   it('sends at most 5 emails an hour to one address', async () => {
@@ -123,7 +128,7 @@ describe('reset link', () => {
 
   it('ends sign-in throttling', async () => {
     const { email } = (await signUpThroughForm(server)).credentials;
-    for (let index = 0; index < 10; index++) await consumeRateLimit(server, SIGN_IN_LIMIT, email);
+    await exhaustRateLimit(server, SIGN_IN_LIMIT, email);
 
     await changePassword(email, NEW_PASSWORD);
 

@@ -9,19 +9,14 @@ import { createTestClub } from '../../../testing/clubs';
 import { listTestNotifications } from '../../../testing/notifications';
 import { closeTestOpportunity, createTestOpportunity } from '../../../testing/opportunities';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { requireSuccess } from '../../../testing/test-client';
 import type { TestUser } from '../../../testing/users';
-import {
-  cancelClubOpportunities,
-  deleteOrphanedOpportunities,
-  eraseClubData,
-} from './club-deletion';
 
 const server = await setUpTestServer();
 
-async function purgeUser({ account }: TestUser): Promise<void> {
-  await cancelClubOpportunities(server, account.id);
-  await eraseClubData(server.database, account.id);
-  await server.database.deleteFrom('users').where('id', '=', account.id).execute();
+async function purgeUser({ client }: TestUser): Promise<void> {
+  await requireSuccess(client.delete('/account'));
+  await server.runJobs();
 }
 
 function findOpportunityRow(id: string) {
@@ -126,22 +121,20 @@ describe('the purge of a club', () => {
   });
 });
 
-describe('deleteOrphanedOpportunities', () => {
-  it('keeps the opportunity of a purged club while it has an applicant', async () => {
+describe('the opportunity of a purged club', () => {
+  it('is kept while it has an applicant', async () => {
     const { club, opportunity } = await createTestApplication(server);
-    await purgeUser(club);
 
-    await deleteOrphanedOpportunities(server.database);
+    await purgeUser(club);
 
     expect(await findOpportunityRow(opportunity.id)).toBeDefined();
   });
 
-  it('deletes it once the last applicant is purged', async () => {
+  it('is deleted once the last applicant is purged', async () => {
     const { club, player, opportunity } = await createTestApplication(server);
     await purgeUser(club);
-    await purgeUser(player);
 
-    await deleteOrphanedOpportunities(server.database);
+    await purgeUser(player);
 
     expect(await findOpportunityRow(opportunity.id)).toBeUndefined();
   });

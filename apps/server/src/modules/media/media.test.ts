@@ -6,9 +6,9 @@ import { describe, expect, it } from 'vitest';
 import { CLUB_INPUT, createTestClub } from '../../../testing/clubs';
 import { createImageForm, createSolidImage, uploadTestImage } from '../../../testing/images';
 import { createTestPlayer, saveTestProfile } from '../../../testing/players';
+import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { DAY_MS, HOUR_MS } from '../../infrastructure/clock';
-import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { lockOwnImage } from './image-ownership';
 import { removeUnusedImages } from './media.jobs';
 import { IMAGE_UPLOAD_LIMIT } from './media.routes';
@@ -67,9 +67,7 @@ describe('POST /media', () => {
 
   it('returns 429 only to the account that has reached the upload limit', async () => {
     const uploader = await createTestPlayer(server);
-    for (let count = 0; count < IMAGE_UPLOAD_LIMIT.maxCount; count++) {
-      await consumeRateLimit(server, IMAGE_UPLOAD_LIMIT, uploader.account.id);
-    }
+    await exhaustRateLimit(server, IMAGE_UPLOAD_LIMIT, uploader.account.id);
 
     await expect(uploadTestImage(uploader.client)).rejects.toThrow('status 429');
     await expect(uploadTestImage(client)).resolves.toHaveProperty('id');

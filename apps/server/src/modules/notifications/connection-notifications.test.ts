@@ -12,18 +12,18 @@ async function createThread(senderOptions?: TestPlayerOptions) {
   const sender = await createTestPlayer(server, senderOptions);
   const recipient = await createTestUser(server, { role: 'scout' });
   const { id: connectionId } = await connectTestUsers(sender, recipient);
-  const notifyMessage = () => sendTestMessage(sender, connectionId);
-  return { recipient, connectionId, notifyMessage };
+  const sendMessage = () => sendTestMessage(sender, connectionId);
+  return { recipient, connectionId, sendMessage };
 }
 
 describe('notifyConnectionUser', () => {
   it('names a sender whose player profile is hidden', async () => {
-    const { recipient, connectionId, notifyMessage } = await createThread({
+    const { recipient, connectionId, sendMessage } = await createThread({
       displayName: 'Awa',
       visibility: 'hidden',
     });
 
-    await notifyMessage();
+    await sendMessage();
 
     expect(await listTestNotifications(recipient, 'message_received')).toMatchObject([
       { type: 'message_received', senderName: 'Awa', connectionId },
@@ -31,11 +31,11 @@ describe('notifyConnectionUser', () => {
   });
 
   it('replaces the previous notification of a thread with one that has a new ID', async () => {
-    const { recipient, notifyMessage } = await createThread();
-    await notifyMessage();
+    const { recipient, sendMessage } = await createThread();
+    await sendMessage();
     const [previous] = await listTestNotifications(recipient, 'message_received');
 
-    await notifyMessage();
+    await sendMessage();
 
     const items = await listTestNotifications(recipient, 'message_received');
     expect(items).toHaveLength(1);
@@ -43,13 +43,13 @@ describe('notifyConnectionUser', () => {
   });
 
   it('makes a thread unread again after it was marked read', async () => {
-    const { recipient, connectionId, notifyMessage } = await createThread();
-    await notifyMessage();
-    const afterReading = await recipient.client.post('/notifications/read', { connectionId });
+    const { recipient, connectionId, sendMessage } = await createThread();
+    await sendMessage();
+    const readResponse = await recipient.client.post('/notifications/read', { connectionId });
 
-    await notifyMessage();
+    await sendMessage();
 
-    expect(afterReading.body.unreadCount).toBe(0);
+    expect(readResponse.body.unreadCount).toBe(0);
     expect(await listTestNotifications(recipient, 'message_received')).toMatchObject([
       { isRead: false },
     ]);

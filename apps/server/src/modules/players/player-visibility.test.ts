@@ -12,7 +12,7 @@ import { requireSuccess, type TestClient } from '../../../testing/test-client';
 import { createTestUser } from '../../../testing/users';
 
 const server = await setUpTestServer();
-const visitor = server.anonymousClient;
+const { anonymousClient } = server;
 
 /** Resolves to true when its request reveals the player. */
 type ExposureCheck = () => Promise<boolean>;
@@ -21,7 +21,7 @@ type ExposureCheck = () => Promise<boolean>;
 async function createMediaChecks(viewerName: string, client: TestClient, detailPath: string) {
   const { photoUrl, videos } = await requireSuccess(client.get<PlayerDetail>(detailPath));
   const createCheck = (url?: string | null) => async () =>
-    (await visitor.get(String(url))).status === 200;
+    (await anonymousClient.get(String(url))).status === 200;
   return {
     [`${viewerName} photo`]: createCheck(photoUrl),
     [`${viewerName} thumbnail`]: createCheck(videos[0]?.thumbUrl),
@@ -58,11 +58,11 @@ async function createExposedPlayer() {
     'club applicants': createCheck(club.client, '/applications'),
     'club application': createCheck(club.client, `/applications/${application.id}`),
     'club inbox': createCheck(club.client, '/notifications'),
-    'visitor page': createCheck(visitor, `/p/${shareToken}`),
-    'visitor detail': createCheck(visitor, `/shared-profiles/${shareToken}`),
+    'anonymous page': createCheck(anonymousClient, `/p/${shareToken}`),
+    'anonymous detail': createCheck(anonymousClient, `/shared-profiles/${shareToken}`),
     ...(await createMediaChecks('scout', scout.client, detailPath)),
     ...(await createMediaChecks('club', club.client, detailPath)),
-    ...(await createMediaChecks('visitor', visitor, `/shared-profiles/${shareToken}`)),
+    ...(await createMediaChecks('anonymous', anonymousClient, `/shared-profiles/${shareToken}`)),
   };
   return { player, club, scout, application, checks };
 }

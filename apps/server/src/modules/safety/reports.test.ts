@@ -69,20 +69,31 @@ it('attributes a reported opportunity to its club', async () => {
   });
 });
 
-it('accepts reports of a user who has blocked the caller, and of their message', async () => {
-  const { scout, player, message } = await createReceivedMessage();
+it('accepts a report of a user who has blocked the caller', async () => {
+  const { scout, player } = await createReceivedMessage();
 
   await blockTestUser(scout, player);
 
   expect((await postReport(player, 'user', scout.account.id)).status).toBe(201);
+});
+
+it('accepts a report of a message whose sender has blocked the caller', async () => {
+  const { scout, player, message } = await createReceivedMessage();
+  await blockTestUser(scout, player);
+
   expect((await postReport(player, 'message', message.id)).status).toBe(201);
 });
 
-it('returns 404 for a hidden player and for their video', async () => {
+it('returns 404 for a hidden player', async () => {
+  const { scout, player } = await createTestPair(server, { visibility: 'hidden' });
+
+  expect((await postReport(scout, 'user', player.account.id)).status).toBe(404);
+});
+
+it('returns 404 for the video of a hidden player', async () => {
   const { scout, player } = await createTestPair(server, { visibility: 'hidden' });
   const videoId = await insertReadyVideo(server, player.profile.id);
 
-  expect((await postReport(scout, 'user', player.account.id)).status).toBe(404);
   expect((await postReport(scout, 'video', videoId)).status).toBe(404);
 });
 

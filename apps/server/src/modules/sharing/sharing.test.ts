@@ -15,7 +15,7 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
 
 const server = await setUpTestServer();
-const visitor = server.anonymousClient;
+const { anonymousClient } = server;
 
 async function createSharedPlayer(options?: TestPlayerOptions) {
   const player = await createTestPlayer(server, options);
@@ -23,7 +23,7 @@ async function createSharedPlayer(options?: TestPlayerOptions) {
 }
 
 async function loadSharePage(token: string, language = 'en') {
-  const client = visitor.withHeaders({ 'accept-language': language });
+  const client = anonymousClient.withHeaders({ 'accept-language': language });
   return parse((await client.get<string>(`/p/${token}`)).body);
 }
 
@@ -43,20 +43,22 @@ describe('POST /profile/share-link', () => {
       shouldRotateToken: true,
     });
 
-    expect((await visitor.get(body.url)).status).toBe(200);
-    expect((await visitor.get(`/p/${token}`)).status).toBe(404);
+    expect((await anonymousClient.get(body.url)).status).toBe(200);
+    expect((await anonymousClient.get(`/p/${token}`)).status).toBe(404);
   });
 
   it('ends the media URLs of a replaced link', async () => {
     const { client, profile, token } = await createSharedPlayer();
     await insertReadyVideo(server, profile.id);
-    const { videos } = await requireSuccess(visitor.get<PlayerDetail>(`/shared-profiles/${token}`));
+    const { videos } = await requireSuccess(
+      anonymousClient.get<PlayerDetail>(`/shared-profiles/${token}`),
+    );
     const videoUrl = String(videos[0]?.renditions[0]?.url);
-    await requireSuccess(visitor.get(videoUrl));
+    await requireSuccess(anonymousClient.get(videoUrl));
 
     await client.post('/profile/share-link', { shouldRotateToken: true });
 
-    expect((await visitor.get(videoUrl)).status).toBe(404);
+    expect((await anonymousClient.get(videoUrl)).status).toBe(404);
   });
 });
 
@@ -76,7 +78,7 @@ describe('the share page', () => {
       String(page.querySelector(`meta[property="og:${name}"]`)?.getAttribute('content'));
     expect(getTag('title')).toBe('Awa Diop');
     expect(getTag('description')).toBe('Défenseur central · 19\u00a0ans · Dakar, Sénégal');
-    expect((await visitor.get(getTag('image'))).status).toBe(200);
+    expect((await anonymousClient.get(getTag('image'))).status).toBe(200);
   });
 
   it('is excluded from search engines', async () => {
@@ -99,7 +101,7 @@ describe('the share page', () => {
 
     const source = (await loadSharePage(token)).querySelector('video[preload="none"] source');
 
-    expect((await visitor.get(String(source?.getAttribute('src')))).status).toBe(200);
+    expect((await anonymousClient.get(String(source?.getAttribute('src')))).status).toBe(200);
   });
 
   it('shows markup in every text field as text', async () => {
@@ -151,9 +153,11 @@ describe.each([
   });
 
   it('gives the app the same 404 as an unknown link', async () => {
-    const response = await visitor.get(`/shared-profiles/${await createToken()}`);
+    const response = await anonymousClient.get(`/shared-profiles/${await createToken()}`);
 
     expect(response.status).toBe(404);
-    expect(response.body).toEqual((await visitor.get(`/shared-profiles/${UNKNOWN_TOKEN}`)).body);
+    expect(response.body).toEqual(
+      (await anonymousClient.get(`/shared-profiles/${UNKNOWN_TOKEN}`)).body,
+    );
   });
 });

@@ -68,7 +68,7 @@ export async function listShortlistItems(
   const rows = await selectItems(context, actor, shortlistId)
     .$call(paginateByRecency('addedAt', 'id', query))
     .execute();
-  const page = createPage(rows, limit, (row) => [row.addedAt, row.id]);
+  const page = createPage(rows, query.limit, (row) => [row.addedAt, row.id]);
   return mapPage(page, (row) => mapShortlistItem(context, actor, row));
 }
 
