@@ -82,7 +82,7 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
   }
 
   function validatePublication(): boolean {
-    const publishedDeadline = opportunity?.status === 'open' ? opportunity.deadline : null;
+    const publishedDeadline = opportunity?.status === 'draft' ? null : opportunity?.deadline;
     const errors = findPublicationErrors(form.getValues(), language, publishedDeadline);
     return !applyFieldErrors(form, errors);
   }

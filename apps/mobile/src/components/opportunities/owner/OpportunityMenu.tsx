@@ -1,4 +1,5 @@
 import type { OpportunitySummary } from '@lucarne/contracts';
+import dayjs from 'dayjs';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Lock from 'lucide-react-native/icons/lock';
@@ -14,7 +15,7 @@ import { CancelOpportunityDialog } from './CancelOpportunityDialog';
 import { useCloseOpportunity } from './useCloseOpportunity';
 
 interface OpportunityMenuProps {
-  opportunity: Pick<OpportunitySummary, 'id' | 'title' | 'status' | 'isCancelled'>;
+  opportunity: Pick<OpportunitySummary, 'id' | 'title' | 'status' | 'isCancelled' | 'eventDate'>;
 }
 
 /** The header action with which a club edits, closes or cancels its published opportunity. */
@@ -43,6 +44,9 @@ export function OpportunityMenu({ opportunity }: OpportunityMenuProps) {
     onPress: () => setOpenModal('cancellation'),
   };
 
+  const isPast = dayjs().isAfter(opportunity.eventDate, 'day');
+  const closedActions = isPast ? [cancelAction] : [editAction, cancelAction];
+
   return (
     <>
       {opportunity.status !== 'draft' && !opportunity.isCancelled && (
@@ -56,7 +60,7 @@ export function OpportunityMenu({ opportunity }: OpportunityMenuProps) {
         visible={openModal === 'menu'}
         title={opportunity.title}
         actions={
-          opportunity.status === 'open' ? [editAction, closeAction, cancelAction] : [cancelAction]
+          opportunity.status === 'open' ? [editAction, closeAction, cancelAction] : closedActions
         }
         onClose={() => setOpenModal(null)}
       />
