@@ -40,7 +40,6 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /shared-profiles/:token': EVERYONE,
   'GET /media/images/:id/:variant.webp': EVERYONE,
   'GET /media/videos/:id/:fileName': EVERYONE,
-  'GET /exports/download': EVERYONE,
 
   // These take an upload token, never an access token.
   'GET /uploads/:id': [],
@@ -108,7 +107,7 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
 
   'GET /deletion-requests': ALL_ROLES,
   'POST /deletion-requests': ALL_ROLES,
-  'POST /deletion-requests/:id/download-link': ALL_ROLES,
+  'GET /deletion-requests/:id/archive': ALL_ROLES,
   'GET /account': SIGNED_IN,
   'POST /account': SIGNED_IN,
   'PATCH /account': ALL_ROLES,

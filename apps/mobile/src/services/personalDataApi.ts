@@ -1,4 +1,4 @@
-import type { DeletionRequest, DownloadLink, Page } from '@lucarne/contracts';
+import type { DeletionRequest, Page } from '@lucarne/contracts';
 
 import { api } from './api';
 
@@ -14,12 +14,6 @@ export const personalDataApi = api.injectEndpoints({
       query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'export' } }),
       invalidatesTags: ['DeletionRequest'],
     }),
-    createDownloadLink: build.mutation<DownloadLink, string>({
-      query: (requestId) => ({
-        url: `/deletion-requests/${requestId}/download-link`,
-        method: 'POST',
-      }),
-    }),
     requestDeletion: build.mutation<DeletionRequest, void>({
       query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'delete' } }),
     }),
@@ -32,7 +26,6 @@ export const personalDataApi = api.injectEndpoints({
 export const {
   useGetLatestExportQuery,
   useRequestExportMutation,
-  useCreateDownloadLinkMutation,
   useRequestDeletionMutation,
   useDeleteAccountMutation,
 } = personalDataApi;

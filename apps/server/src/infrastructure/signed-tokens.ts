@@ -4,7 +4,7 @@ import type { AppContext } from '../context';
 import { AppError } from '../errors';
 
 /** The JWT `aud` claim, which keeps a token of one kind from being used as another. */
-type TokenAudience = 'access' | 'upload' | 'export';
+type TokenAudience = 'access' | 'upload';
 
 export function signToken(
   context: AppContext,

@@ -19,7 +19,3 @@ export const deletionRequestSchema = deletionRequestInputSchema.extend({
   createdAt: timestampSchema,
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
-
-/** `POST /deletion-requests/:id/download-link`. `url` is short-lived and opens in a browser. */
-export const downloadLinkSchema = z.object({ url: z.string() });
-export type DownloadLink = z.infer<typeof downloadLinkSchema>;

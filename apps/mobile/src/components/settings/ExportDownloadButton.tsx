@@ -8,8 +8,8 @@ import { useToast } from '@/components/ui/useToast';
 import { useDevice } from '@/device/DeviceContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
+import { downloadExport } from '@/services/downloadExport';
 import { isApiError } from '@/services/http/apiError';
-import { useCreateDownloadLinkMutation } from '@/services/personalDataApi';
 import { useAppStore } from '@/store/hooks';
 import { selectAccount } from '@/store/sessionSlice';
 
@@ -21,14 +21,12 @@ export function ExportDownloadButton({ request }: { request: DeletionRequest }) 
   const store = useAppStore();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
-  const [createDownloadLink] = useCreateDownloadLinkMutation();
   const [isDownloading, setIsDownloading] = useState(false);
 
   async function downloadAndShare(): Promise<void> {
     setIsDownloading(true);
     try {
-      const { url } = await createDownloadLink(request.id).unwrap();
-      const uri = await share.downloadFile({ url, fileName: t('settings.export.fileName') });
+      const uri = await store.dispatch(downloadExport(request.id, t('settings.export.fileName')));
       // A long download can outlast the session, and must not reach the phone's next user.
       if (selectAccount(store.getState())?.id !== request.userId) return;
       const dialogTitle = t('settings.export.title');

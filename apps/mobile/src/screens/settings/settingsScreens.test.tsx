@@ -83,6 +83,23 @@ describe('Your data', () => {
     expect(await screen.findByText(/is being prepared/)).toBeOnTheScreen();
   });
 
+  it('downloads a finished export with the access token', async () => {
+    const request = { id: 'export-1', status: 'done', expiresAt: '2099-01-01T00:00:00Z' };
+    const { device } = await renderScreen(PersonalDataScreen, {
+      handlers: { 'GET /deletion-requests': createTestPage([request]) },
+    });
+
+    await fireEventAsync.press(await screen.findByRole('button', { name: /^Download/ }));
+
+    await waitFor(() =>
+      expect(device.share.downloadFile).toHaveBeenCalledWith({
+        url: expect.stringContaining('/deletion-requests/export-1/archive'),
+        headers: { Authorization: 'Bearer access-token' },
+        fileName: 'lucarne-my-data.zip',
+      }),
+    );
+  });
+
   it('signs out after a deletion request', async () => {
     const { server, store } = await renderScreen(PersonalDataScreen, {
       handlers: { 'GET /deletion-requests': createTestPage([]), 'POST /deletion-requests': {} },

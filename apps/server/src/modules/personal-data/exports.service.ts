@@ -1,21 +1,18 @@
-import type { DeletionRequest, DownloadLink, Page, PageQuery } from '@lucarne/contracts';
+import type { DeletionRequest, Page, PageQuery } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
-import { DAY_MS, getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
+import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import { signToken, verifyToken } from '../../infrastructure/signed-tokens';
 import { lockUsers } from '../accounts/user-lock';
 import type { Actor } from '../auth/actor';
 import { removeOrphanDirectories } from '../media/orphan-directories';
-import { isUserActive } from '../safety/user-visibility';
 import { getArchivePath } from './export-archive';
 import { insertRequest } from './request-queue';
 import { selectUserRequests } from './user-files';
 
 export const EXPORT_LIMIT: RateLimit = { name: 'export', maxCount: 3, windowMs: DAY_MS };
-export const DOWNLOAD_LINK_LIFETIME_MS = 15 * MINUTE_MS;
 
 /** While an export is pending, a repeated request returns it. */
 export function requestExport(context: AppContext, actor: Actor): Promise<DeletionRequest> {
@@ -43,37 +40,15 @@ export async function listExports(
   return createPage(requests, query.limit, (request) => [request.createdAt, request.id]);
 }
 
-function selectAvailableExport(context: AppContext, requestId: string) {
-  return context.database
-    .selectFrom('deletionRequests')
-    .innerJoin('users', 'users.id', 'deletionRequests.userId')
-    .select('deletionRequests.id')
-    .where('deletionRequests.id', '=', requestId)
-    .where('deletionRequests.expiresAt', '>', getTimestamp(context.clock))
-    .where(isUserActive());
-}
-
-/** The phone's browser downloads the archive, and cannot send the access token. */
-export async function createDownloadLink(
+export async function getOwnArchivePath(
   context: AppContext,
   actor: Actor,
   requestId: string,
-): Promise<DownloadLink> {
-  await selectAvailableExport(context, requestId)
-    .where('users.id', '=', actor.userId)
+): Promise<string> {
+  await selectUserRequests(context.database, actor.userId)
+    .where('id', '=', requestId)
+    .where('expiresAt', '>', getTimestamp(context.clock))
     .executeTakeFirstOrThrow(createNotFoundError);
-  const token = signToken(context, {
-    audience: 'export',
-    subject: requestId,
-    lifetimeMs: DOWNLOAD_LINK_LIFETIME_MS,
-  });
-  return { url: `${context.config.publicUrl}/exports/download?token=${token}` };
-}
-
-/** Returns the path of the archive that `token` gives access to. */
-export async function verifyDownloadToken(context: AppContext, token: string): Promise<string> {
-  const requestId = verifyToken(context, 'export', token);
-  await selectAvailableExport(context, requestId).executeTakeFirstOrThrow(createNotFoundError);
   return getArchivePath(context, requestId);
 }
 

@@ -4,7 +4,6 @@ import {
   createPageSchema,
   deletionRequestInputSchema,
   deletionRequestSchema,
-  downloadLinkSchema,
   idParamsSchema,
   pageQuerySchema,
   ROLES,
@@ -18,12 +17,7 @@ import type { App } from '../../http/app-type';
 import { deleteAccount } from './account-deletion';
 import { registerDeletionPageRoutes } from './deletion-page.routes';
 import { ARCHIVE_FILE_NAME } from './export-archive';
-import {
-  createDownloadLink,
-  listExports,
-  requestExport,
-  verifyDownloadToken,
-} from './exports.service';
+import { getOwnArchivePath, listExports, requestExport } from './exports.service';
 
 export async function registerPersonalDataRoutes(app: App, context: AppContext): Promise<void> {
   await registerDeletionPageRoutes(app, context);
@@ -65,24 +59,11 @@ export async function registerPersonalDataRoutes(app: App, context: AppContext):
     handler: (request) => listExports(context, getActor(request), request.query),
   });
 
-  app.post('/deletion-requests/:id/download-link', {
+  app.get('/deletion-requests/:id/archive', {
     config: { access: ROLES },
-    schema: {
-      summary: 'Create a 15-minute link to the archive of a finished export',
-      params: idParamsSchema,
-      response: { 200: downloadLinkSchema },
-    },
-    handler: (request) => createDownloadLink(context, getActor(request), request.params.id),
-  });
-
-  app.get('/exports/download', {
-    config: { access: 'public' },
-    schema: {
-      summary: 'Download the ZIP archive of an export through its link',
-      querystring: z.object({ token: z.string() }),
-    },
+    schema: { summary: 'Download the ZIP archive of a finished export', params: idParamsSchema },
     handler: async (request, reply) => {
-      const archivePath = await verifyDownloadToken(context, request.query.token);
+      const archivePath = await getOwnArchivePath(context, getActor(request), request.params.id);
       return reply
         .header('content-disposition', `attachment; filename="${ARCHIVE_FILE_NAME}"`)
         .sendFile(ARCHIVE_FILE_NAME, path.dirname(archivePath), { cacheControl: false });
