@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
 import { HistorySection } from '@/components/applications/HistorySection';
+import { ConnectButton } from '@/components/network/ConnectButton';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { useOpenPlayer } from '@/components/players/useOpenPlayer';
 import { PlayerSections } from '@/components/profile/PlayerSections';
@@ -61,6 +62,7 @@ export function ApplicantView({ application, playerQuery }: ApplicantViewProps) 
           )}
         </QueryView>
       )}
+      {application.player && <ConnectButton userId={application.player.userId} />}
       <HistorySection history={application.history} />
     </>
   );

@@ -1,6 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
@@ -12,12 +14,15 @@ interface SequenceHeaderProps {
   /** The length of the whole list, when it is known. */
   totalCount: number | undefined;
   subtitle: string | undefined;
+  menu: ReactNode;
 }
 
-export function SequenceHeader({ sequence, totalCount, subtitle }: SequenceHeaderProps) {
+export function SequenceHeader({ sequence, totalCount, subtitle, menu }: SequenceHeaderProps) {
   const { t } = useTranslation();
   const { index, loadedCount, isComplete } = sequence;
-  if (index === -1) return <ScreenHeader title={t('applicants.detailTitle')} subtitle={subtitle} />;
+  if (index === -1) {
+    return <ScreenHeader title={t('applicants.detailTitle')} subtitle={subtitle} actions={menu} />;
+  }
 
   const total = isComplete ? loadedCount : (totalCount ?? `${loadedCount}+`);
   return (
@@ -38,6 +43,8 @@ export function SequenceHeader({ sequence, totalCount, subtitle }: SequenceHeade
             disabled={!sequence.hasNext}
             onPress={sequence.showNext}
           />
+          {/* A fixed width keeps Next under the thumb while an applicant loads. */}
+          <View className="w-11">{menu}</View>
         </>
       }
     />

@@ -7,6 +7,7 @@ import { SequenceHeader } from '@/components/applicants/SequenceHeader';
 import { useApplicantSequence } from '@/components/applicants/useApplicantSequence';
 import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useGetApplicationQuery } from '@/services/applicationsApi';
 import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
@@ -23,10 +24,16 @@ export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDeta
     listParams?.opportunityId ?? query.currentData?.opportunityId ?? skipToken,
   );
   useMarkApplicationRead(query);
+  const player = query.currentData?.player;
 
   return (
     <>
-      <SequenceHeader sequence={sequence} totalCount={totalCount} subtitle={opportunity?.title} />
+      <SequenceHeader
+        sequence={sequence}
+        totalCount={totalCount}
+        subtitle={opportunity?.title}
+        menu={player && <SafetyMenu userId={player.userId} displayName={player.displayName} />}
+      />
       <QueryScreen
         // Each applicant starts at the top. The header stays mounted, so Next keeps the focus.
         key={sequence.applicationId}
