@@ -8,17 +8,12 @@ import {
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
-import { Button } from '@/components/ui/Button';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { useToast } from '@/components/ui/useToast';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useShowError';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useSaveOwnClubMutation } from '@/services/clubApi';
 
 import { LogoField } from './LogoField';
@@ -29,13 +24,7 @@ function createFormValues({ name, kind, cityId, level, description, logoId }: Cl
 }
 
 function useClubForm(club: Club) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const toast = useToast();
-  const showError = useShowError();
-  const [saveClub, { isLoading: isSaving }] = useSaveOwnClubMutation();
   const form = useZodForm(clubInputSchema, { defaultValues: createFormValues(club) });
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   // A refetch replaces the cached values, except in the fields that the user has edited.
   const { reset } = form;
@@ -44,34 +33,23 @@ function useClubForm(club: Club) {
     [club, reset],
   );
 
-  const submitForm = form.handleSubmit(async (input) => {
-    const { error } = await saveClub(input);
-    if (error) return showError(error, form);
-    toast.showSuccess(t('club.editor.saved'));
-    disableDiscardGuard();
-    if (navigation.isFocused()) navigation.goBack();
-  });
-
-  return { form, isSaving, submitForm };
+  return form;
 }
 
 export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) {
   const { t } = useTranslation();
-  const { form, isSaving, submitForm } = useClubForm(club);
+  const [saveClub] = useSaveOwnClubMutation();
+  const form = useClubForm(club);
   const { control, setValue } = form;
   const logo = useLogoUpload(club.logoUrl, (id) => setValue('logoId', id, { shouldDirty: true }));
 
   return (
-    <FormScreen
+    <EditorScreen
       header={header}
-      footer={
-        <Button
-          label={t('common.actions.save')}
-          busy={isSaving}
-          disabled={logo.isUploading}
-          onPress={submitForm}
-        />
-      }
+      successMessage={t('club.editor.saved')}
+      form={form}
+      submitDisabled={logo.isUploading}
+      onSubmit={(input) => saveClub(input).unwrap()}
     >
       <FormField control={control} name="logoId">
         {({ error }) => <LogoField clubName={club.name} logo={logo} error={error} />}
@@ -104,6 +82,6 @@ export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) 
         hint={t('club.editor.descriptionHint')}
         characterLimit={MAX_CLUB_DESCRIPTION_LENGTH}
       />
-    </FormScreen>
+    </EditorScreen>
   );
 }

@@ -7,22 +7,23 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useToast } from '@/components/ui/useToast';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useShowError } from '@/hooks/useShowError';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
-  title: string;
+  header: ReactNode;
   successMessage: string;
   form: UseFormReturn<Input, unknown, Output>;
+  submitDisabled?: boolean;
   onSubmit: (values: Output) => Promise<unknown>;
   children: ReactNode;
 }
 
 /** A form with Save. Closes when `onSubmit` resolves; otherwise the input stays, with the reason. */
 export function EditorScreen<Input extends FieldValues, Output>({
-  title,
+  header,
   successMessage,
   form,
+  submitDisabled,
   onSubmit,
   children,
 }: EditorScreenProps<Input, Output>) {
@@ -46,11 +47,12 @@ export function EditorScreen<Input extends FieldValues, Output>({
 
   return (
     <FormScreen
-      header={<ScreenHeader title={title} />}
+      header={header}
       footer={
         <Button
           label={t('common.actions.save')}
           busy={isSubmitting}
+          disabled={submitDisabled}
           onPress={form.handleSubmit(saveValues)}
         />
       }

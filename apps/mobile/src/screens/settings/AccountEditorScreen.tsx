@@ -8,6 +8,7 @@ import { FormLocationField } from '@/components/geo/FormLocationField';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/context/AccountContext';
+import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useUpdateAccountMutation } from '@/services/accountApi';
 
 const accountFormSchema = createAccountInputSchema.pick({ displayName: true, cityId: true });
@@ -21,7 +22,7 @@ export function AccountEditorScreen() {
 
   return (
     <EditorScreen
-      title={t('settings.account.title')}
+      header={<ScreenHeader title={t('settings.account.title')} />}
       successMessage={t('settings.account.success')}
       form={form}
       onSubmit={(values) => updateAccount(values).unwrap()}

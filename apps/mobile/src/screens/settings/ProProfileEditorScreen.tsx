@@ -25,7 +25,7 @@ function ProProfileEditor({ profile: { organisation, regions, bio } }: { profile
 
   return (
     <EditorScreen
-      title={t('network.editor.title')}
+      header={<ScreenHeader title={t('network.editor.title')} />}
       successMessage={t('network.editor.success')}
       form={form}
       onSubmit={(values) => saveProfile(values).unwrap()}
