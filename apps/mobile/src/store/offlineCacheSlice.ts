@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import has from 'lodash/has';
 
 import { isPagedData } from '@/services/pagedQuery';
 
@@ -19,6 +20,11 @@ interface OfflineCacheState {
 
 const initialState: OfflineCacheState = { entries: [] };
 
+/** A pinned list, such as the inbox, belongs to the user but names other users. */
+function isOwnRecord({ isPinned, data }: OfflineCacheEntry): boolean {
+  return isPinned && !isPagedData(data) && !has(data, 'items');
+}
+
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
@@ -37,9 +43,8 @@ export const offlineCacheSlice = createSlice({
     responseEvicted(state, { payload: cacheKey }: PayloadAction<string>) {
       state.entries = state.entries.filter((entry) => entry.cacheKey !== cacheKey);
     },
-    /** Keeps only the user's own records. A pinned list, such as the inbox, names other users. */
     otherUsersEvicted(state) {
-      state.entries = state.entries.filter(({ isPinned, data }) => isPinned && !isPagedData(data));
+      state.entries = state.entries.filter(isOwnRecord);
     },
     offlineCacheCleared: () => initialState,
   },
