@@ -7,7 +7,8 @@ import {
   deleteOrphanedOpportunities,
   eraseClubData,
 } from '../clubs/club-deletion';
-import { insertRequest } from './request-queue';
+import { listRelatedExports } from './related-exports';
+import { enqueueRequest, insertRequest } from './request-queue';
 import { listUserDirectories } from './user-files';
 
 /**
@@ -47,7 +48,12 @@ export async function purgeUser(context: AppContext, userId: string): Promise<vo
   for (const { category, id } of await listUserDirectories(context.database, userId)) {
     await context.fileStore.removeDirectory(category, id);
   }
-  await runInTransaction(context, async ({ database }) => {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    // These archives are written again after the commit, without the user's data.
+    for (const request of await listRelatedExports(database, userId)) {
+      await enqueueRequest(transactionContext, request);
+    }
     await eraseClubData(database, userId);
     await database.deleteFrom('users').where('id', '=', userId).execute();
   });

@@ -6,6 +6,7 @@ import { downloadTestExport, requestTestExport } from '../../../testing/exports'
 import { createPopulatedAccounts } from '../../../testing/populated-accounts';
 import { downloadFile } from '../../../testing/processed-videos';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { requireSuccess } from '../../../testing/test-client';
 import { type TestUser } from '../../../testing/users';
 import { createExportQueries } from './export-records';
 
@@ -122,3 +123,22 @@ describe('the content of an export', async () => {
     expect(archiveText).not.toMatch(/targetId|blockerUserId|isEnded/);
   });
 });
+
+it.each([
+  ['player', 'scout'],
+  ['player', 'club'],
+  ['club', 'player'],
+] as const)(
+  'removes from the finished export of a %s the texts of a purged %s',
+  async (role, purgedRole) => {
+    const { [role]: user, [purgedRole]: purgedUser } = await createPopulatedAccounts(server);
+    const { id } = await requestTestExport(user);
+    await server.runJobs();
+
+    await requireSuccess(purgedUser.client.delete('/account'));
+    await server.runJobs();
+
+    const archiveText = readArchiveText(unzipSync(await downloadTestExport(server, user, id)));
+    expect(purgedUser.texts.filter((text) => archiveText.includes(text))).toEqual([]);
+  },
+);

@@ -58,12 +58,12 @@ async function writeArchive(
   await pipeline(archive.outputStream, output);
 }
 
+/** For a finished export, it replaces the archive and keeps the expiry. */
 export async function createExport(context: AppContext, requestId: string): Promise<void> {
   const request = await context.database
     .selectFrom('deletionRequests')
-    .select('userId')
+    .select(['userId', 'expiresAt'])
     .where('id', '=', requestId)
-    .where('status', '=', 'pending')
     .executeTakeFirst();
   if (request === undefined) return;
 
@@ -84,7 +84,7 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .set({
       status: 'done',
       sizeBytes: (await stat(archivePath)).size,
-      expiresAt: getTimestamp(context.clock, EXPORT_LIFETIME_DAYS * DAY_MS),
+      expiresAt: request.expiresAt ?? getTimestamp(context.clock, EXPORT_LIFETIME_DAYS * DAY_MS),
     })
     .where('deletionRequests.id', '=', requestId)
     .where('users.id', '=', request.userId)

@@ -5,7 +5,7 @@ import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
 
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
-function enqueueRequest(context: AppContext, request: DeletionRequest): Promise<void> {
+export function enqueueRequest(context: AppContext, request: DeletionRequest): Promise<void> {
   const { database, jobQueue } = context;
   const options = { jobKey: `deletion-request:${request.id}` };
   return request.kind === 'export'
