@@ -10,7 +10,7 @@ const en = {
   consequences: [
     'You are signed out on every phone. Your profile and your shared links stop working at once.',
     'Your profile, photos, videos, applications, shortlists, contacts and messages are erased, usually within minutes and at most within 30 days.',
-    'A club’s open opportunities are cancelled. Applicants keep the title and the date in their history.',
+    'A club’s upcoming opportunities are cancelled. Applicants keep the title and the date in their history.',
     'A report, with its copy of the reported text, is kept for 12 months.',
     'You can sign up again with the same email. To keep a copy of your data, first export it from Settings in the app.',
   ],
@@ -31,7 +31,7 @@ const fr: typeof en = {
   consequences: [
     'Votre session est fermée sur tous vos téléphones. Votre profil et vos liens partagés cessent aussitôt de fonctionner.',
     'Votre profil, vos photos, vidéos, candidatures, listes, contacts et messages sont effacés, en général en quelques minutes et au plus tard sous 30 jours.',
-    'Les opportunités ouvertes d’un club sont annulées. Les candidats en gardent le titre et la date dans leur historique.',
+    'Les opportunités à venir d’un club sont annulées. Les candidats en gardent le titre et la date dans leur historique.',
     'Un signalement, avec sa copie du texte signalé, est conservé 12 mois.',
     'Vous pourrez vous réinscrire avec la même adresse e-mail. Pour garder une copie de vos données, exportez-les d’abord depuis les réglages de l’application.',
   ],

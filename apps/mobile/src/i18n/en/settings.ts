@@ -57,7 +57,7 @@ export const settings = {
     title: 'Delete your account?',
     consequences:
       'Your account disappears at once, and your data is erased within 30 days. This cannot be undone, but you can sign up again with the same email.',
-    clubConsequences: 'Your open opportunities are cancelled, and their applicants are told.',
+    clubConsequences: 'Your upcoming opportunities are cancelled, and their applicants are told.',
     word: 'DELETE',
     label: 'Type {{word}} to confirm',
     mismatch: 'Type the word {{word}}.',

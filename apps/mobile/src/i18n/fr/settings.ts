@@ -61,7 +61,7 @@ export const settings: typeof english = {
     title: 'Supprimer votre compte\u00a0?',
     consequences:
       'Votre compte disparaît aussitôt et vos données sont effacées sous 30\u00a0jours. C’est irréversible, mais vous pourrez vous réinscrire avec la même adresse e-mail.',
-    clubConsequences: 'Vos opportunités ouvertes sont annulées et leurs candidats sont prévenus.',
+    clubConsequences: 'Vos opportunités à venir sont annulées et leurs candidats sont prévenus.',
     word: 'SUPPRIMER',
     label: 'Saisissez {{word}} pour confirmer',
     mismatch: 'Saisissez le mot {{word}}.',
