@@ -13,7 +13,7 @@ import type {
 
 import { createTestClient, requireSuccess, type TestClient } from './test-client';
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number | undefined;
   body: Partial<UploadState & Problem>;
 }

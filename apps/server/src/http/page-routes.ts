@@ -4,7 +4,6 @@ import path from 'node:path';
 import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
-import staticFiles from '@fastify/static';
 import { ERROR_STATUSES } from '@lucarne/contracts';
 import type { FastifyError, FastifyReply } from 'fastify';
 
@@ -80,9 +79,7 @@ export async function registerPages(
   });
 }
 
-export async function registerPageAssetRoutes(app: App): Promise<void> {
-  await app.register(staticFiles, { serve: false, maxAge: ASSET_MAX_AGE_MS });
-
+export function registerPageAssetRoutes(app: App): void {
   const assetDirectories = {
     'inter-latin-wght-normal.woff2': FONT_DIRECTORY,
     'inter-latin-ext-wght-normal.woff2': FONT_DIRECTORY,
@@ -92,7 +89,8 @@ export async function registerPageAssetRoutes(app: App): Promise<void> {
     app.get(`/assets/${fileName}`, {
       config: { access: 'public' },
       schema: { hide: true },
-      handler: (_request, reply) => reply.sendFile(fileName, directory),
+      handler: (_request, reply) =>
+        reply.sendFile(fileName, directory, { maxAge: ASSET_MAX_AGE_MS }),
     });
   }
 }

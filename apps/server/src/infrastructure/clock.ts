@@ -10,9 +10,13 @@ export interface Clock {
 
 export const systemClock: Clock = { getTime: () => new Date() };
 
+export function getTimeMs(clock: Clock): number {
+  return clock.getTime().getTime();
+}
+
 /** The current instant plus `offsetMs`, in the ISO 8601 form that timestamp columns use. */
 export function getTimestamp(clock: Clock, offsetMs = 0): string {
-  return new Date(clock.getTime().getTime() + offsetMs).toISOString();
+  return new Date(getTimeMs(clock) + offsetMs).toISOString();
 }
 
 /** The current UTC calendar date. */

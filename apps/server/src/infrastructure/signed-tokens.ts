@@ -2,6 +2,7 @@ import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 
 import type { AppContext } from '../context';
 import { AppError } from '../errors';
+import { getTimeMs } from './clock';
 
 /** The JWT `aud` claim, which keeps a token of one kind from being used as another. */
 type TokenAudience = 'access' | 'upload';
@@ -16,7 +17,7 @@ export function signToken(
     aud: claims.audience,
     sub: claims.subject,
     expiresIn: claims.lifetimeMs,
-    clockTimestamp: context.clock.getTime().getTime(),
+    clockTimestamp: getTimeMs(context.clock),
   });
   return sign({});
 }
@@ -28,7 +29,7 @@ export function verifyToken(context: AppContext, audience: TokenAudience, token:
     algorithms: ['HS256'],
     allowedAud: audience,
     requiredClaims: ['aud', 'exp', 'sub'],
-    clockTimestamp: context.clock.getTime().getTime(),
+    clockTimestamp: getTimeMs(context.clock),
   });
   try {
     return (verify(token) as { sub: string }).sub;

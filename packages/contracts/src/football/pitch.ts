@@ -3,7 +3,7 @@ import { FOOTBALL_TERMS } from './terms';
 
 export const PITCH_SIZE = { width: 320, height: 200 };
 
-export interface PitchZone {
+interface PitchZone {
   x: number;
   y: number;
   width: number;
@@ -11,7 +11,7 @@ export interface PitchZone {
 }
 
 /** The team attacks from left to right. Full-backs and wingers have a zone on each flank. */
-export const POSITION_ZONES: Record<Position, PitchZone[]> = {
+const POSITION_ZONES: Record<Position, PitchZone[]> = {
   GK: [{ x: 0, y: 44, width: 50, height: 112 }],
   CB: [{ x: 50, y: 44, width: 44, height: 112 }],
   DM: [{ x: 94, y: 44, width: 44, height: 112 }],
@@ -40,7 +40,7 @@ const MARKINGS = {
 const MAIN_POSITION_OPACITY = 0.48;
 const LABEL_SIZE = { width: 36, height: 22 };
 
-export interface PitchColors {
+interface PitchColors {
   background: string;
   line: string;
   position: string;

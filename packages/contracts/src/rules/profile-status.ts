@@ -1,7 +1,7 @@
 import type { PlayerProfile } from '../schemas/player-profile';
 import { CONSENT_AGE } from './age';
 
-export type ProfileStatus = 'unsaved' | 'consentRequired' | 'hidden' | 'public';
+type ProfileStatus = 'unsaved' | 'consentRequired' | 'hidden' | 'public';
 
 /** Tells the owner why a profile is not visible. Only a `public` one is in search and on links. */
 export function getProfileStatus(

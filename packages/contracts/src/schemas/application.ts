@@ -22,7 +22,7 @@ export const MAX_BULK_DECISION_SIZE = 1000;
 export const applicationStatusSchema = z.enum(APPLICATION_STATUSES);
 
 export const ATTENDANCE_STATUSES = ['confirmed', 'declined'] as const;
-export const attendanceStatusSchema = z.enum(ATTENDANCE_STATUSES);
+const attendanceStatusSchema = z.enum(ATTENDANCE_STATUSES);
 export type AttendanceStatus = z.infer<typeof attendanceStatusSchema>;
 
 /** A repeated request gets `application_already_exists`, with the `applicationId`. */
@@ -85,7 +85,7 @@ export const applicationQuerySchema = applicationFiltersSchema.safeExtend(pageQu
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
 
 /** What a bulk decision needs to know about an application. */
-export const applicationStateSchema = z.object({ id: z.string(), status: applicationStatusSchema });
+const applicationStateSchema = z.object({ id: z.string(), status: applicationStatusSchema });
 export type ApplicationState = z.infer<typeof applicationStateSchema>;
 export const applicationStateListSchema = z.object({ items: z.array(applicationStateSchema) });
 
@@ -93,7 +93,7 @@ export const applicationStateListSchema = z.object({ items: z.array(applicationS
  * The opportunity as an application embeds it. When the club is deleted, suspended or blocked,
  * every nullable field but `eventDate` is null, and `GET /opportunities/:id` answers 404.
  */
-export const applicationOpportunitySchema = opportunitySchema
+const applicationOpportunitySchema = opportunitySchema
   .pick({
     id: true,
     title: true,
@@ -126,7 +126,7 @@ export const applicationSummarySchema = z.object({
 });
 export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 
-export const applicationHistoryEntrySchema = z.object({
+const applicationHistoryEntrySchema = z.object({
   status: applicationStatusSchema,
   at: timestampSchema,
   note: z.string().nullable(),

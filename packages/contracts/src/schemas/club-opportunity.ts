@@ -4,7 +4,7 @@ import { applicationStatusSchema } from './application';
 import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
 import { opportunityStatusSchema, opportunitySummarySchema } from './opportunity';
 
-export const applicantCountsSchema = z.object({
+const applicantCountsSchema = z.object({
   /** The sum of `statusCounts`, withdrawn applications included. */
   totalCount: z.int(),
   statusCounts: z.record(applicationStatusSchema, z.int()),

@@ -12,7 +12,7 @@ import { levelSchema } from './enums';
 export const MAX_CLUB_DESCRIPTION_LENGTH = 2000;
 
 export const CLUB_KINDS = ['club', 'academy'] as const;
-export const clubKindSchema = z.enum(CLUB_KINDS);
+const clubKindSchema = z.enum(CLUB_KINDS);
 export type ClubKind = z.infer<typeof clubKindSchema>;
 
 export const clubInputSchema = z.object({

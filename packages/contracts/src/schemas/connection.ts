@@ -7,7 +7,7 @@ import { userSummarySchema } from './user-summary';
 
 export const CONNECTION_RESEND_DELAY_DAYS = 30;
 
-export const connectionStatusSchema = z.enum(['pending', 'accepted', 'declined']);
+const connectionStatusSchema = z.enum(['pending', 'accepted', 'declined']);
 export type ConnectionStatus = z.infer<typeof connectionStatusSchema>;
 
 /** `POST /connections`. It accepts a pending request from that user, if there is one. */

@@ -6,7 +6,6 @@ export const EXPORT_LIFETIME_DAYS = 7;
 
 /** `POST /deletion-requests`. The kind `delete` has the same effect as `DELETE /account`. */
 export const deletionRequestInputSchema = z.object({ kind: z.enum(['export', 'delete']) });
-export type DeletionRequestInput = z.output<typeof deletionRequestInputSchema>;
 
 /** `GET /deletion-requests` lists the unexpired ones, newest first. */
 export const deletionRequestSchema = deletionRequestInputSchema.extend({

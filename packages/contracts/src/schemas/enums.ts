@@ -10,7 +10,6 @@ export type Role = z.infer<typeof roleSchema>;
 
 export const RECRUITER_ROLES = ['scout', 'club', 'agent'] as const;
 export const recruiterRoleSchema = z.enum(RECRUITER_ROLES);
-export type RecruiterRole = z.infer<typeof recruiterRoleSchema>;
 
 export const POSITIONS = ['GK', 'CB', 'FB', 'DM', 'CM', 'AM', 'W', 'ST'] as const;
 export const positionSchema = z.enum(POSITIONS);

@@ -8,7 +8,7 @@ import { booleanFilterSchema, pageQuerySchema } from './lists';
 export const MAX_UNREAD_COUNT = 100;
 
 /** From a club to an applicant. */
-export const PLAYER_NOTIFICATION_TYPES = [
+const PLAYER_NOTIFICATION_TYPES = [
   'application_status_changed',
   'opportunity_changed',
   'opportunity_cancelled',
@@ -24,14 +24,14 @@ export const CLUB_NOTIFICATION_TYPES = [
 ] as const;
 export type ClubNotificationType = (typeof CLUB_NOTIFICATION_TYPES)[number];
 
-export const CONNECTION_NOTIFICATION_TYPES = [
+const CONNECTION_NOTIFICATION_TYPES = [
   'connection_requested',
   'connection_accepted',
   'message_received',
 ] as const;
 export type ConnectionNotificationType = (typeof CONNECTION_NOTIFICATION_TYPES)[number];
 
-export const notificationTypeSchema = z.enum([
+const notificationTypeSchema = z.enum([
   ...PLAYER_NOTIFICATION_TYPES,
   ...CLUB_NOTIFICATION_TYPES,
   ...CONNECTION_NOTIFICATION_TYPES,

@@ -26,9 +26,9 @@ import {
   radiusFilterShape,
 } from './lists';
 
-export const MAX_OPPORTUNITY_TITLE_LENGTH = 120;
+const MAX_OPPORTUNITY_TITLE_LENGTH = 120;
 export const MAX_OPPORTUNITY_TEXT_LENGTH = 4000;
-export const MAX_VENUE_ADDRESS_LENGTH = 200;
+const MAX_VENUE_ADDRESS_LENGTH = 200;
 export const MAX_CANCELLATION_REASON_LENGTH = 500;
 
 export const OPPORTUNITY_TYPES = ['trial', 'recruitment', 'event'] as const;

@@ -23,8 +23,8 @@ import { type PlayerDetail, playerDetailSchema } from './player';
 
 export const MAX_POSITION_COUNT = 3;
 export const MAX_OBJECTIVES_LENGTH = 1000;
-export const HEIGHT_RANGE_CM = { min: 120, max: 230 };
-export const WEIGHT_RANGE_KG = { min: 35, max: 150 };
+const HEIGHT_RANGE_CM = { min: 120, max: 230 };
+const WEIGHT_RANGE_KG = { min: 35, max: 150 };
 
 export const profileVisibilitySchema = z.enum(['public', 'hidden']);
 export type ProfileVisibility = z.infer<typeof profileVisibilitySchema>;

@@ -58,7 +58,7 @@ export const rangeFilterShape = {
   minHeightCm: heightFilterSchema,
   maxHeightCm: heightFilterSchema,
 };
-export type RangeFilters = Partial<Record<keyof typeof rangeFilterShape, number>>;
+type RangeFilters = Partial<Record<keyof typeof rangeFilterShape, number>>;
 
 export const RANGE_ORDER_CHECKS = [
   z.refine<RangeFilters>(

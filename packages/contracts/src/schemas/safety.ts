@@ -8,7 +8,6 @@ export const MAX_REPORT_DETAILS_LENGTH = 1000;
 
 /** The body of `POST /blocks` and the parameters of `DELETE /blocks/:userId`. Both give 204. */
 export const blockInputSchema = z.object({ userId: idSchema });
-export type BlockInput = z.output<typeof blockInputSchema>;
 
 /** A row of `GET /blocks`. `id` is the blocked user's ID. */
 export const blockedUserSchema = z.object({
@@ -20,7 +19,7 @@ export const blockedUserSchema = z.object({
 });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
 
-export const reportTargetTypeSchema = z.enum(['user', 'video', 'opportunity', 'message']);
+const reportTargetTypeSchema = z.enum(['user', 'video', 'opportunity', 'message']);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 export const REPORT_REASONS = [
@@ -32,7 +31,7 @@ export const REPORT_REASONS = [
   'spam',
   'other',
 ] as const;
-export const reportReasonSchema = z.enum(REPORT_REASONS);
+const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 /** `POST /reports`. For the type `user`, `targetId` is the user ID. */

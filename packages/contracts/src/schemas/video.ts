@@ -8,10 +8,10 @@ export const MAX_VIDEO_COUNT = 10;
 export const MAX_VIDEO_TITLE_LENGTH = 80;
 export const MAX_VIDEO_DESCRIPTION_LENGTH = 200;
 
-export const videoStatusSchema = z.enum(['uploading', 'processing', 'ready', 'failed']);
+const videoStatusSchema = z.enum(['uploading', 'processing', 'ready', 'failed']);
 export type VideoStatus = z.infer<typeof videoStatusSchema>;
 
-export const videoFailureCodeSchema = z.enum([
+const videoFailureCodeSchema = z.enum([
   'duration_exceeded',
   'format_unsupported',
   'file_corrupted',
@@ -20,7 +20,7 @@ export const videoFailureCodeSchema = z.enum([
 ]);
 export type VideoFailureCode = z.infer<typeof videoFailureCodeSchema>;
 
-export const resolutionSchema = z.enum(['720p', '360p']);
+const resolutionSchema = z.enum(['720p', '360p']);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
 export const videoDetailsInputSchema = z.object({
@@ -52,9 +52,8 @@ export type CreateVideoInput = z.output<typeof createVideoInputSchema>;
 export const videoOrderInputSchema = z.object({
   videoIds: createUniqueListSchema(idSchema).max(MAX_VIDEO_COUNT),
 });
-export type VideoOrderInput = z.output<typeof videoOrderInputSchema>;
 
-export const renditionSchema = z.object({
+const renditionSchema = z.object({
   resolution: resolutionSchema,
   url: z.string(),
   sizeBytes: z.int(),

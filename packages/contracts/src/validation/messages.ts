@@ -35,7 +35,7 @@ const en = {
   coordinatePair: 'Latitude and longitude go together.',
 };
 
-export type ValidationMessageKey = keyof typeof en;
+type ValidationMessageKey = keyof typeof en;
 
 const fr: Record<ValidationMessageKey, string> = {
   required: 'Ce champ est obligatoire.',

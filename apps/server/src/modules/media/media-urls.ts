@@ -3,12 +3,12 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { createNotFoundError } from '../../errors';
-import { HOUR_MS } from '../../infrastructure/clock';
+import { getTimeMs, HOUR_MS } from '../../infrastructure/clock';
 import type { Viewer } from '../players/player-visibility';
 import { isUserActive } from '../safety/user-visibility';
 
 /** A URL is constant within one period, so it can be cached, and expires at the end of the next. */
-export const MEDIA_URL_PERIOD_MS = 12 * HOUR_MS;
+const MEDIA_URL_PERIOD_MS = 12 * HOUR_MS;
 
 // Signatures do not compress, and a list page has one per row.
 const SIGNATURE_SIZE_BYTES = 16;
@@ -29,7 +29,7 @@ function isSignatureValid(context: AppContext, unsignedUrl: string, signature: s
 
 /** An absolute URL that lets `viewer` request `pathname` with no header. */
 export function createMediaUrl(context: AppContext, viewer: Viewer, pathname: string): string {
-  const periodIndex = Math.floor(context.clock.getTime().getTime() / MEDIA_URL_PERIOD_MS);
+  const periodIndex = Math.floor(getTimeMs(context.clock) / MEDIA_URL_PERIOD_MS);
   const expiresAtSec = ((periodIndex + 2) * MEDIA_URL_PERIOD_MS) / 1000;
   const viewerParameter =
     'shareToken' in viewer ? `share=${viewer.shareToken}` : `viewer=${viewer.userId}`;
@@ -59,7 +59,7 @@ export async function verifyMediaUrl(context: AppContext, requestUrl: string): P
 
   const { searchParams } = new URL(unsignedUrl, context.config.publicUrl);
   const expiresAtMs = Number(searchParams.get('expires')) * 1000;
-  if (expiresAtMs <= context.clock.getTime().getTime()) throw createNotFoundError();
+  if (expiresAtMs <= getTimeMs(context.clock)) throw createNotFoundError();
 
   const shareToken = searchParams.get('share');
   if (shareToken !== null) return { shareToken };

@@ -9,7 +9,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { PlayerProfiles } from '../../database/schema.generated';
 import { AppError, createNotFoundError, ValidationError } from '../../errors';
-import { getCurrentDate } from '../../infrastructure/clock';
+import { getCurrentDate, getTimeMs } from '../../infrastructure/clock';
 import type { PlayerActor } from '../auth/actor';
 import { lockOwnImage } from '../media/image-ownership';
 import { createImageUrl } from '../media/image-urls';
@@ -74,7 +74,7 @@ function getConsentChanges(
 
 /** `updatedAt` is also the version, so it increases even for two saves in one millisecond. */
 function getNextUpdatedAt(context: AppContext, stored: StoredProfile): string {
-  const timeMs = Math.max(context.clock.getTime().getTime(), Date.parse(stored.updatedAt) + 1);
+  const timeMs = Math.max(getTimeMs(context.clock), Date.parse(stored.updatedAt) + 1);
   return new Date(timeMs).toISOString();
 }
 

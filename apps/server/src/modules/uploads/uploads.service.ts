@@ -8,7 +8,7 @@ import type { UploadState } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
-import { getTimestamp } from '../../infrastructure/clock';
+import { getTimeMs, getTimestamp } from '../../infrastructure/clock';
 import { addRenditionJob } from '../videos/rendition-queue';
 import { flushToDisk, ORIGINAL_FILE_NAME } from '../videos/video-files';
 import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from '../videos/video-lease';
@@ -75,9 +75,9 @@ async function writeBuffers(
   }
 
   async function* addCheckpoints() {
-    let checkpointTimeMs = context.clock.getTime().getTime();
+    let checkpointTimeMs = getTimeMs(context.clock);
     for await (const buffer of buffers) {
-      const timeMs = context.clock.getTime().getTime();
+      const timeMs = getTimeMs(context.clock);
       if (timeMs - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS) {
         await lease.updateVideo(createProgressChanges(context, await flushOutput()));
         checkpointTimeMs = timeMs;

@@ -30,7 +30,7 @@ export class InvalidVideoError extends Error {
   }
 }
 
-export interface RenditionRequest extends ProgramOptions {
+interface RenditionRequest extends ProgramOptions {
   config: FfmpegConfig;
   resolution: Resolution;
   inputPath: string;
