@@ -13,6 +13,8 @@ import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
+// For one page of a list, setting up a zlib stream costs more than the compression itself.
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 
 /** `registerPlugins` runs before the routes exist, as plugins that observe or wrap them require. */
 export async function createApp(
@@ -35,7 +37,11 @@ export async function createApp(
 
   await registerPlugins?.(app);
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await app.register(fastifyStatic, { serve: false });
   enforceAccessPolicies(app, context);
   await registerRoutes(app, context);

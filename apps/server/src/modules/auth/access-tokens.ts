@@ -17,19 +17,26 @@ export function createAccessToken(context: AppContext, sessionId: string): strin
   });
 }
 
+/** Every request runs this query, and PostgreSQL plans subqueries faster than further joins. */
 function getActiveSession(database: Database, sessionId: string) {
   return database
     .selectFrom('sessions')
     .leftJoin('users', 'users.authSubject', 'sessions.identityId')
-    .leftJoin('playerProfiles', 'playerProfiles.userId', 'users.id')
-    .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
-    .select([
+    .select((eb) => [
       'sessions.identityId',
       'users.id as userId',
       'users.role',
       'users.cityId',
-      'playerProfiles.id as profileId',
-      'clubs.id as clubId',
+      eb
+        .selectFrom('playerProfiles')
+        .select('playerProfiles.id')
+        .whereRef('playerProfiles.userId', '=', 'users.id')
+        .as('profileId'),
+      eb
+        .selectFrom('clubs')
+        .select('clubs.id')
+        .whereRef('clubs.ownerUserId', '=', 'users.id')
+        .as('clubId'),
     ])
     .where('sessions.id', '=', sessionId)
     .where('users.suspendedAt', 'is', null)
