@@ -125,6 +125,8 @@ export function createEncodeArguments(input: VideoFile, resolution: Resolution):
     ['-maxrate', `${videoKbps}k`, '-bufsize', `${Math.ceil(videoKbps * bufferDurationSec)}k`],
     // The superfast preset turns off macroblock-tree rate control, which saves a quarter of the size.
     ['-mbtree', '1', '-rc-lookahead', '10'],
+    // Adaptive B-frames and weighted prediction serve cuts and fades, and only slow down camera footage.
+    ['-b_strategy', '0', '-weightp', '0'],
     // Seeking on a slow network downloads from the previous keyframe.
     ['-g', String(3 * TARGET_FRAME_RATE)],
     createAudioEncoderArguments(resolution),
