@@ -1,6 +1,9 @@
 import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
+  const listColumns = sql`
+    id, club_id, type, gender_category, min_age, max_age, positions, levels, time_zone
+  `;
   await sql`
     create type club_kind as enum ('club', 'academy');
     create type opportunity_type as enum ('trial', 'recruitment', 'event');
@@ -15,8 +18,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       owner_user_id uuid not null unique references users on delete cascade,
       name text not null,
-      -- Null until the first save: the name is then the owner's, which users.search_name covers.
-      search_name text,
       kind club_kind,
       logo_id uuid references images on delete set null,
       city_id integer not null references cities,
@@ -62,9 +63,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       )
     );
     create index on opportunities (club_id, created_at, id);
-    -- A radius search reads this index in date order, and tests its bounding box on the entries.
-    create index on opportunities (event_date, lat, lng) where status = 'open';
-    create index on opportunities (country, event_date) where status = 'open';
+    -- The list tests its filters, and the bounding box of a radius, on the index entries alone.
+    create index opportunity_list_by_date on opportunities (event_date, lat, lng)
+      include (country, ${listColumns}) where status = 'open';
+    create index opportunity_list_by_country on opportunities (country, event_date)
+      include (lat, lng, ${listColumns}) where status = 'open';
+    create index opportunity_list_by_location on opportunities (lat, lng)
+      include (event_date, country, ${listColumns}) where status = 'open';
+    -- The clubs that the list excludes.
+    create index on users (role) where deleted_at is not null or suspended_at is not null;
 
     create table applications (
       id uuid primary key default gen_random_uuid(),

@@ -22,8 +22,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on shortlist_items (shortlist_id, added_at, id);
 
-    -- The directory of professionals.
+    -- The directory of professionals filters one table, so it has copies of a club's own values.
+    alter table users add club_search_name text, add club_country text;
     create index on users (created_at, id) where role <> 'player';
+    create index directory_by_country on users (coalesce(club_country, country), created_at, id)
+      where role <> 'player';
+    create index directory_by_name on users
+      using gin (coalesce(club_search_name, search_name) gin_trgm_ops) where role <> 'player';
+    -- The planner takes no statistics from a partial index.
+    create statistics directory_countries on (coalesce(club_country, country)) from users;
 
     -- One row per pair of users, which each new request between them reuses.
     create table connections (

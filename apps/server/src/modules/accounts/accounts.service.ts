@@ -64,6 +64,7 @@ export async function createAccount(
         authSubject: caller.identityId,
         searchName: normalizeSearchText(input.displayName),
         country: city.country,
+        clubCountry: input.role === 'club' ? city.country : null,
         createdAt: getTimestamp(context.clock),
       })
       .onConflict((conflict) => conflict.column('authSubject').doNothing())

@@ -39,14 +39,15 @@ export async function saveClub(
   club: ClubActor,
   input: ClubInput,
 ): Promise<Club> {
-  await getCity(context.database, input.cityId);
+  const city = await getCity(context.database, input.cityId);
   await runInTransaction(context, async ({ database }) => {
-    await lockOwnImage(database, club.userId, input.logoId, 'logoId');
     await database
-      .updateTable('clubs')
-      .set({ ...input, searchName: normalizeSearchText(input.name) })
-      .where('id', '=', club.clubId)
+      .updateTable('users')
+      .set({ clubSearchName: normalizeSearchText(input.name), clubCountry: city.country })
+      .where('id', '=', club.userId)
       .execute();
+    await lockOwnImage(database, club.userId, input.logoId, 'logoId');
+    await database.updateTable('clubs').set(input).where('id', '=', club.clubId).execute();
   });
   return getClub(context, club, club.clubId);
 }

@@ -15,6 +15,7 @@ import { createPage, decodeCursor, mapPage } from '../../database/pagination';
 import { getCurrentDate, type Clock } from '../../infrastructure/clock';
 import type { Actor } from '../auth/actor';
 import { resolveOrigin } from '../cities/cities.service';
+import { isUserVisible } from '../safety/user-visibility';
 import { matchesOpportunityFilters } from './opportunity-filters';
 import {
   createOpportunitySummary,
@@ -38,6 +39,33 @@ function isUpcoming(clock: Clock): Condition {
     or opportunities.event_date >= ${selectVenueDate(clock)})`;
 }
 
+/** Few clubs are invisible, so one query for them is cheaper than a join for each opportunity. */
+function isClubVisible(context: AppContext, actor: Actor): Condition {
+  const invisibleClubIds = context.database
+    .selectFrom('users')
+    .innerJoin('clubs', 'clubs.ownerUserId', 'users.id')
+    .select('clubs.id')
+    .where('users.role', '=', 'club')
+    .where((eb) => eb.not(isUserVisible(actor.userId)));
+  return sql`opportunities.club_id <> all(array${invisibleClubIds})`;
+}
+
+/** Every event of a date is sorted by distance, so this reads one index and joins no table. */
+function selectPageIds(context: AppContext, actor: Actor, query: OpportunityQuery, origin: Geo) {
+  return context.database
+    .selectFrom('opportunities')
+    .select('opportunities.id')
+    .where('opportunities.status', '=', 'open')
+    .where(isClubVisible(context, actor))
+    .where(isUpcoming(context.clock))
+    .where(matchesOpportunityFilters(query, origin))
+    .where(isAfterCursor(origin, query.cursor))
+    .orderBy('opportunities.eventDate')
+    .orderBy(selectVenueDistanceKm(origin))
+    .orderBy('opportunities.id')
+    .limit(query.limit + 1);
+}
+
 /** Open opportunities, by event date and then by distance. */
 export async function listOpportunities(
   context: AppContext,
@@ -46,14 +74,10 @@ export async function listOpportunities(
 ): Promise<Page<OpportunitySummary>> {
   const origin = await resolveOrigin(context.database, query, actor.cityId);
   const rows = await selectOpportunitySummaries(context, actor, origin)
-    .where('opportunities.status', '=', 'open')
-    .where(isUpcoming(context.clock))
-    .where(matchesOpportunityFilters(query, origin))
-    .where(isAfterCursor(origin, query.cursor))
+    .where('opportunities.id', 'in', selectPageIds(context, actor, query, origin))
     .orderBy('opportunities.eventDate')
     .orderBy('distanceKm')
     .orderBy('opportunities.id')
-    .limit(query.limit + 1)
     .$narrowType<{ eventDate: NotNull; distanceKm: NotNull }>()
     .execute();
 

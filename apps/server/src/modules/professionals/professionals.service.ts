@@ -15,7 +15,7 @@ import type { Actor } from '../auth/actor';
 import { getCityNameColumn } from '../cities/cities.service';
 import { isUserVisible } from '../safety/user-visibility';
 
-const eb = expressionBuilder<DB, 'users' | 'clubs' | 'cities'>();
+const eb = expressionBuilder<DB, 'users' | 'cities'>();
 
 function selectProfessionals(context: AppContext, actor: Actor) {
   return selectUsersWithProfiles(context.database)
@@ -29,7 +29,8 @@ export async function listProfessionals(
   actor: Actor,
   query: ProfessionalQuery,
 ): Promise<Page<UserSummary>> {
-  const searchName = eb.fn.coalesce('clubs.searchName', 'users.searchName');
+  const searchName = eb.fn.coalesce('users.clubSearchName', 'users.searchName');
+  const country = eb.fn.coalesce('users.clubCountry', 'users.country');
   const rows = await selectProfessionals(context, actor)
     .select('users.createdAt')
     .where('users.id', '!=', actor.userId)
@@ -37,7 +38,7 @@ export async function listProfessionals(
       combineFilters([
         applyFilter(query.displayName, (name) => matchesName(searchName, name)),
         applyFilter(query.role, (roles) => eb('users.role', 'in', roles)),
-        applyFilter(query.country, (countries) => eb('cities.country', 'in', countries)),
+        applyFilter(query.country, (countries) => eb(country, 'in', countries)),
       ]),
     )
     .$call(paginateByRecency('users.createdAt', 'users.id', query))

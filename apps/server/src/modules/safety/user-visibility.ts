@@ -1,4 +1,4 @@
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
@@ -23,8 +23,7 @@ export function isUserVisible(viewerUserId: string): Condition {
     .selectFrom('blocks')
     .select('blocks.blockedUserId as userId')
     .where('blocks.blockerUserId', '=', viewerUserId);
-  return eb.and([
-    isUserActive(),
-    eb('users.id', 'not in', blockedUserIds.unionAll(selectBlockerUserIds(viewerUserId))),
-  ]);
+  const excludedUserIds = blockedUserIds.unionAll(selectBlockerUserIds(viewerUserId));
+  // Unlike NOT IN, a comparison with an array can use an index when the condition is negated.
+  return eb.and([isUserActive(), sql<SqlBool>`users.id <> all(array${excludedUserIds})`]);
 }
