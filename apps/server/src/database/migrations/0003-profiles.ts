@@ -101,6 +101,9 @@ async function createSearchIndexes(database: Kysely<unknown>): Promise<void> {
     create statistics player_countries (mcv) on country, nationality, second_nationality
       from player_profiles;
 
+    -- LIKE is estimated on the histogram, whose default 100 names miss even common surnames.
+    alter table player_profiles alter search_name set statistics 1000;
+
     -- An index-only scan visits every table page that has changed since the last vacuum.
     alter table player_profiles set (
       autovacuum_vacuum_scale_factor = 0.005,
