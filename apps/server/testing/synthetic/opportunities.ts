@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import type { AppContext } from '../../src/context';
 import type { Database } from '../../src/database/client';
 import { getTimestamp } from '../../src/infrastructure/clock';
+import { runWithRandomSeed } from './random-seed';
 
-const RANDOM_SEED = 0.1958;
 const OPEN_OPPORTUNITIES_PER_CLUB = 3;
 
 async function insertClubs(
@@ -79,18 +79,18 @@ async function insertOpportunities(
 }
 
 /**
- * Inserts `openCount` open opportunities, as many closed ones, and their clubs, the same on every
- * run. Opportunity `n`, from 1, has the ID `md5('opportunity' || n)::uuid`; the open ones are first.
+ * Inserts `openCount` open opportunities, as many closed ones, and their clubs.
+ * Opportunity `n`, from 1, has the ID `md5('opportunity' || n)::uuid`; the open ones are first.
  */
 export async function seedOpportunities(
   context: AppContext,
   cities: City[],
   openCount: number,
+  seed: number,
 ): Promise<void> {
   const now = getTimestamp(context.clock);
   const clubCount = Math.ceil(openCount / OPEN_OPPORTUNITIES_PER_CLUB);
-  await context.database.transaction().execute(async (transaction) => {
-    await sql`select setseed(${RANDOM_SEED})`.execute(transaction);
+  await runWithRandomSeed(context, seed, async (transaction) => {
     await insertClubs(transaction, cities, clubCount, now);
     await insertOpportunities(transaction, openCount, clubCount, now);
   });

@@ -5,8 +5,7 @@ import type { AppContext } from '../../src/context';
 import type { Database } from '../../src/database/client';
 import { getTimestamp } from '../../src/infrastructure/clock';
 import { COMMON_SURNAMES, FIRST_NAMES } from './names';
-
-const RANDOM_SEED = 0.2998;
+import { runWithRandomSeed } from './random-seed';
 
 /** A temporary table whose `index` column counts from 0, for drawing rows at random. */
 async function createLookupTable(
@@ -77,7 +76,8 @@ async function insertProfiles(transaction: Database, now: string): Promise<void>
   await sql`
     insert into player_profiles (id, user_id, search_name, city_id, country, photo_id, nationality,
       second_nationality, birth_date, gender_category, positions, strong_foot, height_cm, weight_kg,
-      level, objectives, available, visibility, guardian_name, guardian_consented_at, updated_at)
+      level, objectives, available, visibility, guardian_name, guardian_consented_at, share_token,
+      updated_at)
     select md5('profile' || number)::uuid, user_id, search_name, city_id, country, photo_id,
       nationality,
       case when random() < 0.12 then nullif(origin_country, nationality) end,
@@ -98,6 +98,7 @@ async function insertProfiles(transaction: Database, now: string): Promise<void>
       case when random() < 0.93 then 'public' else 'hidden' end::profile_visibility,
       case when number % 2 = 0 then 'Test guardian' end,
       case when number % 2 = 0 then ${now}::timestamptz end,
+      case when number % 5 = 0 then md5('share' || number) end,
       ${now}::timestamptz - random() ^ 2 * interval '2 years'
     from people
   `.execute(transaction);
@@ -117,18 +118,17 @@ async function insertVideos(transaction: Database, now: string): Promise<void> {
 }
 
 /**
- * Inserts `count` saved players, the same on every run, with image and video rows but no files.
+ * Inserts `count` saved players, with image and video rows but no files.
  * Player `n`, from 1, has the IDs `md5('user' || n)::uuid` and `md5('profile' || n)::uuid`.
  */
 export async function seedPlayers(
   context: AppContext,
   cities: City[],
   count: number,
+  seed: number,
 ): Promise<void> {
   const now = getTimestamp(context.clock);
-  await context.database.transaction().execute(async (transaction) => {
-    await sql`set local work_mem = '256MB'`.execute(transaction);
-    await sql`select setseed(${RANDOM_SEED})`.execute(transaction);
+  await runWithRandomSeed(context, seed, async (transaction) => {
     await drawPeople(transaction, cities, count);
     await insertUsers(transaction, now);
     await insertProfiles(transaction, now);

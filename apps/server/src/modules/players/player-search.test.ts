@@ -16,7 +16,7 @@ import { getCurrentDate } from '../../infrastructure/clock';
 const server = await setUpTestServer();
 const scout = await createTestUser(server, { role: 'scout' });
 const cities = await listWeightedCities();
-await seedPlayers(server, cities, 2000);
+await seedPlayers(server, cities, 2000, 7);
 // Equal timestamps put ties on the page boundaries.
 await sql`
   update player_profiles set updated_at = date_trunc('month', updated_at);
@@ -101,6 +101,7 @@ describe('GET /players on 2,000 seeded profiles', () => {
     { lat: 5.35, lng: -4.02, radiusKm: 25 },
     { lat: 7.69, lng: -5.03, radiusKm: 500, hasVideo: false },
     { country: ['SN', 'ML', 'CI'], available: false },
+    { country: ['SN', 'ML', 'SN'] },
     { displayName: 'dia' },
   ])('equals a brute-force filter, in pages of 7, for %j', async (filters) => {
     const expected = searchByBruteForce(filters);
