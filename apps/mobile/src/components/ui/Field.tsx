@@ -11,8 +11,10 @@ export const getInputClasses = tva({
     // No line height: iOS misaligns the text of a TextInput that has one.
     isTextInput: { true: 'font-normal text-[16px] text-foreground focus:border-primary' },
     isMultiline: { true: 'max-h-48 min-h-28 py-3' },
-    isInvalid: { true: 'border-error focus:border-error' },
+    isInvalid: { true: 'border-error' },
   },
+  // NativeWind turns a View with a `focus:` class into a Pressable, which takes its parent's presses.
+  compoundVariants: [{ isTextInput: true, isInvalid: true, class: 'focus:border-error' }],
 });
 
 export interface FieldProps {
