@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../IconButton';
-import { ScrollContent } from '../ScrollContent';
+import { ScrollContent, useScrollToView } from '../ScrollContent';
 import { Text } from '../Text';
 
 export function Backdrop({ onPress }: { onPress: () => void }) {
@@ -38,6 +38,19 @@ export function TitleBar({ title, onClose }: { title: string; onClose: () => voi
   );
 }
 
+/** The keyboard shrinks the panel, after which iOS leaves the focused input outside the viewport. */
+function FocusedInputScroller() {
+  const scrollToView = useScrollToView();
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
+      const focusedInput = TextInput.State.currentlyFocusedInput();
+      if (focusedInput) scrollToView?.(focusedInput);
+    });
+    return () => subscription.remove();
+  }, [scrollToView]);
+  return null;
+}
+
 interface DialogPanelProps {
   title: string;
   footer?: ReactNode;
@@ -67,6 +80,7 @@ export function DialogPanel({ title, footer, onClose, children }: DialogPanelPro
         >
           <ScrollContent scrollViewRef={scrollViewRef} className="gap-4 p-4">
             {children}
+            <FocusedInputScroller />
           </ScrollContent>
         </ScrollView>
         {Boolean(footer) && (
