@@ -1,6 +1,6 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice, type NoticeTone } from './Notice';
@@ -13,10 +13,12 @@ const DURATION_PER_CHARACTER_MS = 70;
 function ToastContainer({ children }: PropsWithChildren) {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // The library wraps each toast in React Native's SafeAreaView, which has no effect on Android.
+  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
   return (
     <View
       className="pointer-events-none absolute px-4"
-      style={{ top: insets.top + HEADER_CLEARANCE, left: -width / 2, width }}
+      style={{ top: topInset + HEADER_CLEARANCE, left: -width / 2, width }}
     >
       {children}
     </View>
