@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { type PermissionResponse, PermissionStatus } from 'expo';
-import { Camera, CameraView, useMicrophonePermissions } from 'expo-camera';
+import { CameraView, useMicrophonePermissions } from 'expo-camera';
 import { createRef } from 'react';
 
 import { createCacheFile } from '../../../testing/testFiles';
@@ -25,15 +25,6 @@ function renderRecorder({ hasMicrophone = true } = {}) {
   const ref = createRef<CameraRecorderHandle>();
   render(<camera.Recorder ref={ref} onReady={jest.fn()} onError={jest.fn()} />);
   return ref;
-}
-
-function mockPrompts(answers: { camera: boolean; microphone: boolean }) {
-  jest
-    .spyOn(Camera, 'requestCameraPermissionsAsync')
-    .mockResolvedValue(createPermission(answers.camera));
-  jest
-    .spyOn(Camera, 'requestMicrophonePermissionsAsync')
-    .mockResolvedValue(createPermission(answers.microphone));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -73,16 +64,16 @@ it('returns the measured size and duration of a recording', async () => {
   expect(video).toEqual({ uri, sizeBytes: 512, durationSec: 8 });
 });
 
-it('reports granted when only the microphone is refused', async () => {
-  mockPrompts({ camera: true, microphone: false });
+it('requests the microphone when the recorder mounts', () => {
+  renderRecorder();
 
-  expect(await camera.requestPermission()).toBe('granted');
+  expect(useMicrophonePermissions).toHaveBeenCalledWith({ request: true });
 });
 
-it('does not ask for the microphone when the camera is refused', async () => {
-  mockPrompts({ camera: false, microphone: true });
+it('does not start the camera until the microphone prompt is answered', () => {
+  jest.mocked(useMicrophonePermissions).mockReturnValue([null, jest.fn(), jest.fn()]);
 
-  await camera.requestPermission();
+  render(<camera.Recorder ref={null} onReady={jest.fn()} onError={jest.fn()} />);
 
-  expect(Camera.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+  expect(screen.UNSAFE_queryByType(CameraView)).toBeNull();
 });

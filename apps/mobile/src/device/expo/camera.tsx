@@ -9,7 +9,8 @@ import { describeVideo } from './videoInspector';
 
 function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
   const cameraRef = useRef<CameraView>(null);
-  const [microphonePermission] = useMicrophonePermissions();
+  // The recorder mounts as soon as the camera is granted, so it must await this answer itself.
+  const [microphonePermission] = useMicrophonePermissions({ request: true });
   // The screen lock would end a recording.
   useKeepAwake();
 
@@ -46,12 +47,6 @@ function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
 
 export const camera: CameraAdapter = {
   getPermission: async () => convertPermission(await Camera.getCameraPermissionsAsync()),
-
-  async requestPermission() {
-    const state = convertPermission(await Camera.requestCameraPermissionsAsync());
-    if (state === 'granted') await Camera.requestMicrophonePermissionsAsync();
-    return state;
-  },
-
+  requestPermission: async () => convertPermission(await Camera.requestCameraPermissionsAsync()),
   Recorder: CameraRecorder,
 };

@@ -19,10 +19,7 @@ export interface CameraRecorderProps {
   onError: (error: Error) => void;
 }
 
-/**
- * The permission state is the camera's. `requestPermission` also asks for the microphone, without
- * which clips are silent.
- */
+/** The permission is the camera's. `Recorder` asks for the microphone; without it clips are silent. */
 export interface CameraAdapter extends PermissionAdapter {
   /** The viewfinder, without controls. It fills its parent and needs the permission. */
   Recorder: ComponentType<CameraRecorderProps>;
