@@ -3,8 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-export const API_ENTRY_POINT = new URL('../src/server.ts', import.meta.url);
-const WORKER_ENTRY_POINT = new URL('../src/worker.ts', import.meta.url);
+export const WORKER_ENTRY_POINT = new URL('../src/worker.ts', import.meta.url);
 
 export interface TestProcess {
   pid: number | undefined;
@@ -28,7 +27,8 @@ async function startProcess(
   readyPattern: RegExp,
   onOutput: OutputListener = () => undefined,
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entryPoint)], {
+  const nodeOptions = entryPoint.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...nodeOptions, fileURLToPath(entryPoint)], {
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -67,8 +67,9 @@ export async function startServerProcess(
 }
 
 export function startWorkerProcess(
+  entryPoint: URL,
   environment: NodeJS.ProcessEnv,
   onOutput?: OutputListener,
 ): Promise<TestProcess> {
-  return startProcess(WORKER_ENTRY_POINT, environment, /looking for jobs/, onOutput);
+  return startProcess(entryPoint, environment, /looking for jobs/, onOutput);
 }

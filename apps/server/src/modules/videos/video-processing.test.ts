@@ -4,7 +4,7 @@ import { pino } from 'pino';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createFfmpegWrapper, createPausedEncoder } from '../../../testing/ffmpeg-wrappers';
-import { startWorkerProcess } from '../../../testing/processes';
+import { startWorkerProcess, WORKER_ENTRY_POINT } from '../../../testing/processes';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestEnvironment } from '../../../testing/test-environment';
 import { createTestUser } from '../../../testing/users';
@@ -44,7 +44,7 @@ async function pauseEncoder(fileName: string) {
 
 async function startWorker() {
   const environment = createTestEnvironment(databaseUrl, mediaDirectory);
-  const worker = await startWorkerProcess({
+  const worker = await startWorkerProcess(WORKER_ENTRY_POINT, {
     ...environment,
     FFMPEG_PATH: server.config.ffmpegPath,
   });
