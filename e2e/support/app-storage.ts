@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 /** The preview's localStorage entries after `user` has signed in. */
 export async function createSignedInStorage(context: AppContext, user: TestUser | TestIdentity) {
-  const tokens = await createSession(context, context.database, user.identityId);
+  const tokens = await createSession(context, user.identityId);
   const account = 'account' in user ? user.account : null;
   const session = { status: 'authenticated', account, dataOwnerId: account?.id ?? null };
   return [
