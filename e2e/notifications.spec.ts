@@ -4,7 +4,18 @@ import type { Page } from '@playwright/test';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const POLL_INTERVAL_MS = 30_000;
+/** What is unread at the first poll after sign-in causes no alert. */
+async function waitForFirstPoll(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    localStorage.getItem('lucarne.seenNotifications.v1')?.includes('"hasPolled":true'),
+  );
+}
+
+async function runWhileAppIsClosed(page: Page, operation: () => Promise<unknown>): Promise<void> {
+  await page.goto('about:blank');
+  await operation();
+  await page.goto('/');
+}
 
 function getBell(page: Page, unreadCount: number) {
   const name = unreadCount === 0 ? 'Notifications' : `Notifications (${unreadCount})`;
@@ -15,23 +26,21 @@ test('an alert appears once across a restart, and its tap opens the application'
   server,
   openApp,
 }) => {
-  const { club, player, application } = await createTestApplication(server, {
-    status: 'in_review',
-  });
+  const { club, player, application } = await createTestApplication(server);
   const page = await openApp({ user: player });
   const alerts = page.getByTestId('system-notification');
   await page.context().grantPermissions(['notifications']);
-  await page.clock.install();
-  await page.reload();
-  await expect(getBell(page, 1)).toBeVisible();
+  await waitForFirstPoll(page);
 
-  await updateTestApplication(club, application.id, { status: 'shortlisted' });
-  await page.clock.fastForward(POLL_INTERVAL_MS);
+  await runWhileAppIsClosed(page, () =>
+    updateTestApplication(club, application.id, { status: 'shortlisted' }),
+  );
   await expect(alerts).toHaveText([/FC Confluence shortlisted you/]);
 
   // The first notification is still unread, so a repeated alert would appear beside the second.
-  await updateTestApplication(club, application.id, { status: 'accepted' });
-  await page.reload();
+  await runWhileAppIsClosed(page, () =>
+    updateTestApplication(club, application.id, { status: 'accepted' }),
+  );
   await expect(alerts).toHaveText([/FC Confluence accepted your application/]);
 
   await alerts.click();
