@@ -25,7 +25,8 @@ export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
 
 /**
  * The account slices that survive a restart. Each change of such a slice is written to storage, so
- * keep fast-changing values in another one. Incrementing a version discards the stored state.
+ * keep fast-changing values in another one. A new version has a new storage key, so it needs a
+ * conversion of the previous value in persistence.ts.
  */
 export const PERSISTED_ACCOUNT_SLICE_VERSIONS = {
   messageOutbox: 1,
