@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCloseOpportunity } from '@/components/opportunities/owner/useCloseOpportunity';
 import { Notice } from '@/components/ui/Notice';
+import { useHasOpenModal } from '@/components/ui/overlay/ConfirmProvider';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { RejectRemainingDialog } from './RejectRemainingDialog';
@@ -23,6 +24,7 @@ export function ClosingPrompt({ opportunity, noticeHidden, className }: ClosingP
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const closeOpportunity = useCloseOpportunity();
+  const hasOpenModal = useHasOpenModal();
   const [isRejectionOpen, setIsRejectionOpen] = useState(false);
   const step = getClosingStep(opportunity);
   const previousStepRef = useRef(step);
@@ -46,9 +48,10 @@ export function ClosingPrompt({ opportunity, noticeHidden, className }: ClosingP
     if (step !== null && navigation.isFocused()) notices[step].action.onPress();
   });
   useEffect(() => {
+    if (hasOpenModal) return;
     if (step !== previousStepRef.current) openStepDialog();
     previousStepRef.current = step;
-  }, [step]);
+  }, [hasOpenModal, step]);
 
   return (
     <>

@@ -71,6 +71,12 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   );
 }
 
+/** True until the last modal has left the screen; iOS cannot present a sibling modal before that. */
+export function useHasOpenModal(): boolean {
+  const { dialog, topOutletId } = use(OutletContext) ?? {};
+  return topOutletId !== undefined || Boolean(dialog);
+}
+
 /** While its modal is closing, the outlet stays registered and so delays the confirmation. */
 export function ConfirmOutlet({ isClosing }: { isClosing: boolean }) {
   const outletId = useId();
