@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const SERVER_BUILD_DIRECTORY = 'apps/server/dist';
 const MOBILE_BUNDLE_DIRECTORY = 'apps/mobile/dist/_expo/static/js';
+const MAX_BYTECODE_BYTES = 7_000_000;
 const TOOLING_PATH_PATTERN = /(^|\/)(dev|e2e|bench|testing)\//;
 
 async function listFiles(directory: string, extension: string): Promise<string[]> {
@@ -29,6 +30,8 @@ for (const platform of ['ios', 'android']) {
   const bundleDirectory = path.join(MOBILE_BUNDLE_DIRECTORY, platform);
   await assertNoToolingSource(bundleDirectory);
   for (const bytecodePath of await listFiles(bundleDirectory, '.hbc')) {
-    console.log(`${platform}: ${(await stat(bytecodePath)).size} bytes of Hermes bytecode`);
+    const { size } = await stat(bytecodePath);
+    console.log(`${platform}: ${size} bytes of Hermes bytecode`);
+    assert.ok(size <= MAX_BYTECODE_BYTES, `${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
   }
 }
