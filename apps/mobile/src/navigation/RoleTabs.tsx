@@ -16,7 +16,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
 import { useAccountCreation } from '@/services/accountApi';
 
-import type { TabParamList } from './routes';
+import type { TabParamList } from './paramLists';
 import { TabBar } from './TabBar';
 import { useAppNavigation } from './useAppNavigation';
 

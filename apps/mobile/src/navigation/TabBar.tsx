@@ -14,7 +14,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-import type { TabParamList } from './routes';
+import type { TabParamList } from './paramLists';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Profile: UserRound,
@@ -53,7 +53,13 @@ function TabButton({ name, selected, onPress }: TabButtonProps) {
       onPress={onPress}
     >
       <Icon icon={TAB_ICONS[name]} color={color} size={22} />
-      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="tracking-[-0.4px]"
+      >
         {label}
       </Text>
     </Pressable>
@@ -64,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="flex-row border-t border-border bg-header"
+      className="flex-row border-t border-border bg-header px-1"
       style={{ paddingBottom: insets.bottom }}
     >
       {state.routes.map((route, index) => (

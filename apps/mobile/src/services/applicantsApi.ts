@@ -1,7 +1,6 @@
 import {
   type Application,
   type ApplicationState,
-  type ApplicationStatus,
   type ApplicationSummary,
   type BulkDecisionInput,
   type BulkDecisionResult,
@@ -12,12 +11,11 @@ import {
 } from '@lucarne/contracts';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
-import type { FilterParams } from '@/utils/searchFilters';
+import type { ApplicantParams } from '@/utils/searchFilters';
 
 import { applicationsApi } from './applicationsApi';
 import { createPagedQuery, type Cursor, type PagedData } from './pagedQuery';
 
-export type ApplicantParams = FilterParams & { opportunityId: string; status?: ApplicationStatus };
 type ClubUpdate = { id: string } & Partial<Omit<UpdateApplicationInput, 'attendanceStatus'>>;
 type ApiState = { api: ReturnType<typeof applicationsApi.reducer> };
 

@@ -1,4 +1,5 @@
 import {
+  type ApplicationStatus,
   genderCategorySchema,
   levelSchema,
   opportunityTypeSchema,
@@ -41,6 +42,8 @@ export type UpdateFilters = (update: (filters: SearchFilters) => SearchFilters) 
 
 export type FilterParams = Omit<SearchFilters, 'city'> &
   Partial<Coordinates> & { cityId?: number[] };
+
+export type ApplicantParams = FilterParams & { opportunityId: string; status?: ApplicationStatus };
 
 export function isEmptyFilter(value: unknown): boolean {
   if (typeof value === 'string') return value.trim() === '';

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { PagedList } from '@/components/query/PagedList';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { ApplicantParams } from '@/services/applicantsApi';
+import type { ApplicantParams } from '@/utils/searchFilters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ApplicantRow } from './ApplicantRow';

@@ -3,7 +3,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useShowError } from '@/hooks/useShowError';
-import { type ApplicantParams, applicantsApi } from '@/services/applicantsApi';
+import { applicantsApi } from '@/services/applicantsApi';
+import type { ApplicantParams } from '@/utils/searchFilters';
 import { useAppDispatch } from '@/store/hooks';
 
 export type ApplicantSelection = ReturnType<typeof useApplicantSelection>;

@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
 import { useShowError } from '@/hooks/useShowError';
-import type { ApplicantParams } from '@/services/applicantsApi';
+import type { ApplicantParams } from '@/utils/searchFilters';
 import { getPagedItems } from '@/services/pagedQuery';
 
 import { useApplicantList, useNextPagePrefetch } from './useApplicantList';

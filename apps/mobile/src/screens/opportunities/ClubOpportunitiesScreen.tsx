@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
-import type { TabParamList } from '@/navigation/routes';
+import type { TabParamList } from '@/navigation/paramLists';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
 

@@ -6,7 +6,7 @@ import { applyFieldErrors } from '@/components/form/applyFieldErrors';
 import { FormField } from '@/components/form/FormField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
-import type { ProfileEditorField } from '@/navigation/routes';
+import type { ProfileEditorField } from '@/navigation/paramLists';
 import { useAppSelector } from '@/store/hooks';
 import { type DraftRefusal, selectProfileDraft } from '@/store/profileDraftSlice';
 
