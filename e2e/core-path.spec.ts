@@ -32,7 +32,7 @@ test('a new player’s clip leads to a new club’s decision', async ({ server, 
   });
 
   await test.step('the player uploads a clip', async () => {
-    await pressButton(playerPage, 'Videos');
+    await pressButton(playerPage, 'Highlights');
     await pickVideo(playerPage, await createVideoFile(server.config, { durationSec: 3 }));
     await submitVideo(playerPage, 'Cup final');
     await expect

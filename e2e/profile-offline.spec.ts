@@ -67,5 +67,5 @@ test('a viewed player opens offline after a cold start', async ({ server, openAp
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Awa Koné' })).toBeVisible();
-  await expect(page.getByText('Showing saved content').last()).toBeVisible();
+  await expect(page.getByText('Saved content only').last()).toBeVisible();
 });

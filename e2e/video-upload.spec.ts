@@ -63,7 +63,7 @@ test('an upload cut by going offline resumes and becomes ready, with at most one
   const file = await createVideoFile(server.config, TWO_MINUTE_CLIP);
   const page = await openApp({ user: await createTestPlayer(server) });
   const getSentBytes = countSentBytes(page);
-  await pressButton(page, 'Videos');
+  await pressButton(page, 'Highlights');
   const restoreSpeed = await startThrottledUpload(page, file);
 
   await goOffline(page);
@@ -82,7 +82,7 @@ test('an upload cut by an app restart resumes without the Video Manager', async 
   const file = await createVideoFile(server.config, TWO_MINUTE_CLIP);
   const page = await openApp({ user: await createTestPlayer(server) });
   const getSentBytes = countSentBytes(page);
-  await pressButton(page, 'Videos');
+  await pressButton(page, 'Highlights');
   const restoreSpeed = await startThrottledUpload(page, file);
 
   await page.reload();
@@ -95,7 +95,7 @@ test('an upload cut by an app restart resumes without the Video Manager', async 
 test('a 4-minute clip is refused with its duration', async ({ server, openApp }) => {
   const options = { durationSec: 240, frameRate: 1, hasAudio: false };
   const page = await openApp({ user: await createTestPlayer(server) });
-  await pressButton(page, 'Videos');
+  await pressButton(page, 'Highlights');
 
   await pickVideo(page, await createVideoFile(server.config, options));
 

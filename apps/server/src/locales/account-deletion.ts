@@ -23,7 +23,7 @@ const en = {
 const fr: typeof en = {
   title: 'Supprimer votre compte',
   summary:
-    'Vous pouvez supprimer votre compte Lucarne ici, sans l’application. Cette action est irréversible.',
+    'Vous pouvez supprimer votre compte Lucarne ici, sans l’application. Cette action est définitive.',
   confirmation: 'Je veux supprimer définitivement mon compte et mes données.',
   confirmationRequired: 'Cochez la case pour confirmer la suppression.',
   submit: 'Supprimer mon compte',

@@ -112,7 +112,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
   },
   deadline_passed: {
     en: 'The deadline to apply has passed.',
-    fr: 'La date limite de candidature est passée.',
+    fr: 'La date limite de candidature est dépassée.',
   },
   age_out_of_range: {
     en: 'Your age is outside the range for this opportunity.',

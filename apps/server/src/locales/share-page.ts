@@ -41,7 +41,7 @@ const fr: typeof en = {
   appearances: 'Matchs',
   goals: 'Buts',
   assists: 'Passes décisives',
-  statisticsNotice: 'Statistiques déclarées par le joueur.',
+  statisticsNotice: 'Statistiques déclarées par le joueur ou la joueuse.',
   objectives: 'Objectifs',
   contactHint:
     'Vous êtes recruteur, club ou agent\u00a0? Retrouvez ce profil dans l’application Lucarne.',

@@ -64,10 +64,10 @@ const fr: Record<ValidationMessageKey, string> = {
   minimumAge: 'Vous devez avoir au moins {min} ans pour utiliser Lucarne.',
   birthDateLocked:
     'Cette date de naissance lèverait les protections des jeunes joueurs. Contactez l’assistance pour la corriger.',
-  futureYear: 'L’année de début ne peut pas être dans le futur.',
-  yearOrder: 'L’année de fin ne peut pas précéder l’année de début.',
+  futureYear: 'L’année d’arrivée ne peut pas être dans le futur.',
+  yearOrder: 'L’année de départ ne peut pas précéder l’année d’arrivée.',
   rangeOrder: 'Le maximum ne peut pas être inférieur au minimum.',
-  deadlineOrder: 'La date limite ne peut pas être après la date de l’événement.',
+  deadlineOrder: 'La date limite ne peut pas dépasser la date de l’événement.',
   pastDate: 'Cette date est déjà passée.',
   coordinatePair: 'La latitude et la longitude vont ensemble.',
 };

@@ -24,13 +24,15 @@ function RecruiterActions({ player }: { player: PlayerDetail }) {
   const navigation = useAppNavigation();
 
   return (
-    <View className="-mt-3 gap-2">
-      <SaveToShortlistButton profileId={player.id} />
-      <ConnectButton userId={player.userId} />
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <SaveToShortlistButton profileId={player.id} />
+      </View>
       <Button
         variant="secondary"
         icon={FileDown}
-        label={t('profile.downloadCv')}
+        label={t('profile.cv')}
+        aria-label={t('profile.downloadCv')}
         onPress={() => navigation.navigate('CvPreview', { profileId: player.id })}
       />
     </View>
@@ -51,12 +53,13 @@ export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
     <QueryScreen
       header={<ScreenHeader title={t('profile.playerTitle')} actions={safetyMenu} />}
       query={query}
+      renderFooter={(player) => isRecruiter && <RecruiterActions player={player} />}
       skeleton={<ProfileSkeleton />}
       unavailableState={<UnavailableProfileState error={query.error} />}
     >
       {(player) => (
         <PlayerProfileView player={player}>
-          {isRecruiter && <RecruiterActions player={player} />}
+          {isRecruiter && <ConnectButton userId={player.userId} />}
         </PlayerProfileView>
       )}
     </QueryScreen>

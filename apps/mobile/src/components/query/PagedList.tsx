@@ -6,6 +6,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isUnavailableError } from '@/services/http/apiError';
 import { getPagedItems, type PagedData } from '@/services/pagedQuery';
 
+import { QueryErrorState } from './QueryErrorState';
 import {
   getSettledError,
   type QueryResult,
@@ -61,6 +62,7 @@ export function useNextPageRequest(query: PagedQueryResult<unknown>): () => void
 export function PagedRowList<Row>({
   query,
   rows,
+  emptyState,
   unavailableState = <UnavailableState error={query.error} />,
   ...listProps
 }: QueryListProps<Row> & { query: PagedQueryResult<unknown>; rows: Row[] }) {
@@ -81,9 +83,16 @@ export function PagedRowList<Row>({
       {isStale && <StaleDataNotice className="mx-4 mt-4" onRetry={query.refetch} />}
       <List
         data={rows}
+        emptyState={
+          error !== undefined && pageCount === 0 ? (
+            <QueryErrorState error={error} onRetry={query.refetch} />
+          ) : (
+            emptyState
+          )
+        }
         loading={query.isFetchingNextPage || (pageCount === 0 && error === undefined)}
         errorMessage={error === undefined || isStale ? undefined : getErrorMessage(error)}
-        onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
+        onRetry={query.fetchNextPage}
         onEndReached={requestNextPage}
         {...refreshProps}
         {...listProps}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isUnavailableError } from '@/services/http/apiError';
 
+import { QueryErrorState } from './QueryErrorState';
 import { getSettledError, type QueryResult, useRefetchOnScreenFocus } from './queryResult';
 import { StaleDataNotice } from './StaleDataNotice';
 import { UnavailableState } from './UnavailableState';
@@ -24,7 +23,6 @@ export function QueryView<Data>({
   unavailableState = <UnavailableState error={query.error} />,
   children,
 }: QueryViewProps<Data>) {
-  const getErrorMessage = useErrorMessage();
   useRefetchOnScreenFocus(query);
 
   if (isUnavailableError(query.error)) return unavailableState;
@@ -38,5 +36,5 @@ export function QueryView<Data>({
   }
   const error = getSettledError(query);
   if (error === undefined) return skeleton;
-  return <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />;
+  return <QueryErrorState error={error} onRetry={query.refetch} />;
 }

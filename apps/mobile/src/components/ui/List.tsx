@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { useRefreshControl, type RefreshProps } from './Screen';
 import { SkeletonList } from './Skeleton';
@@ -18,7 +17,7 @@ export interface ListProps<Item>
   emptyState: ReactElement;
   /** Shows skeletons while `data` is empty, and otherwise a spinner under the last row. */
   loading?: boolean;
-  /** Replaces the list while `data` is empty, and otherwise shows under the last row. */
+  /** Shows under the last row. */
   errorMessage?: string;
   onRetry?: () => unknown;
 }
@@ -40,12 +39,6 @@ export function List<Item>({
   const { t } = useTranslation();
   const refreshControl = useRefreshControl({ refreshing, onRefresh });
 
-  function renderPlaceholder() {
-    if (loading) return <SkeletonList />;
-    if (errorMessage !== undefined) return <ErrorState message={errorMessage} onRetry={onRetry} />;
-    return emptyState;
-  }
-
   function renderFooter() {
     if (!listProps.data?.length) return null;
     if (loading) return <Spinner className="mt-4" />;
@@ -62,7 +55,7 @@ export function List<Item>({
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       ItemSeparatorComponent={CardSeparator}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={loading ? <SkeletonList /> : emptyState}
       ListFooterComponent={renderFooter()}
       {...listProps}
     />

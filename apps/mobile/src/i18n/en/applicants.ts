@@ -23,7 +23,7 @@ export const applicants = {
     action: 'Refresh',
   },
   noMatch: {
-    title: 'No applicant here',
+    title: 'No applicants here',
     message: 'Choose another status, or remove a filter.',
     action: 'Show all applicants',
   },

@@ -14,7 +14,7 @@ export const club = {
   },
   opportunities: {
     title: 'Open opportunities',
-    empty: 'This club has no open opportunity at the moment.',
+    empty: 'This club has no open opportunities at the moment.',
     ownerHint: 'Publish a trial to receive applications.',
     showMore: 'Show more',
   },

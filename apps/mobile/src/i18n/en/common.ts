@@ -29,7 +29,7 @@ export const common = {
   labelWithValue: '{{label}}: {{value}}',
   offline: {
     title: 'Offline',
-    message: 'Showing saved content',
+    message: 'Saved content only',
   },
   error: {
     title: 'Something went wrong',

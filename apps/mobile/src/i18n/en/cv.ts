@@ -1,9 +1,9 @@
 export const cv = {
   title: 'CV preview',
   documentTitle: 'Football CV',
-  language: 'Language of the CV',
+  language: 'CV language',
   export: 'Export PDF',
-  videos: 'Videos',
+  videos: 'Highlights',
   shirtNumber: 'Shirt no.\u00a0{{number}}',
   scanCode: 'Scan to see the profile',
   years: 'Years',

@@ -29,7 +29,7 @@ export const network = {
     declineMessage: 'They won’t be able to send you another one before {{date}}.',
     declineConfirm: 'Decline request',
     accepted: '{{name}} is now in your contacts.',
-    declined: 'Request declined.',
+    declined: 'Request declined',
   },
   requestTime: { incoming: 'Received {{time}}', outgoing: 'Sent {{time}}' },
   contact: { ownMessage: 'You: {{body}}', unread: 'New' },
@@ -55,7 +55,7 @@ export const network = {
     introduction: 'Players and clubs read this before they accept your request.',
     organisationHint: 'The club or agency you work for',
     bioHint: 'Your experience, and the players you look for',
-    success: 'Profile saved.',
+    success: 'Profile saved',
   },
   thread: {
     title: 'Messages',

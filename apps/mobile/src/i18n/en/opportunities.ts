@@ -14,7 +14,7 @@ export const opportunities = {
     removeRadius: 'Search at any distance',
     profileFilters: 'For my profile',
     clearFilters: 'Clear filters',
-    filteredEmpty: 'No opportunity matches',
+    filteredEmpty: 'No opportunities match',
     filteredEmptyMessage: 'Remove a filter, or add countries and levels.',
     empty: 'No open opportunities yet',
     emptyMessage:
@@ -130,8 +130,7 @@ export const opportunities = {
     action: 'Close applications',
     description: 'The event goes ahead, with no new applicants',
     title: 'Close applications?',
-    message:
-      'You can still answer those who applied, but you can’t edit or reopen this opportunity.',
+    message: 'You can still answer those who applied, but you can’t reopen applications.',
     keepOpen: 'Keep open',
     success: 'Applications closed',
   },
@@ -153,7 +152,7 @@ export const opportunities = {
     viewApplicants: 'View applicants',
     empty: {
       open: {
-        title: 'No open opportunity',
+        title: 'No open opportunities',
         message:
           'Publish a trial, a recruitment or a scouting event, and players can apply at once.',
       },

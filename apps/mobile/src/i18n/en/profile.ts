@@ -31,7 +31,7 @@ export const profile = {
   },
   career: {
     present: 'present',
-    selfReported: 'Statistics are reported by the player.',
+    selfReported: 'Statistics reported by the player.',
     statistics: { appearanceCount: 'Matches', goalCount: 'Goals', assistCount: 'Assists' },
     add: 'Add a club',
     addDescription: 'Your current club and the ones before it, youth teams included.',
@@ -48,7 +48,7 @@ export const profile = {
     notes: 'Notes',
     notesHint: 'Team, division, titles, captaincy.',
     removeTitle: 'Remove this club?',
-    removeMessage: 'Its years, statistics and notes will leave your career.',
+    removeMessage: 'Its years, statistics and notes will be removed from your career.',
   },
   editor: {
     createTitle: 'Create your profile',
@@ -121,7 +121,8 @@ export const profile = {
     height: { title: 'Add your height', description: 'Recruiters can search by height.' },
     objectives: { title: 'Add your objectives', description: 'Say what you are looking for.' },
   },
-  shortcuts: { videos: 'Videos', cv: 'My CV', share: 'Share' },
+  shortcuts: { videos: 'Highlights', cv: 'My CV', share: 'Share' },
+  cv: 'CV',
   downloadCv: 'Download CV',
   unavailable: {
     title: 'Profile unavailable',

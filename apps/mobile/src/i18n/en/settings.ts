@@ -8,7 +8,7 @@ export const settings = {
     name: 'Name',
     email: 'Email',
     clubNotice: 'Players see the name and city of your club page. Edit those in the Club tab.',
-    success: 'Account details saved.',
+    success: 'Account details saved',
   },
   permissions: 'Permissions',
   alerts: {

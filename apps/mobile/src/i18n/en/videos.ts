@@ -92,7 +92,7 @@ export const videos = {
     play: 'Play ({{size}})',
     quality: 'Video quality',
     shirtNumber: 'Shirt number {{number}}',
-    matchOf: 'Match of {{date}}',
+    matchOf: 'Played on {{date}}',
     photoOf: 'Photo of {{name}}',
     previous: 'Previous',
     next: 'Next',

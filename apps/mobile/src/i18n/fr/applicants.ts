@@ -87,14 +87,14 @@ export const applicants: typeof english = {
     hint_one: 'Le joueur est prévenu de votre décision.',
     hint_other: 'Chaque joueur est prévenu de votre décision.',
   },
-  overbooking_one: 'Vous dépasserez le nombre de places de {{count}} joueur.',
-  overbooking_other: 'Vous dépasserez le nombre de places de {{count}} joueurs.',
+  overbooking_one: 'Il vous manquera {{count}}\u00a0place.',
+  overbooking_other: 'Il vous manquera {{count}}\u00a0places.',
   filled: {
     title: 'Toutes les places sont prises. Clôturer\u00a0?',
     notice: 'Toutes les places sont prises, et les candidatures restent ouvertes.',
   },
   remaining: {
-    action: 'Refuser les restantes',
+    action: 'Refuser les autres',
     title: 'Refuser les candidatures restantes\u00a0?',
     message:
       'Toutes les candidatures nouvelles ou à l’étude reçoivent une réponse\u00a0: personne ne reste dans l’attente.',

@@ -24,7 +24,7 @@ export const applications: typeof english = {
     withdrawn: 'Vous avez retiré cette candidature et ne pouvez plus postuler à cette opportunité.',
     cancelled: 'Cet événement n’aura pas lieu. Ne vous déplacez pas.',
     closed_undecided:
-      'Les candidatures sont closes et le club n’a pas répondu à la vôtre. S’il le fait, vous recevrez une notification.',
+      'Les candidatures sont clôturées et le club n’a pas répondu à la vôtre. S’il le fait, vous recevrez une notification.',
     club_unavailable:
       'Ce club n’est plus joignable sur Lucarne. Ne vous déplacez pas et ne payez personne en son nom.',
   },

@@ -14,9 +14,9 @@ export const auth: typeof english = {
     roleRequired: 'Choisissez votre rôle.',
     permanentRole: 'Ce choix est définitif. Pour en changer, il faudra supprimer votre compte.',
     roleDescriptions: {
-      player: 'Montrez votre profil et vos vidéos, et postulez aux détections.',
+      player: 'Montrez votre profil et vos vidéos, puis postulez aux essais et détections.',
       scout: 'Cherchez des joueurs, regardez leurs vidéos et créez vos listes.',
-      club: 'Présentez votre club ou centre de formation, et publiez vos détections.',
+      club: 'Présentez votre club, publiez vos essais et répondez aux candidats.',
       agent: 'Repérez les talents de demain et développez votre réseau.',
     },
     name: 'Prénom et nom',

@@ -31,7 +31,7 @@ export const common: typeof english = {
   labelWithValue: '{{label}}\u00a0: {{value}}',
   offline: {
     title: 'Hors ligne',
-    message: 'Dernières données reçues',
+    message: 'Contenu enregistré uniquement',
   },
   error: {
     title: 'Un problème est survenu',

@@ -31,8 +31,8 @@ export const filters: typeof english = {
     atMost: 'Jusqu’à {{max}}\u00a0ans',
   },
   height: {
-    min: 'Taille minimum',
-    max: 'Taille maximum',
+    min: 'Taille minimale',
+    max: 'Taille maximale',
     unit: 'cm',
     exactly: '{{min}}\u00a0cm',
     between: '{{min}}–{{max}}\u00a0cm',

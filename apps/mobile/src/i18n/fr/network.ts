@@ -13,7 +13,7 @@ export const network: typeof english = {
     },
     outgoing: {
       title: 'Aucune demande en attente',
-      message: 'Les demandes que vous envoyez restent ici jusqu’à leur réponse.',
+      message: 'Les demandes que vous envoyez restent ici en attendant une réponse.',
     },
   },
   connect: {
@@ -31,7 +31,7 @@ export const network: typeof english = {
     declineMessage: 'Ce compte ne pourra pas vous en envoyer une autre avant le {{date}}.',
     declineConfirm: 'Refuser la demande',
     accepted: '{{name}} fait maintenant partie de vos contacts.',
-    declined: 'Demande refusée.',
+    declined: 'Demande refusée',
   },
   requestTime: { incoming: 'Demande reçue {{time}}', outgoing: 'Demande envoyée {{time}}' },
   contact: { ownMessage: 'Vous\u00a0: {{body}}', unread: 'Non lu' },
@@ -57,7 +57,7 @@ export const network: typeof english = {
     introduction: 'Les joueurs et les clubs lisent ce profil avant d’accepter votre demande.',
     organisationHint: 'Le club ou l’agence qui vous emploie',
     bioHint: 'Votre expérience et les profils que vous recherchez',
-    success: 'Profil enregistré.',
+    success: 'Profil enregistré',
   },
   thread: {
     title: 'Messages',

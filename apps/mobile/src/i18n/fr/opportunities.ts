@@ -4,7 +4,7 @@ export const opportunities: typeof english = {
   create: 'Nouvelle opportunité',
   cancelled: 'Annulée',
   card: {
-    applied: 'Déjà postulé',
+    applied: 'Candidature envoyée',
     match: 'Pour vous',
     ageMismatch: 'Autre tranche d’âge',
     applyBy: 'Jusqu’au {{date}}',
@@ -34,7 +34,7 @@ export const opportunities: typeof english = {
     anyLevel: 'Tous niveaux',
     ownValue: 'Vous\u00a0: {{value}}',
     results: { match: 'Correspond', mismatch: 'Diffère', unknown: 'Absent de votre profil' },
-    advisory: 'Un poste, un niveau ou une catégorie différents ne vous empêchent pas de postuler.',
+    advisory: 'Vous pouvez postuler même si votre poste, votre niveau ou votre catégorie diffère.',
   },
   detail: {
     title: 'Opportunité',
@@ -70,7 +70,7 @@ export const opportunities: typeof english = {
       profile_incomplete: 'Complétez votre profil pour pouvoir postuler.',
       age_out_of_range: 'Votre âge est hors de la tranche fixée par le club.',
       guardian_consent_required:
-        'Avant 16\u00a0ans, l’accord d’un parent ou tuteur est nécessaire pour postuler.',
+        'Avant 16\u00a0ans, l’accord d’un parent ou d’un tuteur est nécessaire pour postuler.',
     },
     completeProfile: 'Compléter mon profil',
     addConsent: 'Ajouter l’accord',
@@ -133,9 +133,8 @@ export const opportunities: typeof english = {
     action: 'Clôturer les candidatures',
     description: 'L’événement est maintenu, sans nouveaux candidats',
     title: 'Clôturer les candidatures\u00a0?',
-    message:
-      'Vous pourrez toujours répondre aux candidats, mais plus modifier ni rouvrir cette opportunité.',
-    keepOpen: 'Laisser ouvert',
+    message: 'Vous pourrez toujours répondre aux candidats, mais pas rouvrir les candidatures.',
+    keepOpen: 'Laisser ouvertes',
     success: 'Candidatures clôturées',
   },
   cancel: {

@@ -32,7 +32,7 @@ export const profile: typeof english = {
     rank: 'Choix {{rank}}',
   },
   career: {
-    present: 'en cours',
+    present: 'aujourd’hui',
     selfReported: 'Statistiques déclarées par le joueur ou la joueuse.',
     statistics: { appearanceCount: 'Matchs', goalCount: 'Buts', assistCount: 'Passes\u00a0déc.' },
     add: 'Ajouter un club',
@@ -50,7 +50,7 @@ export const profile: typeof english = {
     notes: 'Précisions',
     notesHint: 'Équipe, division, titres, capitanat.',
     removeTitle: 'Retirer ce club\u00a0?',
-    removeMessage: 'Ses années, statistiques et précisions quitteront votre parcours.',
+    removeMessage: 'Ses années, statistiques et précisions seront retirées de votre parcours.',
   },
   editor: {
     createTitle: 'Créer votre profil',
@@ -132,6 +132,7 @@ export const profile: typeof english = {
     objectives: { title: 'Ajouter vos objectifs', description: 'Dites ce que vous recherchez.' },
   },
   shortcuts: { videos: 'Vidéos', cv: 'Mon CV', share: 'Partager' },
+  cv: 'CV',
   downloadCv: 'Télécharger le CV',
   unavailable: {
     title: 'Profil indisponible',

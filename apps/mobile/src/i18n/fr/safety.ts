@@ -11,7 +11,7 @@ export const safety: typeof english = {
     },
     reason: 'Quel est le problème\u00a0?',
     details: 'Ce qui s’est passé',
-    confidentiality: 'Cette personne ne saura pas qui l’a signalée.',
+    confidentiality: 'La personne concernée ne saura pas qui l’a signalée.',
     emergency: 'Si un enfant est en danger immédiat, appelez d’abord la police.',
     submit: 'Envoyer le signalement',
     success: 'Signalement envoyé. Merci.',

@@ -11,7 +11,7 @@ export const settings: typeof english = {
     email: 'Adresse e-mail',
     clubNotice:
       'Les joueurs voient le nom et la ville de la page de votre club. Modifiez-les dans l’onglet Club.',
-    success: 'Informations enregistrées.',
+    success: 'Informations enregistrées',
   },
   permissions: 'Autorisations',
   alerts: {
@@ -60,7 +60,7 @@ export const settings: typeof english = {
     action: 'Supprimer le compte',
     title: 'Supprimer votre compte\u00a0?',
     consequences:
-      'Votre compte disparaît aussitôt et vos données sont effacées sous 30\u00a0jours. C’est irréversible, mais vous pourrez vous réinscrire avec la même adresse e-mail.',
+      'Votre compte disparaît aussitôt et vos données sont effacées sous 30\u00a0jours. C’est définitif, mais vous pourrez vous réinscrire avec la même adresse e-mail.',
     clubConsequences: 'Vos opportunités à venir sont annulées et leurs candidats sont prévenus.',
     word: 'SUPPRIMER',
     label: 'Saisissez {{word}} pour confirmer',

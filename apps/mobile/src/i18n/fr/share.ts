@@ -17,6 +17,6 @@ export const share: typeof english = {
     message:
       'Les liens et QR codes déjà envoyés ne fonctionneront plus, y compris ceux de vos CV. Cette action est définitive.',
     confirm: 'Remplacer',
-    done: 'Lien remplacé. Exportez de nouveau votre CV pour y inclure le nouveau.',
+    done: 'Lien remplacé. Exportez de nouveau votre CV pour le mettre à jour.',
   },
 };

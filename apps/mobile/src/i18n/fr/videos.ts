@@ -1,7 +1,7 @@
 import type { videos as english } from '../en/videos';
 
 export const videos: typeof english = {
-  highlights: 'Temps forts',
+  highlights: 'Vidéos',
   open: 'Regarder {{title}}',
   shirtNumber: 'N°\u00a0{{number}}',
   manager: {
@@ -9,11 +9,11 @@ export const videos: typeof english = {
     add: 'Ajouter une vidéo',
     pick: 'Choisir dans la galerie',
     record: 'Filmer une vidéo',
-    limits: 'Jusqu’à 3 minutes et 300\u00a0Mo par vidéo',
+    limits: 'Jusqu’à 3\u00a0minutes et 300\u00a0Mo par vidéo',
     full: 'Vous avez {{maxCount}} vidéos, le maximum. Supprimez-en une pour en ajouter une autre.',
     emptyTitle: 'Montrez votre jeu',
     emptyMessage:
-      'Ajoutez vos meilleures actions, jusqu’à 3 minutes par vidéo. Si la connexion coupe, l’envoi reprend là où il s’est arrêté.',
+      'Ajoutez vos meilleures actions, jusqu’à 3\u00a0minutes par vidéo. En cas de coupure, l’envoi reprend là où il s’est arrêté.',
     uploads: 'Envois',
     published: 'Sur votre profil',
     wifiOnly: 'Envoyer en Wi-Fi uniquement',
@@ -63,26 +63,26 @@ export const videos: typeof english = {
   },
   failures: {
     duration_exceeded:
-      'Cette vidéo dépasse 3 minutes. Raccourcissez-la, puis ajoutez-la à nouveau.',
+      'Cette vidéo dépasse 3\u00a0minutes. Raccourcissez-la, puis ajoutez-la de nouveau.',
     format_unsupported:
       'Ce fichier n’est pas une vidéo lisible par Lucarne. Utilisez un fichier MP4 ou MOV.',
-    file_corrupted: 'Ce fichier est abîmé ou incomplet. Ajoutez à nouveau la vidéo d’origine.',
+    file_corrupted: 'Ce fichier est abîmé ou incomplet. Ajoutez de nouveau la vidéo d’origine.',
     upload_expired:
-      'L’envoi est resté à l’arrêt 7 jours. Supprimez cette vidéo et ajoutez-la à nouveau.',
+      'L’envoi est resté à l’arrêt 7\u00a0jours. Supprimez cette vidéo et ajoutez-la de nouveau.',
     processing_failed:
-      'Lucarne n’a pas pu préparer cette vidéo. Supprimez-la et ajoutez-la à nouveau.',
+      'Lucarne n’a pas pu préparer cette vidéo. Supprimez-la et ajoutez-la de nouveau.',
     retries_exhausted: 'L’envoi a été interrompu. Réessayez pour reprendre là où il s’est arrêté.',
     file_missing:
-      'Le fichier n’est plus sur ce téléphone. Supprimez cette vidéo et ajoutez-la à nouveau.',
+      'Le fichier n’est plus sur ce téléphone. Supprimez cette vidéo et ajoutez-la de nouveau.',
     video_limit_reached: 'Vous avez déjà 10 vidéos. Supprimez-en une, puis réessayez.',
     upload_refused: 'Lucarne n’a pas accepté cet envoi. Réessayez ou supprimez la vidéo.',
   },
   refusal: {
     title: 'Impossible d’ajouter cette vidéo',
     video_too_long:
-      'Elle dure {{duration}} et la limite est de 3 minutes. Raccourcissez-la dans votre galerie, puis choisissez-la à nouveau.',
+      'Elle dure {{duration}} et la limite est de 3\u00a0minutes. Raccourcissez-la dans votre galerie, puis choisissez-la de nouveau.',
     video_too_large:
-      'Elle pèse {{size}} et la limite est de 300\u00a0Mo. Raccourcissez-la dans votre galerie, puis choisissez-la à nouveau.',
+      'Elle pèse {{size}} et la limite est de 300\u00a0Mo. Raccourcissez-la dans votre galerie, puis choisissez-la de nouveau.',
     unreadable:
       'Votre téléphone n’a pas pu l’ouvrir. Vérifiez qu’elle se lit dans votre galerie, puis réessayez.',
     permission: 'Autorisez Lucarne à ouvrir votre galerie pour choisir une vidéo.',
@@ -109,6 +109,6 @@ export const videos: typeof english = {
     previous: 'Précédent',
     next: 'Suivant',
     playbackError: 'Impossible de lire cette vidéo pour le moment.',
-    offlineError: 'Reconnectez-vous pour regarder cette vidéo.',
+    offlineError: 'Il faut une connexion pour regarder cette vidéo.',
   },
 };

@@ -14,10 +14,9 @@ import { getSettledError } from '@/components/query/queryResult';
 import { StaleDataNotice } from '@/components/query/StaleDataNotice';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { isUnavailableError } from '@/services/http/apiError';
@@ -25,7 +24,6 @@ import { isUnavailableError } from '@/services/http/apiError';
 function MessageThread({ connectionId }: { connectionId: string }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const getErrorMessage = useErrorMessage();
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const { connectionQuery, historyQuery, messages: history } = useMessageThread(connectionId);
   const { messages, sendText, retryMessage } = useMessageOutbox(connectionId, history);
@@ -47,8 +45,7 @@ function MessageThread({ connectionId }: { connectionId: string }) {
 
   function renderPlaceholder() {
     const error = getSettledError(historyQuery);
-    if (error)
-      return <ErrorState message={getErrorMessage(error)} onRetry={historyQuery.refetch} />;
+    if (error) return <QueryErrorState error={error} onRetry={historyQuery.refetch} />;
     if (historyQuery.currentData === undefined) return <Spinner className="flex-1" />;
     return (
       <EmptyState

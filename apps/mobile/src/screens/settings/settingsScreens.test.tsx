@@ -121,7 +121,7 @@ it('saves a new account name', async () => {
   await fireEventAsync.changeText(screen.getByLabelText('Name'), ' Awa  Traoré ');
   await pressButtons('Save');
 
-  await screen.findByText('Account details saved.');
+  await screen.findByText('Account details saved');
   expect(server.getRequests('PATCH /account')[0]?.body).toMatchObject({
     displayName: 'Awa Traoré',
   });
@@ -137,7 +137,7 @@ it('saves the organisation of a scout with the unedited fields', async () => {
   await fireEventAsync.changeText(await screen.findByLabelText('Organisation'), 'AS Pikine');
   await pressButtons('Save');
 
-  await screen.findByText('Profile saved.');
+  await screen.findByText('Profile saved');
   expect(server.getRequests('PUT /profile')[0]?.body).toEqual({
     ...profile,
     organisation: 'AS Pikine',

@@ -52,7 +52,7 @@ export const CHILD_SAFETY_STANDARDS: LegalDocument = {
           'Il est interdit d’avoir un compte avant 13 ans.',
           'Avant 16 ans, le profil reste masqué et ne permet pas de postuler tant que l’accord d’un parent ou d’un tuteur n’est pas enregistré.',
           'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',
-          'Personne ne peut vous écrire sans une mise en relation acceptée des deux côtés.',
+          'Personne ne peut vous écrire tant qu’une demande de contact n’a pas été acceptée.',
           'Votre date de naissance, votre adresse e-mail et votre position exacte ne sont jamais affichées.',
         ],
       },

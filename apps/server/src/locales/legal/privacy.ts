@@ -58,7 +58,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: 'Ce que nous conservons',
         items: [
           'Votre compte : adresse e-mail, empreinte irréversible du mot de passe, rôle, nom, ville et langue.',
-          'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du responsable légal et la date de son accord.',
+          'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du parent ou tuteur et la date de son accord.',
           'Votre activité : opportunités, candidatures, listes, contacts, messages, notifications, blocages et signalements.',
           'Une empreinte temporaire de votre adresse IP à l’envoi d’un formulaire, pour limiter les abus. Nos formulaires utilisent un seul cookie, à des fins de sécurité.',
         ],
@@ -74,7 +74,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         items: [
           'Un profil de joueur public est visible des recruteurs, des clubs et des agents, et de toute personne qui a son lien de partage. Vous pouvez remplacer ce lien.',
           'Un profil masqué n’est visible que des clubs auprès desquels vous avez postulé, sauf si vous retirez votre candidature. Vos contacts, et les personnes à qui vous envoyez une demande, voient toujours votre nom et votre pays.',
-          'Les autres voient votre âge et votre année de naissance, jamais votre date de naissance, votre adresse e-mail ni le nom de votre responsable légal.',
+          'Les autres voient votre âge et votre année de naissance, jamais votre date de naissance, votre adresse e-mail ni le nom de votre parent ou tuteur.',
           'Les profils des clubs, des recruteurs et des agents sont visibles des utilisateurs connectés.',
           'Un message n’est montré qu’aux deux personnes de la conversation, et à nous s’il est signalé. Les messages ne sont pas chiffrés de bout en bout.',
           'Nous transmettons des données aux autorités lorsque la loi l’exige.',
@@ -90,7 +90,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       {
         heading: 'Vos droits',
         paragraphs: [
-          'Nous traitons vos données pour fournir le service demandé, dans notre intérêt légitime à en assurer la sécurité et, avant 16 ans, avec l’accord d’un responsable légal, qui peut être retiré à tout moment.',
+          'Nous traitons vos données pour fournir le service demandé, dans notre intérêt légitime à en assurer la sécurité et, avant 16 ans, avec l’accord d’un parent ou d’un tuteur, qui peut être retiré à tout moment.',
           'Dans l’application, vous pouvez corriger vos informations, exporter vos données (le fichier n’est accessible qu’à vous, pendant 7 jours) et supprimer votre compte. Vous pouvez aussi demander la limitation du traitement, vous y opposer, et saisir l’autorité de protection des données de votre pays.',
         ],
       },
