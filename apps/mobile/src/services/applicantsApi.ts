@@ -21,7 +21,7 @@ type ApiState = { api: ReturnType<typeof applicationsApi.reducer> };
 
 const pagedQuery = createPagedQuery((params: ApplicantParams) => ({
   url: '/applications',
-  params,
+  params: { ...params, isCompact: true },
 }));
 
 export function hasSeveralPages(data: PagedData<unknown> | undefined): boolean {

@@ -11,7 +11,7 @@ type PlayerUpdate = { id: string } & (
 export const applicationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOwnApplications: build.infiniteQuery<Page<ApplicationSummary>, void, Cursor>({
-      ...createPagedQuery(() => ({ url: '/applications' })),
+      ...createPagedQuery(() => ({ url: '/applications', params: { isCompact: true } })),
       providesTags: ['Application'],
     }),
     getApplication: build.query<Application, string>({

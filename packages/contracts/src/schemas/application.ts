@@ -6,6 +6,7 @@ import { createTextSchema, makeOptional } from '../validation/text-fields';
 import { clubSummarySchema } from './club';
 import { idSchema, timestampSchema } from './common';
 import {
+  booleanFilterSchema,
   createMultiValueFilterSchema,
   hasCompleteOrigin,
   pageQuerySchema,
@@ -81,7 +82,10 @@ export const applicationFiltersSchema = playerFiltersSchema
   .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
 export type ApplicationFilters = z.output<typeof applicationFiltersSchema>;
 
-export const applicationQuerySchema = applicationFiltersSchema.safeExtend(pageQuerySchema.shape);
+export const applicationQuerySchema = applicationFiltersSchema.safeExtend({
+  ...pageQuerySchema.shape,
+  isCompact: booleanFilterSchema.describe('Sets `message` to null and shortens `privateNote`.'),
+});
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
 
 /** What a bulk decision needs to know about an application. */

@@ -46,6 +46,15 @@ describe('GET /applications', async () => {
     expect(items.map((item) => item.player?.displayName)).toEqual(expectedNames);
   });
 
+  it('drops the message and shortens the private note in a compact list', async () => {
+    const { club: owner, application } = await createTestApplication(server, { message: 'Hello' });
+    await updateTestApplication(owner, application.id, { privateNote: '🥅'.repeat(100) });
+
+    const items = await listAllItems(owner.client, '/applications', { isCompact: true });
+
+    expect(items).toMatchObject([{ message: null, privateNote: '🥅'.repeat(80) }]);
+  });
+
   it('lists a player’s applications with their opportunity and club', async () => {
     const items = await listAllItems(yao.client, '/applications');
 

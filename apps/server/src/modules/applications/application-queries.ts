@@ -15,6 +15,8 @@ import { selectOwnApplications, type ApplicationActor } from './application-acce
 import { createFilterCondition } from './application-filters';
 import { createApplicationSummary, selectApplicationSummaries } from './application-summary';
 
+const NOTE_PREVIEW_LENGTH = 80;
+
 /** The first rows of `listApplications` that one bulk decision can take. */
 export async function listApplicationStates(
   context: AppContext,
@@ -30,11 +32,17 @@ export async function listApplicationStates(
     .execute();
 }
 
+/** Free text is most of a page's size, and a list row shows only one line of the note. */
+function removeLongText({ privateNote, ...application }: ApplicationSummary): ApplicationSummary {
+  const notePreview = privateNote && [...privateNote].slice(0, NOTE_PREVIEW_LENGTH).join('');
+  return { ...application, message: null, privateNote: notePreview };
+}
+
 /** Newest first. */
 export async function listApplications(
   context: AppContext,
   actor: ApplicationActor,
-  { cursor, limit, ...filters }: ApplicationQuery,
+  { cursor, limit, isCompact, ...filters }: ApplicationQuery,
 ): Promise<Page<ApplicationSummary>> {
   const rows = await selectApplicationSummaries(context, actor)
     .where(await createFilterCondition(context, actor, filters))
@@ -42,7 +50,8 @@ export async function listApplications(
     .execute();
 
   const page = createPage(rows, limit, (row) => [row.createdAt, row.id]);
-  return mapPage(page, (row) => createApplicationSummary(context, actor, row));
+  const summaries = mapPage(page, (row) => createApplicationSummary(context, actor, row));
+  return isCompact ? mapPage(summaries, removeLongText) : summaries;
 }
 
 export async function getApplication(
