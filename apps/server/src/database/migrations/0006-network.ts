@@ -13,18 +13,18 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on shortlists (owner_user_id, created_at, id);
 
     create table shortlist_items (
-      id uuid primary key default gen_random_uuid(),
       shortlist_id uuid not null references shortlists on delete cascade,
       player_profile_id uuid not null references player_profiles on delete cascade,
       note text,
       added_at timestamptz(3) not null,
-      unique (player_profile_id, shortlist_id)
+      primary key (player_profile_id, shortlist_id)
     );
-    create index on shortlist_items (shortlist_id, added_at, id);
+    create index on shortlist_items (shortlist_id, added_at, player_profile_id);
 
     -- The directory of professionals filters one table, so it has copies of a club's own values.
     alter table users add club_search_name text, add club_country text;
     create index on users (created_at, id) where role <> 'player';
+    create index on users (role, created_at, id) where role <> 'player';
     create index directory_by_country on users (coalesce(club_country, country), created_at, id)
       where role <> 'player';
     create index directory_by_name on users

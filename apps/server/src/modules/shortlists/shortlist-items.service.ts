@@ -11,6 +11,7 @@ import { isPlayerVisible } from '../players/player-visibility';
 
 interface ItemKey {
   shortlistId: string;
+  /** The player's profile ID. One more random ID per row would add a tenth to a compressed page. */
   itemId: string;
 }
 
@@ -26,6 +27,7 @@ function selectItems(context: AppContext, actor: Actor, shortlistId: string) {
   return context.database
     .selectFrom('shortlistItems')
     .selectAll()
+    .select('playerProfileId as id')
     .select((eb) =>
       eb
         .selectFrom('playerProfiles')
@@ -66,7 +68,7 @@ export async function listShortlistItems(
     createNotFoundError,
   );
   const rows = await selectItems(context, actor, shortlistId)
-    .$call(paginateByRecency('addedAt', 'id', query))
+    .$call(paginateByRecency('addedAt', 'playerProfileId', query))
     .execute();
   const page = createPage(rows, query.limit, (row) => [row.addedAt, row.id]);
   return mapPage(page, (row) => mapShortlistItem(context, actor, row));
@@ -95,7 +97,7 @@ export async function insertShortlistItem(
     .insertInto('shortlistItems')
     .values({ ...input, shortlistId, addedAt: getTimestamp(context.clock) })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .returning('playerProfileId')
     .executeTakeFirst();
   return insertedRow !== undefined;
 }
@@ -121,7 +123,7 @@ export async function updateShortlistNote(
   const { playerProfileId } = await context.database
     .updateTable('shortlistItems')
     .set({ note })
-    .where('id', '=', itemId)
+    .where('playerProfileId', '=', itemId)
     .where('shortlistId', '=', selectOwnShortlistId(context, actor, shortlistId))
     .returning('playerProfileId')
     .executeTakeFirstOrThrow(createNotFoundError);
@@ -135,8 +137,8 @@ export async function removeShortlistItem(
 ): Promise<void> {
   await context.database
     .deleteFrom('shortlistItems')
-    .where('id', '=', itemId)
+    .where('playerProfileId', '=', itemId)
     .where('shortlistId', '=', selectOwnShortlistId(context, actor, shortlistId))
-    .returning('id')
+    .returning('playerProfileId')
     .executeTakeFirstOrThrow(createNotFoundError);
 }

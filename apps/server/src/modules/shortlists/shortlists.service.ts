@@ -17,7 +17,7 @@ function selectOwnShortlists(database: Database, actor: Actor, playerProfileId?:
       return [
         items.select(eb.fn.countAll<number>().as('count')).$asScalar().$notNull().as('itemCount'),
         items
-          .select('shortlistItems.id')
+          .select('shortlistItems.playerProfileId')
           .where('playerProfileId', '=', playerProfileId ?? null)
           .as('playerItemId'),
       ];
