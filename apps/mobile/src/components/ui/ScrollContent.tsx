@@ -3,7 +3,9 @@ import { View, type ScrollView, type ViewProps } from 'react-native';
 
 const SCROLL_MARGIN = 16;
 
-const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+type MeasurableView = Pick<View, 'measureLayout'>;
+
+const ScrollToViewContext = createContext<((view: MeasurableView) => void) | null>(null);
 
 /** Returns null outside a `FormScreen` or a `Dialog`. */
 export function useScrollToView() {
@@ -19,7 +21,7 @@ export function ScrollContent({ scrollViewRef, ...props }: ScrollContentProps) {
   const contentRef = useRef<View>(null);
 
   const scrollToView = useCallback(
-    (view: View) => {
+    (view: MeasurableView) => {
       if (contentRef.current === null) return;
       view.measureLayout(contentRef.current, (_left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(top - SCROLL_MARGIN, 0) });
