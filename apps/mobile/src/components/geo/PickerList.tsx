@@ -1,16 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FlashListCell } from '@/components/ui/FlashListCell';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 
@@ -49,8 +43,8 @@ export function PickerList<Item>({
 
   const listRef = useRef<FlashListRef<Item>>(null);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const items = useMemo(() => searchItems(deferredQuery), [searchItems, deferredQuery]);
+  // Not deferred: FlashList truncates its layouts while it renders, so an interrupted render throws.
+  const items = useMemo(() => searchItems(query), [searchItems, query]);
 
   function changeQuery(nextQuery: string) {
     setQuery(nextQuery);
@@ -77,6 +71,7 @@ export function PickerList<Item>({
           renderItem={({ item }) => renderRow(item)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          CellRendererComponent={FlashListCell}
           ListEmptyComponent={emptyState}
           ListFooterComponent={items.length > 0 ? listFooter : null}
         />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FlashListCell } from './FlashListCell';
 import { Notice } from './Notice';
 import { useRefreshControl, type RefreshProps } from './Screen';
 import { SkeletonList } from './Skeleton';
@@ -54,6 +55,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
+      CellRendererComponent={FlashListCell}
       ItemSeparatorComponent={CardSeparator}
       ListEmptyComponent={loading ? <SkeletonList /> : emptyState}
       ListFooterComponent={renderFooter()}
