@@ -67,8 +67,11 @@ export const camera: CameraAdapter = {
     try {
       closeStream(await openStream());
       return 'granted';
-    } catch {
-      return 'blocked';
+    } catch (error) {
+      // A missing or busy webcam is no refusal: the recorder reports it, as on a phone.
+      return error instanceof DOMException && error.name === 'NotAllowedError'
+        ? 'blocked'
+        : 'granted';
     }
   },
 
