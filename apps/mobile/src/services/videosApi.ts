@@ -46,7 +46,7 @@ export const videosApi = api.injectEndpoints({
 export const { useListOwnVideosQuery } = videosApi;
 export const selectOwnVideosQuery = videosApi.endpoints.listOwnVideos.select();
 
-/** Resolves with a list requested after this call. An invalidation skips a query in flight. */
+/** Resolves with a list requested after this call. A refetch would reuse a request in flight. */
 export function refetchOwnVideos(): AppThunk<Promise<Video[]>> {
   return async (dispatch) => {
     await dispatch(videosApi.util.getRunningQueryThunk('listOwnVideos', undefined));

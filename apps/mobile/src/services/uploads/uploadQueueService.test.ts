@@ -16,6 +16,7 @@ import {
   WIFI,
 } from '../../../testing/startTestQueue';
 import { deleteVideo, updateVideoDetails } from '../ownVideos';
+import { profileApi } from '../profileApi';
 import { uploadQueueService } from './uploadQueueService';
 
 describe('a complete upload', () => {
@@ -48,6 +49,15 @@ describe('a complete upload', () => {
     expect(queue.getUploads()).toEqual([]);
     expect(queue.device.uploadFiles.deleteFile).toHaveBeenCalledWith('uploads/goals.mp4');
     expect(queue.device.uploadFiles.deleteFile).toHaveBeenCalledWith('uploads/goals.jpg');
+  });
+
+  it('refetches the profile that shows the video', async () => {
+    const queue = await startTestQueue({ handlers: { 'GET /profile': {} } });
+    await queue.store.dispatch(profileApi.endpoints.getOwnProfile.initiate());
+
+    await queue.addVideo(MIB);
+
+    expect(queue.server.getRequests('GET /profile')).toHaveLength(2);
   });
 
   it('sends the details that were edited during the upload', async () => {
@@ -158,14 +168,22 @@ describe('an upload in flight', () => {
 describe('with "Wi-Fi only"', () => {
   const preferences = { isUploadWifiOnly: true };
 
-  it('sends nothing on cellular, and starts on Wi-Fi', async () => {
+  it('sends nothing on cellular', async () => {
     const queue = await startTestQueue({ preferences });
     await queue.changeNetwork(CELLULAR);
 
     await queue.addVideo(MIB);
+
     expect(queue.getSentRanges()).toEqual([]);
+  });
+
+  it('starts a waiting upload on Wi-Fi', async () => {
+    const queue = await startTestQueue({ preferences });
+    await queue.changeNetwork(CELLULAR);
+    await queue.addVideo(MIB);
 
     await queue.changeNetwork(WIFI);
+
     expect(queue.getSentRanges()).toEqual([[0, MIB]]);
   });
 

@@ -176,7 +176,17 @@ it('fails without a retry when the server has no free slot', async () => {
   expect(queue.getUpload().failureCode).toBe('video_limit_reached');
 });
 
-it('fails an upload whose file is missing, and sends the next one', async () => {
+it('fails an upload whose file is missing', async () => {
+  const queue = await startTestQueue({ isOnline: false });
+  await queue.addVideo(1000, 'missing');
+  await queue.device.uploadFiles.deleteFile('uploads/missing.mp4');
+
+  await queue.changeNetwork(WIFI);
+
+  expect(queue.getUploads()).toMatchObject([{ failureCode: 'file_missing' }]);
+});
+
+it('sends the upload that follows a failed one', async () => {
   const queue = await startTestQueue({ isOnline: false });
   await queue.addVideo(1000, 'missing');
   await queue.addVideo(2000, 'present');
@@ -184,7 +194,6 @@ it('fails an upload whose file is missing, and sends the next one', async () => 
 
   await queue.changeNetwork(WIFI);
 
-  expect(queue.getUploads()).toMatchObject([{ failureCode: 'file_missing' }]);
   expect(queue.getSentRanges()).toEqual([[0, 2000]]);
 });
 

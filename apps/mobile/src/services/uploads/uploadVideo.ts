@@ -47,6 +47,8 @@ async function runAttempt(task: UploadTask): Promise<void> {
   const currentDetails = getQueuedUpload(task).details;
   if (!isMatch(video, currentDetails)) await store.dispatch(updateServerVideo(id, currentDetails));
   await store.dispatch(refetchOwnVideos());
+  // A short clip can be ready already, in which case videoProcessingService never sees it.
+  store.dispatch(videosApi.util.invalidateTags(['OwnProfile']));
 }
 
 /**
