@@ -3,11 +3,11 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useGuardedClose } from '@/components/form/useGuardedClose';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
-import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import type { SearchFilters } from '@/utils/searchFilters';
 
 import { EMPTY_FORM_VALUES, filterFormSchema } from './filterForm';
@@ -23,18 +23,13 @@ interface FilterModalProps {
 /** Edits a copy of `filters`, so that a whole set of changes costs one request. */
 export function FilterModal({ visible, filters, onApply, onClose, children }: FilterModalProps) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const form = useZodForm(filterFormSchema, { defaultValues: EMPTY_FORM_VALUES });
-  const { isDirty } = form.formState;
+  const closeWhenConfirmed = useGuardedClose(form.formState, onClose);
 
   const resetForm = useEffectEvent(() => form.reset({ ...EMPTY_FORM_VALUES, ...filters }));
   useEffect(() => {
     if (visible) resetForm();
   }, [visible]);
-
-  async function closeWhenConfirmed() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   const footer = (
     <View className="flex-row gap-2">

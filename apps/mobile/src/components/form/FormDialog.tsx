@@ -4,11 +4,11 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isApiError } from '@/services/http/apiError';
 
 import { applyFieldErrors } from './applyFieldErrors';
+import { useGuardedClose } from './useGuardedClose';
 
 interface FormDialogProps<Input extends FieldValues, Output> {
   visible: boolean;
@@ -34,10 +34,10 @@ export function FormDialog<Input extends FieldValues, Output>({
   children,
   ...dialogProps
 }: FormDialogProps<Input, Output>) {
-  const confirmDiscard = useConfirmDiscard();
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
+  const closeWhenConfirmed = useGuardedClose(form.formState, onClose);
 
   async function submitValues(values: Output) {
     setErrorMessage(undefined);
@@ -48,10 +48,6 @@ export function FormDialog<Input extends FieldValues, Output>({
       const isFieldError = isApiError(error) && applyFieldErrors(form, error.fieldErrors);
       if (!isFieldError) setErrorMessage(getErrorMessage(error));
     }
-  }
-
-  async function closeWhenConfirmed() {
-    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   function resetDialog() {

@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useGuardedClose } from '@/components/form/useGuardedClose';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { Notice } from '@/components/ui/Notice';
 import type { ModalProps } from '@/components/ui/overlay/ThemedModal';
-import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isApiError } from '@/services/http/apiError';
 
@@ -50,10 +50,13 @@ export function VideoDetailsModal({
   ...modalProps
 }: VideoDetailsModalProps) {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const getErrorMessage = useErrorMessage();
   const form = useZodForm(videoDetailsInputSchema, { values: createFormValues(details) });
   const { errors, isDirty, isSubmitting } = form.formState;
+  const closeWhenConfirmed = useGuardedClose(
+    { isDirty: isDirty || hasUnsavedVideo, isSubmitting },
+    onClose,
+  );
 
   const submitForm = form.handleSubmit(async (input) => {
     try {
@@ -64,11 +67,6 @@ export function VideoDetailsModal({
       form.setError('root', { message });
     }
   });
-
-  async function closeWhenConfirmed() {
-    if (isSubmitting) return;
-    if (!(isDirty || hasUnsavedVideo) || (await confirmDiscard())) onClose();
-  }
 
   function handleClosed() {
     form.reset();
@@ -83,11 +81,7 @@ export function VideoDetailsModal({
   );
 
   return (
-    <FullScreenModal
-      {...modalProps}
-      onClose={() => void closeWhenConfirmed()}
-      onClosed={handleClosed}
-    >
+    <FullScreenModal {...modalProps} onClose={closeWhenConfirmed} onClosed={handleClosed}>
       <FormScreen footer={footer}>
         {children}
         <FormTextField

@@ -7,12 +7,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGuardedClose } from '@/components/form/useGuardedClose';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { IconButton } from '@/components/ui/IconButton';
-import { useConfirm, useConfirmDiscard } from '@/components/ui/useConfirm';
+import { useConfirm } from '@/components/ui/useConfirm';
 
 import { CareerEntryFields } from './CareerEntryFields';
 
@@ -47,20 +48,15 @@ export function CareerEntryModal({
 }: CareerEntryModalProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const schema = useMemo(() => createCareerEntryInputSchema(getUtcDate(new Date())), []);
   const { control, formState, handleSubmit, reset } = useZodForm(schema, {
     defaultValues: EMPTY_VALUES,
   });
-  const { isDirty } = formState;
+  const closeWhenConfirmed = useGuardedClose(formState, onClose);
 
   useLayoutEffect(() => {
     if (visible) reset(entry ?? EMPTY_VALUES);
   }, [entry, reset, visible]);
-
-  async function closeWhenConfirmed(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   async function removeWhenConfirmed(): Promise<void> {
     const isConfirmed = await confirm({
