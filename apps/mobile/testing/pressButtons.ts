@@ -1,6 +1,12 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the buttons in order. It awaits each button, then the promise that its handler returns. */
+/** Presses the buttons in order. A handler is not awaited, since it can wait for a later press. */
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await fireEventAsync.press(await screen.findByRole('button', { name }));
+  for (const name of names) {
+    const button = await screen.findByRole('button', { name });
+    await act(() => {
+      fireEvent.press(button);
+      return Promise.resolve();
+    });
+  }
 }

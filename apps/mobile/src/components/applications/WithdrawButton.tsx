@@ -34,7 +34,7 @@ export function WithdrawButton({ applicationId }: { applicationId: string }) {
       icon={Undo2}
       label={t('applications.withdraw.action')}
       busy={isLoading}
-      onPress={() => void withdrawWhenConfirmed()}
+      onPress={withdrawWhenConfirmed}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { createAccountInputSchema } from '@lucarne/contracts';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,8 @@ import { DeviceProvider } from '@/device/DeviceContext';
 
 import { readCityAsset } from '../../../testing/cityAssets';
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { pressButtons } from '../../../testing/pressButtons';
+import { selectPickerOption } from '../../../testing/selectPickerOption';
 import { FormLocationField } from './FormLocationField';
 
 const LYON = { country: 'FR', city: 'Lyon', cityId: 2996944 };
@@ -43,16 +45,6 @@ function renderForm(initialLocation?: typeof LYON) {
   return { readText, onSubmit };
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
-
-async function selectOption(fieldName: RegExp, optionName: string) {
-  await pressButton(fieldName);
-  await userEvent.paste(screen.getByRole('searchbox'), optionName);
-  await userEvent.press(await screen.findByText(optionName));
-}
-
 it('shows the initial location without reading a city file', () => {
   const { readText } = renderForm(LYON);
 
@@ -70,9 +62,9 @@ it('disables the city until a country is selected', () => {
 it('submits the ID of the selected city', async () => {
   const { onSubmit } = renderForm();
 
-  await selectOption(/^Country/, 'Senegal');
-  await selectOption(/^City/, 'Touba');
-  await pressButton('Save');
+  await selectPickerOption(/^Country/, 'Senegal');
+  await selectPickerOption(/^City/, 'Touba');
+  await pressButtons('Save');
 
   expect(onSubmit).toHaveBeenCalledWith({ cityId: TOUBA_ID });
 });
@@ -80,8 +72,8 @@ it('submits the ID of the selected city', async () => {
 it('requires a new city after a change of country', async () => {
   const { onSubmit } = renderForm(LYON);
 
-  await selectOption(/^Country/, 'Senegal');
-  await pressButton('Save');
+  await selectPickerOption(/^Country/, 'Senegal');
+  await pressButtons('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('This field is required.');
   expect(onSubmit).not.toHaveBeenCalled();
@@ -90,8 +82,8 @@ it('requires a new city after a change of country', async () => {
 it('restores the initial country when the form is reset', async () => {
   renderForm(LYON);
 
-  await selectOption(/^Country/, 'Senegal');
-  await pressButton('Reset');
+  await selectPickerOption(/^Country/, 'Senegal');
+  await pressButtons('Reset');
 
   expect(screen.getByLabelText('Country: France')).toBeOnTheScreen();
 });
@@ -99,7 +91,7 @@ it('restores the initial country when the form is reset', async () => {
 it('names a city that the form sets by ID', async () => {
   renderForm(DAKAR);
 
-  await pressButton('Set value');
+  await pressButtons('Set value');
 
   expect(await screen.findByLabelText('City: Touba')).toBeOnTheScreen();
 });

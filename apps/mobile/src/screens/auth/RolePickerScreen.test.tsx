@@ -6,7 +6,9 @@ import { readCityAsset } from '../../../testing/cityAssets';
 import { createTestStore } from '../../../testing/createTestStore';
 import { createProblemReply, failWithTimeout, type Handlers } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
+import { pressButtons } from '../../../testing/pressButtons';
 import { renderApp } from '../../../testing/renderApp';
+import { selectPickerOption } from '../../../testing/selectPickerOption';
 
 function mockScreen() {
   return jest.requireActual<{ RouteStub: unknown }>('../../../testing/RouteStub').RouteStub;
@@ -30,28 +32,18 @@ async function renderRolePicker(handlers: Handlers = {}) {
   return renderApp({ context });
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function selectOption(fieldName: RegExp, optionName: string) {
-  await pressButton(fieldName);
-  await userEvent.paste(screen.getByRole('searchbox'), optionName);
-  await userEvent.press(await screen.findByText(optionName));
-}
-
 async function fillForm(roleName: string) {
   await userEvent.press(await screen.findByRole('radio', { name: roleName }));
   await userEvent.paste(screen.getByLabelText(/name$/), '  Awa  Koné ');
-  await selectOption(/^Country/, 'Senegal');
-  await selectOption(/^City/, 'Touba');
+  await selectPickerOption(/^Country/, 'Senegal');
+  await selectPickerOption(/^City/, 'Touba');
 }
 
 it('sends the role, the normalized name, the city and the language', async () => {
   const { server } = await renderRolePicker();
 
   await fillForm('Agent');
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   expect(server.getRequests('POST /account')[0]?.body).toEqual({
     role: 'agent',
@@ -69,7 +61,7 @@ it.each([
   await renderRolePicker({ 'POST /account': createTestAccount({ role }) });
 
   await fillForm(roleName);
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   expect(await screen.findByText(expectedRoute)).toBeOnTheScreen();
 });
@@ -77,7 +69,7 @@ it.each([
 it('sends nothing without a role', async () => {
   const { server } = await renderRolePicker();
 
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   expect(await screen.findByText('Choose your role.')).toBeOnTheScreen();
   expect(server.getRequests('POST /account')).toEqual([]);
@@ -90,7 +82,7 @@ it('opens the tabs when the response to an earlier attempt was lost', async () =
   await fillForm('Scout');
   server.setHandlers({ 'GET /account': createTestAccount({ role: 'scout' }) });
 
-  await pressButton('Continue');
+  await pressButtons('Continue');
 
   expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -105,7 +97,7 @@ it('offers Retry instead of the form when the account request times out', async 
 it('returns to Welcome on sign-out', async () => {
   await renderRolePicker();
 
-  await pressButton('Sign out');
+  await pressButtons('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -13,15 +13,12 @@ import {
 import type { FakeAdapters } from '../../../testing/fakeAdapters';
 import { failWithTimeout, Reply } from '../../../testing/fakeServer';
 import { createTestTokens } from '../../../testing/fixtures/account';
+import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 function renderWelcome(options: TestStoreOptions = {}) {
   return renderScreen(WelcomeScreen, { account: null, ...options });
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function getAuthorizeQuery(device: FakeAdapters): Record<string, string> {
@@ -47,7 +44,7 @@ it('opens the sign-up page in the selected language', async () => {
   const { device } = await renderWelcome();
 
   await userEvent.press(screen.getByRole('radio', { name: 'Français' }));
-  await pressButton('Créer un compte');
+  await pressButtons('Créer un compte');
 
   expect(getAuthorizeQuery(device)).toMatchObject({ prompt: 'create', ui_locales: 'fr' });
 });
@@ -56,7 +53,7 @@ it('exchanges the code with the verifier of the challenge that it sent', async (
   const { device, server, store } = await renderWelcome();
   acceptHostedForm(device);
 
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
   await waitForSession(store);
 
   const body = server.getRequests('POST /auth/token')[0]?.body as { code_verifier: string };
@@ -66,7 +63,7 @@ it('exchanges the code with the verifier of the challenge that it sent', async (
 
 it('exchanges a code once when its link arrives twice after a dismissal', async () => {
   const { device, server, store } = await renderWelcome();
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
 
   act(() => {
     device.emitLink(getCallbackUrl(device));
@@ -97,7 +94,7 @@ it('ignores a callback with another state', async () => {
     .mocked(device.browser.openAuthSession)
     .mockResolvedValue('lucarne://auth/callback?code=one-time-code&state=other');
 
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
 
   expect(server.getRequests('POST /auth/token')).toEqual([]);
 });
@@ -107,10 +104,10 @@ it('retries the exchange after a timeout without opening the browser again', asy
     handlers: { 'POST /auth/token': failWithTimeout },
   });
   acceptHostedForm(device);
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
   server.setHandlers({ 'POST /auth/token': createTestTokens() });
 
-  await pressButton('Retry');
+  await pressButtons('Retry');
 
   await waitForSession(store);
   expect(device.browser.openAuthSession).toHaveBeenCalledTimes(1);
@@ -122,7 +119,7 @@ it('asks to sign in again when the code has expired', async () => {
   });
   acceptHostedForm(device);
 
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
 
   expect(await screen.findByText(/Sign-in could not be completed/)).toBeOnTheScreen();
 });
@@ -130,7 +127,7 @@ it('asks to sign in again when the code has expired', async () => {
 it('does not open the browser offline', async () => {
   const { device } = await renderWelcome({ isOnline: false });
 
-  await pressButton('Sign in');
+  await pressButtons('Sign in');
 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(device.browser.openAuthSession).not.toHaveBeenCalled();

@@ -1,11 +1,12 @@
 import type { Opportunity } from '@lucarne/contracts';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readCityAsset } from '../../../testing/cityAssets';
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { createProblemReply, Reply } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
+import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { OpportunityEditorScreen } from './OpportunityEditorScreen';
 
@@ -27,14 +28,10 @@ async function renderEditor(fields: Partial<Opportunity>, device = createFakeAda
   return context;
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('shows every missing field at once on Publish', async () => {
   await renderEditor({ title: '', description: ' ', eventDate: null });
 
-  await pressButton('Publish');
+  await pressButtons('Publish');
 
   expect(await screen.findAllByText('This field is required.')).toHaveLength(3);
 });
@@ -42,7 +39,7 @@ it('shows every missing field at once on Publish', async () => {
 it('saves a draft that is not ready for publication', async () => {
   await renderEditor({ description: null, eventDate: null });
 
-  await pressButton('Save draft');
+  await pressButtons('Save draft');
 
   expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
 });
@@ -54,8 +51,8 @@ it('shows the server’s refusal of a date beside its field', async () => {
     'POST /opportunities/trial/publish': createProblemReply('invalid_input', { fieldErrors }),
   });
 
-  await pressButton('Publish');
-  await pressButton('Agree and publish');
+  await pressButtons('Publish');
+  await pressButtons('Agree and publish');
 
   expect(await screen.findByText(fieldErrors.deadline)).toBeOnTheScreen();
 });
@@ -63,7 +60,7 @@ it('shows the server’s refusal of a date beside its field', async () => {
 it('saves an open opportunity that keeps its past deadline', async () => {
   await renderEditor({ status: 'open', deadline: '2020-01-01' });
 
-  await pressButton('Save');
+  await pressButtons('Save');
 
   expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
 });
@@ -74,10 +71,10 @@ it('selects the nearest city of a map pin', async () => {
   const { server } = await renderEditor(dakar, { ...createFakeAdapters(), assets });
   const geo = { lat: 14.86, lng: -15.88 };
 
-  await pressButton('Map pin');
+  await pressButtons('Map pin');
   fireEvent(await screen.findByTestId('map'), 'pinChange', geo);
-  await pressButton('Use this location');
-  await pressButton('Save draft');
+  await pressButtons('Use this location');
+  await pressButtons('Save draft');
 
   await screen.findByText('Draft saved');
   expect(server.getRequests('PUT /opportunities/trial')).toMatchObject([
@@ -98,8 +95,8 @@ it('closes after deleting a draft', async () => {
   const { server, getRoute } = await renderEditor({});
   server.setHandlers({ 'DELETE /opportunities/trial': new Reply(204) });
 
-  await pressButton('Delete draft');
-  await pressButton('Delete');
+  await pressButtons('Delete draft');
+  await pressButtons('Delete');
 
   await screen.findByText('Draft deleted');
   expect(getRoute().name).toBe('Previous');
