@@ -33,7 +33,6 @@ export const api = createApi({
   baseQuery: sendApiRequest,
   tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
   refetchOnReconnect: true,
   // The default delays an invalidation until no request is pending, which is slow on 3G.
   invalidationBehavior: 'immediately',

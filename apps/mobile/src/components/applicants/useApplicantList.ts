@@ -13,7 +13,7 @@ import { useAppSelector } from '@/store/hooks';
 
 const MIN_REMAINING_ROW_COUNT = 5;
 
-/** Once a second page is loaded, a return to the app no longer restarts the list. */
+/** Once a second page is loaded, a reconnection no longer restarts the list. */
 export function useApplicantList(
   params: ApplicantParams | undefined,
   { refetchOnMountOrArgChange = true } = {},
@@ -24,7 +24,6 @@ export function useApplicantList(
   );
   const query = useListApplicantsInfiniteQuery(argument, {
     refetchOnMountOrArgChange,
-    refetchOnFocus: !isLong,
     refetchOnReconnect: !isLong,
   });
   const applications = useMemo(() => getPagedItems(query.currentData), [query.currentData]);

@@ -1,9 +1,9 @@
 import type { Coordinates } from '@lucarne/geo';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
 import { useDevice } from '@/device/DeviceContext';
+import { useForegroundListener } from '@/hooks/useForegroundListener';
 import { usePermission } from '@/hooks/usePermission';
 
 export type SearchOrigin = ReturnType<typeof useSearchOrigin>;
@@ -17,14 +17,11 @@ export function useSearchOrigin() {
   const [position, setPosition] = useState<Coordinates | null>();
   const isGranted = permission === 'granted';
 
-  useEffect(() => {
-    if (!isGranted) return;
-    void location.getPosition().then(setPosition);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void location.getPosition().then(setPosition);
-    });
-    return () => subscription.remove();
+  const readPosition = useCallback(() => {
+    if (isGranted) void location.getPosition().then(setPosition);
   }, [isGranted, location]);
+  useEffect(() => readPosition(), [readPosition]);
+  useForegroundListener(readPosition);
 
   return {
     devicePosition: isGranted ? (position ?? null) : null,

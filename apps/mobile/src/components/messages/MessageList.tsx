@@ -5,7 +5,8 @@ import { type Ref, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, type ListRenderItemInfo, View } from 'react-native';
 
-import { type PagedQueryResult, useNextPageRequest } from '@/components/query/PagedList';
+import type { PagedQueryResult } from '@/components/query/PagedList';
+import { useNextPageRequest } from '@/components/query/useNextPageRequest';
 import { ReportDialog } from '@/components/safety/ReportDialog';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';

@@ -1,26 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useGetConnectionQuery } from '@/services/connectionsApi';
 import { useFetchNewMessagesMutation, useListMessagesInfiniteQuery } from '@/services/messagesApi';
 import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
 import { getPagedItems } from '@/services/pagedQuery';
-import { useAppSelector } from '@/store/hooks';
 
 export const THREAD_POLL_INTERVAL_MS = 3000;
 
 /** Polls only the connection, and requests messages when its `lastMessage` is not loaded yet. */
 export function useMessageThread(connectionId: string) {
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useAppSelector((state) => state.api.config.focused);
-  const isLive = useIsOnline() && isScreenFocused && isAppActive;
+  const isScreenVisible = useIsScreenVisible();
+  const isLive = useIsOnline() && isScreenVisible;
   const connectionQuery = useGetConnectionQuery(connectionId, {
     pollingInterval: isLive ? THREAD_POLL_INTERVAL_MS : 0,
+    refetchOnFocus: true,
   });
   const historyQuery = useListMessagesInfiniteQuery(connectionId, {
-    refetchOnFocus: false,
     refetchOnReconnect: false,
     refetchCachedPages: false,
   });

@@ -4,7 +4,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRefetchOnScreenFocus } from '@/components/query/queryResult';
+import { useRefetchOnScreenFocus } from '@/components/query/useRefetchOnScreenFocus';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { Text } from '@/components/ui/Text';
 
+import { resumeApp } from '../../../testing/fakeAppState';
 import {
   createProblemReply,
   failWithNetworkError,
@@ -15,6 +16,10 @@ import { PagedList } from './PagedList';
 
 const firstPage = createTestPage([{ id: '1', name: 'Awa' }], 'second');
 const secondPage = createTestPage([{ id: '2', name: 'Moussa' }]);
+
+function serveTwoPages({ query }: RecordedRequest) {
+  return query.get('cursor') === 'second' ? secondPage : firstPage;
+}
 
 function SampleList() {
   return (
@@ -43,9 +48,7 @@ it("shows the server's message when the first page fails", async () => {
 });
 
 it('appends the next page when the end of the list is visible', async () => {
-  await renderList(({ query }: RecordedRequest) =>
-    query.get('cursor') === 'second' ? secondPage : firstPage,
-  );
+  await renderList(serveTwoPages);
 
   expect(await screen.findByText('Moussa')).toBeOnTheScreen();
   expect(screen.getByText('Awa')).toBeOnTheScreen();
@@ -62,4 +65,23 @@ it('retries only the next page from the footer', async () => {
 
   expect(await screen.findByText('Moussa')).toBeOnTheScreen();
   expect(screen.getByText('Awa')).toBeOnTheScreen();
+});
+
+it('refetches a single page when the app returns to the foreground', async () => {
+  const { server } = await renderList(createTestPage([]));
+  await screen.findByText('No samples');
+  server.setHandlers({ 'GET /samples': secondPage });
+
+  await resumeApp();
+
+  expect(await screen.findByText('Moussa')).toBeOnTheScreen();
+});
+
+it('does not refetch several recent pages when the app returns to the foreground', async () => {
+  const { server } = await renderList(serveTwoPages);
+  await screen.findByText('Moussa');
+
+  await resumeApp();
+
+  expect(server.getRequests('GET /samples')).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { List, type ListProps } from '@/components/ui/List';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -7,14 +7,13 @@ import { isUnavailableError } from '@/services/http/apiError';
 import { getPagedItems, type PagedData } from '@/services/pagedQuery';
 
 import { QueryErrorState } from './QueryErrorState';
-import {
-  getSettledError,
-  type QueryResult,
-  refetchQuery,
-  useRefetchOnScreenFocus,
-} from './queryResult';
+import { getSettledError, type QueryResult, refetchQuery } from './queryResult';
 import { StaleDataNotice } from './StaleDataNotice';
 import { UnavailableState } from './UnavailableState';
+import { useNextPageRequest } from './useNextPageRequest';
+import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
+
+const LONG_LIST_REFETCH_AGE_MS = 60 * 60_000;
 
 export interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
   hasNextPage: boolean;
@@ -41,23 +40,6 @@ function getItemKey(item: { id: string }): string {
   return item.id;
 }
 
-/** FlashList reports the end only once, so a request made during a refetch waits for its end. */
-export function useNextPageRequest(query: PagedQueryResult<unknown>): () => void {
-  const isRequestedRef = useRef(false);
-
-  function fetchRequestedPage(): void {
-    if (!isRequestedRef.current || query.isFetching) return;
-    isRequestedRef.current = false;
-    if (query.hasNextPage && !query.isFetchNextPageError) query.fetchNextPage();
-  }
-  useEffect(fetchRequestedPage);
-
-  return () => {
-    isRequestedRef.current = query.currentData !== undefined && !query.isFetchingNextPage;
-    fetchRequestedPage();
-  };
-}
-
 /** Like `PagedList`, for `rows` derived from the items, such as items under date headings. */
 export function PagedRowList<Row>({
   query,
@@ -71,7 +53,7 @@ export function PagedRowList<Row>({
   const requestNextPage = useNextPageRequest(query);
   const pageCount = query.currentData?.pages.length ?? 0;
   // A refetch requests every loaded page again, which is too costly for each return to the screen.
-  useRefetchOnScreenFocus(query, pageCount <= 1);
+  useRefetchOnScreenFocus(query, pageCount > 1 ? LONG_LIST_REFETCH_AGE_MS : 0);
 
   if (isUnavailableError(query.error)) return unavailableState;
 

@@ -4,9 +4,10 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { isUnavailableError } from '@/services/http/apiError';
 
 import { QueryErrorState } from './QueryErrorState';
-import { getSettledError, type QueryResult, useRefetchOnScreenFocus } from './queryResult';
+import { getSettledError, type QueryResult } from './queryResult';
 import { StaleDataNotice } from './StaleDataNotice';
 import { UnavailableState } from './UnavailableState';
+import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 
 export interface QueryViewProps<Data> {
   query: QueryResult<Data>;

@@ -24,7 +24,9 @@ import { createFilterParams, type SearchFilters, type UpdateFilters } from '@/ut
 export function OpportunityApplicantsScreen({ route }: StackScreenProps<'OpportunityApplicants'>) {
   const { t } = useTranslation();
   const { opportunityId } = route.params;
-  const { currentData: opportunity, refetch } = useGetClubOpportunityQuery(opportunityId);
+  const { currentData: opportunity, refetch } = useGetClubOpportunityQuery(opportunityId, {
+    refetchOnFocus: true,
+  });
   const [status, setStatus] = useState(route.params.status);
   const [filters, setFilters] = useState<SearchFilters>({});
   const params = useMemo(

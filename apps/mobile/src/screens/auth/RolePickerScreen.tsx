@@ -14,10 +14,7 @@ export function RolePickerScreen() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   // A failed refetch would replace the form and lose its input.
-  const accountQuery = useGetAccountQuery(undefined, {
-    refetchOnFocus: false,
-    refetchOnReconnect: false,
-  });
+  const accountQuery = useGetAccountQuery(undefined, { refetchOnReconnect: false });
   const header = (
     <Header
       title={t('auth.rolePicker.title')}

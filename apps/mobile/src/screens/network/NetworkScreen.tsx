@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactRow } from '@/components/network/ContactRow';
 import { RequestRow } from '@/components/network/RequestRow';
 import { PagedList } from '@/components/query/PagedList';
-import { useRefetchOnScreenFocus } from '@/components/query/queryResult';
+import { useRefetchOnScreenFocus } from '@/components/query/useRefetchOnScreenFocus';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -29,7 +29,7 @@ export function NetworkScreen() {
   const tab = useRoute<RouteProp<StackParamList, 'Network'>>().params?.tab ?? 'contacts';
   const query = useListConnectionsInfiniteQuery(TAB_FILTERS[tab]);
   const incomingQuery = useListConnectionsInfiniteQuery(TAB_FILTERS.incoming);
-  useRefetchOnScreenFocus(incomingQuery, tab !== 'incoming');
+  useRefetchOnScreenFocus(incomingQuery);
   const incomingCount = getPagedItems(incomingQuery.currentData).length;
   const Row = tab === 'contacts' ? ContactRow : RequestRow;
 

@@ -57,6 +57,7 @@ export const notificationService: AccountService = {
         subscriptionOptions: {
           pollingInterval: NOTIFICATION_POLL_INTERVAL_MS,
           skipPollingIfUnfocused: true,
+          refetchOnFocus: true,
         },
       }),
     );
