@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from './Button';
@@ -8,6 +9,8 @@ import { Backdrop, TitleBar } from './overlay/DialogPanel';
 import { ModalWindow } from './overlay/ModalWindow';
 import type { ModalProps } from './overlay/ThemedModal';
 
+const DISMISS_SWIPE_DISTANCE = 24;
+
 export interface MenuAction extends Action {
   description?: string;
   destructive?: boolean;
@@ -15,6 +18,25 @@ export interface MenuAction extends Action {
 
 interface ActionMenuProps extends Pick<ModalProps, 'visible' | 'title' | 'onClose'> {
   actions: readonly MenuAction[];
+}
+
+/** A downward swipe closes the menu. On Android, a modal needs a gesture root of its own. */
+function SwipeableTitleBar({ title, onClose }: Pick<ModalProps, 'title' | 'onClose'>) {
+  const swipe = Gesture.Pan()
+    .withTestId('dismissSwipe')
+    .activeOffsetY(DISMISS_SWIPE_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => onClose());
+
+  return (
+    <GestureHandlerRootView style={{ flexGrow: 0 }}>
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false}>
+          <TitleBar title={title} onClose={onClose} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
 }
 
 /** The selected action runs after the menu has closed, so it can open a modal or a system picker. */
@@ -46,7 +68,7 @@ export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps
         style={{ paddingBottom: insets.bottom }}
         onAccessibilityEscape={onClose}
       >
-        <TitleBar title={title} onClose={onClose} />
+        <SwipeableTitleBar title={title} onClose={onClose} />
         <ScrollView alwaysBounceVertical={false}>
           {actions.map((action) => (
             <ListRow
