@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { OpportunityOverview } from './ApplicationCard';
+import { OpportunityOverview } from './OpportunityOverview';
 
 /** The opportunity of an application. It cannot be opened once its club is unavailable. */
 export function OpportunityLink({ opportunity }: { opportunity: ApplicationOpportunity }) {

@@ -2,7 +2,6 @@ import {
   type Club,
   CLUB_KINDS,
   clubInputSchema,
-  LEVELS,
   MAX_CLUB_DESCRIPTION_LENGTH,
 } from '@lucarne/contracts';
 import { type ReactNode, useEffect } from 'react';
@@ -11,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
+import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
@@ -66,12 +66,7 @@ export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) 
         label={t('club.editor.kind')}
         options={CLUB_KINDS.map((value) => ({ value, label: t(`football.clubKinds.${value}`) }))}
       />
-      <FormChipGroup
-        control={control}
-        name="level"
-        label={t('club.editor.level')}
-        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
-      />
+      <FormLevelField control={control} name="level" label={t('club.editor.level')} />
       <FormLocationField control={control} name="cityId" initialLocation={club} />
       <FormTextField
         optional

@@ -7,24 +7,13 @@ import { useCountrySummary } from '@/components/geo/useCountrySummary';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
 import { useLanguage } from '@/i18n/useLanguage';
 import { formatResidence } from '@/utils/playerFacts';
 
 import { ConnectButton } from './ConnectButton';
-
-function TextSection({ title, text }: { title: string; text: string }) {
-  if (text === '') return null;
-  return (
-    <Section title={title}>
-      <Card>
-        <Text>{text}</Text>
-      </Card>
-    </Section>
-  );
-}
 
 export function ProfessionalProfile({ professional }: { professional: Professional }) {
   const { t } = useTranslation();

@@ -2,10 +2,9 @@ import type { PlayerDetail } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { Flag } from '@/components/geo/Flag';
-import { Card } from '@/components/ui/Card';
 import { FactGrid } from '@/components/ui/FactGrid';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { TextSection } from '@/components/ui/TextSection';
 import { useLanguage } from '@/i18n/useLanguage';
 import { listAttributes } from '@/utils/playerFacts';
 
@@ -29,13 +28,7 @@ export function PlayerSections({ player }: { player: PlayerDetail }) {
       <Section title={t('profile.fields.positions')}>
         <PositionDiagram positions={player.positions} />
       </Section>
-      {player.objectives !== '' && (
-        <Section title={t('profile.fields.objectives')}>
-          <Card>
-            <Text>{player.objectives}</Text>
-          </Card>
-        </Section>
-      )}
+      <TextSection title={t('profile.fields.objectives')} text={player.objectives} />
       <CareerSection entries={player.careerEntries} />
     </>
   );

@@ -1,6 +1,5 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
 import { Icon } from './Icon';
@@ -19,7 +18,6 @@ interface ChipProps extends Omit<PressableProps, 'children'> {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   disabled?: boolean;
-  leading?: ReactNode;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
 }
@@ -29,7 +27,6 @@ export function Chip({
   role = 'button',
   selected = false,
   disabled = false,
-  leading,
   icon,
   trailingIcon,
   className,
@@ -45,7 +42,6 @@ export function Chip({
       className={getChipClasses({ selected, disabled, class: className })}
       {...props}
     >
-      {leading}
       {icon && <Icon icon={icon} color={color} size={16} />}
       <Text color={color} className="shrink font-medium">
         {label}

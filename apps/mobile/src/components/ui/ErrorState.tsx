@@ -6,7 +6,7 @@ import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   title?: string;
-  message?: string;
+  message: string;
   onRetry?: () => unknown;
 }
 
@@ -17,7 +17,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
       icon={CircleAlert}
       tone="error"
       title={title ?? t('common.error.title')}
-      message={message ?? t('common.error.message')}
+      message={message}
       action={
         onRetry && { label: t('common.actions.retry'), icon: RotateCw, onPress: () => onRetry() }
       }

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -10,11 +9,10 @@ interface SectionProps {
   title: string;
   description?: string;
   icon?: LucideIcon;
-  action?: Action;
   children: ReactNode;
 }
 
-export function Section({ title, description, icon, action, children }: SectionProps) {
+export function Section({ title, description, icon, children }: SectionProps) {
   return (
     <View className="gap-3">
       <View className="gap-1">
@@ -23,9 +21,6 @@ export function Section({ title, description, icon, action, children }: SectionP
           <Text role="heading" aria-level={2} variant="heading" className="flex-1">
             {title}
           </Text>
-          {action && (
-            <Button variant="tertiary" className="-mr-2 min-h-11 max-w-[50%]" {...action} />
-          )}
         </View>
         {description !== undefined && (
           <Text variant="caption" color="foreground-secondary">

@@ -12,8 +12,6 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   characterLimit?: number;
   /** A short suffix, such as "cm". */
   unit?: string;
-  /** Keeps `label` for screen readers only. */
-  labelHidden?: boolean;
 }
 
 function CharacterCounter({ length, limit }: { length: number; limit: number }) {
@@ -30,7 +28,6 @@ function CharacterCounter({ length, limit }: { length: number; limit: number }) 
 
 export function TextField({
   label,
-  labelHidden,
   hint,
   error,
   optional,
@@ -47,7 +44,7 @@ export function TextField({
 
   return (
     <Field
-      label={labelHidden ? undefined : label}
+      label={label}
       hint={hint}
       error={error}
       optional={optional}

@@ -4,7 +4,6 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, View } from 'react-native';
 
-import type { Action } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -32,19 +31,14 @@ function GalleryLink({ player, video, className = '', ...props }: GalleryLinkPro
   );
 }
 
-interface HighlightsSectionProps {
-  player: PlayerDetail;
-  action?: Action;
-}
-
 /** A player's ready videos, the featured one first. Renders nothing when there is none. */
-export function HighlightsSection({ player, action }: HighlightsSectionProps) {
+export function HighlightsSection({ player }: { player: PlayerDetail }) {
   const { t } = useTranslation();
   const [featuredVideo, ...otherVideos] = listReadyVideos(player.videos);
   if (featuredVideo === undefined) return null;
 
   return (
-    <Section title={t('videos.highlights')} action={action}>
+    <Section title={t('videos.highlights')}>
       <View className="border border-border bg-surface">
         <GalleryLink player={player} video={featuredVideo}>
           <VideoThumbnail

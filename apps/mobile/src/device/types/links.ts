@@ -1,7 +1,7 @@
 import type { Subscribe } from './subscription';
 
 export interface LinksAdapter {
-  /** URL prefixes of the app's deep links, for React Navigation's `linking` option. */
+  /** URL prefixes of the app's deep links, for `parseDeepLink`. */
   prefixes: string[];
   /** The URL that launched the app, or null. */
   getInitialUrl: () => Promise<string | null>;

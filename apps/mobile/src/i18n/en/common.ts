@@ -1,13 +1,11 @@
 export const common = {
   appName: 'Lucarne',
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
     clearField: 'Clear {{label}}',
     close: 'Close',
-    confirm: 'Confirm',
     continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
@@ -18,14 +16,11 @@ export const common = {
     removeItem: 'Remove {{label}}',
     retry: 'Retry',
     save: 'Save',
-    search: 'Search',
     select: 'Select',
     send: 'Send',
-    share: 'Share',
   },
   loading: 'Loading',
   optional: 'Optional',
-  notProvided: 'Not provided',
   labelWithValue: '{{label}}: {{value}}',
   offline: {
     title: 'Offline',
@@ -33,7 +28,6 @@ export const common = {
   },
   error: {
     title: 'Something went wrong',
-    message: 'Check your connection and try again.',
     crashMessage: 'Lucarne could not show this screen. Everything you saved is safe.',
   },
   discard: {

@@ -3,13 +3,11 @@ import type { common as english } from '../en/common';
 export const common: typeof english = {
   appName: 'Lucarne',
   actions: {
-    add: 'Ajouter',
     back: 'Retour',
     cancel: 'Annuler',
     clear: 'Effacer',
     clearField: 'Effacer\u00a0: {{label}}',
     close: 'Fermer',
-    confirm: 'Confirmer',
     continue: 'Continuer',
     delete: 'Supprimer',
     done: 'Terminé',
@@ -20,14 +18,11 @@ export const common: typeof english = {
     removeItem: 'Retirer\u00a0: {{label}}',
     retry: 'Réessayer',
     save: 'Enregistrer',
-    search: 'Rechercher',
     select: 'Choisir',
     send: 'Envoyer',
-    share: 'Partager',
   },
   loading: 'Chargement',
   optional: 'Facultatif',
-  notProvided: 'Non renseigné',
   labelWithValue: '{{label}}\u00a0: {{value}}',
   offline: {
     title: 'Hors ligne',
@@ -35,7 +30,6 @@ export const common: typeof english = {
   },
   error: {
     title: 'Un problème est survenu',
-    message: 'Vérifiez votre connexion, puis réessayez.',
     crashMessage: 'Lucarne n’a pas pu afficher cet écran. Vos données enregistrées sont intactes.',
   },
   discard: {

@@ -1,6 +1,5 @@
 import {
   GENDER_CATEGORIES,
-  LEVELS,
   MAX_OPPORTUNITY_TEXT_LENGTH,
   OPPORTUNITY_TYPES,
 } from '@lucarne/contracts';
@@ -14,6 +13,7 @@ import { View } from 'react-native';
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormField } from '@/components/form/FormField';
+import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { FormTimeField } from '@/components/form/FormTimeField';
@@ -94,12 +94,11 @@ export function CriteriaFields({ control }: FieldsProps) {
 
   return (
     <FieldGroup icon={UsersRound} title={t('opportunities.editor.players')}>
-      <FormChipGroup
+      <FormLevelField
         multiple
         control={control}
         name="levels"
         label={t('opportunities.criteria.levels')}
-        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
       />
       <FormChipGroup
         control={control}

@@ -2,7 +2,6 @@ import {
   CAREER_STATISTICS,
   type CareerEntryInput,
   type createCareerEntryInputSchema,
-  LEVELS,
   MAX_CAREER_NOTES_LENGTH,
 } from '@lucarne/contracts';
 import type { Control } from 'react-hook-form';
@@ -10,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
 
-import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
+import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { FormCountryField } from '@/components/geo/FormCountryField';
@@ -58,13 +57,7 @@ export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
         label={t('profile.career.country')}
         optional
       />
-      <FormChipGroup
-        control={control}
-        name="level"
-        label={t('profile.career.level')}
-        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
-        optional
-      />
+      <FormLevelField control={control} name="level" label={t('profile.career.level')} optional />
       <FormField control={control} name="positions">
         {(field) => <PositionPicker optional label={t('profile.fields.positions')} {...field} />}
       </FormField>

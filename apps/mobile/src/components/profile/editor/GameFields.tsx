@@ -1,9 +1,10 @@
-import { LEVELS, STRONG_FEET } from '@lucarne/contracts';
+import { STRONG_FEET } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
+import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { Section } from '@/components/ui/Section';
 
@@ -24,12 +25,7 @@ export function GameFields({ control }: ProfileFieldsProps) {
         label={t('profile.fields.strongFoot')}
         options={STRONG_FEET.map((value) => ({ value, label: t(`football.feet.${value}`) }))}
       />
-      <FormChipGroup
-        control={control}
-        name="level"
-        label={t('profile.fields.level')}
-        options={LEVELS.map((value) => ({ value, label: t(`football.levels.${value}`) }))}
-      />
+      <FormLevelField control={control} name="level" label={t('profile.fields.level')} />
       <View className="flex-row gap-3">
         <FormNumberField
           control={control}

@@ -1,0 +1,50 @@
+import type { OpportunityStatus } from '@lucarne/contracts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/ui/useToast';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useShowError } from '@/hooks/useShowError';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import type { OpportunityForm } from './opportunityForm';
+
+type EditorAction = 'saveDraft' | 'publish' | 'saveChanges' | 'deleteDraft';
+
+/** The tab of the club's list that shows the result. Without one, the editor goes back. */
+const RESULT_TABS: Partial<Record<EditorAction, OpportunityStatus>> = {
+  saveDraft: 'draft',
+  publish: 'open',
+};
+
+/** Closes the editor after a successful request, and keeps the input after a failed one. */
+export function useEditorAction(form: OpportunityForm) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const showError = useShowError();
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const [pendingAction, setPendingAction] = useState<EditorAction | null>(null);
+
+  function closeEditor(status: OpportunityStatus | undefined) {
+    // The user can have left during a slow request.
+    if (!navigation.isFocused()) return;
+    disableDiscardGuard();
+    if (status) navigation.popTo('Home', { screen: 'ClubOpportunities', params: { status } });
+    else navigation.goBack();
+  }
+
+  async function runAction(action: EditorAction, sendRequests: () => Promise<unknown>) {
+    setPendingAction(action);
+    try {
+      await sendRequests();
+      toast.showSuccess(t(`opportunities.${action}.success`));
+      closeEditor(RESULT_TABS[action]);
+    } catch (error) {
+      showError(error, form);
+      setPendingAction(null);
+    }
+  }
+
+  return { pendingAction, runAction };
+}
