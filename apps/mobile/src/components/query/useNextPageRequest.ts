@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
 
+import type { PagedQueryResult } from './PagedList';
+
 /** FlashList reports the end only once, so a request made during a refetch waits for its end. */
 export function useNextPageRequest(query: PagedQueryResult<unknown>): () => void {
   const isRequestedRef = useRef(false);
