@@ -20,7 +20,7 @@ export const network = {
     outgoing: 'Request sent. You can write once it is accepted.',
     incoming: 'This account has asked to connect with you.',
     declined: 'Your request was declined. You can send a new one from {{date}}.',
-    notAllowed: 'Agents and players under 18 cannot connect.',
+    notAllowed: 'An agent can’t connect with a player under 18.',
   },
   answer: {
     accept: 'Accept',
