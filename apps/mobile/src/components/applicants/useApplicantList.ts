@@ -3,13 +3,13 @@ import { useEffect, useMemo } from 'react';
 
 import type { PagedQueryResult } from '@/components/query/PagedList';
 import {
-  type ApplicantParams,
   applicantsApi,
   hasSeveralPages,
   useListApplicantsInfiniteQuery,
 } from '@/services/applicantsApi';
 import { getPagedItems } from '@/services/pagedQuery';
 import { useAppSelector } from '@/store/hooks';
+import type { ApplicantParams } from '@/utils/searchFilters';
 
 const MIN_REMAINING_ROW_COUNT = 5;
 

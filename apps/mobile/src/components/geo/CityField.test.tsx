@@ -9,10 +9,11 @@ import { CityField } from './CityField';
 
 // No store or HTTP client is provided, so these tests also show that the picker works offline.
 function renderCityField(country: string) {
-  const readText = jest.fn().mockResolvedValue(readCityAsset(country));
+  const device = createFakeAdapters();
+  const readText = jest.mocked(device.assets.readText).mockResolvedValue(readCityAsset(country));
   const onChange = jest.fn();
   render(
-    <DeviceProvider device={{ ...createFakeAdapters(), assets: { readText } }}>
+    <DeviceProvider device={device}>
       <CityField label="City" country={country} value={null} onChange={onChange} />
     </DeviceProvider>,
   );

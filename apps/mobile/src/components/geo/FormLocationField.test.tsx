@@ -35,10 +35,11 @@ function TestForm({ initialLocation, onSubmit }: TestFormProps) {
 }
 
 function renderForm(initialLocation?: typeof LYON) {
-  const readText = jest.fn().mockResolvedValue(readCityAsset('SN'));
+  const device = createFakeAdapters();
+  const readText = jest.mocked(device.assets.readText).mockResolvedValue(readCityAsset('SN'));
   const onSubmit = jest.fn();
   render(
-    <DeviceProvider device={{ ...createFakeAdapters(), assets: { readText } }}>
+    <DeviceProvider device={device}>
       <TestForm initialLocation={initialLocation} onSubmit={onSubmit} />
     </DeviceProvider>,
   );

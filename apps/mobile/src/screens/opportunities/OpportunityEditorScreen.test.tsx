@@ -66,9 +66,10 @@ it('saves an open opportunity that keeps its past deadline', async () => {
 });
 
 it('selects the nearest city of a map pin', async () => {
-  const assets = { readText: () => Promise.resolve(readCityAsset('SN')) };
+  const device = createFakeAdapters();
+  jest.mocked(device.assets.readText).mockResolvedValue(readCityAsset('SN'));
   const dakar = { country: 'SN', city: 'Dakar', cityId: 2253354 };
-  const { server } = await renderEditor(dakar, { ...createFakeAdapters(), assets });
+  const { server } = await renderEditor(dakar, device);
   const geo = { lat: 14.86, lng: -15.88 };
 
   await pressButtons('Map pin');
