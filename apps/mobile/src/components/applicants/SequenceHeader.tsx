@@ -20,7 +20,8 @@ interface SequenceHeaderProps {
 export function SequenceHeader({ sequence, totalCount, subtitle, menu }: SequenceHeaderProps) {
   const { t } = useTranslation();
   const { index, loadedCount, isComplete } = sequence;
-  if (index === -1) {
+  const isOnlyApplicant = isComplete && loadedCount === 1;
+  if (index === -1 || isOnlyApplicant) {
     return <ScreenHeader title={t('applicants.detailTitle')} subtitle={subtitle} actions={menu} />;
   }
 

@@ -5,7 +5,15 @@ import { StatusChip } from '@/components/ui/StatusChip';
 
 import { STATUS_STYLES } from './statusStyles';
 
-export function ApplicationStatusChip({ status }: { status: ApplicationStanding }) {
+interface ApplicationStatusChipProps {
+  status: ApplicationStanding;
+  /** Replaces the word that the player sees for `status`. */
+  label?: string;
+}
+
+export function ApplicationStatusChip({ status, label }: ApplicationStatusChipProps) {
   const { t } = useTranslation();
-  return <StatusChip {...STATUS_STYLES[status]} label={t(`applications.standings.${status}`)} />;
+  return (
+    <StatusChip {...STATUS_STYLES[status]} label={label ?? t(`applications.standings.${status}`)} />
+  );
 }

@@ -20,7 +20,7 @@ export function UserOverview({ user, children }: PropsWithChildren<{ user: UserS
         variant={user.role === 'club' ? 'logo' : 'square'}
       />
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" numberOfLines={2} className="text-left">
+        <Text variant="heading" numberOfLines={3} className="text-left">
           {user.displayName}
         </Text>
         <View className="flex-row items-center gap-1.5">

@@ -58,7 +58,7 @@ export const NotificationRow = memo(function NotificationRow({
       <View className="flex-1 gap-0.5">
         <Text variant={isRead ? 'body' : 'strong'}>{formatNotification(notification, t)}</Text>
         {opportunityTitle !== null && (
-          <Text color="foreground-secondary" numberOfLines={1}>
+          <Text color="foreground-secondary" numberOfLines={2}>
             {opportunityTitle}
           </Text>
         )}

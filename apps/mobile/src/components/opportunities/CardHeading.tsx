@@ -27,7 +27,7 @@ export function CardHeading({ opportunity, leading, subtitle }: CardHeadingProps
           {title}
         </Text>
         {subtitle ? (
-          <Text color="foreground-secondary" numberOfLines={1}>
+          <Text color="foreground-secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

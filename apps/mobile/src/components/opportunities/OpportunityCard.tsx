@@ -84,7 +84,10 @@ export const OpportunityCard = memo(function OpportunityCard({
         <View className="flex-row items-center gap-2">
           {country !== null && <Flag country={country} />}
           <Text className="shrink font-medium">
-            {compact([city, distanceKm !== null && formatDistance(distanceKm)]).join(' · ')}
+            {compact([
+              city,
+              distanceKm !== null && distanceKm >= 1 && formatDistance(distanceKm),
+            ]).join(' · ')}
           </Text>
         </View>
         <View className="flex-row gap-2">

@@ -35,7 +35,7 @@ export function Header({ title, subtitle, actions, onBack, onClose }: HeaderProp
           <Text
             role="heading"
             variant={isRoot ? 'title' : 'subtitle'}
-            numberOfLines={2}
+            numberOfLines={subtitle === undefined ? 2 : 1}
             maxFontSizeMultiplier={1.3}
           >
             {title}

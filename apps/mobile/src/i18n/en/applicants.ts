@@ -2,6 +2,7 @@ export const applicants = {
   count_one: '{{count}} applicant',
   count_other: '{{count}} applicants',
   detailTitle: 'Applicant',
+  new: 'New',
   position: '{{position}} of {{total}}',
   previous: 'Previous applicant',
   next: 'Next applicant',

@@ -53,8 +53,8 @@ export const network = {
   editor: {
     title: 'Professional profile',
     introduction: 'Players and clubs read this before they accept your request.',
-    organisationHint: 'The club or agency you work for',
-    bioHint: 'Your experience, and the players you look for',
+    organisationHint: 'The club or agency you work for.',
+    bioHint: 'Your experience, and the players you look for.',
     success: 'Profile saved',
   },
   thread: {

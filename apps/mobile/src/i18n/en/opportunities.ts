@@ -146,7 +146,10 @@ export const opportunities = {
   owner: {
     status: 'Status',
     tabs: { open: 'Open', draft: 'Drafts', closed: 'Closed' },
-    applicants: 'Applicants',
+    applicantFigure_one: 'Applicant',
+    applicantFigure_other: 'Applicants',
+    placeFigure_one: 'Place filled',
+    placeFigure_other: 'Places filled',
     unanswered: 'To answer',
     filledPlaces: 'Places filled',
     viewApplicants: 'View applicants',

@@ -1,7 +1,7 @@
 export const videos = {
   highlights: 'Highlights',
   open: 'Watch {{title}}',
-  shirtNumber: 'No.\u00a0{{number}}',
+  shirtNumber: 'Shirt no.\u00a0{{number}}',
   manager: {
     slotCount: '{{usedCount}} of {{maxCount}} videos',
     add: 'Add a highlight',

@@ -4,6 +4,7 @@ export const applicants: typeof english = {
   count_one: '{{count}} candidature',
   count_other: '{{count}} candidatures',
   detailTitle: 'Candidature',
+  new: 'Nouvelle',
   position: '{{position}} sur {{total}}',
   previous: 'Candidature précédente',
   next: 'Candidature suivante',

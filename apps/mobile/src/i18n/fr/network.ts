@@ -4,7 +4,7 @@ export const network: typeof english = {
   tabs: { contacts: 'Contacts', incoming: 'Reçues', outgoing: 'Envoyées' },
   empty: {
     contacts: {
-      title: 'Aucun contact pour le moment',
+      title: 'Aucun contact',
       message: 'Dès qu’une demande de contact est acceptée, vous pouvez vous écrire ici.',
     },
     incoming: {
@@ -40,7 +40,7 @@ export const network: typeof english = {
     open: 'Ouvrir l’annuaire',
     search: 'Rechercher par nom',
     roles: { scout: 'Recruteurs', club: 'Clubs', agent: 'Agents' },
-    emptyTitle: 'Aucun professionnel pour le moment',
+    emptyTitle: 'Aucun professionnel',
     emptyMessage: 'Les recruteurs, les agents et les clubs apparaissent ici dès leur inscription.',
     noMatchTitle: 'Aucun résultat',
     noMatchMessage: 'Vérifiez l’orthographe, ou essayez d’autres rôles et d’autres pays.',
@@ -55,8 +55,8 @@ export const network: typeof english = {
   editor: {
     title: 'Profil professionnel',
     introduction: 'Les joueurs et les clubs lisent ce profil avant d’accepter votre demande.',
-    organisationHint: 'Le club ou l’agence qui vous emploie',
-    bioHint: 'Votre expérience et les profils que vous recherchez',
+    organisationHint: 'Le club ou l’agence qui vous emploie.',
+    bioHint: 'Votre expérience et les profils que vous recherchez.',
     success: 'Profil enregistré',
   },
   thread: {

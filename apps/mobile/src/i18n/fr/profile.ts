@@ -79,8 +79,7 @@ export const profile: typeof english = {
   status: {
     public: {
       title: 'Votre profil est public',
-      message:
-        'Recruteurs, clubs et agents peuvent vous trouver. Toute personne qui a votre lien peut l’ouvrir.',
+      message: 'Visible des recruteurs, clubs et agents, et de quiconque a votre lien.',
     },
     hidden: {
       title: 'Votre profil est masqué',

@@ -10,7 +10,7 @@ export const search: typeof english = {
     clear: 'Effacer la recherche',
   },
   noPlayers: {
-    title: 'Aucun joueur pour le moment',
+    title: 'Pas encore de joueurs',
     message: 'Les joueurs apparaissent ici dès qu’ils publient leur profil.',
     refresh: 'Actualiser',
   },

@@ -20,7 +20,7 @@ export const settings: typeof english = {
   },
   location: {
     title: 'Localisation',
-    description: 'Pour chercher près de vous. Jamais conservée.',
+    description: 'Pour chercher près de vous. Jamais enregistrée.',
     on: 'Activée',
     off: 'Désactivée',
   },
@@ -60,7 +60,7 @@ export const settings: typeof english = {
     action: 'Supprimer le compte',
     title: 'Supprimer votre compte\u00a0?',
     consequences:
-      'Votre compte disparaît aussitôt et vos données sont effacées sous 30\u00a0jours. C’est définitif, mais vous pourrez vous réinscrire avec la même adresse e-mail.',
+      'Votre compte disparaît aussitôt et vos données sont effacées sous 30\u00a0jours. C’est définitif, mais vous pourrez vous réinscrire avec la même adresse.',
     clubConsequences: 'Vos opportunités à venir sont annulées et leurs candidats sont prévenus.',
     word: 'SUPPRIMER',
     label: 'Saisissez {{word}} pour confirmer',

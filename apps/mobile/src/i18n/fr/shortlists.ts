@@ -9,7 +9,7 @@ export const shortlists: typeof english = {
   create: 'Créer',
   rename: 'Renommer',
   empty: {
-    title: 'Aucune liste pour le moment',
+    title: 'Aucune liste',
     message:
       'Regroupez les joueurs que vous suivez et notez vos observations. Vos listes restent privées.',
     action: 'Créer une liste',

@@ -3,7 +3,7 @@ import type { videos as english } from '../en/videos';
 export const videos: typeof english = {
   highlights: 'Vidéos',
   open: 'Regarder {{title}}',
-  shirtNumber: 'N°\u00a0{{number}}',
+  shirtNumber: 'Maillot n°\u00a0{{number}}',
   manager: {
     slotCount: 'Vidéos\u00a0: {{usedCount}} sur {{maxCount}}',
     add: 'Ajouter une vidéo',

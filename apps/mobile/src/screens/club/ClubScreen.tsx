@@ -6,8 +6,8 @@ import { IncompleteClubNotice } from '@/components/club/IncompleteClubNotice';
 import { OpenOpportunities } from '@/components/club/OpenOpportunities';
 import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
 import { QueryScreen } from '@/components/query/QueryScreen';
-import { Button } from '@/components/ui/Button';
 import { EmptySlot } from '@/components/ui/EmptySlot';
+import { IconButton } from '@/components/ui/IconButton';
 import { TextSection } from '@/components/ui/TextSection';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -18,23 +18,23 @@ export function ClubScreen() {
   const navigation = useAppNavigation();
   const createAction = useCreateOpportunityAction();
   const query = useGetOwnClubQuery();
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label={t('club.edit')}
+      onPress={() => navigation.navigate('ClubEditor')}
+    />
+  );
 
   return (
-    <QueryScreen header={<ScreenHeader title={t('navigation.tabs.Club')} />} query={query}>
+    <QueryScreen
+      header={<ScreenHeader title={t('navigation.tabs.Club')} actions={editButton} />}
+      query={query}
+    >
       {(club) => (
         <>
           <ClubHeader club={club} />
-          {club.kind === null ? (
-            <IncompleteClubNotice />
-          ) : (
-            <Button
-              variant="secondary"
-              icon={Pencil}
-              label={t('club.edit')}
-              className="-mt-2"
-              onPress={() => navigation.navigate('ClubEditor')}
-            />
-          )}
+          {club.kind === null && <IncompleteClubNotice />}
           <TextSection title={t('club.about')} text={club.description} />
           <OpenOpportunities
             clubId={club.id}

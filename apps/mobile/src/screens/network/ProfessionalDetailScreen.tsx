@@ -14,7 +14,7 @@ export function ProfessionalDetailScreen({ route }: StackScreenProps<'Profession
 
   const header = (
     <ScreenHeader
-      title={user ? t(`football.roles.${user.role}`) : t('navigation.tabs.Profile')}
+      title={t('navigation.tabs.Profile')}
       actions={user && <SafetyMenu userId={user.id} displayName={user.displayName} />}
     />
   );

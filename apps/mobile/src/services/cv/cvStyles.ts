@@ -71,7 +71,7 @@ h1.long { font-size: 18pt; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 4pt 8pt 4pt 0; border-bottom: var(--border); text-align: left; vertical-align: baseline; }
 thead th { font-size: 8pt; font-weight: 400; color: var(--secondary); }
-.years { width: 90pt; white-space: nowrap; }
+.years { width: 100pt; white-space: nowrap; }
 td.years { color: var(--primary); font-weight: 700; }
 .count { width: 44pt; padding-left: 12pt; padding-right: 0; text-align: right; white-space: nowrap; }
 td .multiline { text-align: left; }

@@ -44,14 +44,14 @@ export const CHILD_SAFETY_STANDARDS: LegalDocument = {
   fr: {
     title: 'Protection des mineurs',
     summary:
-      'Sur Lucarne, beaucoup de joueurs ont moins de 18 ans. Les abus et l’exploitation sexuels d’enfants, leur sollicitation et la traite sont interdits ici sous toutes leurs formes. Si un enfant est en danger immédiat, appelez la police.',
+      'Sur Lucarne, beaucoup de joueurs ont moins de 18 ans. Les abus et l’exploitation sexuels d’enfants, leur sollicitation et la traite sont interdits ici sous toutes leurs formes. Si un enfant est en danger immédiat, appelez la police.',
     sections: [
       {
         heading: 'Comment les jeunes joueurs sont protégés',
         items: [
-          'Il est interdit d’avoir un compte avant 13 ans.',
-          'Avant 16 ans, le profil reste masqué et ne permet pas de postuler tant que l’accord d’un parent ou d’un tuteur n’est pas enregistré.',
-          'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',
+          'Il est interdit d’avoir un compte avant 13 ans.',
+          'Avant 16 ans, le profil reste masqué et ne permet pas de postuler tant que l’accord d’un parent ou d’un tuteur n’est pas enregistré.',
+          'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',
           'Personne ne peut vous écrire tant qu’une demande de contact n’a pas été acceptée.',
           'Votre date de naissance, votre adresse e-mail et votre position exacte ne sont jamais affichées.',
         ],
@@ -62,7 +62,7 @@ export const CHILD_SAFETY_STANDARDS: LegalDocument = {
           'Ne payez jamais pour un essai, un visa ou un voyage, et ne confiez jamais votre passeport.',
           'Lucarne ne vérifie pas les identités. Avant de vous déplacer, confirmez l’essai auprès du club, par ses coordonnées officielles ou sa fédération.',
           'Venez avec un adulte de confiance. Ne rencontrez jamais un recruteur en tête-à-tête.',
-          'La FIFA n’autorise le transfert international d’un joueur de moins de 18 ans que dans de rares cas. Méfiez-vous de quiconque vous le promet.',
+          'La FIFA n’autorise le transfert international d’un joueur de moins de 18 ans que dans de rares cas. Méfiez-vous de quiconque vous le promet.',
           'Cessez de répondre à toute personne qui exige le secret ou demande des photos intimes, et parlez-en à un adulte.',
         ],
       },

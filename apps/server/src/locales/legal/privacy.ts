@@ -58,7 +58,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: 'Ce que nous conservons',
         items: [
           'Votre compte : adresse e-mail, empreinte irréversible du mot de passe, rôle, nom, ville et langue.',
-          'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du parent ou tuteur et la date de son accord.',
+          'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du parent ou tuteur et la date de son accord.',
           'Votre activité : opportunités, candidatures, listes, contacts, messages, notifications, blocages et signalements.',
           'Une empreinte temporaire de votre adresse IP à l’envoi d’un formulaire, pour limiter les abus. Nos formulaires utilisent un seul cookie, à des fins de sécurité.',
         ],
@@ -83,15 +83,15 @@ export const PRIVACY_POLICY: LegalDocument = {
       {
         heading: 'Durée de conservation',
         paragraphs: [
-          'Nous conservons vos données jusqu’à leur suppression ou celle de votre compte. Un compte supprimé disparaît aussitôt, et ses données et fichiers sont effacés sous 30 jours. Nous ne pouvons pas reprendre un CV déjà téléchargé.',
-          'Deux éléments subsistent. Un signalement, avec sa copie du texte signalé, est conservé 12 mois, même après la suppression du compte. Les candidats d’un club supprimé gardent le titre et la date de l’opportunité.',
+          'Nous conservons vos données jusqu’à leur suppression ou celle de votre compte. Un compte supprimé disparaît aussitôt, et ses données et fichiers sont effacés sous 30 jours. Nous ne pouvons pas reprendre un CV déjà téléchargé.',
+          'Deux éléments subsistent. Un signalement, avec sa copie du texte signalé, est conservé 12 mois, même après la suppression du compte. Les candidats d’un club supprimé gardent le titre et la date de l’opportunité.',
         ],
       },
       {
         heading: 'Vos droits',
         paragraphs: [
-          'Nous traitons vos données pour fournir le service demandé, dans notre intérêt légitime à en assurer la sécurité et, avant 16 ans, avec l’accord d’un parent ou d’un tuteur, qui peut être retiré à tout moment.',
-          'Dans l’application, vous pouvez corriger vos informations, exporter vos données (le fichier n’est accessible qu’à vous, pendant 7 jours) et supprimer votre compte. Vous pouvez aussi demander la limitation du traitement, vous y opposer, et saisir l’autorité de protection des données de votre pays.',
+          'Nous traitons vos données pour fournir le service demandé, dans notre intérêt légitime à en assurer la sécurité et, avant 16 ans, avec l’accord d’un parent ou d’un tuteur, qui peut être retiré à tout moment.',
+          'Dans l’application, vous pouvez corriger vos informations, exporter vos données (le fichier n’est accessible qu’à vous, pendant 7 jours) et supprimer votre compte. Vous pouvez aussi demander la limitation du traitement, vous y opposer, et saisir l’autorité de protection des données de votre pays.',
         ],
       },
     ],

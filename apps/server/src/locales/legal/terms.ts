@@ -61,7 +61,7 @@ export const TERMS: LegalDocument = {
       {
         heading: 'Votre compte',
         items: [
-          'Vous devez avoir au moins 13 ans. Avant 16 ans, l’accord d’un parent ou d’un tuteur est nécessaire pour que votre profil soit visible et pour postuler.',
+          'Vous devez avoir au moins 13 ans. Avant 16 ans, l’accord d’un parent ou d’un tuteur est nécessaire pour que votre profil soit visible et pour postuler.',
           'Donnez des informations exactes, y compris sur votre âge. N’ouvrez un compte de club que si vous pouvez agir en son nom.',
           'Vous choisissez un seul rôle : joueur, recruteur, club ou agent. Pour en changer, supprimez votre compte et réinscrivez-vous.',
           'Gardez votre mot de passe pour vous, et déconnectez-vous sur un téléphone partagé.',

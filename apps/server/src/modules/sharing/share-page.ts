@@ -77,7 +77,7 @@ function createVideoView(video: Video, language: Language) {
     details: joinDetails([
       shirtNumber === null ? null : SHARE_PAGE_TEXT[language].formatShirtNumber(shirtNumber),
       matchDate && dateFormat.format(new Date(matchDate)),
-      rendition ? sizeFormat.format(rendition.sizeBytes / 1_000_000) : null,
+      rendition ? sizeFormat.format(Math.max(rendition.sizeBytes / 1_000_000, 0.1)) : null,
     ]),
   };
 }

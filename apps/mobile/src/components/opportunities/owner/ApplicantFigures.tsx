@@ -14,9 +14,17 @@ export function ApplicantFigures({ opportunity }: { opportunity: ClubOpportunity
   return (
     <FigureRow
       figures={[
-        { label: t('opportunities.owner.applicants'), value: formatNumber(totalCount) },
+        {
+          label: t('opportunities.owner.applicantFigure', { count: totalCount }),
+          value: formatNumber(totalCount),
+        },
         { label: t('opportunities.owner.unanswered'), value: formatNumber(unansweredCount) },
-        { label: t('opportunities.owner.filledPlaces'), value: placeCounts.join(' / ') },
+        {
+          label: t('opportunities.owner.placeFigure', {
+            count: opportunity.places ?? filledPlaceCount,
+          }),
+          value: placeCounts.join(' / '),
+        },
       ]}
     />
   );
