@@ -1,7 +1,7 @@
 import { createSolidImage } from '../apps/server/testing/images';
 import { createTestPlayer, updateTestProfile } from '../apps/server/testing/players';
 import { createTestUser } from '../apps/server/testing/users';
-import { goOffline, goOnline, pressButton } from './support/actions';
+import { goOffline, goOnline, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('an offline edit with a photo survives a restart and syncs by itself', async ({
@@ -68,4 +68,14 @@ test('a viewed player opens offline after a cold start', async ({ server, openAp
 
   await expect(page.getByRole('heading', { name: 'Awa Koné' })).toBeVisible();
   await expect(page.getByText('Saved content only').last()).toBeVisible();
+});
+
+test('offline, a list that was never loaded says so', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createTestPlayer(server) });
+  await expect(page.getByText('Your profile is public')).toBeVisible();
+  await goOffline(page);
+
+  await openTab(page, 'Applications');
+
+  await expect(page.getByRole('heading', { name: 'Not saved on this phone yet' })).toBeVisible();
 });

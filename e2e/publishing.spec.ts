@@ -102,7 +102,7 @@ test('publishing again after a lost response creates one opportunity', async ({
   expect(body.items).toMatchObject([{ title: 'U19 trial', status: 'open' }]);
 });
 
-test('the Opportunity Editor has no accessibility violation', async ({ server, openApp }) => {
+test('the field errors of the Opportunity Editor are accessible', async ({ server, openApp }) => {
   const page = await openApp({ user: await createTestClub(server) });
   await pressButton(page, 'New opportunity');
   await pressButton(page, 'Publish');

@@ -40,7 +40,7 @@ test('the Role Picker keeps its input through a lost connection', async ({ serve
     .toMatchObject({ role: 'scout', displayName: 'Inès Diallo', city: 'Dakar' });
 });
 
-test('the Role Picker has no accessibility violation', async ({ server, openApp }) => {
+test('the field errors of the Role Picker are accessible', async ({ server, openApp }) => {
   const page = await openApp({ user: await createTestIdentity(server) });
   await page.getByRole('radio', { name: 'Club' }).click();
   await pressButton(page, 'Continue');

@@ -9,7 +9,7 @@ const AXE_OPTIONS: axe.RunOptions = {
 
 /** Returns one line for each element of the current screen that breaks a WCAG A or AA rule. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(
     (options) => (window as unknown as { axe: typeof axe }).axe.run(options),
     AXE_OPTIONS,

@@ -39,5 +39,6 @@ export async function startBackend(): Promise<Backend> {
     await rm(mediaDirectory, { recursive: true });
   }
 
-  return { ...context, previewUrl: preview.url, stop: stopBackend };
+  // Not a copy: a test can replace a dependency of the running server, such as `mailer`.
+  return Object.assign(context, { previewUrl: preview.url, stop: stopBackend });
 }
