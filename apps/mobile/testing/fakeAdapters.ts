@@ -113,7 +113,7 @@ export function createFakeAdapters(): FakeAdapters {
       downloadFile: jest.fn(({ fileName }) => Promise.resolve(`file:///cache/${fileName}`)),
     },
     uploadFiles: createFakeUploadFiles(),
-    videoInspector: { createThumbnail: mockAsync(null), measureDuration: mockAsync(null) },
+    videoInspector: { createThumbnail: mockAsync(null) },
     videoPicker: { ...createGrantedPermission(), pickVideo: mockAsync(null) },
     DatePicker: FakeDatePicker,
     Pager: FakePager,

@@ -23,9 +23,9 @@ export const videoInspector: VideoInspectorAdapter = {
     canvas.getContext('2d')?.drawImage(video, 0, 0);
     return encodeCanvas(canvas, 'image/jpeg');
   },
-
-  async measureDuration(videoUri) {
-    const video = await loadVideo(videoUri);
-    return video !== null && Number.isFinite(video.duration) ? video.duration : null;
-  },
 };
+
+export async function measureDuration(videoUri: string): Promise<number | null> {
+  const video = await loadVideo(videoUri);
+  return video !== null && Number.isFinite(video.duration) ? video.duration : null;
+}

@@ -1,11 +1,11 @@
 import type { LocalVideo, VideoPickerAdapter } from '@/device/types/videoPicker';
 
 import { chooseFile } from './fileChooser';
-import { videoInspector } from './videoInspector';
+import { measureDuration } from './videoInspector';
 
 export async function describeVideo(blob: Blob): Promise<LocalVideo> {
   const uri = URL.createObjectURL(blob);
-  return { uri, sizeBytes: blob.size, durationSec: await videoInspector.measureDuration(uri) };
+  return { uri, sizeBytes: blob.size, durationSec: await measureDuration(uri) };
 }
 
 export const videoPicker: VideoPickerAdapter = {

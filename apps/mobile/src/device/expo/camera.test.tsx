@@ -6,7 +6,9 @@ import { createRef } from 'react';
 import { createCacheFile } from '../../../testing/testFiles';
 import type { CameraRecorderHandle } from '../types/camera';
 import { camera } from './camera';
-import { videoInspector } from './videoInspector';
+import { measureDuration } from './measureDuration';
+
+jest.mock('./measureDuration');
 
 jest.mock('expo-camera', () => ({
   ...jest.requireActual<object>('expo-camera'),
@@ -57,7 +59,7 @@ it('records H.264 up to the given duration', async () => {
 it('returns the measured size and duration of a recording', async () => {
   const { uri } = createCacheFile('Camera/clip.mp4', new Uint8Array(512));
   jest.spyOn(CameraView.prototype, 'recordAsync').mockResolvedValue({ uri });
-  jest.spyOn(videoInspector, 'measureDuration').mockResolvedValue(8);
+  jest.mocked(measureDuration).mockResolvedValue(8);
 
   const video = await renderRecorder().current?.recordVideo(180);
 

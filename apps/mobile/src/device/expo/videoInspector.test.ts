@@ -1,47 +1,10 @@
-import { EventEmitter } from 'node:events';
-
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { videoInspector } from './videoInspector';
 
 const VIDEO_URI = 'file:///cache/clip.mp4';
-const mockPlayer = Object.assign(new EventEmitter(), { release: jest.fn() });
 
-jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer }));
 jest.mock('expo-video-thumbnails');
-
-afterEach(() => {
-  mockPlayer.removeAllListeners();
-  jest.clearAllMocks();
-  jest.useRealTimers();
-});
-
-it('returns the first duration that the player reports', async () => {
-  const result = videoInspector.measureDuration(VIDEO_URI);
-
-  mockPlayer.emit('sourceLoad', { duration: null });
-  mockPlayer.emit('sourceLoad', { duration: 12.5 });
-
-  expect(await result).toBe(12.5);
-});
-
-it('returns no duration for a file that the player refuses', async () => {
-  const result = videoInspector.measureDuration(VIDEO_URI);
-
-  mockPlayer.emit('statusChange', { status: 'error' });
-
-  expect(await result).toBeNull();
-});
-
-it('releases a player that loads nothing within 5 s', async () => {
-  jest.useFakeTimers();
-  const result = videoInspector.measureDuration(VIDEO_URI);
-
-  jest.advanceTimersByTime(5_000);
-
-  expect(await result).toBeNull();
-  expect(mockPlayer.release).toHaveBeenCalledTimes(1);
-});
 
 it('returns the URI of the thumbnail', async () => {
   const uri = 'file:///cache/thumbnail.jpg';

@@ -3,8 +3,10 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { Platform } from 'react-native';
 
 import { createCacheFile } from '../../../testing/testFiles';
-import { videoInspector } from './videoInspector';
+import { measureDuration } from './measureDuration';
 import { videoPicker } from './videoPicker';
+
+jest.mock('./measureDuration');
 
 jest.mock('expo-image-picker');
 jest.mock('expo-video', () => ({}));
@@ -29,7 +31,7 @@ it('reads the size from the file that will be uploaded', async () => {
 
 it.each([null, 0])('measures the duration when the picker reports %s', async (durationMs) => {
   selectVideo({ durationMs });
-  jest.spyOn(videoInspector, 'measureDuration').mockResolvedValue(42);
+  jest.mocked(measureDuration).mockResolvedValue(42);
 
   expect(await videoPicker.pickVideo()).toMatchObject({ durationSec: 42 });
 });

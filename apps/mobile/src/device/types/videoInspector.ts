@@ -1,7 +1,4 @@
-/** Both functions return null for a file that the phone cannot decode; the server may accept it. */
 export interface VideoInspectorAdapter {
-  /** Returns the URI of a temporary JPEG. */
+  /** Returns the URI of a temporary JPEG, or null for a file that only the server may decode. */
   createThumbnail: (videoUri: string) => Promise<string | null>;
-  /** Returns seconds, not rounded. */
-  measureDuration: (videoUri: string) => Promise<number | null>;
 }
