@@ -17,6 +17,8 @@ export const connectivity: ConnectivityAdapter = {
         signal: controller.signal,
       });
     }
+    // Like NetInfo. Otherwise a change between getState() and subscribe() would be lost.
+    listener(readState());
     return () => controller.abort();
   },
 };

@@ -8,6 +8,6 @@ export interface ConnectivityState {
 
 export interface ConnectivityAdapter {
   getState: () => Promise<ConnectivityState>;
-  /** The listener can receive the same state twice in a row. */
+  /** The listener first receives the current state, and can receive a state twice in a row. */
   subscribe: Subscribe<ConnectivityState>;
 }
