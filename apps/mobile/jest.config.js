@@ -21,8 +21,10 @@ function createProject(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/testing/setupGuards.ts',
       '<rootDir>/testing/setupLanguage.ts',
-      '<rootDir>/testing/setupTimeouts.ts',
+      '<rootDir>/testing/setupTimers.ts',
     ],
+    // With real timers, FlashList and the tab navigator can set state outside act().
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     transform: {
       '\\.mjs$': 'babel-jest',
       '\\.(css|tsv)$': 'jest-expo/src/preset/assetFileTransformer.js',

@@ -1,6 +1,5 @@
-jest.mock('react-native-worklets', () =>
-  jest.requireActual<object>('react-native-worklets/lib/module/mock'),
-);
+// The app has no worklet, and Gesture Handler runs without Reanimated's several hundred modules.
+jest.mock('react-native-reanimated', () => ({}));
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),

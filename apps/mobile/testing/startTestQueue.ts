@@ -14,11 +14,9 @@ export const DETAILS = { title: 'Goals', shirtNumber: 9, description: null, matc
 
 let stopServices: (() => void) | undefined;
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => {
   stopServices?.();
   stopServices = undefined;
-  jest.clearAllTimers();
 });
 
 /** Runs every pending promise callback, and no timer. */

@@ -5,8 +5,6 @@ import { createTestPage } from '../../testing/fixtures/page';
 import { applicantsApi } from './applicantsApi';
 import { getPagedItems } from './pagedQuery';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 const { decideApplicants, listApplicants, updateApplicant } = applicantsApi.endpoints;
 const PARAMS = { opportunityId: 'trial', status: 'submitted' } as const;
 

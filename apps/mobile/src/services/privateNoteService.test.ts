@@ -3,9 +3,6 @@ import { createDeferredHandler, failWithTimeout } from '../../testing/fakeServer
 import { createTestApplicant } from '../../testing/fixtures/application';
 import { privateNoteService, savePrivateNote } from './privateNoteService';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-afterEach(() => jest.clearAllTimers());
-
 const ROUTE = 'PATCH /applications/Awa';
 
 async function listSentNotes({ server }: TestContext, elapsedMs = 0) {

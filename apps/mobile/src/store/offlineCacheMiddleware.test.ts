@@ -10,7 +10,6 @@ import {
   type RecordedRequest,
 } from '../../testing/fakeServer';
 import { createTestPage } from '../../testing/fixtures/page';
-import { createTestPlayer } from '../../testing/fixtures/player';
 import { sampleApi } from '../../testing/sampleApi';
 import type { AppStore } from './createAppStore';
 import { MAX_CACHE_LENGTH, responseCached } from './offlineCacheSlice';
@@ -110,18 +109,18 @@ it('does not rewrite the cache when a poll returns the same data', async () => {
   expect(store.getState().offlineCache).toBe(offlineCache);
 });
 
-it('stores less than 2 MB after 1,000 viewed profiles in a three-byte script', async () => {
+it('stores less than 2 MB after 3 MB of responses in a three-byte script', async () => {
   const { store, server } = await createTestStore();
-  const player = createTestPlayer({ objectives: 'ኳ'.repeat(1000) });
+  const largeSample = { name: 'ኳ'.repeat(50_000) };
 
-  for (let index = 0; index < 1000; index += 1) {
-    server.setHandlers({ [`GET /samples/${index}`]: player });
+  for (let index = 0; index < 20; index += 1) {
+    server.setHandlers({ [`GET /samples/${index}`]: largeSample });
     await store.dispatch(getSample.initiate(String(index), { subscribe: false }));
     store.dispatch(api.util.invalidateTags(['Player']));
   }
   await saveState(store);
 
   const json = (await AsyncStorage.getItem(getStorageKey('offlineCache'))) ?? '';
-  expect(getCacheKeys(store)[0]).toBe('getSample("999")');
+  expect(getCacheKeys(store)[0]).toBe('getSample("19")');
   expect(Buffer.byteLength(json)).toBeLessThan(2_000_000);
 });

@@ -17,8 +17,7 @@ describe('formatDate', () => {
 });
 
 describe('formatRelativeTime', () => {
-  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') }));
-  afterEach(() => jest.useRealTimers());
+  beforeEach(() => jest.setSystemTime(new Date('2027-03-01T12:00:00Z')));
 
   it('uses the language of the formatter', () => {
     expect(french.formatRelativeTime('2027-03-01T09:00:00Z')).toBe('il y a 3 heures');

@@ -3,9 +3,6 @@ import { act, renderHook, screen } from '@testing-library/react-native';
 import { OverlayProvider } from './OverlayProvider';
 import { useToast } from './useToast';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('replaces the previous toast', () => {
   const { result } = renderHook(useToast, { wrapper: OverlayProvider });
 

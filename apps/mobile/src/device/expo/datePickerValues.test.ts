@@ -1,7 +1,5 @@
 import { createPickerOptions, formatPickerValue } from './datePickerValues';
 
-afterEach(() => jest.useRealTimers());
-
 it.each([
   { mode: 'date', value: '2008-02-29' },
   { mode: 'date', value: '1969-12-31' },
@@ -19,7 +17,7 @@ it("runs the picker in UTC, whatever the phone's time zone", () => {
 });
 
 it.each([0, 23])("opens an empty field on the phone's local date at hour %i", (hour) => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 7, hour, 30) });
+  jest.setSystemTime(new Date(2027, 0, 7, hour, 30));
 
   const { value } = createPickerOptions({ mode: 'date', value: null });
 

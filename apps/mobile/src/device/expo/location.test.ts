@@ -17,8 +17,6 @@ beforeEach(() => {
   jest.mocked(getLastKnownPositionAsync).mockResolvedValue(null);
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('rounds a fix to two decimals', async () => {
   jest.mocked(getCurrentPositionAsync).mockResolvedValue(createPosition(5.359952, -4.008256));
 
@@ -33,7 +31,6 @@ it('uses a recent fix without requesting a new one', async () => {
 });
 
 it('returns null when no fix arrives within 8 s', async () => {
-  jest.useFakeTimers();
   jest.mocked(getCurrentPositionAsync).mockReturnValue(new Promise(() => undefined));
 
   const result = location.getPosition();

@@ -7,6 +7,9 @@ import { getTileUrlTemplate, prepareTiles } from './mapTiles';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 
+// The extraction yields to the event loop through a timer.
+jest.useRealTimers();
+
 /** Bundles an archive whose only tile is 5/16/11, and returns the mock that loads it. */
 function bundleArchive(hash: string, tileContent: string) {
   const { uri } = createCacheFile('tiles.zip', zipSync({ '5/16/11.png': strToU8(tileContent) }));

@@ -10,7 +10,6 @@ jest.mock('expo-video', () => ({ createVideoPlayer: () => mockPlayer }));
 afterEach(() => {
   mockPlayer.removeAllListeners();
   jest.clearAllMocks();
-  jest.useRealTimers();
 });
 
 it('returns the first duration that the player reports', async () => {
@@ -31,7 +30,6 @@ it('returns no duration for a file that the player refuses', async () => {
 });
 
 it('releases a player that loads nothing within 5 s', async () => {
-  jest.useFakeTimers();
   const result = measureDuration(VIDEO_URI);
 
   jest.advanceTimersByTime(5_000);

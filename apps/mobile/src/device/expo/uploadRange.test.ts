@@ -26,6 +26,8 @@ function uploadDigits(overrides: Partial<RangeRequest> = {}) {
 }
 
 beforeEach(() => {
+  // A copy of several chunks yields to the event loop through a timer.
+  jest.useRealTimers();
   jest.spyOn(File.prototype, 'upload').mockImplementation(function (this: File, _url, options) {
     uploadedBytes = Buffer.from(this.bytesSync());
     options?.onProgress?.({ bytesSent: this.size, totalBytes: this.size });
@@ -33,10 +35,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
+afterEach(() => jest.restoreAllMocks());
 
 it('sends exactly the requested bytes', async () => {
   await uploadDigits({ offset: 2, lengthBytes: 4 });

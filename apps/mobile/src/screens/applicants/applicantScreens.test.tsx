@@ -16,7 +16,6 @@ import { ApplicantDetailScreen } from './ApplicantDetailScreen';
 import { ApplicantsScreen } from './ApplicantsScreen';
 import { OpportunityApplicantsScreen } from './OpportunityApplicantsScreen';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 jest.mock('@/components/players/PlayerOverview', () => {
   const actual = jest.requireActual<{ PlayerOverview: typeof PlayerOverview }>(
     '@/components/players/PlayerOverview',

@@ -18,8 +18,6 @@ import { renderScreen } from '../../../testing/renderScreen';
 import { ApplicationDetailScreen } from './ApplicationDetailScreen';
 import { ApplicationsScreen } from './ApplicationsScreen';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 const NO_UNREAD = { unreadCount: 0, latestUnreadId: null };
 
 function renderDetail(overrides: Partial<Application>) {

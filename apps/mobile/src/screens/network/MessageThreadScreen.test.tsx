@@ -10,8 +10,6 @@ import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { MessageThreadScreen } from './MessageThreadScreen';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 /** The server reads `latestMessages` at each request. `olderMessages` is the second page. */
 function renderThread(latestMessages: Message[], olderMessages?: Message[]) {
   return renderScreen(MessageThreadScreen, {

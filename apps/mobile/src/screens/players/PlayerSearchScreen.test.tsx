@@ -31,9 +31,6 @@ async function typeName(...texts: string[]) {
   for (const text of texts) await fireEventAsync.changeText(searchField, text);
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterAll(() => jest.useRealTimers());
-
 it('opens the profile of a result', async () => {
   const { getRoute } = await renderSearch();
 

@@ -14,8 +14,6 @@ import { pressButtons } from '../../../testing/pressButtons';
 import { type RenderOptions, renderScreen } from '../../../testing/renderScreen';
 import { VideoManagerScreen } from './VideoManagerScreen';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 const CLIP = { uri: 'file:///cache/clip.mp4', sizeBytes: 42_000_000, durationSec: 120 };
 
 async function renderManager(videos: Video[], options: RenderOptions = {}) {

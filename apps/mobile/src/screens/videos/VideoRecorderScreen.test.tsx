@@ -7,8 +7,6 @@ import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { VideoRecorderScreen } from './VideoRecorderScreen';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 it('shows the elapsed time against the limit', async () => {
   await renderScreen(VideoRecorderScreen);
 

@@ -15,8 +15,6 @@ import { runBackgroundServices } from '../serviceRunner';
 import { requestAlertPermission } from './alerts';
 import { NOTIFICATION_POLL_INTERVAL_MS, notificationService } from './notificationService';
 
-jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
 function createUnreadHandlers(items: InboxNotification[]): Handlers {
   return {
     'GET /notifications': createTestPage(items),

@@ -49,10 +49,6 @@ async function createSyncContext() {
   return { ...context, remote, handleSave };
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 it('accepts a save whose response was lost, after a restart too', async () => {
   const context = await createSyncContext();
   context.remote.dropsResponses = true;
@@ -148,7 +144,6 @@ it('retries by itself after a server error', async () => {
   const failure = createProblemReply('service_unavailable');
   server.setHandlers({ 'PUT /profile': jest.fn(handleSave).mockReturnValueOnce(failure) });
   await store.dispatch(saveEdit({ heightCm: 180 }));
-  jest.useFakeTimers();
 
   const stopService = profileDraftService.start(store, device);
   await jest.advanceTimersByTimeAsync(DRAFT_RETRY_INTERVAL_MS);

@@ -2,8 +2,6 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { INACTIVITY_TIMEOUT_MS, startInactivityTimer } from './uploadTimers';
 
-jest.useFakeTimers();
-
 function changeAppState(appState: AppStateStatus): void {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
 }
