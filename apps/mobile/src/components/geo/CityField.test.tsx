@@ -87,6 +87,15 @@ it('suggests the nearest town when nothing matches', async () => {
   expect(screen.getByText(/\(Senegal\).*select the nearest one/)).toBeOnTheScreen();
 });
 
+it('clears the search from the empty state', async () => {
+  renderCityField('SN');
+  await searchCity('Abidjan');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear the search' }));
+
+  expect(screen.getByText('Touba')).toBeOnTheScreen();
+});
+
 it('reads the city file once when the picker is reopened', async () => {
   const { readText } = renderCityField('SN');
 

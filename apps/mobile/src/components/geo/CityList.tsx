@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
@@ -25,11 +26,18 @@ export function CityList({ country, selectedId, onPressCity }: CityListProps) {
   const { cities, isLoading, isError, reload } = useCities(country);
   const searchItems = useCallback((query: string) => searchCities(cities, query), [cities]);
 
-  function renderEmptyState() {
+  function renderEmptyState(clearAction: Action) {
     if (isLoading) return <Spinner className="mt-8" />;
     if (isError) return <ErrorState message={t('geo.loadError')} onRetry={reload} />;
     const message = t('geo.noCity.message', { country: getCountryName(country, language) });
-    return <EmptyState icon={MapPin} title={t('geo.noCity.title')} message={message} />;
+    return (
+      <EmptyState
+        icon={MapPin}
+        title={t('geo.noCity.title')}
+        message={message}
+        action={clearAction}
+      />
+    );
   }
 
   return (
@@ -46,7 +54,7 @@ export function CityList({ country, selectedId, onPressCity }: CityListProps) {
           onPress={() => onPressCity(city)}
         />
       )}
-      emptyState={renderEmptyState()}
+      renderEmptyState={renderEmptyState}
       listFooter={
         <Text variant="caption" color="foreground-secondary" className="p-4">
           {t('geo.moreCities')}

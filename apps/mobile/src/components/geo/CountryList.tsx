@@ -60,13 +60,14 @@ export function CountryList({
           onPress={() => onPressCountry(code)}
         />
       )}
-      emptyState={
+      renderEmptyState={(clearAction) => (
         <EmptyState
           icon={Globe}
           title={t('geo.noCountry.title')}
           message={t('geo.noCountry.message')}
+          action={clearAction}
         />
-      }
+      )}
       toolbar={toolbar}
       footer={footer}
     />

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Action } from '@/components/ui/Button';
 import { FlashListCell } from '@/components/ui/FlashListCell';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -16,7 +18,7 @@ interface PickerListProps<Item> {
   /** Runs again whenever its identity changes, so memoize it. */
   searchItems: (query: string) => Item[];
   renderRow: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  renderEmptyState: (clearAction: Action) => ReactElement;
   /** Controls under the search field. */
   toolbar?: ReactNode;
   /** Shown after the last row. */
@@ -31,11 +33,12 @@ export function PickerList<Item>({
   autoFocus,
   searchItems,
   renderRow,
-  emptyState,
+  renderEmptyState,
   toolbar,
   listFooter,
   footer,
 }: PickerListProps<Item>) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   // The keyboard covers the bottom inset that Screen reserves.
@@ -50,6 +53,8 @@ export function PickerList<Item>({
     setQuery(nextQuery);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
+
+  const clearAction = { label: t('search.noMatch.clear'), onPress: () => changeQuery('') };
 
   return (
     <View className="flex-1" style={{ paddingBottom: keyboardPadding }}>
@@ -72,7 +77,7 @@ export function PickerList<Item>({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           CellRendererComponent={FlashListCell}
-          ListEmptyComponent={emptyState}
+          ListEmptyComponent={renderEmptyState(clearAction)}
           ListFooterComponent={items.length > 0 ? listFooter : null}
         />
       </Screen>

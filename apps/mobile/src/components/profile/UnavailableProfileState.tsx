@@ -2,13 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useBackAction } from '@/navigation/useBackAction';
 import { hasErrorCode } from '@/services/http/apiError';
 
 /** The same for a hidden, deleted or unknown profile. */
 export function UnavailableProfileState({ error }: { error: unknown }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const backAction = useBackAction();
   const isForbidden = hasErrorCode(error, 'role_forbidden');
 
   return (
@@ -19,7 +19,7 @@ export function UnavailableProfileState({ error }: { error: unknown }) {
       message={t(
         isForbidden ? 'profile.unavailable.recruitersOnly' : 'profile.unavailable.message',
       )}
-      action={{ label: t('requests.goBack'), onPress: () => navigation.goBack() }}
+      action={backAction}
     />
   );
 }

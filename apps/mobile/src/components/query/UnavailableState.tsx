@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useBackAction } from '@/navigation/useBackAction';
 
 export function UnavailableState({ error }: { error: unknown }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const backAction = { label: t('requests.goBack'), onPress: () => navigation.goBack() };
+  const backAction = useBackAction();
 
   return (
     <EmptyState

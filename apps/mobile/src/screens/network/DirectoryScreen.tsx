@@ -9,6 +9,7 @@ import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useBackAction } from '@/navigation/useBackAction';
 import {
   type DirectoryFilters,
   useListProfessionalsInfiniteQuery,
@@ -18,6 +19,7 @@ const NO_FILTERS: DirectoryFilters = { displayName: '', role: [], country: [] };
 
 export function DirectoryScreen() {
   const { t } = useTranslation();
+  const backAction = useBackAction();
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = useListProfessionalsInfiniteQuery(filters);
 
@@ -26,6 +28,7 @@ export function DirectoryScreen() {
       icon={UserRoundSearch}
       title={t('network.directory.emptyTitle')}
       message={t('network.directory.emptyMessage')}
+      action={backAction}
     />
   ) : (
     <EmptyState

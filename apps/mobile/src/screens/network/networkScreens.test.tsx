@@ -65,6 +65,16 @@ describe('Directory', () => {
     expect(await screen.findByText('Nobody matches')).toBeOnTheScreen();
   });
 
+  it('goes back from an empty directory', async () => {
+    const { getRoute } = await renderScreen(DirectoryScreen, {
+      handlers: { 'GET /professionals': createTestPage([]) },
+    });
+
+    await pressButtons('Go back');
+
+    expect(getRoute().name).toBe('Previous');
+  });
+
   it('opens the club page for a club', async () => {
     const { getRoute } = await renderScreen(DirectoryScreen, {
       handlers: { 'GET /professionals': createTestPage([club]) },

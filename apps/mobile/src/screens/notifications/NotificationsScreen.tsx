@@ -12,16 +12,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/context/AccountContext';
 import { useShowError } from '@/hooks/useShowError';
-import type { StackScreenProps } from '@/navigation/routes';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useBackAction } from '@/navigation/useBackAction';
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '@/services/notificationsApi';
 import { getPagedItems } from '@/services/pagedQuery';
 
-export function NotificationsScreen({ navigation }: StackScreenProps<'Notifications'>) {
+export function NotificationsScreen() {
   const { t } = useTranslation();
+  const backAction = useBackAction();
   const { role } = useAccount();
   const showError = useShowError();
   const openNotification = useOpenNotification();
@@ -53,7 +54,7 @@ export function NotificationsScreen({ navigation }: StackScreenProps<'Notificati
             icon={Bell}
             title={t('notifications.empty.title')}
             message={t(`notifications.empty.${audience}`)}
-            action={{ label: t('requests.goBack'), onPress: () => navigation.goBack() }}
+            action={backAction}
           />
         }
       />

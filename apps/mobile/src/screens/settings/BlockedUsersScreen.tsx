@@ -6,10 +6,12 @@ import { BlockedUserRow } from '@/components/safety/BlockedUserRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
+import { useBackAction } from '@/navigation/useBackAction';
 import { useListBlockedUsersInfiniteQuery } from '@/services/safetyApi';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
+  const backAction = useBackAction();
   const query = useListBlockedUsersInfiniteQuery();
 
   return (
@@ -23,6 +25,7 @@ export function BlockedUsersScreen() {
             tone="neutral"
             title={t('safety.blockedUsers.emptyTitle')}
             message={t('safety.blockedUsers.emptyMessage')}
+            action={backAction}
           />
         }
       />

@@ -159,6 +159,16 @@ it('removes an unblocked user from the list', async () => {
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
 
+it('goes back from an empty list of blocked users', async () => {
+  const { getRoute } = await renderScreen(BlockedUsersScreen, {
+    handlers: { 'GET /blocks': createTestPage([]) },
+  });
+
+  await pressButtons('Go back');
+
+  expect(getRoute().name).toBe('Previous');
+});
+
 it('links the city data credit to its licence', async () => {
   const { device } = await renderScreen(CreditsScreen);
 

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Action } from '@/components/ui/Button';
+
+import { useAppNavigation } from './useAppNavigation';
+
+export function useBackAction(): Action {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return { label: t('requests.goBack'), onPress: () => navigation.goBack() };
+}
