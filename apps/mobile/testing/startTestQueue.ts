@@ -5,6 +5,7 @@ import { type QueuedUpload, selectUploads } from '@/store/uploadQueueSlice';
 
 import { createTestStore, type TestStoreOptions } from './createTestStore';
 import { installFakeUploadServer } from './fakeUploadServer';
+import { flushPromises } from './flushPromises';
 
 export const MIB = 1024 * 1024;
 export const WIFI = { isOnline: true, isCellular: false };
@@ -18,11 +19,6 @@ afterEach(() => {
   stopServices?.();
   stopServices = undefined;
 });
-
-/** Runs every pending promise callback, and no timer. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
 
 /** A store connected to a fake upload server, with no service started. */
 export async function createTestQueue(options?: TestStoreOptions) {

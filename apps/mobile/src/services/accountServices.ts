@@ -2,6 +2,7 @@ import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import type { AppStore } from '@/store/createAppStore';
 
 import { accountSyncService } from './accountSyncService';
+import { messageOutboxService } from './messageOutboxService';
 import { notificationService } from './notifications/notificationService';
 import { privateNoteService } from './privateNoteService';
 import { profileDraftService } from './profileDraft/profileDraftService';
@@ -18,6 +19,7 @@ export interface AccountService {
 
 export const ACCOUNT_SERVICES: AccountService[] = [
   accountSyncService,
+  messageOutboxService,
   notificationService,
   privateNoteService,
   profileDraftService,

@@ -18,7 +18,7 @@ function getChangedTags(_connection: unknown, error: ApiError | undefined) {
   return error && isTransientError(error) ? [] : (['Connection'] as const);
 }
 
-const connectionsApi = api.injectEndpoints({
+export const connectionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listConnections: build.infiniteQuery<Page<Connection>, ConnectionFilters, Cursor>({
       ...createPagedQuery((params: ConnectionFilters) => ({ url: '/connections', params })),

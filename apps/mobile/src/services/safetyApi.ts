@@ -23,7 +23,7 @@ function getChangedTags(_result: unknown, error: unknown) {
   return error ? [] : OTHER_USER_TAGS;
 }
 
-const safetyApi = api.injectEndpoints({
+export const safetyApi = api.injectEndpoints({
   endpoints: (build) => ({
     listBlockedUsers: build.infiniteQuery<Page<BlockedUser>, void, Cursor>({
       ...createPagedQuery(() => ({ url: '/blocks' })),

@@ -24,7 +24,7 @@ export const auth = {
   unsentWork: {
     title: 'Sign out and lose unsent work?',
     message:
-      'Some profile edits, videos or messages have not been sent yet. Signing out removes them from Lucarne on this phone.',
+      'Some profile edits, videos, messages or notes have not been sent yet. Signing out removes them from Lucarne on this phone.',
     confirm: 'Sign out anyway',
   },
 };

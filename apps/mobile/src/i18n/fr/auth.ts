@@ -26,7 +26,7 @@ export const auth: typeof english = {
   unsentWork: {
     title: 'Perdre les envois en attente\u00a0?',
     message:
-      'Des modifications du profil, des vidéos ou des messages n’ont pas encore été envoyés. La déconnexion les retire de Lucarne sur ce téléphone.',
+      'Des modifications du profil, des vidéos, des notes ou des messages n’ont pas encore été envoyés. La déconnexion les retire de Lucarne sur ce téléphone.',
     confirm: 'Se déconnecter quand même',
   },
 };

@@ -5,11 +5,11 @@ import { sessionExpired } from '@/store/sessionSlice';
 
 import { restartTestStore } from '../../../testing/createTestStore';
 import { stallRange } from '../../../testing/fakeUploadServer';
+import { flushPromises } from '../../../testing/flushPromises';
 import {
   CELLULAR,
   createTestQueue,
   DETAILS,
-  flushPromises,
   MIB,
   OFFLINE,
   startTestQueue,

@@ -2,7 +2,8 @@ import type { ErrorCode } from '@lucarne/contracts';
 
 import { createProblemReply } from '../../../testing/fakeServer';
 import { convertToRangeResponse, stallRange } from '../../../testing/fakeUploadServer';
-import { flushPromises, MIB, OFFLINE, startTestQueue, WIFI } from '../../../testing/startTestQueue';
+import { flushPromises } from '../../../testing/flushPromises';
+import { MIB, OFFLINE, startTestQueue, WIFI } from '../../../testing/startTestQueue';
 import { retryUpload } from '../ownVideos';
 import { INACTIVITY_TIMEOUT_MS } from './uploadTimers';
 
