@@ -18,6 +18,11 @@ export interface ControlProps<
   name: Name;
 }
 
+export interface DependentFieldProps<Values extends FieldValues> {
+  /** Another field to validate again whenever this one is validated. */
+  dependentName?: FieldPath<Values>;
+}
+
 /** The props of an input, with `control` and `name` in place of those that the form supplies. */
 export type ControlledProps<Values extends FieldValues, InputProps> = ControlProps<Values> &
   Omit<InputProps, 'value' | 'onChange' | 'error'>;
@@ -28,10 +33,8 @@ interface FieldBinding<Value> {
   onChange: (value: unknown) => void;
 }
 
-interface FormFieldProps<
-  Values extends FieldValues,
-  Name extends FieldPath<Values>,
-> extends ControlProps<Values, Name> {
+interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>>
+  extends ControlProps<Values, Name>, DependentFieldProps<Values> {
   className?: string;
   children: (binding: FieldBinding<FieldPathValue<Values, Name>>) => ReactNode;
 }
@@ -47,13 +50,14 @@ function getErrorMessage(error: unknown): string | undefined {
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
   name,
+  dependentName,
   className,
   children,
 }: FormFieldProps<Values, Name>) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   const viewRef = useRef<View>(null);
   const scrollToView = useScrollToView();
 

@@ -1,16 +1,14 @@
-import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
-import type { ControlledProps } from './FormField';
+import type { ControlledProps, DependentFieldProps } from './FormField';
 
 export type FormTextFieldProps<Values extends FieldValues> = ControlledProps<
   Values,
   TextFieldProps
-> & {
-  /** Another field to validate again whenever this one is validated. */
-  dependentName?: FieldPath<Values>;
-};
+> &
+  DependentFieldProps<Values>;
 
 export function FormTextField<Values extends FieldValues>({
   control,

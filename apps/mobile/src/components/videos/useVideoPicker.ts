@@ -1,4 +1,5 @@
 import { findVideoLimitViolation } from '@lucarne/contracts';
+import ceil from 'lodash/ceil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +36,8 @@ export function useVideoPicker() {
     const violation = video.sizeBytes === 0 ? 'unreadable' : findVideoLimitViolation(video);
     if (violation !== null) {
       const duration = formatDuration(video.durationSec ?? 0);
-      const size = formatMegabytes(video.sizeBytes);
+      // Rounded up to a whole megabyte, so that a refused size never reads as the limit itself.
+      const size = formatMegabytes(ceil(video.sizeBytes, -6));
       return { status: 'refused', message: t(`videos.refusal.${violation}`, { duration, size }) };
     }
     const thumbnailUri = await videoInspector.createThumbnail(video.uri);

@@ -21,9 +21,10 @@ export function DirectoryScreen() {
   const { t } = useTranslation();
   const backAction = useBackAction();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const query = useListProfessionalsInfiniteQuery(filters);
+  const params = { ...filters, displayName: filters.displayName.trim() };
+  const query = useListProfessionalsInfiniteQuery(params);
 
-  const emptyState = isEqual(filters, NO_FILTERS) ? (
+  const emptyState = isEqual(params, NO_FILTERS) ? (
     <EmptyState
       icon={UserRoundSearch}
       title={t('network.directory.emptyTitle')}

@@ -1,5 +1,11 @@
 import type { ConnectionState } from '@lucarne/contracts';
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { responseCached } from '@/store/offlineCacheSlice';
 
@@ -63,6 +69,18 @@ describe('Directory', () => {
     await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Agents' }));
 
     expect(await screen.findByText('Nobody matches')).toBeOnTheScreen();
+  });
+
+  it('searches for a name without its surrounding spaces', async () => {
+    const { server } = await renderScreen(DirectoryScreen);
+
+    await userEvent.type(screen.getByLabelText('Search by name'), ' Diallo\u00a0', {
+      submitEditing: true,
+    });
+
+    expect(server.getRequests('GET /professionals').at(-1)?.query.get('displayName')).toBe(
+      'Diallo',
+    );
   });
 
   it('goes back from an empty directory', async () => {

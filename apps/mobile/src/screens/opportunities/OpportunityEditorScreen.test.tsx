@@ -1,5 +1,5 @@
 import type { Opportunity } from '@lucarne/contracts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { readCityAsset } from '../../../testing/cityAssets';
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
@@ -34,6 +34,26 @@ it('shows every missing field at once on Publish', async () => {
   await pressButtons('Publish');
 
   expect(await screen.findAllByText('This field is required.')).toHaveLength(3);
+});
+
+it('clears the deadline error when the event date is corrected', async () => {
+  await renderEditor({ eventDate: '2099-06-01', deadline: '2099-06-10' });
+  await pressButtons('Publish');
+  await screen.findByText('The deadline cannot be after the event date.');
+
+  await fireEventAsync(screen.getByLabelText('Date'), 'change', '2099-06-20');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('clears the age range error when the minimum is corrected', async () => {
+  await renderEditor({ minAge: 19, maxAge: 16 });
+  await pressButtons('Publish');
+  await screen.findByText('The maximum cannot be below the minimum.');
+
+  await fireEventAsync.changeText(screen.getByLabelText('Minimum age'), '15');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('saves a draft that is not ready for publication', async () => {

@@ -1,5 +1,12 @@
 import { getLatestBirthDate, getUtcDate, type PlayerProfile } from '@lucarne/contracts';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { profileApi } from '@/services/profileApi';
 
@@ -96,6 +103,20 @@ it('refuses a birth date that would make a minor an adult, without a request', a
 
   expect(await screen.findByText(/would lift the protections/)).toBeOnTheScreen();
   expect(server.getRequests('PUT /profile')).toEqual([]);
+});
+
+it('clears the year order error of a club when its first year is corrected', async () => {
+  const careerEntries = [
+    createTestCareerEntry({ clubName: 'AS Pikine', fromYear: 2024, toYear: 2022 }),
+  ];
+  await renderEditor({ careerEntries });
+  await pressControl('button', /^AS Pikine/);
+  await pressControl('button', 'Done');
+  await screen.findByText('The last year cannot be before the first year.');
+
+  await fireEventAsync.changeText(screen.getByLabelText('First year'), '2020');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('removes a club after a confirmation', async () => {

@@ -48,13 +48,13 @@ it('keeps the typed title when the phone cannot store the video', async () => {
   expect(screen.getByDisplayValue('Cup final')).toBeOnTheScreen();
 });
 
-it('refuses a video of 350 MB and names its size', async () => {
+it('refuses a video of 300.2 MB, with its size rounded up', async () => {
   const { device } = await renderManager([]);
-  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue({ ...CLIP, sizeBytes: 350_000_000 });
+  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue({ ...CLIP, sizeBytes: 300_200_000 });
 
   await pressButtons('Add a highlight', 'Choose from gallery');
 
-  expect(await screen.findByText(/350 MB and the limit is 300 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/301 MB and the limit is 300 MB/)).toBeOnTheScreen();
 });
 
 it('offers the system settings when the gallery permission is blocked', async () => {

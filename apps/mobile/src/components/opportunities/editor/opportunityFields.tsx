@@ -16,7 +16,6 @@ import { FormField } from '@/components/form/FormField';
 import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { FormTextField } from '@/components/form/FormTextField';
-import { FormTimeField } from '@/components/form/FormTimeField';
 import { PositionPicker } from '@/components/profile/PositionPicker';
 
 import { FieldGroup } from './FieldGroup';
@@ -66,11 +65,13 @@ export function ScheduleFields({ control }: FieldsProps) {
       <FormDateField
         control={control}
         name="eventDate"
+        dependentName="deadline"
         label={t('opportunities.fields.eventDate')}
         minimumDate={currentDate}
       />
-      <FormTimeField
+      <FormDateField
         optional
+        mode="time"
         control={control}
         name="startTime"
         label={t('opportunities.fields.startTime')}
@@ -123,6 +124,7 @@ export function CriteriaFields({ control }: FieldsProps) {
         <FormNumberField
           control={control}
           name="minAge"
+          dependentName="maxAge"
           label={t('filters.age.min')}
           placeholder={t('opportunities.editor.noLimit')}
           className="flex-1"

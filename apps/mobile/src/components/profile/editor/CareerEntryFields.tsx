@@ -40,6 +40,7 @@ export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
         <FormNumberField
           control={control}
           name="fromYear"
+          dependentName="toYear"
           label={t('profile.career.fromYear')}
           className="flex-1"
         />
