@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { RefreshProps } from '@/components/ui/Screen';
+import type { RefreshProps } from '@/components/ui/useRefreshControl';
 
 /** Only a pull shows the indicator; a background refetch does not. */
 export function usePullToRefresh(refetch: () => unknown): RefreshProps {

@@ -2,7 +2,7 @@ import type { Role } from '@lucarne/contracts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ComponentType, useEffect } from 'react';
 
-import { useAlertTaps } from '@/components/notifications/useOpenNotification';
+import { useAlertTaps } from '@/components/notifications/useAlertTaps';
 import { useAccount } from '@/context/AccountContext';
 import { ApplicantsScreen } from '@/screens/applicants/ApplicantsScreen';
 import { ApplicationsScreen } from '@/screens/applications/ApplicationsScreen';

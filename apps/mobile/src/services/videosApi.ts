@@ -11,7 +11,7 @@ import type { AppThunk } from '@/store/AppThunk';
 import { api } from './api';
 import { hasErrorCode } from './http/apiError';
 
-/** Screens change videos through the thunks of `ownVideos.ts`, which also cover queued uploads. */
+/** Screens change videos through `ownVideoActions.ts`, which also covers queued uploads. */
 export const videosApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The first page holds every video of a player. */

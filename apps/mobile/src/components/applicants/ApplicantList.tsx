@@ -2,6 +2,7 @@ import type { ClubOpportunity } from '@lucarne/contracts';
 import { useCallback } from 'react';
 
 import { PagedList } from '@/components/query/PagedList';
+import { useNextPagePrefetch } from '@/components/query/useNextPagePrefetch';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ApplicantParams } from '@/utils/searchFilters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -10,7 +11,7 @@ import { ApplicantRow } from './ApplicantRow';
 import { ClosingPrompt } from './ClosingPrompt';
 import { NoApplicantsState } from './NoApplicantsState';
 import { PlacesProgress } from './PlacesProgress';
-import { useApplicantList, useNextPagePrefetch } from './useApplicantList';
+import { useApplicantList } from './useApplicantList';
 import type { ApplicantSelection } from './useApplicantSelection';
 
 interface ApplicantListProps {

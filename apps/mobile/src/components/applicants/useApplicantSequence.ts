@@ -1,11 +1,12 @@
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
+import { useNextPagePrefetch } from '@/components/query/useNextPagePrefetch';
 import { useShowError } from '@/hooks/useShowError';
 import type { ApplicantParams } from '@/utils/searchFilters';
 import { getPagedItems } from '@/services/pagedQuery';
 
-import { useApplicantList, useNextPagePrefetch } from './useApplicantList';
+import { useApplicantList } from './useApplicantList';
 
 export type ApplicantSequence = ReturnType<typeof useApplicantSequence>;
 

@@ -3,6 +3,7 @@ import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { useCountrySummary } from '@/components/geo/useCountrySummary';
+import { formatRange } from '@/utils/formatRange';
 import type { FilterName, SearchFilters } from '@/utils/searchFilters';
 
 import type { SearchOrigin } from './useSearchOrigin';
@@ -15,13 +16,6 @@ export interface FilterChip {
 
 function createChip(label: string | false | undefined, ...names: FilterName[]): FilterChip | null {
   return label ? { label, names } : null;
-}
-
-export function formatRange(t: TFunction, range: 'age' | 'height', min?: number, max?: number) {
-  if (min === undefined) return max !== undefined && t(`filters.${range}.atMost`, { max });
-  if (max === undefined) return t(`filters.${range}.atLeast`, { min });
-  if (min === max) return t(`filters.${range}.exactly`, { min });
-  return t(`filters.${range}.between`, { min, max });
 }
 
 function formatRadius(t: TFunction, radiusKm?: number, origin?: SearchOrigin) {

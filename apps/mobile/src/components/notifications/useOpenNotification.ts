@@ -1,8 +1,7 @@
 import type { InboxNotification } from '@lucarne/contracts';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { useAccount } from '@/context/AccountContext';
-import { useDevice } from '@/device/DeviceContext';
 import type { AlertData } from '@/device/types/notifications';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { notificationsApi } from '@/services/notificationsApi';
@@ -33,15 +32,5 @@ export function useOpenNotification() {
       }
     },
     [dispatch, navigation, role],
-  );
-}
-
-/** Opens each tapped alert, including the one that launched the app. */
-export function useAlertTaps(): void {
-  const { notifications } = useDevice();
-  const openNotification = useOpenNotification();
-  useEffect(
-    () => notifications.subscribeToTaps(openNotification),
-    [notifications, openNotification],
   );
 }

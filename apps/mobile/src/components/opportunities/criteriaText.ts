@@ -6,7 +6,7 @@ import {
 } from '@lucarne/contracts';
 import type { TFunction } from 'i18next';
 
-import { formatRange } from '@/components/filters/useFilterChips';
+import { formatRange } from '@/utils/formatRange';
 
 type PositionTerms = 'positions' | 'positionAbbreviations';
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { FlashListCell } from './FlashListCell';
 import { Notice } from './Notice';
-import { useRefreshControl, type RefreshProps } from './Screen';
 import { SkeletonList } from './Skeleton';
 import { Spinner } from './Spinner';
+import { type RefreshProps, useRefreshControl } from './useRefreshControl';
 
 const CONTENT_STYLE = { padding: 16 };
 // By default FlashList anchors the first visible row, which hides a row inserted above it.

@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useThemeColors } from '@/theme/ThemeProvider';
+import { type RefreshProps, useRefreshControl } from './useRefreshControl';
 
 export const SCREEN_CONTENT_CLASSES = 'grow gap-5 p-4';
 
@@ -37,26 +37,6 @@ export function Screen({ header, footer, children }: ScreenProps) {
         />
       )}
     </View>
-  );
-}
-
-export interface RefreshProps {
-  refreshing?: boolean;
-  onRefresh?: () => unknown;
-}
-
-export function useRefreshControl({ refreshing = false, onRefresh }: RefreshProps) {
-  const colors = useThemeColors();
-  return (
-    onRefresh && (
-      <RefreshControl
-        refreshing={refreshing}
-        tintColor={colors.primary}
-        colors={[colors.primary]}
-        progressBackgroundColor={colors.surface}
-        onRefresh={onRefresh}
-      />
-    )
   );
 }
 

@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { useShowError } from '@/hooks/useShowError';
-import { type OwnVideo, reorderVideos, updateVideoDetails } from '@/services/ownVideos';
+import { reorderVideos, updateVideoDetails } from '@/services/ownVideoActions';
+import type { OwnVideo } from '@/services/ownVideos';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useDeleteVideo } from './useDeleteVideo';

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useShowError } from '@/hooks/useShowError';
-import { deleteVideo, type OwnVideo } from '@/services/ownVideos';
+import { deleteVideo } from '@/services/ownVideoActions';
+import type { OwnVideo } from '@/services/ownVideos';
 import { useAppDispatch } from '@/store/hooks';
 
 /** Returns a function that deletes a video after a confirmation. */

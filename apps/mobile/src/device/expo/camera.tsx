@@ -4,8 +4,8 @@ import { useImperativeHandle, useRef } from 'react';
 
 import { RECORDING_BITS_PER_SECOND } from '../mediaSettings';
 import type { CameraAdapter, CameraRecorderProps } from '../types/camera';
+import { describeVideo } from './describeVideo';
 import { convertPermission } from './permissions';
-import { describeVideo } from './videoInspector';
 
 function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
   const cameraRef = useRef<CameraView>(null);

@@ -7,8 +7,8 @@ import {
 import { Platform } from 'react-native';
 
 import type { VideoPickerAdapter } from '../types/videoPicker';
+import { describeVideo } from './describeVideo';
 import { convertPermission } from './permissions';
-import { describeVideo } from './videoInspector';
 
 // Android's picker grants access to the chosen file. Up to Android 12 the library would request
 // the storage permissions, which the manifest omits, and always report a refusal.

@@ -15,7 +15,7 @@ import {
   startTestQueue,
   WIFI,
 } from '../../../testing/startTestQueue';
-import { deleteVideo, updateVideoDetails } from '../ownVideos';
+import { deleteVideo, updateVideoDetails } from '../ownVideoActions';
 import { profileApi } from '../profileApi';
 import { uploadQueueService } from './uploadQueueService';
 

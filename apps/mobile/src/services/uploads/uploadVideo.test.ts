@@ -4,7 +4,7 @@ import { createProblemReply } from '../../../testing/fakeServer';
 import { convertToRangeResponse, stallRange } from '../../../testing/fakeUploadServer';
 import { flushPromises } from '../../../testing/flushPromises';
 import { MIB, OFFLINE, startTestQueue, WIFI } from '../../../testing/startTestQueue';
-import { retryUpload } from '../ownVideos';
+import { retryUpload } from '../ownVideoActions';
 import { INACTIVITY_TIMEOUT_MS } from './uploadTimers';
 
 const NETWORK_ERROR = new Error('Connection reset');
