@@ -1,6 +1,5 @@
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import type { ConnectivityState } from '@/device/types/connectivity';
-import type { AlertData } from '@/device/types/notifications';
 import type { PermissionAdapter } from '@/device/types/permission';
 import type { SecureStoreAdapter } from '@/device/types/secureStore';
 import type { UploadFilesAdapter } from '@/device/types/uploadFiles';
@@ -10,7 +9,6 @@ import { FakeCameraRecorder, FakeDatePicker, FakeMapView, FakePager } from './fa
 export interface FakeAdapters extends DeviceAdapters {
   emitConnectivity: (state: ConnectivityState) => void;
   emitLink: (url: string) => void;
-  emitAlertTap: (data: AlertData) => void;
 }
 
 function mockAsync<Result = void>(result?: Result) {
@@ -69,7 +67,6 @@ function createFakeUploadFiles(): UploadFilesAdapter {
 export function createFakeAdapters(): FakeAdapters {
   const connectivityEmitter = createEmitter<ConnectivityState>();
   const linkEmitter = createEmitter<string>();
-  const alertTapEmitter = createEmitter<AlertData>();
   let connectivityState: ConnectivityState = { isOnline: true, isCellular: false };
 
   return {
@@ -98,7 +95,7 @@ export function createFakeAdapters(): FakeAdapters {
       ...createGrantedPermission(),
       configureChannel: mockAsync(),
       showAlert: mockAsync(),
-      subscribeToTaps: alertTapEmitter.subscribe,
+      subscribeToTaps: () => () => undefined,
       dismissAllAlerts: mockAsync(),
     },
     photoPicker: { pickPhoto: mockAsync(null), pickLogo: mockAsync(null) },
@@ -123,6 +120,5 @@ export function createFakeAdapters(): FakeAdapters {
       connectivityEmitter.emit(state);
     },
     emitLink: linkEmitter.emit,
-    emitAlertTap: alertTapEmitter.emit,
   };
 }

@@ -7,7 +7,7 @@ import type { MapViewProps } from '@/device/types/map';
 import type { PagerProps } from '@/device/types/pager';
 import type { LocalVideo } from '@/device/types/videoPicker';
 
-export const FAKE_RECORDING: LocalVideo = {
+const FAKE_RECORDING: LocalVideo = {
   uri: 'file:///cache/recording.mp4',
   sizeBytes: 5_000_000,
   durationSec: 10,

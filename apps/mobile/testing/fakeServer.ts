@@ -2,7 +2,7 @@ import { ERROR_STATUSES, type ErrorCode, type Problem } from '@lucarne/contracts
 import axios, { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 /** A method and an exact path, without the query: `GET /players/42`. */
-export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 export interface RecordedRequest {
   route: Route;

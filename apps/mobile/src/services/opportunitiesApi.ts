@@ -14,7 +14,7 @@ import type {
 import { api } from './api';
 import { createPagedQuery, type Cursor } from './pagedQuery';
 
-export type OpportunityParams = Omit<OpportunityQuery, 'cursor' | 'limit'>;
+type OpportunityParams = Omit<OpportunityQuery, 'cursor' | 'limit'>;
 type ClubOpportunityParams = Pick<ClubOpportunityQuery, 'status'>;
 type WithId<Input> = Input & { id: string };
 

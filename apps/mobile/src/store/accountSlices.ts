@@ -21,7 +21,7 @@ export const accountReducers = {
   uploadQueue: uploadQueueSlice.reducer,
 };
 
-export type AccountState = StateFromReducersMapObject<typeof accountReducers>;
+type AccountState = StateFromReducersMapObject<typeof accountReducers>;
 
 /**
  * The account slices that survive a restart. Each change of such a slice is written to storage, so

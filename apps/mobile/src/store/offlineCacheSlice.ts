@@ -6,7 +6,7 @@ import { isPagedData } from '@/services/pagedQuery';
 /** In UTF-16 code units: at most 1.5 MB of UTF-8, and Android allows about 2 MB per value. */
 export const MAX_CACHE_LENGTH = 500_000;
 
-export interface OfflineCacheEntry {
+interface OfflineCacheEntry {
   cacheKey: string;
   data: unknown;
   /** Exempts the entry from the size limit. */

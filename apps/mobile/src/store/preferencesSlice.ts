@@ -4,7 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getDeviceLanguage } from '@/i18n';
 import type { ThemePreference } from '@/theme/ThemeProvider';
 
-export type PlaybackQuality = 'auto' | Resolution;
+type PlaybackQuality = 'auto' | Resolution;
 
 /** Settings of the phone, not of an account: they survive a sign-out. */
 export interface PreferencesState {

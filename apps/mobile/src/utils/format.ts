@@ -22,7 +22,7 @@ const DATE_PATTERNS = {
   full: { en: 'dddd D MMMM YYYY', fr: 'dddd Do MMMM YYYY' },
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Returns the formatting functions for `language`. Components get them from `useFormatters`. */
 export function createFormatters(language: Language) {

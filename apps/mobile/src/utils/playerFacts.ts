@@ -5,10 +5,12 @@ import {
   FOOTBALL_TERMS,
   type Language,
   type PlayerDetail,
+  type PlayerSummary,
   sortCareerEntries,
 } from '@lucarne/contracts';
 import { getCountryName } from '@lucarne/geo';
 import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 
 import { i18n } from '@/i18n';
 
@@ -58,6 +60,10 @@ export function listAttributes(player: PlayerDetail, language: Language): Player
       value: t(`football.genderCategories.${genderCategory}`),
     },
   ]);
+}
+
+export function listNationalities(player: PlayerSummary): string[] {
+  return uniq(compact([player.nationality, player.secondNationality]));
 }
 
 /** Omits the statistics that are not reported. */

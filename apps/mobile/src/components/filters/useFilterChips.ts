@@ -8,7 +8,7 @@ import type { FilterName, SearchFilters } from '@/utils/searchFilters';
 
 import type { SearchOrigin } from './useSearchOrigin';
 
-export interface FilterChip {
+interface FilterChip {
   label: string;
   /** The filters that removing the chip clears. */
   names: FilterName[];

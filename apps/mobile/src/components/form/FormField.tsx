@@ -10,7 +10,7 @@ import { Keyboard, View } from 'react-native';
 
 import { useScrollToView } from '@/components/ui/ScrollContent';
 
-export interface ControlProps<
+interface ControlProps<
   Values extends FieldValues,
   Name extends FieldPath<Values> = FieldPath<Values>,
 > {

@@ -12,7 +12,7 @@ import { CityList } from './CityList';
 /** `name` is in the app's language. */
 export type SelectedCity = Pick<City, 'id' | 'name' | 'country' | 'lat' | 'lng' | 'timeZone'>;
 
-export interface CityFieldProps extends FieldProps {
+interface CityFieldProps extends FieldProps {
   /** The field is disabled without a country. */
   country: string | null | undefined;
   value: Pick<SelectedCity, 'id' | 'name'> | null | undefined;

@@ -11,7 +11,7 @@ import { useCountrySummary } from './useCountrySummary';
 
 const MAX_FLAG_COUNT = 3;
 
-export interface CountriesFieldProps extends FieldProps {
+interface CountriesFieldProps extends FieldProps {
   value: readonly string[];
   /** Defaults to "All countries", the meaning of an empty filter. */
   placeholder?: string;

@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useDevice } from '@/device/DeviceContext';
-import { usePermission } from '@/hooks/usePermission';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferencesSlice';
+
+import { useAlertPermission } from './useAlertPermission';
 
 /** Shown while the user wants alerts and the system does not allow them. */
 export function AlertPermissionNotice() {
   const { t } = useTranslation();
-  const { links, notifications } = useDevice();
-  const { permission, requestPermission } = usePermission(notifications);
+  const { links } = useDevice();
+  const { permission, requestPermission } = useAlertPermission();
   const { areNotificationsEnabled } = useAppSelector(selectPreferences);
   if (!areNotificationsEnabled || permission === undefined || permission === 'granted') return null;
-
-  async function enableAlerts() {
-    await notifications.configureChannel(t('notifications.channelName'));
-    await requestPermission();
-  }
 
   return (
     <Notice
@@ -28,7 +24,7 @@ export function AlertPermissionNotice() {
       action={
         permission === 'blocked'
           ? { label: t('common.actions.openSettings'), onPress: links.openSystemSettings }
-          : { label: t('notifications.permission.enable'), onPress: enableAlerts }
+          : { label: t('notifications.permission.enable'), onPress: requestPermission }
       }
     />
   );

@@ -1,6 +1,5 @@
 import type { PlayerSummary, Position } from '@lucarne/contracts';
 import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
 import SquarePlay from 'lucide-react-native/icons/square-play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatResidence } from '@/utils/playerFacts';
+import { formatResidence, listNationalities } from '@/utils/playerFacts';
 
 export type ListedPlayer = PlayerSummary & { distanceKm?: number | null };
 
@@ -37,7 +36,7 @@ export function PlayerOverview({ player }: { player: ListedPlayer }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDistance } = useFormatters();
-  const nationalities = uniq(compact([player.nationality, player.secondNationality]));
+  const nationalities = listNationalities(player);
   const attributes = compact([
     t('common.units.years', { count: player.age }),
     player.heightCm !== null && t('common.units.centimetres', { value: player.heightCm }),

@@ -1,6 +1,4 @@
 import type { PlayerDetail } from '@lucarne/contracts';
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,6 +17,7 @@ import {
   formatResidence,
   hasLongName,
   listKeyFigures,
+  listNationalities,
 } from '@/utils/playerFacts';
 
 import { FigureRow } from './FigureRow';
@@ -43,7 +42,7 @@ function Portrait({ player, onPress }: { player: PlayerDetail; onPress?: () => v
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const size = Math.min(Math.round(width * PORTRAIT_WIDTH_RATIO), MAX_PORTRAIT_WIDTH);
-  const nationalities = uniq(compact([player.nationality, player.secondNationality]));
+  const nationalities = listNationalities(player);
   const avatar = (
     <Avatar variant="portrait" name={player.displayName} uri={player.photoUrl} size={size} />
   );

@@ -11,11 +11,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useShowError } from '@/hooks/useShowError';
-import {
-  personalDataApi,
-  useGetLatestExportQuery,
-  useRequestExportMutation,
-} from '@/services/personalDataApi';
+import { useGetLatestExportQuery, useRequestExportMutation } from '@/services/personalDataApi';
 
 import { ExportDownloadButton } from './ExportDownloadButton';
 
@@ -45,9 +41,8 @@ function ExportStatus({ request }: { request: DeletionRequest | null }) {
 
 export function ExportSection() {
   const { t } = useTranslation();
-  const { data: latestExport } = personalDataApi.endpoints.getLatestExport.useQueryState();
   const query = useGetLatestExportQuery(undefined, {
-    pollingInterval: latestExport?.status === 'pending' ? EXPORT_POLL_INTERVAL_MS : 0,
+    pollingInterval: ({ data }) => (data?.status === 'pending' ? EXPORT_POLL_INTERVAL_MS : 0),
     skipPollingIfUnfocused: true,
   });
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAlertPermission } from '@/components/notifications/useAlertPermission';
 import { ListCell, ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -11,17 +12,16 @@ import { preferencesChanged, selectPreferences } from '@/store/preferencesSlice'
 /** On only when both the preference and the OS permission allow alerts. */
 function NotificationsSwitch() {
   const { t } = useTranslation();
-  const { notifications, links } = useDevice();
+  const { links } = useDevice();
   const dispatch = useAppDispatch();
   const { areNotificationsEnabled } = useAppSelector(selectPreferences);
-  const { permission, requestPermission } = usePermission(notifications);
+  const { permission, requestPermission } = useAlertPermission();
   const isBlocked = permission === 'blocked';
 
   async function setAlertsEnabled(isEnabled: boolean): Promise<void> {
     dispatch(preferencesChanged({ areNotificationsEnabled: isEnabled }));
     if (!isEnabled || permission === 'granted') return;
     if (isBlocked) return links.openSystemSettings();
-    await notifications.configureChannel(t('notifications.channelName'));
     await requestPermission();
   }
 

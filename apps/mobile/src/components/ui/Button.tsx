@@ -26,7 +26,7 @@ const LABEL_COLORS = {
   destructive: 'error',
 } as const;
 
-export interface ButtonProps extends Omit<PressableProps, 'children'> {
+interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
   icon?: LucideIcon;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
   /** Shown before the value, such as a flag. */

@@ -69,7 +69,7 @@ export function SelectBox({
   );
 }
 
-export interface SelectFieldProps extends SelectBoxProps {
+interface SelectFieldProps extends SelectBoxProps {
   disabled?: boolean;
   onPress: () => void;
 }

@@ -30,7 +30,7 @@ const getTextClasses = tva({ variants: { variant: VARIANT_CLASSES, color: COLOR_
 
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: TextColor;
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@lucarne/geo';
 import type { ComponentType } from 'react';
 
-export interface MapTown extends Coordinates {
+interface MapTown extends Coordinates {
   id: number;
   name: string;
 }

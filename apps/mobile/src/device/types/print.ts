@@ -1,4 +1,4 @@
-export interface PdfRequest {
+interface PdfRequest {
   /** A complete document. Images and fonts must be `data:` URIs. */
   html: string;
   /** The page margin for iOS. Android reads it from the document's `@page` rule: declare both. */

@@ -1,17 +1,17 @@
-export interface SharedFile {
+interface SharedFile {
   uri: string;
   mimeType: 'application/pdf' | 'application/zip';
   /** Title of the share sheet on Android. */
   dialogTitle: string;
 }
 
-export interface SharedLink {
+interface SharedLink {
   url: string;
   /** Text sent with the link; it must not repeat `url`. */
   message: string;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   /** The name that recipients see, with its extension. */
   fileName: string;

@@ -4,7 +4,6 @@ export const cv = {
   language: 'CV language',
   export: 'Export PDF',
   videos: 'Highlights',
-  shirtNumber: 'Shirt no.\u00a0{{number}}',
   scanCode: 'Scan to see the profile',
   years: 'Years',
   club: 'Club',

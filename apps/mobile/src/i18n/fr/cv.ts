@@ -6,7 +6,6 @@ export const cv: typeof english = {
   language: 'Langue du CV',
   export: 'Exporter en PDF',
   videos: 'Vidéos',
-  shirtNumber: 'Maillot n°\u00a0{{number}}',
   scanCode: 'Scannez pour voir le profil',
   years: 'Années',
   club: 'Club',

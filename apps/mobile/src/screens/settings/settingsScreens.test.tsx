@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { createTestAccount } from '../../../testing/fixtures/account';
@@ -81,6 +81,21 @@ describe('Your data', () => {
     await pressButtons('Request an export');
 
     expect(await screen.findByText(/is being prepared/)).toBeOnTheScreen();
+  });
+
+  it('polls a pending export until it is finished', async () => {
+    const { server } = await renderScreen(PersonalDataScreen, {
+      handlers: {
+        'GET /deletion-requests': createTestPage([{ status: 'pending', expiresAt: null }]),
+      },
+    });
+    await screen.findByText(/is being prepared/);
+    const finishedRequest = { status: 'done', expiresAt: '2099-01-01T00:00:00Z' };
+    server.setHandlers({ 'GET /deletion-requests': createTestPage([finishedRequest]) });
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(server.getRequests('GET /deletion-requests')).toHaveLength(2);
   });
 
   it('downloads a finished export with the access token', async () => {

@@ -30,6 +30,6 @@ export function formatVideoDetails(video: Video, language: Language): string {
   return compact([
     video.durationSec !== null && formatDuration(video.durationSec),
     video.matchDate !== null && createFormatters(language).formatDate(video.matchDate),
-    video.shirtNumber !== null && t('cv.shirtNumber', { number: video.shirtNumber }),
+    video.shirtNumber !== null && t('videos.shirtNumber', { number: video.shirtNumber }),
   ]).join(' · ');
 }

@@ -12,7 +12,7 @@ import { createCvStyles, type CvFonts } from './cvStyles';
 import { html, Markup } from './html';
 
 /** Every URI is a `data:` URI, since the print engine loads nothing else reliably. */
-export interface CvAssets extends CvFonts {
+interface CvAssets extends CvFonts {
   photoUri: string | null;
 }
 

@@ -5,7 +5,7 @@ import type { SecureStoreAdapter } from '@/device/types/secureStore';
 
 export const REFRESH_TOKEN_KEY = 'refreshToken';
 
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
   redirectUri: string;

@@ -6,7 +6,7 @@ import { fetchOffset, sendRange, type UploadAccess } from './uploadRequests';
 import type { UploadTask } from './UploadTask';
 import { waitForDelay } from './uploadTimers';
 
-export const LOCK_POLL_INTERVAL_MS = 3000;
+const LOCK_POLL_INTERVAL_MS = 3000;
 
 /**
  * Returns the offset from which no byte is sent twice. An interrupted request can still hold the

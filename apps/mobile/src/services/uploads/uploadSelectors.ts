@@ -1,7 +1,7 @@
 import type { RootState } from '@/store/rootReducer';
 import { type QueuedUpload, selectUploads } from '@/store/uploadQueueSlice';
 
-export type PauseReason = 'offline' | 'wifiRequired';
+type PauseReason = 'offline' | 'wifiRequired';
 
 export function selectPauseReason({ connectivity, preferences }: RootState): PauseReason | null {
   if (!connectivity.isOnline) return 'offline';

@@ -10,7 +10,7 @@ import type { UploadTask } from './UploadTask';
 import { waitForDelay } from './uploadTimers';
 
 /** The first retry needs no timer, because Android pauses timers in the background. */
-export const RETRY_DELAYS_MS = [0, 10_000, 30_000];
+const RETRY_DELAYS_MS = [0, 10_000, 30_000];
 
 /** Excludes the one-byte ranges of `findResumeOffset`, which every attempt can add. */
 const MIN_PROGRESS_BYTES = 1024;
