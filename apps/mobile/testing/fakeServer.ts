@@ -43,11 +43,11 @@ export function failWithTimeout(): never {
   throw new AxiosError('Timeout exceeded', AxiosError.ETIMEDOUT);
 }
 
-/** A handler whose requests stay pending until the test calls `respond`. */
+/** A handler whose requests stay pending until the test calls `sendResponse`. */
 export function createDeferredHandler() {
-  let respond: (response: object) => void = () => undefined;
-  const response = new Promise((resolve) => (respond = resolve));
-  return { handler: () => response, respond };
+  let sendResponse: (response: object) => void = () => undefined;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  return { handler: () => response, sendResponse };
 }
 
 function parseBody({ data, headers }: InternalAxiosRequestConfig): unknown {

@@ -35,6 +35,6 @@ export function useCities(country: string | null) {
     cities: result?.cities ?? NO_CITIES,
     isLoading,
     isError: result?.isError ?? false,
-    reload: () => setLastResult(null),
+    reloadCities: () => setLastResult(null),
   };
 }

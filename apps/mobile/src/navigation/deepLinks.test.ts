@@ -11,7 +11,7 @@ it('parses the link of a player', () => {
   });
 });
 
-it.each(['', '/', '?utm_source=chat'])('parses a share link that ends in "%s"', (suffix) => {
+it.each(['', '/', '?utm_source=chat'])('parses a share link with the suffix "%s"', (suffix) => {
   expect(parseDeepLink(createSharedProfileDeepLink('aB_9-z') + suffix, PREFIXES)).toEqual({
     name: 'SharedProfile',
     params: { shareToken: 'aB_9-z' },

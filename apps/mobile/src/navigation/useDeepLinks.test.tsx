@@ -26,7 +26,7 @@ function createDeviceLaunchedBy(url: string) {
 it.each([
   ['signed out', null],
   ['signed in', scout],
-])('opens a share link at a cold start, %s', async (_description, account) => {
+])('opens a share link at a cold start while %s', async (_description, account) => {
   await renderApp({ account, device: createDeviceLaunchedBy('lucarne://p/token') });
 
   expect(await screen.findByText('SharedProfile token')).toBeOnTheScreen();

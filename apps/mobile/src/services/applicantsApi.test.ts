@@ -45,12 +45,12 @@ it('removes a decided applicant from the loaded pages without requesting them ag
 
 it('keeps a decision made while the next page is loading', async () => {
   const { store, server, fetchNextPage, getSettledIds } = await loadThreePages();
-  const { handler, respond } = createDeferredHandler();
+  const { handler, sendResponse } = createDeferredHandler();
   server.setHandlers({ 'GET /applications': handler });
   void fetchNextPage();
 
   await store.dispatch(updateApplicant.initiate({ id: '2', status: 'rejected' }));
-  respond(createTestPage([createTestApplicant('4')]));
+  sendResponse(createTestPage([createTestApplicant('4')]));
 
   expect(await getSettledIds()).toEqual(['1', '3', '4']);
 });

@@ -32,14 +32,14 @@ it('retries after a timeout', async () => {
 });
 
 it('sends an edit made while the previous text is in flight', async () => {
-  const { handler, respond } = createDeferredHandler();
+  const { handler, sendResponse } = createDeferredHandler();
   const context = await createTestStore({ handlers: { [ROUTE]: handler } });
   await context.store.dispatch(savePrivateNote('Awa', 'Quick'));
   privateNoteService.start(context.store, context.device);
   await jest.advanceTimersByTimeAsync(0);
 
   await context.store.dispatch(savePrivateNote('Awa', 'Very quick'));
-  respond(createTestApplicant('Awa'));
+  sendResponse(createTestApplicant('Awa'));
 
   expect(await listSentNotes(context)).toEqual([
     { privateNote: 'Quick' },

@@ -22,8 +22,8 @@ export const accountSlicesReset = createAction('accountSlices/reset');
 
 export function rootReducer(state: Partial<RootState> | undefined, action: UnknownAction) {
   // A reducer that receives undefined returns its initial state.
-  const keptState = accountSlicesReset.match(action)
+  const retainedState = accountSlicesReset.match(action)
     ? omit(state, Object.keys(accountReducers))
     : state;
-  return combinedReducer(keptState, action);
+  return combinedReducer(retainedState, action);
 }

@@ -21,12 +21,15 @@ function calculateContrast(...hexColors: [string, string]): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it.each(['light', 'dark'] as const)('gives all %s text a WCAG contrast of 4.5', (scheme) => {
-  const colors = PALETTES[scheme];
+it.each(['light', 'dark'] as const)(
+  'has a text contrast of at least 4.5 in the %s theme',
+  (scheme) => {
+    const colors = PALETTES[scheme];
 
-  const failingPairs = TEXT_AND_FILL_PAIRS.filter(
-    ([text, fill]) => calculateContrast(colors[text], colors[fill]) < 4.5,
-  );
+    const failingPairs = TEXT_AND_FILL_PAIRS.filter(
+      ([text, fill]) => calculateContrast(colors[text], colors[fill]) < 4.5,
+    );
 
-  expect(failingPairs).toEqual([]);
-});
+    expect(failingPairs).toEqual([]);
+  },
+);

@@ -19,8 +19,10 @@ it('omits the device position without a radius', () => {
 it.each([
   [10, 25],
   [100, 500],
-  [500, undefined],
-  [undefined, undefined],
-])('widens a radius of %s km to %s', (radiusKm, expectedRadiusKm) => {
+])('widens a radius of %i km to %i km', (radiusKm, expectedRadiusKm) => {
   expect(findWiderRadiusKm({ radiusKm })).toBe(expectedRadiusKm);
+});
+
+it.each([500, undefined])('finds no wider radius when radiusKm is %s', (radiusKm) => {
+  expect(findWiderRadiusKm({ radiusKm })).toBeUndefined();
 });

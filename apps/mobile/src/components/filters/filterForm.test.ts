@@ -4,10 +4,15 @@ it('parses an untouched form as no filters', () => {
   expect(filterFormSchema.parse(EMPTY_FORM_VALUES)).toStrictEqual({});
 });
 
-it('converts typed bounds to numbers and drops blank ones', () => {
-  const values = { ...EMPTY_FORM_VALUES, minAge: ' 16 ', maxAge: ' ' };
+it.each([
+  ['spaces', ' 16 '],
+  ['non-breaking spaces', '\u00a016\u202f'],
+])('converts a bound typed between %s to a number', (_description, minAge) => {
+  expect(filterFormSchema.parse({ ...EMPTY_FORM_VALUES, minAge })).toStrictEqual({ minAge: 16 });
+});
 
-  expect(filterFormSchema.parse(values)).toStrictEqual({ minAge: 16 });
+it('omits a blank bound', () => {
+  expect(filterFormSchema.parse({ ...EMPTY_FORM_VALUES, maxAge: ' ' })).toStrictEqual({});
 });
 
 it.each([

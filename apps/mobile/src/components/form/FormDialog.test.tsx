@@ -27,11 +27,11 @@ function SampleDialog() {
 }
 
 it('shows the failure of a submission during which Close was pressed', async () => {
-  const { handler, respond } = createDeferredHandler();
+  const { handler, sendResponse } = createDeferredHandler();
   await renderScreen(SampleDialog, { handlers: { 'POST /samples': handler } });
   await pressButtons('Create', 'Close');
 
-  act(() => respond(createProblemReply('rate_limited', { detail: 'Too many requests.' })));
+  act(() => sendResponse(createProblemReply('rate_limited', { detail: 'Too many requests.' })));
 
   expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
 });

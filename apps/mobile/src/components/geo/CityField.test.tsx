@@ -30,13 +30,13 @@ async function searchCity(query: string) {
 }
 
 it.each([
-  ['St Etienne', 'FR', 'Saint-Étienne, Loire'],
-  ['thies', 'SN', 'Thiès, Thiès'],
-  ["N'djamena", 'TD', "N'Djamena, N’Djaména"],
-  ['Londres', 'GB', 'London, England'],
-  ['Munchen', 'DE', 'Munich, Bavaria'],
-  ['Mbour', 'SN', 'Mbour, Thiès'],
-])('lists %j in %s as "%s" first', async (query, country, expectedLabel) => {
+  ['Saint-Étienne, Loire', 'St Etienne', 'FR'],
+  ['Thiès, Thiès', 'thies', 'SN'],
+  ["N'Djamena, N’Djaména", "N'djamena", 'TD'],
+  ['London, England', 'Londres', 'GB'],
+  ['Munich, Bavaria', 'Munchen', 'DE'],
+  ['Mbour, Thiès', 'Mbour', 'SN'],
+])('lists %j first for the query %j in %s', async (expectedLabel, query, country) => {
   renderCityField(country);
 
   await searchCity(query);

@@ -23,12 +23,12 @@ interface CityListProps {
 export function CityList({ country, selectedId, onPressCity }: CityListProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { cities, isLoading, isError, reload } = useCities(country);
+  const { cities, isLoading, isError, reloadCities } = useCities(country);
   const searchItems = useCallback((query: string) => searchCities(cities, query), [cities]);
 
   function renderEmptyState(clearAction: Action) {
     if (isLoading) return <Spinner className="mt-8" />;
-    if (isError) return <ErrorState message={t('geo.loadError')} onRetry={reload} />;
+    if (isError) return <ErrorState message={t('geo.loadError')} onRetry={reloadCities} />;
     const message = t('geo.noCity.message', { country: getCountryName(country, language) });
     return (
       <EmptyState

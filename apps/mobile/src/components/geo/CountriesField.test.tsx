@@ -20,7 +20,7 @@ it.each([
   { value: ['SN', 'ML', 'FR', 'XK'], expected: 'Senegal, Mali +2' },
   { value: ['FR', ...AFRICA_COUNTRY_CODES], expected: 'Africa, France' },
   { value: [...AFRICA_COUNTRY_CODES, ...EUROPE_COUNTRY_CODES], expected: 'Europe, Africa' },
-])('summarizes the selection as $expected', ({ value, expected }) => {
+])('summarizes the selection as "$expected"', ({ value, expected }) => {
   renderCountriesField(value);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();

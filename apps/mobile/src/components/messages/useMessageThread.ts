@@ -13,9 +13,9 @@ export const THREAD_POLL_INTERVAL_MS = 3000;
 /** Polls only the connection, and requests messages when its `lastMessage` is not loaded yet. */
 export function useMessageThread(connectionId: string) {
   const isScreenVisible = useIsScreenVisible();
-  const isLive = useIsOnline() && isScreenVisible;
+  const shouldPoll = useIsOnline() && isScreenVisible;
   const connectionQuery = useGetConnectionQuery(connectionId, {
-    pollingInterval: isLive ? THREAD_POLL_INTERVAL_MS : 0,
+    pollingInterval: shouldPoll ? THREAD_POLL_INTERVAL_MS : 0,
     refetchOnFocus: true,
   });
   const historyQuery = useListMessagesInfiniteQuery(connectionId, {
@@ -37,7 +37,7 @@ export function useMessageThread(connectionId: string) {
   });
   useEffect(() => fetchMissingMessages(), [pollTime]);
 
-  const isRead = isLive && connection !== undefined && history !== undefined;
+  const isRead = shouldPoll && connection !== undefined && history !== undefined;
   const lastReceivedId = messages.find(({ senderId }) => senderId === connection?.otherUser.id)?.id;
   useEffect(() => {
     if (isRead) void markRead({ connectionId });

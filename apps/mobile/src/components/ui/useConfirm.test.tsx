@@ -7,22 +7,26 @@ import { Dialog } from './Dialog';
 import { OverlayProvider } from './OverlayProvider';
 import { useConfirm } from './useConfirm';
 
-const QUESTION = { title: 'Delete the video?', message: 'This is final.', confirmLabel: 'Delete' };
+const CONFIRM_OPTIONS = {
+  title: 'Delete the video?',
+  message: 'This is final.',
+  confirmLabel: 'Delete',
+};
 
 function ConfirmButton({ onResult }: { onResult: (isConfirmed: boolean) => void }) {
   const confirm = useConfirm();
-  return <Button label="Ask" onPress={() => confirm(QUESTION).then(onResult)} />;
+  return <Button label="Ask" onPress={() => confirm(CONFIRM_OPTIONS).then(onResult)} />;
 }
 
 function ConfirmingDialog() {
   const confirm = useConfirm();
-  return <Dialog visible title="Edit video" onClose={() => confirm(QUESTION)} />;
+  return <Dialog visible title="Edit video" onClose={() => confirm(CONFIRM_OPTIONS)} />;
 }
 
 function ConfirmingMenu() {
   const confirm = useConfirm();
   const [isVisible, setIsVisible] = useState(true);
-  const actions = [{ label: 'Remove', onPress: () => confirm(QUESTION) }];
+  const actions = [{ label: 'Remove', onPress: () => confirm(CONFIRM_OPTIONS) }];
   return (
     <ActionMenu
       visible={isVisible}
@@ -34,10 +38,10 @@ function ConfirmingMenu() {
 }
 
 it.each([
-  ['Delete', true],
-  ['Cancel', false],
-  ['Close', false],
-])('resolves a press on %s to %s', async (buttonName, expected) => {
+  [true, 'Delete'],
+  [false, 'Cancel'],
+  [false, 'Close'],
+])('resolves to %s after a press on %s', async (expected, buttonName) => {
   const onResult = jest.fn();
   render(<ConfirmButton onResult={onResult} />, { wrapper: OverlayProvider });
 
@@ -47,19 +51,21 @@ it.each([
   expect(onResult.mock.calls).toEqual([[expected]]);
 });
 
-it('nests the question in the open modal, as iOS requires', async () => {
+it('nests the confirmation in the open modal, as iOS requires', async () => {
   render(<ConfirmingDialog />, { wrapper: OverlayProvider });
 
   await userEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  expect(within(screen.getByLabelText('Edit video')).getByText(QUESTION.message)).toBeOnTheScreen();
+  expect(
+    within(screen.getByLabelText('Edit video')).getByText(CONFIRM_OPTIONS.message),
+  ).toBeOnTheScreen();
 });
 
-it('replaces an action menu with the question of the selected action', async () => {
+it('replaces an action menu with the confirmation of the selected action', async () => {
   render(<ConfirmingMenu />, { wrapper: OverlayProvider });
 
   await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
 
-  expect(screen.getByText(QUESTION.message)).toBeOnTheScreen();
+  expect(screen.getByText(CONFIRM_OPTIONS.message)).toBeOnTheScreen();
   expect(screen.queryByText('Remove')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice, type NoticeTone } from './Notice';
 
-const HEADER_CLEARANCE = 64;
+const TOP_OFFSET = 64;
 const MIN_DURATION_MS = 4000;
 const DURATION_PER_CHARACTER_MS = 70;
 
@@ -18,7 +18,7 @@ function ToastContainer({ children }: PropsWithChildren) {
   return (
     <View
       className="pointer-events-none absolute px-4"
-      style={{ top: topInset + HEADER_CLEARANCE, left: -width / 2, width }}
+      style={{ top: topInset + TOP_OFFSET, left: -width / 2, width }}
     >
       {children}
     </View>

@@ -42,7 +42,7 @@ it('opens an application from the list', async () => {
   expect(getRoute()).toEqual({ name: 'ApplicationDetail', params: { applicationId: '7' } });
 });
 
-it('leads from an empty list to the opportunities', async () => {
+it('opens the Opportunities tab from the empty state', async () => {
   const { getRoute } = await renderScreen(ApplicationsScreen, {
     handlers: { 'GET /applications': createTestPage([]) },
   });
@@ -52,7 +52,7 @@ it('leads from an empty list to the opportunities', async () => {
   expect(getRoute().params).toEqual({ screen: 'Opportunities' });
 });
 
-it('shows the decision that overtook a withdrawal', async () => {
+it('shows the club’s decision when a withdrawal conflicts with it', async () => {
   const { server } = await renderDetail({ status: 'submitted' });
   await pressButtons('Withdraw application');
   server.setHandlers({
@@ -68,7 +68,7 @@ it('shows the decision that overtook a withdrawal', async () => {
 it('leaves a decision unread until the open application has been refetched', async () => {
   const { server } = await renderDetail({ status: 'submitted' });
   await screen.findByRole('heading', { name: 'Submitted' });
-  const { handler, respond } = createDeferredHandler();
+  const { handler, sendResponse } = createDeferredHandler();
   server.setHandlers({
     'GET /notifications/unread-count': { unreadCount: 1, latestUnreadId: 'notification' },
     'GET /notifications': createTestPage([createTestNotification({ status: 'accepted' })]),
@@ -77,7 +77,7 @@ it('leaves a decision unread until the open application has been refetched', asy
 
   await act(() => jest.advanceTimersByTimeAsync(NOTIFICATION_POLL_INTERVAL_MS));
   expect(server.getRequests('POST /notifications/read')).toHaveLength(0);
-  respond(createTestApplication({ status: 'accepted' }));
+  sendResponse(createTestApplication({ status: 'accepted' }));
 
   await screen.findByRole('heading', { name: 'Accepted' });
   expect(server.getRequests('POST /notifications/read')).toHaveLength(1);

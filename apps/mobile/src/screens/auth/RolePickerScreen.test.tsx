@@ -54,10 +54,10 @@ it('sends the role, the normalized name, the city and the language', async () =>
 });
 
 it.each([
-  ['Player', 'ProfileEditor', 'player'],
-  ['Scout', 'ProProfileEditor', 'scout'],
-  ['Club', 'ClubEditor', 'club'],
-] as const)('leads a new %s to %s', async (roleName, expectedRoute, role) => {
+  ['ProfileEditor', 'player', 'Player'],
+  ['ProProfileEditor', 'scout', 'Scout'],
+  ['ClubEditor', 'club', 'Club'],
+] as const)('opens %s for a new %s', async (expectedRoute, role, roleName) => {
   await renderRolePicker({ 'POST /account': createTestAccount({ role }) });
 
   await fillForm(roleName);

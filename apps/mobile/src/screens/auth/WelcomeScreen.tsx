@@ -26,7 +26,12 @@ function SignInActions() {
         <Notice
           tone="error"
           message={failure.message}
-          action={failure.retry && { label: t('common.actions.retry'), onPress: failure.retry }}
+          action={
+            failure.retryExchange && {
+              label: t('common.actions.retry'),
+              onPress: failure.retryExchange,
+            }
+          }
         />
       )}
       {!failure && sessionStatus === 'expired' && (

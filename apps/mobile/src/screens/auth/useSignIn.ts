@@ -16,7 +16,7 @@ import { useAppDispatch } from '@/store/hooks';
 interface SignInFailure {
   message: string;
   /** Set when the same authorization code can be exchanged again. */
-  retry?: () => Promise<void>;
+  retryExchange?: () => Promise<void>;
 }
 
 export function useSignIn() {
@@ -39,7 +39,7 @@ export function useSignIn() {
       const error = convertToApiError(cause);
       setFailure(
         isTransientError(error)
-          ? { message: getErrorMessage(error), retry: () => exchangeCode(callbackUrl) }
+          ? { message: getErrorMessage(error), retryExchange: () => exchangeCode(callbackUrl) }
           : { message: t('auth.welcome.signInFailed') },
       );
     } finally {

@@ -65,7 +65,7 @@ it('marks the notifications of the thread as read', async () => {
   );
 });
 
-it('keeps an oversized message in the composer and names the limit', async () => {
+it('refuses a message of 2,001 characters', async () => {
   await renderThread([]);
   await screen.findByText('No messages yet');
 

@@ -15,22 +15,25 @@ import { NotificationsScreen } from './NotificationsScreen';
 const CONNECTION = { applicationId: null, connectionId: 'connection' };
 
 it.each([
-  ['application_status_changed', 'ApplicationDetail', 'player', {}],
-  ['application_submitted', 'ApplicantDetail', 'club', {}],
-  ['connection_requested', 'Network', 'club', CONNECTION],
-  ['message_received', 'MessageThread', 'scout', CONNECTION],
-] as const)('%s opens %s', async (type, expectedRouteName, role, fields) => {
-  const { getRoute } = await renderScreen(NotificationsScreen, {
-    account: createTestAccount({ role }),
-    handlers: {
-      'GET /notifications': createTestPage([createTestNotification({ type, ...fields })]),
-    },
-  });
+  ['ApplicationDetail', 'application_status_changed', 'player', {}],
+  ['ApplicantDetail', 'application_submitted', 'club', {}],
+  ['Network', 'connection_requested', 'club', CONNECTION],
+  ['MessageThread', 'message_received', 'scout', CONNECTION],
+] as const)(
+  'opens %s for a notification of type %s',
+  async (expectedRouteName, type, role, fields) => {
+    const { getRoute } = await renderScreen(NotificationsScreen, {
+      account: createTestAccount({ role }),
+      handlers: {
+        'GET /notifications': createTestPage([createTestNotification({ type, ...fields })]),
+      },
+    });
 
-  await fireEventAsync.press(await screen.findByText(/^AS Confluence/));
+    await fireEventAsync.press(await screen.findByText(/^AS Confluence/));
 
-  expect(getRoute().name).toBe(expectedRouteName);
-});
+    expect(getRoute().name).toBe(expectedRouteName);
+  },
+);
 
 it('marks every notification as read', async () => {
   await renderScreen(NotificationsScreen, {

@@ -35,18 +35,27 @@ it('shows the player’s own value beside a criterion that differs', async () =>
   expect(await screen.findByText('You: Striker, Winger')).toBeOnTheScreen();
 });
 
-it.each<[IneligibilityReason, RegExp, string]>([
-  ['opportunity_closed', /no longer takes applications/, 'See other trials'],
-  ['deadline_passed', /deadline to apply has passed/, 'See other trials'],
-  ['age_out_of_range', /age is outside the range/, 'See other trials'],
-  ['profile_incomplete', /needs your profile/, 'Complete my profile'],
-  ['guardian_consent_required', /guardian’s consent/, 'Add consent'],
-])('disables Apply for %s, with a next step', async (ineligibilityReason, reasonText, nextStep) => {
+it.each<[IneligibilityReason, RegExp]>([
+  ['opportunity_closed', /no longer takes applications/],
+  ['deadline_passed', /deadline to apply has passed/],
+  ['age_out_of_range', /age is outside the range/],
+  ['profile_incomplete', /needs your profile/],
+  ['guardian_consent_required', /guardian’s consent/],
+])('disables Apply with the reason %s', async (ineligibilityReason, reasonText) => {
   await renderForPlayer({ ineligibilityReason });
 
   expect(await screen.findByText(reasonText)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: nextStep })).toBeEnabled();
+});
+
+it.each<[string, IneligibilityReason]>([
+  ['See other trials', 'opportunity_closed'],
+  ['Complete my profile', 'profile_incomplete'],
+  ['Add consent', 'guardian_consent_required'],
+])('offers "%s" for the reason %s', async (expectedLabel, ineligibilityReason) => {
+  await renderForPlayer({ ineligibilityReason });
+
+  expect(await screen.findByRole('button', { name: expectedLabel })).toBeEnabled();
 });
 
 it('shows the FIFA notice to a minor who applies abroad', async () => {

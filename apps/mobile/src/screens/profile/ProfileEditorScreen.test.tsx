@@ -54,13 +54,13 @@ it('closes after a save', async () => {
 
 it('keeps text that is typed during a slow save', async () => {
   const { server, getRoute } = await renderEditor();
-  const { handler, respond } = createDeferredHandler();
+  const { handler, sendResponse } = createDeferredHandler();
   server.setHandlers({ 'PUT /profile': handler });
   await pressControl('button', 'Save');
   await waitFor(() => expect(server.getRequests('PUT /profile')).toHaveLength(1));
 
   fireEvent.changeText(screen.getByLabelText('Objectives'), 'A trial in Belgium');
-  respond(createTestProfile({ updatedAt: LATER_TIME }));
+  sendResponse(createTestProfile({ updatedAt: LATER_TIME }));
   await screen.findByText('Profile saved');
 
   expect(getRoute().name).toBe('Current');

@@ -26,18 +26,18 @@ function createOwnerOptions(overrides: Partial<PlayerProfile> = {}) {
 }
 
 describe('Profile', () => {
-  it.each<[Partial<PlayerProfile>, string]>([
-    [{ visibility: 'public' }, 'Your profile is public'],
-    [{ visibility: 'hidden' }, 'Your profile is hidden'],
-    [{ age: 15, guardianConsent: null }, 'Nobody can see your profile yet'],
-    [{ age: null, isSaved: false }, 'Create my profile'],
-  ])('says who can see a profile with %j', async (overrides, expectedText) => {
+  it.each<[string, Partial<PlayerProfile>]>([
+    ['Your profile is public', { visibility: 'public' }],
+    ['Your profile is hidden', { visibility: 'hidden' }],
+    ['Nobody can see your profile yet', { age: 15, guardianConsent: null }],
+    ['Create my profile', { age: null, isSaved: false }],
+  ])('shows "%s" for a profile with %j', async (expectedText, overrides) => {
     await renderScreen(ProfileScreen, createOwnerOptions(overrides));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('leads from a missing career to that field of the editor', async () => {
+  it('opens the editor at the career field from the checklist', async () => {
     const { getRoute } = await renderScreen(
       ProfileScreen,
       createOwnerOptions({ careerEntries: [] }),

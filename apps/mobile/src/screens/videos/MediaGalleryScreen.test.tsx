@@ -7,9 +7,17 @@ import { pressButtons } from '../../../testing/pressButtons';
 import { type RenderOptions, renderScreen } from '../../../testing/renderScreen';
 import { MediaGalleryScreen } from './MediaGalleryScreen';
 
-const HIGH = { resolution: '720p', url: 'https://media.test/720p', sizeBytes: 30_000_000 } as const;
-const LOW = { resolution: '360p', url: 'https://media.test/360p', sizeBytes: 9_000_000 } as const;
-const VIDEO = createTestVideo({ renditions: [LOW, HIGH] });
+const RENDITION_720P = {
+  resolution: '720p',
+  url: 'https://media.test/720p',
+  sizeBytes: 30_000_000,
+} as const;
+const RENDITION_360P = {
+  resolution: '360p',
+  url: 'https://media.test/360p',
+  sizeBytes: 9_000_000,
+} as const;
+const VIDEO = createTestVideo({ renditions: [RENDITION_360P, RENDITION_720P] });
 const CELLULAR = { isOnline: true, isCellular: true };
 
 function renderGallery(options: RenderOptions = {}, overrides: Partial<PlayerDetail> = {}) {
@@ -21,10 +29,15 @@ function getVideoPlayer(): FakeVideoPlayer {
   return (screen.getByTestId('video-view').props as { player: FakeVideoPlayer }).player;
 }
 
-it('shows the shirt number to a signed-out visitor, with no video loaded', async () => {
+it('shows the shirt number to a signed-out visitor', async () => {
   await renderGallery({ account: null }, { videos: [{ ...VIDEO, shirtNumber: 9 }] });
 
   expect(screen.getByLabelText('Shirt number 9')).toBeOnTheScreen();
+});
+
+it('loads no video before Play is pressed', async () => {
+  await renderGallery();
+
   expect(screen.queryByTestId('video-view')).toBeNull();
 });
 
@@ -33,7 +46,7 @@ it.each([
   { playbackQuality: 'auto', isCellular: true, expectedLabel: 'Play (9 MB)' },
   { playbackQuality: '720p', isCellular: true, expectedLabel: 'Play (30 MB)' },
 ] as const)(
-  'offers $expectedLabel for quality $playbackQuality when isCellular is $isCellular',
+  'offers "$expectedLabel" for quality $playbackQuality when isCellular is $isCellular',
   async ({ playbackQuality, isCellular, expectedLabel }) => {
     const { device } = await renderGallery({ preferences: { playbackQuality } });
 
@@ -46,7 +59,7 @@ it.each([
 it('offers 720p while the preferred 360p rendition does not exist', async () => {
   await renderGallery(
     { preferences: { playbackQuality: '360p' } },
-    { videos: [{ ...VIDEO, renditions: [HIGH] }] },
+    { videos: [{ ...VIDEO, renditions: [RENDITION_720P] }] },
   );
 
   expect(screen.getByRole('button', { name: 'Play (30 MB)' })).toBeOnTheScreen();
@@ -58,7 +71,7 @@ it('keeps the playing rendition when the network changes', async () => {
 
   act(() => device.emitConnectivity(CELLULAR));
 
-  expect(getVideoPlayer().uri).toBe(HIGH.url);
+  expect(getVideoPlayer().uri).toBe(RENDITION_720P.url);
 });
 
 it('continues at the same position in another resolution', async () => {
@@ -70,7 +83,7 @@ it('continues at the same position in another resolution', async () => {
   await fireEventAsync.press(screen.getByRole('radio', { name: '360p · 9 MB' }));
   act(() => getVideoPlayer().emitStatus('readyToPlay'));
 
-  expect(getVideoPlayer().uri).toBe(LOW.url);
+  expect(getVideoPlayer().uri).toBe(RENDITION_360P.url);
   expect(getVideoPlayer().seekBy).toHaveBeenCalledWith(42);
 });
 

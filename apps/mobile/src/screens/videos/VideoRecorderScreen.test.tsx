@@ -16,14 +16,23 @@ it('shows the elapsed time against the limit', async () => {
   expect(screen.getByText('1:05 / 3:00')).toBeOnTheScreen();
 });
 
-it('queues a recording with its title, then goes back', async () => {
-  const { store, getRoute } = await renderScreen(VideoRecorderScreen);
+it('queues a recording with its title', async () => {
+  const { store } = await renderScreen(VideoRecorderScreen);
 
   await pressButtons('Start recording', 'Stop recording');
   await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Free kick');
   await pressButtons('Upload (5 MB)');
 
   expect(selectUploads(store.getState())).toMatchObject([{ details: { title: 'Free kick' } }]);
+});
+
+it('goes back after a recording is queued', async () => {
+  const { getRoute } = await renderScreen(VideoRecorderScreen);
+
+  await pressButtons('Start recording', 'Stop recording');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Free kick');
+  await pressButtons('Upload (5 MB)');
+
   expect(getRoute().name).toBe('Previous');
 });
 

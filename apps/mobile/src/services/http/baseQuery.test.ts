@@ -145,19 +145,19 @@ describe('token refresh', () => {
 
 describe('a response that arrives after sign-out', () => {
   it('is not returned to its caller', async () => {
-    const { handler, respond } = createDeferredHandler();
+    const { handler, sendResponse } = createDeferredHandler();
     const { store, server } = await createTestStore({ handlers: { 'POST /samples': handler } });
     const mutation = store.dispatch(createSample.initiate());
     await waitFor(() => expect(server.getRequests('POST /samples')).toHaveLength(1));
 
     await store.dispatch(signOut());
-    respond({ id: '1' });
+    sendResponse({ id: '1' });
 
     expect((await mutation).data).toBeUndefined();
   });
 
   it('does not store its refresh token', async () => {
-    const { handler, respond } = createDeferredHandler();
+    const { handler, sendResponse } = createDeferredHandler();
     const { store, server, device } = await createTestStore({
       handlers: { 'POST /auth/token': handler },
     });
@@ -165,7 +165,7 @@ describe('a response that arrives after sign-out', () => {
     await waitFor(() => expect(server.getRequests('POST /auth/token')).toHaveLength(1));
 
     await store.dispatch(signOut());
-    respond(createTestTokens());
+    sendResponse(createTestTokens());
     await refresh;
 
     expect(await device.secureStore.getItem(REFRESH_TOKEN_KEY)).toBeNull();

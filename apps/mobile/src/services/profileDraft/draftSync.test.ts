@@ -49,7 +49,7 @@ async function createSyncContext() {
   return { ...context, remote, handleSave };
 }
 
-it('accepts a save whose response was lost, after a restart too', async () => {
+it('accepts a save whose response was lost before a restart', async () => {
   const context = await createSyncContext();
   context.remote.dropsResponses = true;
   await context.store.dispatch(saveEdit({ heightCm: 180 }));
@@ -139,7 +139,7 @@ it('uploads the photo again when the server has deleted the first upload', async
   expect(server.getRequests('POST /media')).toHaveLength(2);
 });
 
-it('retries by itself after a server error', async () => {
+it('retries automatically after a server error', async () => {
   const { store, server, device, handleSave } = await createSyncContext();
   const failure = createProblemReply('service_unavailable');
   server.setHandlers({ 'PUT /profile': jest.fn(handleSave).mockReturnValueOnce(failure) });
@@ -152,7 +152,7 @@ it('retries by itself after a server error', async () => {
   stopService();
 });
 
-it('counts a draft as unsent work, for which sign-out asks first', async () => {
+it('counts a draft as unsent work', async () => {
   const { store } = await createSyncContext();
 
   await store.dispatch(saveEdit({ heightCm: 180 }));

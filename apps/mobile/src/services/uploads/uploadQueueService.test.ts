@@ -123,23 +123,39 @@ describe('an upload in flight', () => {
     expect([...queue.videosById.values()]).toMatchObject([{ offset: MIB }]);
   });
 
-  it('stops and stays queued when the session expires', async () => {
-    const { store, request, getUpload } = await startStalledUpload();
+  it('is aborted when the session expires', async () => {
+    const { store, request } = await startStalledUpload();
 
     store.dispatch(sessionExpired());
     await flushPromises();
 
     expect(request?.signal.aborted).toBe(true);
+  });
+
+  it('stays queued when the session expires', async () => {
+    const { store, getUpload } = await startStalledUpload();
+
+    store.dispatch(sessionExpired());
+    await flushPromises();
+
     expect(getUpload().failureCode).toBeNull();
   });
 
-  it('stops and is deleted on the server when the user deletes it', async () => {
-    const { store, request, getUpload, videosById } = await startStalledUpload();
+  it('is aborted when the user deletes it', async () => {
+    const { store, request, getUpload } = await startStalledUpload();
 
     await store.dispatch(deleteVideo(getUpload().id));
     await flushPromises();
 
     expect(request?.signal.aborted).toBe(true);
+  });
+
+  it('is deleted on the server when the user deletes it', async () => {
+    const { store, getUpload, videosById } = await startStalledUpload();
+
+    await store.dispatch(deleteVideo(getUpload().id));
+    await flushPromises();
+
     expect(videosById.size).toBe(0);
   });
 

@@ -14,7 +14,7 @@ function createRangeProblem(code: ErrorCode) {
   return convertToRangeResponse(createProblemReply(code));
 }
 
-it('sends no byte twice after a connection is cut inside a range, and needs no timer', async () => {
+it('sends no byte twice after a connection reset inside a range', async () => {
   const queue = await startTestQueue();
   queue.sendRange.mockImplementationOnce((request) => {
     queue.storeRange(request, 6000);
@@ -53,7 +53,7 @@ it('does not count accepted one-byte ranges as progress', async () => {
   expect(queue.getUpload().failureCode).toBe('retries_exhausted');
 });
 
-it('completes through 20 cut connections when each one stores bytes', async () => {
+it('completes through 20 connection resets when each request stores bytes', async () => {
   const queue = await startTestQueue();
   queue.sendRange.mockImplementation((request) => {
     if (request.lengthBytes <= 50_000) return queue.acceptRange(request);
@@ -93,7 +93,7 @@ it('continues a failed upload from the server offset on Retry', async () => {
   ]);
 });
 
-it('polls a locked upload with one-byte ranges, and does not fail', async () => {
+it('polls a locked upload with one-byte ranges', async () => {
   const queue = await startTestQueue();
   queue.sendRange.mockResolvedValue(createRangeProblem('upload_locked'));
 
@@ -101,6 +101,15 @@ it('polls a locked upload with one-byte ranges, and does not fail', async () => 
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(queue.getSentRanges().slice(1)).toEqual(Array(21).fill([0, 1]));
+});
+
+it('does not fail while the upload is locked', async () => {
+  const queue = await startTestQueue();
+  queue.sendRange.mockResolvedValue(createRangeProblem('upload_locked'));
+
+  await queue.addVideo(MIB);
+  await jest.advanceTimersByTimeAsync(60_000);
+
   expect(queue.getUpload().failureCode).toBeNull();
 });
 

@@ -24,14 +24,14 @@ interface PinPickerProps {
 export function PinPicker({ country, cityId, initialPin, onConfirm }: PinPickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { cities, isLoading, isError, reload } = useCities(country);
+  const { cities, isLoading, isError, reloadCities } = useCities(country);
   const [pin, setPin] = useState(initialPin);
   const initialCenter = initialPin ?? cities.find(({ id }) => id === cityId) ?? cities[0];
   const nearestCity = pin && findNearestCity(cities, pin, MAX_CITY_DISTANCE_KM);
 
   if (isLoading) return <Spinner className="flex-1" />;
   if (isError || !initialCenter)
-    return <ErrorState message={t('geo.loadError')} onRetry={reload} />;
+    return <ErrorState message={t('geo.loadError')} onRetry={reloadCities} />;
 
   function describePin(): string {
     const countryName = getCountryName(country, language);

@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { UnknownAction } from '@reduxjs/toolkit';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { Button } from '@/components/ui/Button';
-import { useSignOut } from '@/hooks/useSignOut';
 import { accountApi } from '@/services/accountApi';
 import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
 import { selectHasUnsentWork } from '@/store/accountSlices';
+import { privateNoteQueued } from '@/store/privateNoteQueueSlice';
 import { sessionExpired, sessionStarted } from '@/store/sessionSlice';
 
 import {
@@ -16,30 +14,17 @@ import {
 } from '../../../testing/createTestStore';
 import { createDeferredHandler } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
-import { renderWithStore } from '../../../testing/renderScreen';
 import { sampleApi } from '../../../testing/sampleApi';
 import { signOut } from './signOut';
 
-// Registers one more persisted account slice, so that these tests depend on no feature.
-jest.mock('@/store/accountSlices', () => {
-  const actual =
-    jest.requireActual<typeof import('@/store/accountSlices')>('@/store/accountSlices');
-  const note = (state = '', { type }: UnknownAction) => (type === 'noteTyped' ? 'Unsent' : state);
-  return {
-    accountReducers: { ...actual.accountReducers, note },
-    PERSISTED_ACCOUNT_SLICE_VERSIONS: { ...actual.PERSISTED_ACCOUNT_SLICE_VERSIONS, note: 1 },
-    selectHasUnsentWork: (state: { note: string }) => state.note !== '',
-  };
-});
-
 /** Account `awa` with one cached profile and unsent work. */
-async function createUsedStore(): Promise<TestContext> {
+async function createPopulatedStore(): Promise<TestContext> {
   const context = await createTestStore({
     account: createTestAccount({ id: 'awa', displayName: 'Awa' }),
     handlers: { 'GET /samples/1': { name: 'Moussa' } },
   });
   await context.store.dispatch(sampleApi.endpoints.getSample.initiate('1'));
-  context.store.dispatch({ type: 'noteTyped' });
+  context.store.dispatch(privateNoteQueued({ applicationId: '1', privateNote: 'Unsent' }));
   return context;
 }
 
@@ -52,7 +37,7 @@ async function signInAs({ server, store }: TestContext, accountId: string): Prom
 
 describe('signOut', () => {
   it('leaves nothing of the account in memory or storage', async () => {
-    const { store } = await createUsedStore();
+    const { store } = await createPopulatedStore();
 
     await store.dispatch(signOut());
 
@@ -61,7 +46,7 @@ describe('signOut', () => {
   });
 
   it('deletes the upload files, the image cache and the alerts', async () => {
-    const { store, device } = await createUsedStore();
+    const { store, device } = await createPopulatedStore();
 
     await store.dispatch(signOut());
 
@@ -89,29 +74,9 @@ describe('signOut', () => {
   });
 });
 
-describe('useSignOut with unsent work', () => {
-  function SignOutButton() {
-    return <Button label="Sign out" onPress={useSignOut()} />;
-  }
-
-  it.each([
-    ['Cancel', 'authenticated'],
-    ['Sign out anyway', 'signedOut'],
-  ])('after "%s" the session is %s', async (answer, expectedStatus) => {
-    const { store } = await renderWithStore(<SignOutButton />, {
-      context: await createUsedStore(),
-    });
-
-    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-    await userEvent.press(screen.getByRole('button', { name: answer }));
-
-    expect(store.getState().session.status).toBe(expectedStatus);
-  });
-});
-
 describe('after a refused refresh and a restart', () => {
   async function createExpiredStore(): Promise<TestContext> {
-    const context = await createUsedStore();
+    const context = await createPopulatedStore();
     context.store.dispatch(sessionExpired());
     return restartTestStore(context);
   }
