@@ -3,8 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Action } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
@@ -26,18 +24,10 @@ export function CityList({ country, selectedId, onPressCity }: CityListProps) {
   const { cities, isLoading, isError, reloadCities } = useCities(country);
   const searchItems = useCallback((query: string) => searchCities(cities, query), [cities]);
 
-  function renderEmptyState(clearAction: Action) {
+  function renderPlaceholder() {
     if (isLoading) return <Spinner className="mt-8" />;
     if (isError) return <ErrorState message={t('geo.loadError')} onRetry={reloadCities} />;
-    const message = t('geo.noCity.message', { country: getCountryName(country, language) });
-    return (
-      <EmptyState
-        icon={MapPin}
-        title={t('geo.noCity.title')}
-        message={message}
-        action={clearAction}
-      />
-    );
+    return undefined;
   }
 
   return (
@@ -54,7 +44,12 @@ export function CityList({ country, selectedId, onPressCity }: CityListProps) {
           onPress={() => onPressCity(city)}
         />
       )}
-      renderEmptyState={renderEmptyState}
+      noMatchState={{
+        icon: MapPin,
+        title: t('geo.noCity.title'),
+        message: t('geo.noCity.message', { country: getCountryName(country, language) }),
+      }}
+      placeholder={renderPlaceholder()}
       listFooter={
         <Text variant="caption" color="foreground-secondary" className="p-4">
           {t('geo.moreCities')}

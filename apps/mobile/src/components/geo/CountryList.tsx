@@ -5,7 +5,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { Flag } from './Flag';
@@ -60,14 +59,11 @@ export function CountryList({
           onPress={() => onPressCountry(code)}
         />
       )}
-      renderEmptyState={(clearAction) => (
-        <EmptyState
-          icon={Globe}
-          title={t('geo.noCountry.title')}
-          message={t('geo.noCountry.message')}
-          action={clearAction}
-        />
-      )}
+      noMatchState={{
+        icon: Globe,
+        title: t('geo.noCountry.title'),
+        message: t('geo.noCountry.message'),
+      }}
       toolbar={toolbar}
       footer={footer}
     />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Action } from '@/components/ui/Button';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { FlashListCell } from '@/components/ui/FlashListCell';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -18,7 +18,9 @@ interface PickerListProps<Item> {
   /** Runs again whenever its identity changes, so memoize it. */
   searchItems: (query: string) => Item[];
   renderRow: (item: Item) => ReactElement;
-  renderEmptyState: (clearAction: Action) => ReactElement;
+  noMatchState: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>;
+  /** Replaces `noMatchState` while the items are loading or have failed to load. */
+  placeholder?: ReactElement;
   /** Controls under the search field. */
   toolbar?: ReactNode;
   /** Shown after the last row. */
@@ -33,7 +35,8 @@ export function PickerList<Item>({
   autoFocus,
   searchItems,
   renderRow,
-  renderEmptyState,
+  noMatchState,
+  placeholder,
   toolbar,
   listFooter,
   footer,
@@ -77,7 +80,7 @@ export function PickerList<Item>({
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           CellRendererComponent={FlashListCell}
-          ListEmptyComponent={renderEmptyState(clearAction)}
+          ListEmptyComponent={placeholder ?? <EmptyState {...noMatchState} action={clearAction} />}
           ListFooterComponent={items.length > 0 ? listFooter : null}
         />
       </Screen>
