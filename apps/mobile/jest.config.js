@@ -47,6 +47,8 @@ module.exports = {
     createProject('android'),
   ],
   // The default reserves one core, which leaves a single worker on a 2-core machine.
+  // The `test` script limits each worker's heap: releasing a larger one can take longer than the
+  // 500 ms that Jest allows a worker to exit.
   maxWorkers: '100%',
   // With an empty cache, the first render in a file also transpiles React Native's lazy imports.
   testTimeout: 120_000,
