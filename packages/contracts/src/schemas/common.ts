@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { withMessage } from '../validation/issues';
 import { createDecimalSchema, createIntegerSchema } from '../validation/number-fields';
+import { trimmedStringSchema } from '../validation/text-fields';
 
 const MAX_POSTGRES_INTEGER = 2_147_483_647;
 
@@ -10,15 +11,13 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const cityIdSchema = createIntegerSchema(1, MAX_POSTGRES_INTEGER);
 
-export const countryCodeSchema = z
-  .string()
-  .trim()
+export const countryCodeSchema = trimmedStringSchema
   .toUpperCase()
   .refine((code): boolean => isCountryCode(code), withMessage({ key: 'country' }));
 
 /** `YYYY-MM-DD`, with no time zone. Two such strings compare in date order. */
-export const calendarDateSchema = z.iso
-  .date()
+export const calendarDateSchema = trimmedStringSchema
+  .check(z.iso.date())
   .refine((date) => date >= '1900' && date < '2100', withMessage({ key: 'date' }));
 
 /** An ISO 8601 instant in a response. */

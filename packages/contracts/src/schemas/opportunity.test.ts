@@ -26,6 +26,16 @@ describe('opportunityInputSchema', () => {
     expect(input).toMatchObject({ minAge: 16, places: 20 });
   });
 
+  it('reads a date and a time typed with surrounding spaces', () => {
+    const input = opportunityInputSchema.parse({
+      ...DRAFT,
+      eventDate: ' 2030-07-20',
+      startTime: '14:30 ',
+    });
+
+    expect(input).toMatchObject({ eventDate: '2030-07-20', startTime: '14:30' });
+  });
+
   it('accepts a deadline on the event date', () => {
     const dates = { eventDate: '2030-07-20', deadline: '2030-07-20' };
 

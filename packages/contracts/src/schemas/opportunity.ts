@@ -5,7 +5,12 @@ import { APPLICATION_STATUSES } from '../rules/application-status';
 import { INELIGIBILITY_REASONS } from '../rules/eligibility';
 import { withMessage } from '../validation/issues';
 import { createIntegerSchema, isOrdered } from '../validation/number-fields';
-import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
+import {
+  createLineSchema,
+  createTextSchema,
+  makeOptional,
+  trimmedStringSchema,
+} from '../validation/text-fields';
 import { clubSummarySchema } from './club';
 import {
   calendarDateSchema,
@@ -54,7 +59,7 @@ export const opportunityInputSchema = z
     minAge: ageSchema,
     maxAge: ageSchema,
     eventDate: makeOptional(calendarDateSchema),
-    startTime: makeOptional(z.iso.time({ precision: -1 })),
+    startTime: makeOptional(trimmedStringSchema.check(z.iso.time({ precision: -1 }))),
     deadline: makeOptional(calendarDateSchema),
     cityId: makeOptional(cityIdSchema),
     /** The map pin. Without it, the venue has the coordinates of its city. */

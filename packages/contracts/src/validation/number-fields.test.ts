@@ -15,6 +15,10 @@ describe('decimalSchema', () => {
     fc.assert(property, { seed: 1 });
   });
 
+  it('parses a number pasted with direction marks', () => {
+    expect(decimalSchema.parse('\u202a182\u202c')).toBe(182);
+  });
+
   it.each(['abc', '1e3', '0x10', '1,2,3', '72 kg', 'Infinity'])('rejects %j', (text) => {
     expect(getFieldErrorKeys(decimalSchema, text)).toEqual({ '': 'number' });
   });

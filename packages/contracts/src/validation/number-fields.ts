@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { withMessage } from './issues';
+import { trimmedStringSchema } from './text-fields';
 
 const DECIMAL_PATTERN = /^[+-]?\d+([.,]\d+)?$/;
 
 /** A JSON number, or text with a decimal comma or point and surrounding spaces. */
 export const decimalSchema = z
-  .union([z.number(), z.string().trim()])
+  .union([z.number(), trimmedStringSchema])
   .refine((value) => typeof value === 'number' || DECIMAL_PATTERN.test(value), {
     ...withMessage({ key: 'number' }),
     abort: true,

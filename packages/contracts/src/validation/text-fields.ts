@@ -1,11 +1,28 @@
 import { z } from 'zod';
 
+// Word processors and PDF readers put these in pasted text instead of a line feed.
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 // PostgreSQL cannot store U+0000. Tab and line feed are the only control characters kept.
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F]/g;
+// Format characters, such as a zero-width space or a direction mark, have no glyph.
+const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
-function normalizeText(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, '').normalize('NFC').trim();
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(FORMAT_CHARACTERS, '').trim();
 }
+
+/** Visible text keeps its format characters, which emoji sequences and Arabic text need. */
+function normalizeText(text: string): string {
+  const normalizedText = text
+    .replace(LINE_BREAKS, '\n')
+    .replace(CONTROL_CHARACTERS, '')
+    .normalize('NFC')
+    .trim();
+  return removeInvisibleCharacters(normalizedText) === '' ? '' : normalizedText;
+}
+
+/** The base of a value with a fixed syntax, such as a number, a date or an email. */
+export const trimmedStringSchema = z.string().overwrite(removeInvisibleCharacters);
 
 /** Multi-line text, possibly empty. */
 export function createTextSchema(maxLength: number) {
@@ -16,7 +33,7 @@ export function createTextSchema(maxLength: number) {
 export function createLineSchema(maxLength: number) {
   return z
     .string()
-    .overwrite((text) => normalizeText(text).replace(/\s{2,}|[\t\n]/g, ' '))
+    .overwrite((text) => normalizeText(text).replace(/\s+/g, ' '))
     .min(1)
     .max(maxLength);
 }

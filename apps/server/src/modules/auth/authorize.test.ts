@@ -142,10 +142,15 @@ describe('sign-up', () => {
 });
 
 describe('sign-in', () => {
-  it('ignores case and surrounding spaces in the email', async () => {
-    const { credentials } = await signUpThroughForm(server, { email: 'awa@lucarne.example' });
+  it.each([
+    ['uppercase letters', "N'Golo@Lucarne.example"],
+    ['surrounding spaces', " n'golo@lucarne.example\u00a0"],
+    ['direction marks', "\u202an'golo@lucarne.example\u202c"],
+    ['a curly apostrophe', 'n’golo@lucarne.example'],
+  ])('accepts an email typed with %s', async (_description, email) => {
+    const { credentials } = await signUpThroughForm(server, { email: "n'golo@lucarne.example" });
 
-    const page = await submitSignInForm(server, { ...credentials, email: ' Awa@Lucarne.example ' });
+    const page = await submitSignInForm(server, { ...credentials, email });
 
     expect(page.status).toBe(303);
   });

@@ -1,3 +1,4 @@
+import { trimmedStringSchema } from '@lucarne/contracts';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
@@ -13,7 +14,12 @@ const MAX_EMAIL_LENGTH = 254;
 
 export const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in', maxCount: 10, windowMs: 15 * MINUTE_MS };
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+/** Keyboards with smart punctuation turn the apostrophe of n'golo@ into U+2019. */
+export const emailSchema = trimmedStringSchema
+  .overwrite((email) => email.replaceAll('’', "'"))
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email());
 
 export const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1) });
 export type Credentials = z.output<typeof credentialsSchema>;
