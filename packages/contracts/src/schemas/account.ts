@@ -14,7 +14,12 @@ export const createAccountInputSchema = z.object({
 });
 export type CreateAccountInput = z.output<typeof createAccountInputSchema>;
 
-export const updateAccountInputSchema = createAccountInputSchema.omit({ role: true }).partial();
+/** An omitted or null field keeps its value. */
+export const updateAccountInputSchema = z.object({
+  displayName: createAccountInputSchema.shape.displayName.nullish(),
+  cityId: cityIdSchema.nullish(),
+  language: languageSchema.nullish(),
+});
 export type UpdateAccountInput = z.output<typeof updateAccountInputSchema>;
 
 export const accountSchema = z.object({

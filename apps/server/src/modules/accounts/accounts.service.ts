@@ -56,15 +56,16 @@ export async function createAccount(
   input: CreateAccountInput,
 ): Promise<Account> {
   const city = await getCity(context.database, input.cityId);
+  const searchName = normalizeSearchText(input.displayName);
   await runInTransaction(context, async ({ database }) => {
     const user = await database
       .insertInto('users')
       .values({
         ...input,
         authSubject: caller.identityId,
-        searchName: normalizeSearchText(input.displayName),
+        searchName,
         country: city.country,
-        clubCountry: input.role === 'club' ? city.country : null,
+        ...(input.role === 'club' && { clubSearchName: searchName, clubCountry: city.country }),
         createdAt: getTimestamp(context.clock),
       })
       .onConflict((conflict) => conflict.column('authSubject').doNothing())
@@ -78,17 +79,19 @@ export async function createAccount(
 export async function updateAccount(
   context: AppContext,
   caller: Caller,
-  input: UpdateAccountInput,
+  { displayName, cityId, language }: UpdateAccountInput,
 ): Promise<Account> {
-  const city = input.cityId === undefined ? null : await getCity(context.database, input.cityId);
-  if (Object.keys(input).length > 0) {
+  const city = cityId ? await getCity(context.database, cityId) : null;
+  const changes = {
+    ...(displayName && { displayName, searchName: normalizeSearchText(displayName) }),
+    ...(city && { cityId: city.id, country: city.country }),
+    ...(language && { language }),
+  };
+
+  if (Object.keys(changes).length > 0) {
     await context.database
       .updateTable('users')
-      .set({
-        ...input,
-        searchName: input.displayName && normalizeSearchText(input.displayName),
-        country: city?.country,
-      })
+      .set(changes)
       .where('authSubject', '=', caller.identityId)
       .execute();
   }

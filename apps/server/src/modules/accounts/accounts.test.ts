@@ -85,6 +85,18 @@ describe('PATCH /account', () => {
     expect(response.body).toMatchObject({ city: 'Lyon', country: 'FR' });
   });
 
+  it('keeps the value of a null field', async () => {
+    const { client, account } = await createTestUser(server, { role: 'player', language: 'en' });
+
+    const response = await client.patch('/account', {
+      displayName: null,
+      cityId: null,
+      language: 'fr',
+    });
+
+    expect(response.body).toEqual({ ...account, language: 'fr' });
+  });
+
   it('does not change the role', async () => {
     const { client } = await createTestUser(server, { role: 'player' });
 

@@ -13,13 +13,23 @@ import { DAY_MS } from '../../infrastructure/clock';
 
 const server = await setUpTestServer();
 
-describe('GET /club', () => {
-  it('returns the account name and no kind before the first save', async () => {
+describe('a club before its first save', () => {
+  it('has the account name and no kind', async () => {
     const { client } = await createTestUser(server, { role: 'club', displayName: 'AS Pikine' });
 
     const response = await client.get('/club');
 
     expect(response.body).toMatchObject({ name: 'AS Pikine', kind: null, level: null });
+  });
+
+  it('is found in the directory by its own name after the account is renamed', async () => {
+    const club = await createTestUser(server, { role: 'club', displayName: 'US Gorée' });
+    const scout = await createTestUser(server, { role: 'scout' });
+    await club.client.patch('/account', { displayName: 'Club secretary' });
+
+    const response = await scout.client.get('/professionals', { displayName: 'goree' });
+
+    expect(response.body.items).toMatchObject([{ displayName: 'US Gorée' }]);
   });
 });
 
