@@ -93,10 +93,6 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Cette vidéo est déjà en cours d’envoi.',
   },
 
-  club_incomplete: {
-    en: 'Complete and save your club profile first.',
-    fr: 'Complétez et enregistrez d’abord le profil de votre club.',
-  },
   opportunity_closed: { en: 'This opportunity is closed.', fr: 'Cette opportunité est clôturée.' },
   opportunity_cancelled: {
     en: 'This opportunity has been cancelled.',

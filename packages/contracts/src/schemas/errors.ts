@@ -31,7 +31,6 @@ export const ERROR_STATUSES = {
   video_too_large: 413,
   upload_locked: 423,
 
-  club_incomplete: 409,
   opportunity_not_published: 409,
   opportunity_already_published: 409,
   opportunity_closed: 409,

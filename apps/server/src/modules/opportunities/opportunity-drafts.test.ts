@@ -134,13 +134,13 @@ describe('POST /opportunities/:id/publish', () => {
     },
   );
 
-  it('refuses a club whose profile is not saved', async () => {
+  it('opens the draft of a club whose profile is not saved', async () => {
     const unsavedClub = await createTestUser(server, { role: 'club' });
     const draft = await createTestDraft(unsavedClub);
 
     const response = await unsavedClub.client.post(`/opportunities/${draft.id}/publish`);
 
-    expect(response.body).toMatchObject({ status: 409, code: 'club_incomplete' });
+    expect(response.body).toMatchObject({ status: 'open' });
   });
 
   it('does not reopen a closed opportunity', async () => {

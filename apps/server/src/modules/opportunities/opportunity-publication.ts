@@ -20,16 +20,14 @@ export async function assertPublishable(
 }
 
 /** The lock delays an account deletion, which must find every open opportunity to cancel it. */
-async function lockSavedClub(transaction: Database, clubId: string): Promise<void> {
-  const { kind } = await transaction
-    .selectFrom('clubs')
-    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
-    .select('clubs.kind')
-    .where('clubs.id', '=', clubId)
+async function lockClubOwner(transaction: Database, club: ClubActor): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', club.userId)
     .where(isUserActive())
-    .forShare('users')
+    .forShare()
     .executeTakeFirstOrThrow(createNotFoundError);
-  if (kind === null) throw new AppError('club_incomplete');
 }
 
 /** Publishing an open opportunity changes nothing, so the request can be retried. */
@@ -40,7 +38,7 @@ export async function publishOpportunity(
 ): Promise<Opportunity> {
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
-    await lockSavedClub(database, club.clubId);
+    await lockClubOwner(database, club);
     const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status === 'open') return;
     if (stored.status === 'closed') throw new AppError('opportunity_closed');
