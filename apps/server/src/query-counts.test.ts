@@ -66,6 +66,11 @@ const LIST_REQUESTS: ListRequest[] = [
   { url: '/videos', user: player },
 ];
 
+function describeRequest({ url, user, query }: ListRequest): string {
+  const parameters = query ? ` with ${Object.keys(query).join(', ')}` : '';
+  return `a ${user.account.role} lists ${url}${parameters}`;
+}
+
 async function measurePage({ url, user, query }: ListRequest, limit: number) {
   const path = url.replace(':shortlistId', shortlist.id);
   const querySpy = vi.spyOn(pg.Client.prototype, 'query').mockClear();
@@ -83,9 +88,9 @@ it('has a request for every route that takes a page size', async () => {
   expect(new Set(LIST_REQUESTS.map(({ url }) => url))).toEqual(new Set(listUrls));
 });
 
-it.each(LIST_REQUESTS)(
-  'makes as many queries for a full page of $url as for one row (request %#)',
-  async (request) => {
+it.each(LIST_REQUESTS.map((request) => [describeRequest(request), request] as const))(
+  'makes as many queries for a full page as for one row when %s',
+  async (_description, request) => {
     const { queryCount } = await measurePage(request, 1);
 
     const fullPage = await measurePage(request, ROW_COUNT);

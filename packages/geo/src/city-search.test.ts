@@ -19,7 +19,7 @@ describe('searchCities', () => {
     ['bobo', 'BF', 'Bobo-Dioulasso'],
     ['الدار البيضاء', 'MA', 'Casablanca'],
     ['Київ', 'UA', 'Kyiv'],
-  ])('ranks %j in %s as %s first', (query, country, expectedName) => {
+  ])('answers the query %j in %s with %s first', (query, country, expectedName) => {
     expect(searchCities(readCities(country), query)[0]?.name).toBe(expectedName);
   });
 
@@ -33,7 +33,7 @@ describe('searchCities', () => {
     ['mans', 'Le Mans'],
     ['aix provence', 'Aix-en-Provence'],
     ['ascq', "Villeneuve-d'Ascq"],
-  ])('ranks %j in France as %s first', (query, expectedName) => {
+  ])('answers the query %j in FR with %s first', (query, expectedName) => {
     expect(searchCities(frenchCities, query)[0]?.name).toBe(expectedName);
   });
 

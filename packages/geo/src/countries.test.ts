@@ -54,7 +54,7 @@ describe('searchCountries', () => {
     ['Angleterre', 'GB'],
     ['RDC', 'CD'],
     ['niger', 'NE'],
-  ])('ranks %j as %s first', (query, expectedCode) => {
+  ])('answers the query %j with %s first', (query, expectedCode) => {
     expect(searchCountries(query, 'fr')[0]).toBe(expectedCode);
   });
 

@@ -6,7 +6,7 @@ it.each([
   { fromYear: 2021, toYear: 2023, expected: '2021 – 2023' },
   { fromYear: 2021, toYear: 2021, expected: '2021' },
   { fromYear: 2021, toYear: null, expected: '2021 – present' },
-])('formats $fromYear to $toYear as $expected', ({ expected, ...years }) => {
+])('formats fromYear $fromYear and toYear $toYear as $expected', ({ expected, ...years }) => {
   expect(formatCareerYears(years, 'present')).toBe(expected);
 });
 

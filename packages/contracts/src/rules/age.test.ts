@@ -23,7 +23,7 @@ describe('calculateAge', () => {
     ['2016-02-29', '2029-03-01', 13],
     ['2016-02-29', '2032-02-28', 15],
     ['2016-02-29', '2032-02-29', 16],
-  ])('counts a person born on %s, on %s, as %i', (birthDate, currentDate, expected) => {
+  ])('calculates the age for birthDate %s on %s as %i', (birthDate, currentDate, expected) => {
     expect(calculateAge(birthDate, currentDate)).toBe(expected);
   });
 });
@@ -45,7 +45,7 @@ describe('getLatestBirthDate', () => {
     [13, '2028-02-29', '2015-02-28'],
     [16, '2028-02-29', '2012-02-29'],
     [13, '2029-02-28', '2016-02-28'],
-  ])('returns, for age %i on %s, %s', (age, currentDate, expected) => {
+  ])('calculates the date for age %i on %s as %s', (age, currentDate, expected) => {
     expect(getLatestBirthDate(age, currentDate)).toBe(expected);
   });
 
@@ -61,21 +61,21 @@ describe('getLatestBirthDate', () => {
 
 describe('liftsAgeRestriction', () => {
   it.each([
-    { change: '15 to 16', oldDate: '2015-01-01', newDate: '2014-01-01', expected: true },
-    { change: '17 to 18', oldDate: '2013-01-01', newDate: '2012-01-01', expected: true },
-    { change: '13 to 16 tomorrow', oldDate: '2017-01-01', newDate: '2014-06-16', expected: true },
-    { change: '16 to 18 in 30 days', oldDate: '2014-01-01', newDate: '2012-07-15', expected: true },
-    {
-      change: '16 to 18 in 31 days',
-      oldDate: '2014-01-01',
-      newDate: '2012-07-16',
-      expected: false,
-    },
-    { change: '14 to 15', oldDate: '2016-01-01', newDate: '2015-01-01', expected: false },
-    { change: '16 to 17', oldDate: '2014-01-01', newDate: '2013-01-01', expected: false },
-    { change: '25 to 15', oldDate: '2005-01-01', newDate: '2015-01-01', expected: false },
-  ])('is $expected for a change from age $change', ({ oldDate, newDate, expected }) => {
-    expect(liftsAgeRestriction(oldDate, newDate, '2030-06-15')).toBe(expected);
+    ['15 to 16', '2015-01-01', '2014-01-01'],
+    ['17 to 18', '2013-01-01', '2012-01-01'],
+    ['13 to one day under 16', '2017-01-01', '2014-06-16'],
+    ['16 to 30 days under 18', '2014-01-01', '2012-07-15'],
+  ])('is true for a change of age from %s', (_description, oldBirthDate, newBirthDate) => {
+    expect(liftsAgeRestriction(oldBirthDate, newBirthDate, '2030-06-15')).toBe(true);
+  });
+
+  it.each([
+    ['16 to 31 days under 18', '2014-01-01', '2012-07-16'],
+    ['14 to 15', '2016-01-01', '2015-01-01'],
+    ['16 to 17', '2014-01-01', '2013-01-01'],
+    ['25 to 15', '2005-01-01', '2015-01-01'],
+  ])('is false for a change of age from %s', (_description, oldBirthDate, newBirthDate) => {
+    expect(liftsAgeRestriction(oldBirthDate, newBirthDate, '2030-06-15')).toBe(false);
   });
 
   it('is false for an unchanged date on the day before the 16th birthday', () => {

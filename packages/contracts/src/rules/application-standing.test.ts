@@ -22,8 +22,11 @@ it.each([
   ['withdrawn', 'cancelled', 'withdrawn'],
   ['submitted', 'cancelled by a deletion', 'cancelled'],
   ['accepted', 'hidden with its club', 'club_unavailable'],
-] as const)('%s, when the opportunity is %s, stands as %s', (status, state, expectedStanding) => {
-  expect(getApplicationStanding({ status, opportunity: OPPORTUNITIES[state] })).toBe(
-    expectedStanding,
-  );
-});
+] as const)(
+  'maps the status %s, when the opportunity is %s, to %s',
+  (status, state, expectedStanding) => {
+    expect(getApplicationStanding({ status, opportunity: OPPORTUNITIES[state] })).toBe(
+      expectedStanding,
+    );
+  },
+);

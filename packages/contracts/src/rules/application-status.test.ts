@@ -15,7 +15,7 @@ describe('isTransitionAllowed', () => {
     ['accepted', ['rejected']],
     ['rejected', ['shortlisted', 'accepted']],
     ['withdrawn', []],
-  ] as const)('lets a club change %s to exactly %j', (currentStatus, expected) => {
+  ] as const)('limits the transitions of a club from %s to %j', (currentStatus, expected) => {
     const nextStatuses = APPLICATION_STATUSES.filter((status) =>
       isTransitionAllowed('club', currentStatus, status),
     );

@@ -19,19 +19,19 @@ function createCounts({ accepted = 0, submitted = 0, shortlisted = 0 }) {
 }
 
 it.each([
-  ['open', 20, { accepted: 19, submitted: 5 }, null],
-  ['open', 20, { accepted: 20 }, 'close'],
-  ['open', 20, { accepted: 21 }, 'close'],
-  ['open', null, { accepted: 500 }, null],
-  ['closed', 20, { submitted: 1 }, 'reject_remaining'],
-  ['closed', 20, { shortlisted: 3 }, null],
-] as const)('%s with %s places and %o has the step %s', (status, places, counts, expectedStep) => {
+  [null, 'an open opportunity has a free place', 'open', 20, { accepted: 19, submitted: 5 }],
+  ['close', 'an open opportunity is full', 'open', 20, { accepted: 20 }],
+  ['close', 'accepted applications exceed places', 'open', 20, { accepted: 21 }],
+  [null, 'places is null', 'open', null, { accepted: 500 }],
+  ['reject_remaining', 'an applicant is undecided after closing', 'closed', 20, { submitted: 1 }],
+  [null, 'every applicant is shortlisted after closing', 'closed', 20, { shortlisted: 3 }],
+] as const)('returns %s when %s', (expectedStep, _description, status, places, counts) => {
   const opportunity = { status, places, isCancelled: false, applicantCounts: createCounts(counts) };
 
   expect(getClosingStep(opportunity)).toBe(expectedStep);
 });
 
-it('has no step after a cancellation', () => {
+it('returns null after a cancellation', () => {
   const applicantCounts = createCounts({ submitted: 5 });
 
   expect(

@@ -4,11 +4,11 @@ import { findIneligibilityReason, isAgeInRange } from './eligibility';
 
 describe('isAgeInRange', () => {
   it.each([
-    [15, false],
-    [16, true],
-    [18, true],
-    [19, false],
-  ])('of age %i in the range 16 to 18 is %s', (age, expected) => {
+    [false, 15],
+    [true, 16],
+    [true, 18],
+    [false, 19],
+  ])('is %s for age %i and the range 16 to 18', (expected, age) => {
     expect(isAgeInRange(age, { minAge: 16, maxAge: 18 })).toBe(expected);
   });
 
@@ -33,12 +33,15 @@ describe('findIneligibilityReason', () => {
     ['guardian_consent_required', {}, { age: 15 }],
     [null, {}, { age: 15, hasGuardianConsent: true }],
     [null, {}, { age: 16 }],
-  ])('returns %s for opportunity %j and player %j', (expected, opportunity, player) => {
-    const reason = findIneligibilityReason(
-      { ...OPPORTUNITY, ...opportunity },
-      { ...PLAYER, ...player },
-    );
+  ])(
+    'returns %s for the opportunity overrides %j and the player overrides %j',
+    (expected, opportunity, player) => {
+      const reason = findIneligibilityReason(
+        { ...OPPORTUNITY, ...opportunity },
+        { ...PLAYER, ...player },
+      );
 
-    expect(reason).toBe(expected);
-  });
+      expect(reason).toBe(expected);
+    },
+  );
 });

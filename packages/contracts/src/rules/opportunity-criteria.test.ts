@@ -67,7 +67,12 @@ describe('isMinorApplyingAbroad', () => {
     { age: 17, venueCountry: 'FR', expected: true },
     { age: 18, venueCountry: 'FR', expected: false },
     { age: 17, venueCountry: 'CI', expected: false },
-  ])('is $expected at age $age from CI to $venueCountry', ({ age, venueCountry, expected }) => {
-    expect(isMinorApplyingAbroad({ age, country: 'CI' }, { country: venueCountry })).toBe(expected);
-  });
+  ])(
+    'is $expected for a player of $age in CI and a venue in $venueCountry',
+    ({ age, venueCountry, expected }) => {
+      expect(isMinorApplyingAbroad({ age, country: 'CI' }, { country: venueCountry })).toBe(
+        expected,
+      );
+    },
+  );
 });

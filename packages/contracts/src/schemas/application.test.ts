@@ -11,9 +11,9 @@ const ID = '0b6f1c1e-52d4-4c57-9d0a-3f1f6f0c8a11';
 
 describe('createApplicationInputSchema', () => {
   it.each([
-    { length: 500, isValid: true },
-    { length: 501, isValid: false },
-  ])('gives success $isValid for a message of $length characters', ({ length, isValid }) => {
+    ['accepts', 500, true],
+    ['refuses', 501, false],
+  ])('%s a message of %i characters', (_description, length, isValid) => {
     const input = { opportunityId: ID, message: 'a'.repeat(length) };
 
     expect(createApplicationInputSchema.safeParse(input).success).toBe(isValid);
@@ -37,10 +37,10 @@ describe('updateApplicationInputSchema', () => {
 
 describe('bulkDecisionInputSchema', () => {
   it.each([
-    { idCount: 0, isValid: false },
-    { idCount: 1000, isValid: true },
-    { idCount: 1001, isValid: false },
-  ])('gives success $isValid for $idCount IDs', ({ idCount, isValid }) => {
+    ['refuses', 0, false],
+    ['accepts', 1000, true],
+    ['refuses', 1001, false],
+  ])('%s %i IDs', (_description, idCount, isValid) => {
     const input = { applicationIds: Array<string>(idCount).fill(ID), status: 'rejected' };
 
     expect(bulkDecisionInputSchema.safeParse(input).success).toBe(isValid);

@@ -70,16 +70,16 @@ describe('createPublicationSchema', () => {
   };
 
   it.each([
-    { venueDate: '2030-07-10', publishedDeadline: null, expectedFields: [] },
-    { venueDate: '2030-07-11', publishedDeadline: null, expectedFields: ['deadline'] },
-    { venueDate: '2030-07-11', publishedDeadline: '2030-07-10', expectedFields: [] },
-    { venueDate: '2030-07-21', publishedDeadline: '2030-07-10', expectedFields: ['eventDate'] },
-  ])('reports $expectedFields on $venueDate with publishedDeadline $publishedDeadline', (row) => {
-    const schema = createPublicationSchema(row.venueDate, row.publishedDeadline);
+    ['accepts a deadline equal to venueDate', '2030-07-10', null, []],
+    ['refuses a deadline before venueDate', '2030-07-11', null, ['deadline']],
+    ['accepts a past deadline equal to publishedDeadline', '2030-07-11', '2030-07-10', []],
+    ['refuses an eventDate before venueDate', '2030-07-21', '2030-07-10', ['eventDate']],
+  ])('%s', (_description, venueDate, publishedDeadline, expectedFields) => {
+    const schema = createPublicationSchema(venueDate, publishedDeadline);
 
     const issues = schema.safeParse(OPPORTUNITY).error?.issues ?? [];
 
-    expect(issues.map((issue) => issue.path[0])).toEqual(row.expectedFields);
+    expect(issues.map((issue) => issue.path[0])).toEqual(expectedFields);
   });
 });
 

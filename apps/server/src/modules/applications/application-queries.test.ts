@@ -30,29 +30,37 @@ describe('GET /applications', async () => {
   await updateTestApplication(club, awaApplicationId, { status: 'shortlisted' });
 
   it.each([
-    ['no filter, one per page', { limit: 1 }, ['Yao', 'Léo', 'Awa']],
-    ['opportunityId', { opportunityId: trial.id }, ['Léo', 'Awa']],
-    ['status', { status: ['shortlisted', 'accepted'] }, ['Awa']],
-    ['position', { position: 'GK' }, ['Léo']],
-    ['country', { country: 'SN' }, ['Awa']],
+    ['no filter and a limit of 1', { limit: 1 }, ['Yao', 'Léo', 'Awa']],
+    ['the filter opportunityId', { opportunityId: trial.id }, ['Léo', 'Awa']],
+    ['the filter status', { status: ['shortlisted', 'accepted'] }, ['Awa']],
+    ['the filter position', { position: 'GK' }, ['Léo']],
+    ['the filter country', { country: 'SN' }, ['Awa']],
     ['a radius around its city', { radiusKm: 50 }, ['Yao', 'Léo']],
     ['a radius around a point', { radiusKm: 50, lat: 14.7, lng: -17.4 }, ['Awa']],
-    ['maxAge', { maxAge: 18 }, ['Yao']],
-    ['displayName', { displayName: 'leo' }, ['Léo']],
-    ['status and position', { status: 'submitted', position: 'ST' }, ['Yao']],
-  ])('lists a club’s applicants with %s', async (_filter, query, expectedNames) => {
+    ['the filter maxAge', { maxAge: 18 }, ['Yao']],
+    ['the filter displayName', { displayName: 'leo' }, ['Léo']],
+    ['the filters status and position', { status: 'submitted', position: 'ST' }, ['Yao']],
+  ])('lists a club’s applicants with %s', async (_description, query, expectedNames) => {
     const items = await listAllItems<ApplicationSummary>(club.client, '/applications', query);
 
     expect(items.map((item) => item.player?.displayName)).toEqual(expectedNames);
   });
 
-  it('drops the message and shortens the private note in a compact list', async () => {
-    const { club: owner, application } = await createTestApplication(server, { message: 'Hello' });
+  it('omits the message in a compact list', async () => {
+    const { club: owner } = await createTestApplication(server, { message: 'Hello' });
+
+    const items = await listAllItems(owner.client, '/applications', { isCompact: true });
+
+    expect(items).toMatchObject([{ message: null }]);
+  });
+
+  it('truncates the private note to 80 characters in a compact list', async () => {
+    const { club: owner, application } = await createTestApplication(server);
     await updateTestApplication(owner, application.id, { privateNote: '🥅'.repeat(100) });
 
     const items = await listAllItems(owner.client, '/applications', { isCompact: true });
 
-    expect(items).toMatchObject([{ message: null, privateNote: '🥅'.repeat(80) }]);
+    expect(items).toMatchObject([{ privateNote: '🥅'.repeat(80) }]);
   });
 
   it('lists a player’s applications with their opportunity and club', async () => {

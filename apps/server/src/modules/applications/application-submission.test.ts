@@ -91,7 +91,7 @@ describe('POST /applications', () => {
   });
 });
 
-describe('eligibility', () => {
+describe('an application', () => {
   async function expectRefusal(player: TestUser, opportunity: Opportunity, reason: string) {
     const detail = await player.client.get<Opportunity>(`/opportunities/${opportunity.id}`);
     const response = await postApplication(player, opportunity);
@@ -114,7 +114,7 @@ describe('eligibility', () => {
   });
 
   it.each(['2012-06-16', '2010-06-15'])(
-    'is refused on 2030-06-15 at ages 18 to 19 for birthDate %s',
+    'is refused on 2030-06-15 for birthDate %s when the age range is 18 to 19',
     async (birthDate) => {
       const player = await createTestPlayer(server, { birthDate });
       const opportunity = await createTestOpportunity(club, { minAge: 18, maxAge: 19 });
@@ -124,7 +124,7 @@ describe('eligibility', () => {
   );
 
   it.each(['2012-06-15', '2010-06-16'])(
-    'holds on 2030-06-15 at ages 18 to 19 for birthDate %s',
+    'is created on 2030-06-15 for birthDate %s when the age range is 18 to 19',
     async (birthDate) => {
       const opportunity = await createTestOpportunity(club, { minAge: 18, maxAge: 19 });
 
@@ -137,13 +137,13 @@ describe('eligibility', () => {
     },
   );
 
-  it('is refused under 16 without guardian consent', async () => {
+  it('is refused for a player under 16 without guardian consent', async () => {
     const player = await createTestPlayer(server, { birthDate: '2015-01-01' });
 
     await expectRefusal(player, await createTestOpportunity(club), 'guardian_consent_required');
   });
 
-  it('holds under 16 with guardian consent', async () => {
+  it('is created for a player under 16 with guardian consent', async () => {
     const player = await createTestPlayer(server, {
       birthDate: '2015-01-01',
       guardianConsent: { guardianName: 'Fatou Diop' },
@@ -152,7 +152,7 @@ describe('eligibility', () => {
     expect((await postApplication(player, await createTestOpportunity(club))).status).toBe(201);
   });
 
-  it('ignores position, level and gender category', async () => {
+  it('is created when position, level and gender category do not match', async () => {
     const player = await createTestPlayer(server, {
       positions: ['ST'],
       level: 'amateur',
@@ -176,7 +176,7 @@ describe('eligibility', () => {
   ] as const)('with a deadline of $deadline in $city', ({ city, deadline, midnight }) => {
     const fields = { cityId: CITY_IDS[city], deadline };
 
-    it(`holds one second before ${midnight}`, async () => {
+    it(`is created one second before ${midnight}`, async () => {
       const opportunity = await createTestOpportunity(club, fields);
       server.clock.setTime(midnight);
       server.clock.advanceTime(-1000);

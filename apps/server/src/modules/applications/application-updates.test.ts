@@ -19,7 +19,7 @@ describe('attendanceStatus', () => {
     return user.client.patch(`/applications/${applicationId}`, { attendanceStatus: 'confirmed' });
   }
 
-  it('reaches the club', async () => {
+  it('is returned to the club', async () => {
     const { club, player, application } = await createAcceptedApplication();
 
     await confirmAttendance(player, application.id);

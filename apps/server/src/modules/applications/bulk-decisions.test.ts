@@ -153,7 +153,7 @@ describe('POST /opportunities/:id/reject-remaining', () => {
     expect(await rejectRemaining(opportunityId)).toMatchObject({ updatedCount: 1001 });
   });
 
-  it('takes 400 applicants to 20 accepted and 380 rejected, with one change each', async () => {
+  it('rejects the other 380 of 400 applicants, once each, after 20 are accepted', async () => {
     const { opportunityId, ids } = await createTrial(400);
 
     await sendDecision(ids.slice(0, 20), 'accepted');

@@ -49,15 +49,18 @@ describe.each(['club', 'player'] as const)('a %s', (role) => {
     }),
   );
 
-  it.each(cells)('gets $expected from $currentStatus to $status', async (cell) => {
-    const id = await createApplication(cell.currentStatus);
+  it.each(cells)(
+    'gets $expected when requesting $status while the status is $currentStatus',
+    async (cell) => {
+      const id = await createApplication(cell.currentStatus);
 
-    const response = await client.patch(`/applications/${id}`, { status: cell.status });
+      const response = await client.patch(`/applications/${id}`, { status: cell.status });
 
-    const { status } = await getTestApplication(club, id);
-    expect(response.status).toBe(cell.expected);
-    expect(status).toBe(cell.expected === 200 ? cell.status : cell.currentStatus);
-  });
+      const { status } = await getTestApplication(club, id);
+      expect(response.status).toBe(cell.expected);
+      expect(status).toBe(cell.expected === 200 ? cell.status : cell.currentStatus);
+    },
+  );
 });
 
 describe('a status change', () => {
@@ -84,7 +87,7 @@ describe('a status change', () => {
     expect(history.map((entry) => entry.status)).toEqual(['submitted', 'accepted']);
   });
 
-  it('tells a player why a shortlisted application cannot be withdrawn', async () => {
+  it('fails with application_already_decided when a shortlisted player withdraws', async () => {
     const id = await createApplication('shortlisted');
 
     const response = await player.client.patch(`/applications/${id}`, { status: 'withdrawn' });

@@ -39,7 +39,7 @@ describe('authorization request', () => {
     ['code_challenge', '', 'invalid_request'],
     ['code_challenge_method', 'plain', 'invalid_request'],
     ['response_type', 'token', 'unsupported_response_type'],
-  ])('answers %s=%s with a redirect that carries %s', async (name, value, expectedError) => {
+  ])('answers %s=%j with a redirect that has the error %s', async (name, value, expectedError) => {
     const page = await openPage(createAuthorizeUrl(server, { [name]: value, state: 'abc' }));
 
     expect(getRedirectUrl(page).search).toBe(`?error=${expectedError}&state=abc`);
@@ -80,14 +80,15 @@ describe('sign-up', () => {
   });
 
   it.each([
-    [{ email: 'awa.example' }, 'Enter a valid email address.'],
-    [{ password: 'nine char' }, 'Use at least 10 characters.'],
-    [{ password: 'x'.repeat(129) }, 'Use at most 128 characters.'],
+    ['an email with no @', { email: 'awa.example' }, 'Enter a valid email address.'],
+    ['a password of 9 characters', { password: 'nine char' }, 'Use at least 10 characters.'],
+    ['a password of 129 characters', { password: 'x'.repeat(129) }, 'Use at most 128 characters.'],
     [
+      'a common password',
       { password: 'Manchester' },
       'This password is too common. Choose one that is harder to guess.',
     ],
-  ])('refuses %o with a field error', async (overrides, expectedError) => {
+  ])('refuses %s with a field error', async (_description, overrides, expectedError) => {
     const page = await submitSignUpForm(server, createCredentials(overrides));
 
     expect(page.status).toBe(400);
@@ -102,11 +103,17 @@ describe('sign-up', () => {
     expect(getPageText(page, '.field-error')).toBe('Cochez cette case pour créer votre compte.');
   });
 
-  it('keeps the email and the checkbox, but not the password, after an error', async () => {
-    const page = await submitSignUpForm(server, { email: '"><b>awa', password: 'my own secret' });
+  it('refills the email and the checkbox after an error', async () => {
+    const page = await submitSignUpForm(server, createCredentials({ email: '"><b>awa' }));
 
     expect(page.document.querySelector('#email')?.getAttribute('value')).toBe('"><b>awa');
     expect(page.document.querySelector('[name="acceptTerms"]')?.hasAttribute('checked')).toBe(true);
+  });
+
+  it('does not return the password after an error', async () => {
+    const page = await submitSignUpForm(server, { email: 'awa', password: 'my own secret' });
+
+    expect(page.status).toBe(400);
     expect(page.document.toString()).not.toContain('my own secret');
   });
 
@@ -167,7 +174,7 @@ describe('sign-in', () => {
     expect(page.status).toBe(303);
   });
 
-  it('answers an unknown email and a wrong password alike', async () => {
+  it('returns the same error for an unknown email and a wrong password', async () => {
     const { credentials } = await signUpThroughForm(server);
 
     const pages = [
@@ -211,7 +218,7 @@ describe('sign-in throttling', () => {
     expect(pages.filter((page) => page.status === 429)).toHaveLength(15);
   });
 
-  it('refuses the correct password after 10 failures, and states the delay', async () => {
+  it('refuses the correct password after 10 failures', async () => {
     const { credentials } = await signUpThroughForm(server);
     await submitWrongPasswords(credentials.email, 10);
 
@@ -221,7 +228,7 @@ describe('sign-in throttling', () => {
     expect(getPageText(page, '.alert')).toBe('Too many attempts. Try again in 15 min.');
   });
 
-  it('applies to guesses made through the sign-up form', async () => {
+  it('applies to attempts made through the sign-up form', async () => {
     const { credentials } = await signUpThroughForm(server);
     await submitWrongPasswords(credentials.email, 10);
 

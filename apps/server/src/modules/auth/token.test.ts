@@ -133,16 +133,22 @@ describe('refresh_token grant', () => {
     expect((await refreshTokens(server, successor)).status).toBe(200);
   });
 
-  it.each([0, 1] as const)('accepts response %i of two concurrent refreshes', async (index) => {
-    const { tokens } = await signUpThroughForm(server);
+  it.each([
+    ['first', 0],
+    ['second', 1],
+  ] as const)(
+    'accepts the token from the %s of two concurrent refreshes',
+    async (_description, index) => {
+      const { tokens } = await signUpThroughForm(server);
 
-    const responses = await Promise.all([
-      refreshTokens(server, tokens),
-      refreshTokens(server, tokens),
-    ]);
+      const responses = await Promise.all([
+        refreshTokens(server, tokens),
+        refreshTokens(server, tokens),
+      ]);
 
-    expect((await refreshTokens(server, responses[index].body)).status).toBe(200);
-  });
+      expect((await refreshTokens(server, responses[index].body)).status).toBe(200);
+    },
+  );
 
   it('revokes the token family when a token is reused after its successor', async () => {
     const { tokens: first, client } = await signUpThroughForm(server);

@@ -40,13 +40,21 @@ describe('selectDistanceKm', () => {
 
 describe('isWithinRadius', () => {
   it.each([
-    { area: 'across the antimeridian', origin: [-17, 179], point: [-17, -178], expected: true },
-    { area: 'across a pole', origin: [88, 10], point: [88, -170], expected: true },
-    { area: 'at the widest longitude', origin: [70, 0], point: [70.5, 13.2], expected: true },
-    { area: 'in a corner of the bounding box', origin: [0, 0], point: [4, 4], expected: false },
-  ] as const)('is $expected for 500 km and a point $area', async ({ origin, point, expected }) => {
-    const condition = isWithinRadius('point', { lat: origin[0], lng: origin[1] }, 500);
-
-    expect(await evaluateAtPoint(condition, { lat: point[0], lng: point[1] })).toBe(expected);
+    [
+      'includes a point across the antimeridian',
+      { lat: -17, lng: 179 },
+      { lat: -17, lng: -178 },
+      true,
+    ],
+    ['includes a point across a pole', { lat: 88, lng: 10 }, { lat: 88, lng: -170 }, true],
+    [
+      'includes a point at the widest longitude',
+      { lat: 70, lng: 0 },
+      { lat: 70.5, lng: 13.2 },
+      true,
+    ],
+    ['excludes a corner of the bounding box', { lat: 0, lng: 0 }, { lat: 4, lng: 4 }, false],
+  ])('%s for a radius of 500 km', async (_description, origin, point, expected) => {
+    expect(await evaluateAtPoint(isWithinRadius('point', origin, 500), point)).toBe(expected);
   });
 });

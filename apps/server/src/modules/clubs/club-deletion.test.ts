@@ -55,25 +55,22 @@ describe('the purge of a club', () => {
   });
 
   it.each([
-    { time: '2030-07-20T12:00:00Z', expectedCount: 1 },
-    { time: '2030-07-21T12:00:00Z', expectedCount: 0 },
-  ])(
-    'sends $expectedCount cancellations at $time for a closed trial of 20 July',
-    async ({ time, expectedCount }) => {
-      const { club, player, opportunity } = await createTestApplication(server, {
-        status: 'accepted',
-        opportunity: { eventDate: '2030-07-20', deadline: '2030-07-10' },
-      });
-      await closeTestOpportunity(club, opportunity.id);
-      server.clock.setTime(time);
+    ['a cancellation on the day of', '2030-07-20T12:00:00Z', 1],
+    ['no cancellation on the day after', '2030-07-21T12:00:00Z', 0],
+  ])('sends %s a closed trial', async (_description, time, expectedCount) => {
+    const { club, player, opportunity } = await createTestApplication(server, {
+      status: 'accepted',
+      opportunity: { eventDate: '2030-07-20', deadline: '2030-07-10' },
+    });
+    await closeTestOpportunity(club, opportunity.id);
+    server.clock.setTime(time);
 
-      await purgeUser(club);
+    await purgeUser(club);
 
-      expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(
-        expectedCount,
-      );
-    },
-  );
+    expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(
+      expectedCount,
+    );
+  });
 
   it('erases the other text that the club wrote', async () => {
     const { club, opportunity, application } = await createTestApplication(server, {

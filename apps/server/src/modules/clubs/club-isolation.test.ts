@@ -28,7 +28,7 @@ describe('another club', async () => {
     ['reads an application', () => client.get(applicationPath)],
     ['decides an application', () => client.patch(applicationPath, { status: 'rejected' })],
     ['writes a private note', () => client.patch(applicationPath, { privateNote: 'Slow' })],
-  ])('gets 404 when it %s', async (_action, sendRequest) => {
+  ])('gets 404 when it %s', async (_description, sendRequest) => {
     const response = await sendRequest();
 
     expect(response.status).toBe(404);
@@ -58,7 +58,7 @@ describe('another player', async () => {
     ['reads a draft', () => client.get(draftPath)],
     ['reads an application', () => client.get(applicationPath)],
     ['withdraws an application', () => client.patch(applicationPath, { status: 'withdrawn' })],
-  ])('gets 404 when it %s', async (_action, sendRequest) => {
+  ])('gets 404 when it %s', async (_description, sendRequest) => {
     expect((await sendRequest()).status).toBe(404);
   });
 

@@ -138,9 +138,9 @@ describe('responseRate', () => {
   });
 
   it.each([
-    { dayCount: 364, expected: 1 },
-    { dayCount: 366, expected: null },
-  ])('is $expected $dayCount days after closing', async ({ dayCount, expected }) => {
+    ['includes', 364, 1],
+    ['excludes', 366, null],
+  ])('%s an opportunity that closed %i days ago', async (_description, dayCount, expected) => {
     const { club, id } = await createTrial({ rejected: 10 });
     await closeTestOpportunity(club, id);
 

@@ -9,7 +9,6 @@ import {
   requestTestConnection,
 } from '../../../testing/connections';
 import { uploadTestImage } from '../../../testing/images';
-import { listTestNotifications } from '../../../testing/notifications';
 import { listAllItems } from '../../../testing/pages';
 import { createTestPlayer, updateTestProfile } from '../../../testing/players';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
@@ -22,7 +21,7 @@ const AGE_15_WITH_CONSENT = { birthDate: '2015-01-01', guardianConsent: { guardi
 const AGE_17 = { birthDate: '2012-06-16' };
 const AGE_18 = { birthDate: '2012-06-15' };
 
-describe('agents and minors', async () => {
+describe('the agent rule', async () => {
   const agent = await createTestUser(server, { role: 'agent' });
 
   it('refuses a request in either direction with a player of 17', async () => {
@@ -38,13 +37,13 @@ describe('agents and minors', async () => {
     expect(await getTestConnectionState(agent, player)).toMatchObject({ state: 'not_allowed' });
   });
 
-  it('connects from the 18th birthday', async () => {
+  it('allows a connection from the 18th birthday', async () => {
     const player = await createTestPlayer(server, AGE_18);
 
     expect(await connectTestUsers(agent, player)).toMatchObject({ status: 'accepted' });
   });
 
-  it('connects two agents', async () => {
+  it('allows a connection between two agents', async () => {
     const otherAgent = await createTestUser(server, { role: 'agent' });
 
     expect(await connectTestUsers(agent, otherAgent)).toMatchObject({ status: 'accepted' });
@@ -65,7 +64,7 @@ describe('players who are not visible', () => {
   it.each([
     ['hidden', { visibility: 'hidden' }],
     ['under 16 without consent', { birthDate: '2015-01-01' }],
-  ] as const)('returns 404 for a request to a player who is %s', async (_label, profile) => {
+  ] as const)('returns 404 for a request to a player who is %s', async (_description, profile) => {
     const { scout, player } = await createTestPair(server, profile);
 
     expect((await postConnection(scout, player)).status).toBe(404);
@@ -80,7 +79,7 @@ describe('players who are not visible', () => {
     expect(response.status).toBe(404);
   });
 
-  it('lets a club reach its hidden applicant', async () => {
+  it('lets a club send a request to its hidden applicant', async () => {
     const { club, player } = await createTestApplication(server, {
       player: { visibility: 'hidden' },
     });
@@ -128,15 +127,17 @@ describe('players who are not visible', () => {
     expect(await listAllItems(scout.client, '/connections')).toEqual([]);
   });
 
-  it('omits a contact and their notifications once guardian consent is withdrawn', async () => {
-    const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
-    await connectTestUsers(scout, player);
+  it.each(['/connections', '/notifications'])(
+    'omits a contact from %s once guardian consent is withdrawn',
+    async (path) => {
+      const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
+      await connectTestUsers(scout, player);
 
-    await updateTestProfile(player.client, { guardianConsent: null });
+      await updateTestProfile(player.client, { guardianConsent: null });
 
-    expect(await listAllItems(scout.client, '/connections')).toEqual([]);
-    expect(await listTestNotifications(scout)).toEqual([]);
-  });
+      expect(await listAllItems(scout.client, path)).toEqual([]);
+    },
+  );
 
   it('refuses a message from a player whose guardian consent is withdrawn', async () => {
     const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);

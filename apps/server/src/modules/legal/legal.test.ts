@@ -12,9 +12,17 @@ it.each([
   ['/privacy', 'fr', 'Politique de confidentialité'],
   ['/child-safety', 'en', 'Child safety'],
   ['/child-safety', 'fr', 'Protection des mineurs'],
-])('serves %s in %s with the support address', async (path, language, expectedTitle) => {
+])('serves %s for ui_locales=%s with the heading %j', async (path, language, expectedTitle) => {
   const page = await openPage(`${config.publicUrl}${path}?ui_locales=${language}`);
 
   expect(getPageText(page, 'h1')).toBe(expectedTitle);
-  expect(getPageText(page, 'main')).toContain('support@lucarne.example');
 });
+
+it.each(['/terms', '/privacy', '/child-safety'])(
+  'shows the support address on %s',
+  async (path) => {
+    const page = await openPage(`${config.publicUrl}${path}`);
+
+    expect(getPageText(page, 'main')).toContain('support@lucarne.example');
+  },
+);

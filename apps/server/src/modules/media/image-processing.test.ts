@@ -85,11 +85,14 @@ describe('encodeImageVariants', () => {
     expect(small.length).toBeLessThanOrEqual(15_000);
   });
 
-  it.each([8000, 50_000])('refuses a square of %i pixels from its header alone', async (sidePx) => {
-    const input = await createPngHeader(sidePx, sidePx);
+  it.each([8000, 50_000])(
+    'refuses a square with %i-pixel sides before decoding it',
+    async (sidePx) => {
+      const input = await createPngHeader(sidePx, sidePx);
 
-    await expect(encodeImageVariants(input)).rejects.toMatchObject({ code: 'image_too_large' });
-  });
+      await expect(encodeImageVariants(input)).rejects.toMatchObject({ code: 'image_too_large' });
+    },
+  );
 
   it('refuses a truncated JPEG', async () => {
     const input = (await createNoiseImage(192).jpeg().toBuffer()).subarray(0, 5000);

@@ -66,7 +66,7 @@ describe('a signed media URL', () => {
     ['a later expiry', 'expires=', 'expires=9'],
     ['another signature', /signature=.*/, `signature=${'A'.repeat(22)}`],
     ['no signature', /&signature=.*/, ''],
-  ])('returns 404 with %s', async (_name, pattern, replacement) => {
+  ])('returns 404 with %s', async (_description, pattern, replacement) => {
     const { photoUrl } = await createViewedPhoto();
 
     expect(await getStatus(photoUrl.replace(pattern, replacement))).toBe(404);

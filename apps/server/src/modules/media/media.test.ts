@@ -34,7 +34,7 @@ describe('POST /media', () => {
     ['an SVG file', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
     ['a text file', 'not an image'],
     ['an empty file', ''],
-  ])('returns 415 for %s that is declared as JPEG', async (_name, content) => {
+  ])('returns 415 for %s that is declared as JPEG', async (_description, content) => {
     const response = await client.post('/media', createImageForm(content));
 
     expect(response.status).toBe(415);
@@ -50,7 +50,7 @@ describe('POST /media', () => {
   it.each([
     ['a form with no file', new FormData()],
     ['a JSON body', { file: 'photo.jpg' }],
-  ])('returns 400 for %s', async (_name, body) => {
+  ])('returns 400 for %s', async (_description, body) => {
     expect((await client.post('/media', body)).status).toBe(400);
   });
 

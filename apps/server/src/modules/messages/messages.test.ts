@@ -75,7 +75,7 @@ it('returns 404 to a third user who reads or writes the thread', async () => {
 it.each([
   ['blank', ' \n'],
   ['2,001 characters long', 'x'.repeat(2001)],
-])('refuses a body that is %s', async (_label, body) => {
+])('refuses a body that is %s', async (_description, body) => {
   const { scout, connectionId } = await createThread();
 
   const response = await scout.client.post('/messages', { connectionId, body });

@@ -87,12 +87,19 @@ describe('remove-content', () => {
     expect(await listAllItems(player.client, '/messages', { connectionId })).toEqual([]);
   });
 
-  it('removes an opportunity and notifies its applicant of the cancellation', async () => {
+  it('removes an opportunity', async () => {
     const { player, opportunity } = await createTestApplication(server);
 
     await runCommand('remove-content', 'opportunity', opportunity.id);
 
     expect((await player.client.get(`/opportunities/${opportunity.id}`)).status).toBe(404);
+  });
+
+  it('notifies an applicant that a removed opportunity is cancelled', async () => {
+    const { player, opportunity } = await createTestApplication(server);
+
+    await runCommand('remove-content', 'opportunity', opportunity.id);
+
     expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(1);
   });
 
@@ -154,6 +161,6 @@ it.each([
   ['remove-content', ['video', randomUUID()]],
   ['suspend-account', ['unknown']],
   ['create-reset-link', ['unknown@lucarne.example']],
-])('fails %s for an unknown target', async (command, commandArguments) => {
+])('throws CommandError when the target of %s is unknown', async (command, commandArguments) => {
   await expect(runCommand(command, ...commandArguments)).rejects.toThrow(CommandError);
 });

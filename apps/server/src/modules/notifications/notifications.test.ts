@@ -60,7 +60,7 @@ describe('GET /notifications', () => {
     expect(items.map((item) => item.status)).toEqual(['accepted', 'shortlisted', 'in_review']);
   });
 
-  it('tells the club of an application and of its withdrawal', async () => {
+  it('notifies the club of an application and of its withdrawal', async () => {
     const { club } = await createTestApplication(server, { status: 'withdrawn' });
 
     expect(await listTestNotifications(club)).toMatchObject([
@@ -146,7 +146,7 @@ describe('POST /notifications/read', () => {
     expect(response.body).toEqual({ unreadCount: 0, latestUnreadId: null });
   });
 
-  it('marks only the notification notificationId', async () => {
+  it('marks only the notification that notificationId identifies', async () => {
     const { player } = await createTwoDecisions();
     const [acceptance] = await listTestNotifications(player);
 

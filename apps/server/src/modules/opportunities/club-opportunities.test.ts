@@ -53,11 +53,11 @@ describe('GET /club/opportunities', () => {
 
 describe('GET /club/opportunities/:id', () => {
   it.each([
-    ['confirmed', 1],
-    ['declined', 0],
+    [1, 'confirmed'],
+    [0, 'declined'],
   ] as const)(
-    'counts an accepted player who %s as %i filled places',
-    async (attendanceStatus, expectedCount) => {
+    'has filledPlaceCount %i when the only accepted player has %s',
+    async (expectedCount, attendanceStatus) => {
       const { club, player, opportunity, application } = await createTestApplication(server, {
         status: 'accepted',
       });

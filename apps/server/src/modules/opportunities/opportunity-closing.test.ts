@@ -102,16 +102,16 @@ describe('the scheduled closing', () => {
   }
 
   it.each([
-    { city: 'paris', time: '2030-07-20T21:59:00Z', expected: 'open' },
-    { city: 'paris', time: '2030-07-20T22:00:00Z', expected: 'closed' },
-    { city: 'auckland', time: '2030-07-20T11:59:00Z', expected: 'open' },
-    { city: 'auckland', time: '2030-07-20T12:00:00Z', expected: 'closed' },
-  ] as const)(
-    'leaves a 20 July trial in $city $expected at $time',
-    async ({ city, time, expected }) => {
+    ['Paris', 'open', '2030-07-20T21:59:00Z', CITY_IDS.paris],
+    ['Paris', 'closed', '2030-07-20T22:00:00Z', CITY_IDS.paris],
+    ['Auckland', 'open', '2030-07-20T11:59:00Z', CITY_IDS.auckland],
+    ['Auckland', 'closed', '2030-07-20T12:00:00Z', CITY_IDS.auckland],
+  ])(
+    'leaves a 20 July trial in %s with the status %s at %s',
+    async (_description, expected, time, cityId) => {
       const club = await createTestClub(server);
       const { id } = await createTestOpportunity(club, {
-        cityId: CITY_IDS[city],
+        cityId,
         eventDate: '2030-07-20',
         deadline: '2030-07-10',
       });

@@ -120,13 +120,13 @@ describe('POST /opportunities/:id/publish', () => {
   });
 
   it.each([
-    { city: 'dakar', expectedStatus: 200 },
-    { city: 'auckland', expectedStatus: 400 },
-  ] as const)(
-    'answers $expectedStatus at 20:00 UTC to a deadline of that day in $city',
-    async ({ city, expectedStatus }) => {
+    [200, 'Dakar', CITY_IDS.dakar],
+    [400, 'Auckland', CITY_IDS.auckland],
+  ])(
+    'returns %i at 20:00 UTC for a deadline of that date in %s',
+    async (expectedStatus, _description, cityId) => {
       server.clock.setTime('2030-06-15T20:00:00Z');
-      const draft = await createTestDraft(club, { cityId: CITY_IDS[city], deadline: '2030-06-15' });
+      const draft = await createTestDraft(club, { cityId, deadline: '2030-06-15' });
 
       const response = await club.client.post(`/opportunities/${draft.id}/publish`);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createTestApplication } from '../../../testing/applications';
+import { createTestApplication, type TestApplication } from '../../../testing/applications';
 import { CITY_IDS } from '../../../testing/cities';
 import { createTestClub } from '../../../testing/clubs';
 import { listTestNotifications } from '../../../testing/notifications';
@@ -8,8 +8,10 @@ import {
   closeTestOpportunity,
   createTestDraft,
   createTestOpportunity,
+  type OpportunityFields,
 } from '../../../testing/opportunities';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { requireSuccess } from '../../../testing/test-client';
 
 const server = await setUpTestServer();
 
@@ -94,57 +96,67 @@ describe('PUT /opportunities/:id', async () => {
   });
 });
 
-describe('the notification of an edit', () => {
+describe('an edit of a published opportunity', () => {
+  async function listNotificationsAfterEdit(
+    { club, player, opportunity }: TestApplication,
+    changes: OpportunityFields,
+  ) {
+    await requireSuccess(
+      club.client.put(`/opportunities/${opportunity.id}`, { ...opportunity, ...changes }),
+    );
+    return listTestNotifications(player, 'opportunity_changed');
+  }
+
   it.each([
-    { change: { eventDate: '2090-07-21' }, expectedCount: 1 },
-    { change: { startTime: '15:00' }, expectedCount: 1 },
-    { change: { cityId: CITY_IDS.paris }, expectedCount: 1 },
-    { change: { geo: { lat: 45.72, lng: 4.83 } }, expectedCount: 1 },
-    { change: { venueAddress: 'Stade de Gerland' }, expectedCount: 1 },
-    { change: { eventDate: '2090-07-21', startTime: '15:00' }, expectedCount: 1 },
-    { change: { description: 'Bring boots.' }, expectedCount: 0 },
-    { change: {}, expectedCount: 0 },
-  ])('is sent $expectedCount times for $change', async ({ change, expectedCount }) => {
-    const { club, player, opportunity } = await createTestApplication(server);
+    ['the date', { eventDate: '2090-07-21' }],
+    ['the time', { startTime: '15:00' }],
+    ['the city', { cityId: CITY_IDS.paris }],
+    ['the map pin', { geo: { lat: 45.72, lng: 4.83 } }],
+    ['the address', { venueAddress: 'Stade de Gerland' }],
+    ['the date and the time', { eventDate: '2090-07-21', startTime: '15:00' }],
+  ])('notifies an applicant once when it changes %s', async (_description, changes) => {
+    const testApplication = await createTestApplication(server);
 
-    const response = await club.client.put(`/opportunities/${opportunity.id}`, {
-      ...opportunity,
-      ...change,
-    });
-
-    expect(response.status).toBe(200);
-    expect(await listTestNotifications(player, 'opportunity_changed')).toHaveLength(expectedCount);
-  });
-
-  it('reaches an accepted player after closing', async () => {
-    const { club, player, opportunity } = await createTestApplication(server, {
-      status: 'accepted',
-    });
-    await closeTestOpportunity(club, opportunity.id);
-
-    await club.client.put(`/opportunities/${opportunity.id}`, {
-      ...opportunity,
-      startTime: '15:00',
-    });
-
-    expect(await listTestNotifications(player, 'opportunity_changed')).toHaveLength(1);
+    expect(await listNotificationsAfterEdit(testApplication, changes)).toHaveLength(1);
   });
 
   it.each([
-    ['submitted', 1],
-    ['in_review', 1],
-    ['shortlisted', 1],
-    ['accepted', 1],
-    ['rejected', 0],
-    ['withdrawn', 0],
-  ] as const)('reaches a %s applicant %i times', async (status, expectedCount) => {
-    const { club, player, opportunity } = await createTestApplication(server, { status });
+    ['only the description', { description: 'Bring boots.' }],
+    ['nothing', {}],
+  ])('does not notify an applicant when it changes %s', async (_description, changes) => {
+    const testApplication = await createTestApplication(server);
 
-    await club.client.put(`/opportunities/${opportunity.id}`, {
-      ...opportunity,
-      startTime: '15:00',
-    });
+    expect(await listNotificationsAfterEdit(testApplication, changes)).toEqual([]);
+  });
 
-    expect(await listTestNotifications(player, 'opportunity_changed')).toHaveLength(expectedCount);
+  it.each(['submitted', 'in_review', 'shortlisted', 'accepted'] as const)(
+    'notifies an applicant whose status is %s',
+    async (status) => {
+      const testApplication = await createTestApplication(server, { status });
+
+      const items = await listNotificationsAfterEdit(testApplication, { startTime: '15:00' });
+
+      expect(items).toHaveLength(1);
+    },
+  );
+
+  it.each(['rejected', 'withdrawn'] as const)(
+    'does not notify an applicant whose status is %s',
+    async (status) => {
+      const testApplication = await createTestApplication(server, { status });
+
+      const items = await listNotificationsAfterEdit(testApplication, { startTime: '15:00' });
+
+      expect(items).toEqual([]);
+    },
+  );
+
+  it('notifies an accepted player after the opportunity is closed', async () => {
+    const testApplication = await createTestApplication(server, { status: 'accepted' });
+    await closeTestOpportunity(testApplication.club, testApplication.opportunity.id);
+
+    const items = await listNotificationsAfterEdit(testApplication, { startTime: '15:00' });
+
+    expect(items).toHaveLength(1);
   });
 });

@@ -27,8 +27,8 @@ function listOpportunities(query?: ParsedUrlQueryInput) {
   return listAllItems<OpportunitySummary>(player.client, '/opportunities', query);
 }
 
-describe('the order of GET /opportunities', () => {
-  it('is by event date, then distance', async () => {
+describe('the pagination of GET /opportunities', () => {
+  it('sorts by event date, then distance', async () => {
     await createTestOpportunity(club, { eventDate: '2090-08-02', cityId: CITY_IDS.lyon });
     await createTestOpportunity(club, { eventDate: '2090-08-01', cityId: CITY_IDS.dakar });
     await createTestOpportunity(club, { eventDate: '2090-08-01', cityId: CITY_IDS.paris });
@@ -38,7 +38,7 @@ describe('the order of GET /opportunities', () => {
     expect(items.map((item) => item.city)).toEqual(['Paris', 'Dakar', 'Lyon']);
   });
 
-  it('is the same across pages when dates and distances are equal', async () => {
+  it('keeps the order across pages when dates and distances are equal', async () => {
     for (const cityId of [CITY_IDS.paris, CITY_IDS.lyon, CITY_IDS.paris, CITY_IDS.paris]) {
       await createTestOpportunity(club, { cityId, eventDate: '2090-08-01' });
       await createTestOpportunity(club, { cityId, eventDate: '2090-08-02' });
@@ -80,7 +80,7 @@ describe('an item of GET /opportunities', () => {
     ]);
   });
 
-  it('is marked once its deadline has passed', async () => {
+  it('has isDeadlinePassed set once its deadline has passed', async () => {
     await createTestOpportunity(club, { deadline: '2030-06-20' });
     server.clock.setTime('2030-06-21T12:00:00Z');
 
@@ -88,27 +88,27 @@ describe('an item of GET /opportunities', () => {
   });
 });
 
-describe('GET /opportunities omits', () => {
-  it('a draft', async () => {
+describe('GET /opportunities', () => {
+  it('omits a draft', async () => {
     await createTestDraft(club);
 
     expect(await listOpportunities()).toEqual([]);
   });
 
-  it('a closed opportunity', async () => {
+  it('omits a closed opportunity', async () => {
     await closeTestOpportunity(club, (await createTestOpportunity(club)).id);
 
     expect(await listOpportunities()).toEqual([]);
   });
 
-  it('a past event that the job has not closed yet', async () => {
+  it('omits a past event that the job has not closed yet', async () => {
     await createTestOpportunity(club, { eventDate: '2030-06-20', deadline: '2030-06-20' });
     server.clock.setTime('2030-06-20T22:00:00Z');
 
     expect(await listOpportunities()).toEqual([]);
   });
 
-  it.each(RESTRICTIONS)('an opportunity of a %s club', async (restriction) => {
+  it.each(RESTRICTIONS)('omits an opportunity of a %s club', async (restriction) => {
     const hiddenClub = await createTestClub(server);
     await createTestOpportunity(hiddenClub);
     await restrictTestUser(server, hiddenClub, restriction, player);
@@ -138,12 +138,15 @@ describe('the filters of GET /opportunities', () => {
     [{ radiusKm: 100 }, { cityId: saintEtienne }, { cityId: paris }],
     [{ radiusKm: 25, lat: 14.7, lng: -17.4 }, { cityId: dakar }, { cityId: lyon }],
     [{ country: 'SN', type: 'event' }, { cityId: dakar, type: 'event' }, { cityId: dakar }],
-  ])('%j matches %j and not %j', async (query, matchingFields, otherFields) => {
-    const { id } = await createTestOpportunity(club, matchingFields);
-    await createTestOpportunity(club, otherFields);
+  ])(
+    'the query %j matches an opportunity with %j, not one with %j',
+    async (query, matchingFields, otherFields) => {
+      const { id } = await createTestOpportunity(club, matchingFields);
+      await createTestOpportunity(club, otherFields);
 
-    expect(await listOpportunities(query)).toMatchObject([{ id }]);
-  });
+      expect(await listOpportunities(query)).toMatchObject([{ id }]);
+    },
+  );
 
   it('clubId matches the opportunities of that club', async () => {
     const { id } = await createTestOpportunity(club);

@@ -35,7 +35,7 @@ function listFiles(): Promise<string[]> {
   return readdir(server.config.mediaDirectory, { recursive: true });
 }
 
-describe.each(ROLES)('deletion of a %s', (role) => {
+describe.each(ROLES)('the deletion of an account with the role %s', (role) => {
   it('revokes the access token and the refresh token at once', async () => {
     const { client, tokens } = await signUpThroughForm(server);
     const input = { role, displayName: 'Sam', cityId: CITY_IDS.lyon, language: 'en' };

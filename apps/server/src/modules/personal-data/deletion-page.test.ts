@@ -26,7 +26,7 @@ it.each<[string, Record<string, string>, number]>([
   ['a wrong password', { confirmation: 'on', password: 'wrong password' }, 400],
   ['no confirmation', {}, 400],
   ['an invalid CSRF token', { confirmation: 'on', _csrf: 'invalid' }, 403],
-])('keeps the account when the form has %s', async (_label, fields, expectedStatus) => {
+])('keeps the account when the form has %s', async (_description, fields, expectedStatus) => {
   const { tokens, credentials } = await signUpThroughForm(server);
 
   const page = await submitForm(await openPage(pageUrl), { ...credentials, ...fields });

@@ -68,7 +68,7 @@ describe('the content of an export', async () => {
     expect(Object.keys(queries).sort()).toEqual(tableNames.sort());
   });
 
-  it.each(ROLES)('has records from each table that holds data of a %s', (role) => {
+  it.each(ROLES)('has records from each table that holds data of the role %s', (role) => {
     const fileNames = Object.entries(archives[role])
       .filter(([name, content]) => name.startsWith('records/') && strFromU8(content) !== '[]')
       .map(([name]) => name);
@@ -77,7 +77,7 @@ describe('the content of an export', async () => {
     expect(fileNames.sort()).toEqual(expectedTables.map((table) => `records/${table}.json`).sort());
   });
 
-  it.each(ROLES)('has the email and every text of a %s', (role) => {
+  it.each(ROLES)('has the email and every text of a user with the role %s', (role) => {
     const { email, texts } = accounts[role];
 
     const archiveText = readArchiveText(archives[role]);
@@ -85,7 +85,7 @@ describe('the content of an export', async () => {
     expect([email, ...texts].filter((text) => !archiveText.includes(text))).toEqual([]);
   });
 
-  it.each(ROLES)('has the image of a %s', async (role) => {
+  it.each(ROLES)('has the image of a user with the role %s', async (role) => {
     const { id, url } = accounts[role].image;
 
     expect(archives[role][`images/${id}/large.webp`]).toEqual(

@@ -18,7 +18,7 @@ async function createFinishedExport(user: TestUser) {
   return { id, archivePath: `/deletion-requests/${id}/archive` };
 }
 
-describe('access to an export', () => {
+describe('/deletion-requests', () => {
   it('lists a finished export with its size and expiry', async () => {
     server.clock.setTime('2030-06-15T12:00:00Z');
     const player = await createTestPlayer(server);
@@ -42,14 +42,14 @@ describe('access to an export', () => {
     expect(second).toEqual(first);
   });
 
-  it('returns 404 to another user', async () => {
+  it('returns 404 for the archive of another user', async () => {
     const { archivePath } = await createFinishedExport(await createTestPlayer(server));
     const otherPlayer = await createTestPlayer(server);
 
     expect((await otherPlayer.client.get(archivePath)).status).toBe(404);
   });
 
-  it('returns 401 without an access token', async () => {
+  it('returns 401 for an archive requested without an access token', async () => {
     const { archivePath } = await createFinishedExport(await createTestPlayer(server));
 
     expect((await server.anonymousClient.get(archivePath)).status).toBe(401);
@@ -64,7 +64,7 @@ describe('access to an export', () => {
     expect(await server.fileStore.listIds('exports')).toContain(id);
   });
 
-  it('returns 404 after 7 days', async () => {
+  it('returns 404 for an archive after 7 days', async () => {
     const player = await createTestPlayer(server);
     const { archivePath } = await createFinishedExport(player);
 

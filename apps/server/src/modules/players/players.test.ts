@@ -82,7 +82,10 @@ describe('GET /players', () => {
     expect(await searchNames({ radiusKm: 100 })).toEqual(['Lyon', 'Saint-Étienne']);
   });
 
-  it.each([{}, { radiusKm: 50 }])('returns 400 for a malformed cursor with %j', async (query) => {
+  it.each([
+    ['without', {}],
+    ['with', { radiusKm: 50 }],
+  ])('returns 400 for a malformed cursor %s a radius', async (_description, query) => {
     const response = await scout.client.get('/players', { ...query, cursor: 'malformed' });
 
     expect(response.body).toMatchObject({ status: 400, code: 'invalid_cursor' });
@@ -125,7 +128,7 @@ describe('private fields', () => {
     },
   );
 
-  it('keeps the share token from a recruiter', async () => {
+  it('/players/:id has no share token', async () => {
     const { client, profile } = await createTestPlayer(server);
     await insertReadyVideo(server, profile.id);
     const shareToken = await createTestShareToken(client);

@@ -7,13 +7,13 @@ import { createTestUser } from '../../../testing/users';
 const server = await setUpTestServer();
 const scout = await createTestUser(server, { role: 'scout' });
 
-describe('the 13th birthday', () => {
+describe('PUT /profile around the 13th birthday', () => {
   it.each([
     ['2017-06-15', '2030-06-14T23:59:00Z', 400],
     ['2017-06-15', '2030-06-15T00:00:00Z', 200],
     ['2020-02-29', '2033-02-28T23:59:00Z', 400],
     ['2020-02-29', '2033-03-01T00:00:00Z', 200],
-  ])('answers a save of birthDate %s at %s with %i', async (birthDate, time, expected) => {
+  ])('answers birthDate %s at %s with %i', async (birthDate, time, expected) => {
     const { client } = await createTestUser(server, { role: 'player' });
     server.clock.setTime(time);
 
@@ -23,27 +23,30 @@ describe('the 13th birthday', () => {
   });
 });
 
-describe('the 16th birthday, without consent', () => {
+describe('GET /players/:id around the 16th birthday, without consent', () => {
   it.each([
     ['2015-06-15', '2031-06-14T23:59:00Z', 404],
     ['2015-06-15', '2031-06-15T00:00:00Z', 200],
     ['2016-02-29', '2032-02-28T23:59:00Z', 404],
     ['2016-02-29', '2032-02-29T00:00:00Z', 200],
-  ])('answers a scout for birthDate %s at %s with %i', async (birthDate, time, expected) => {
-    const { profile } = await createTestPlayer(server, { birthDate });
-    server.clock.setTime(time);
+  ])(
+    'answers a request for a player born on %s, sent at %s, with %i',
+    async (birthDate, time, expected) => {
+      const { profile } = await createTestPlayer(server, { birthDate });
+      server.clock.setTime(time);
 
-    const response = await scout.client.get(`/players/${profile.id}`);
+      const response = await scout.client.get(`/players/${profile.id}`);
 
-    expect(response.status).toBe(expected);
-  });
+      expect(response.status).toBe(expected);
+    },
+  );
 });
 
 describe('a birth date edit', () => {
   it.each([
-    { rule: 'under-16', birthDate: '2015-01-01', newBirthDate: '2014-01-01' },
-    { rule: 'under-18', birthDate: '2013-01-01', newBirthDate: '2012-01-01' },
-  ])('is refused when it lifts the $rule rule', async ({ birthDate, newBirthDate }) => {
+    ['under-16', '2015-01-01', '2014-01-01'],
+    ['under-18', '2013-01-01', '2012-01-01'],
+  ])('is refused when it lifts the %s rule', async (_description, birthDate, newBirthDate) => {
     const { client } = await createTestPlayer(server, { birthDate });
 
     const response = await client.put('/profile', { ...PROFILE_INPUT, birthDate: newBirthDate });
@@ -74,9 +77,9 @@ describe('guardianConsent', () => {
   });
 
   it.each([
-    { input: 'repeated', guardianConsent: { guardianName: 'Aya Koné' } },
-    { input: 'omitted', guardianConsent: undefined },
-  ])('is unchanged when it is $input', async ({ guardianConsent }) => {
+    ['repeated', { guardianName: 'Aya Koné' }],
+    ['omitted', undefined],
+  ])('is unchanged when it is %s', async (_description, guardianConsent) => {
     const { client, profile } = await createTestPlayer(server, MINOR);
 
     const updatedProfile = await updateTestProfile(client, { guardianConsent });

@@ -9,7 +9,7 @@ describe.each([
   { timeZone: 'Pacific/Pitcairn', utcOffsetHours: -8 },
   { timeZone: 'Africa/Lagos', utcOffsetHours: 1 },
   { timeZone: 'Pacific/Kiritimati', utcOffsetHours: 14 },
-])('a server at UTC offset $utcOffsetHours', async ({ timeZone, utcOffsetHours }) => {
+])('a server in the time zone $timeZone', async ({ timeZone, utcOffsetHours }) => {
   const server = await setUpTestServer();
 
   // The pool connects on first use, so all of its sessions start with the database's new setting.
@@ -23,7 +23,7 @@ describe.each([
     vi.unstubAllEnvs();
   });
 
-  it('has that offset in the process and in the PostgreSQL session', async () => {
+  it('has that UTC offset in the process and in the PostgreSQL session', async () => {
     const { rows } = await sql`select extract(timezone_hour from now())::integer as hours`.execute(
       server.database,
     );

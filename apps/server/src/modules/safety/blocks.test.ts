@@ -39,7 +39,7 @@ it('returns 404 for a connection request in either direction', async () => {
   expect((await postConnection(player, scout)).status).toBe(404);
 });
 
-it('does not let the blocked user lift the block', async () => {
+it('does not let the blocked user remove the block', async () => {
   const { scout, player } = await createTestPair(server);
   await blockTestUser(player, scout);
 

@@ -127,9 +127,10 @@ it('keeps the copy of a message after its sender is purged', async () => {
 });
 
 it.each([
-  ['2031-06-15T11:00:00Z', true],
-  ['2031-06-15T13:00:00Z', false],
-])('at %s, retention of a report from 2030-06-15T12:00 is %s', async (time, isKept) => {
+  ['keeps a report an hour before', '2031-06-15T11:00:00Z', true],
+  ['deletes a report an hour after', '2031-06-15T13:00:00Z', false],
+])('%s it is 12 months old', async (_description, time, isKept) => {
+  server.clock.setTime('2030-06-15T12:00:00Z');
   const { scout, player } = await createTestPair(server);
   const { id } = await requireSuccess(postReport(player, 'user', scout.account.id));
   server.clock.setTime(time);

@@ -82,7 +82,7 @@ async function filterExposingUrls(urls: string[], user: PopulatedUser, viewer: T
 describe.each(['player', 'club', 'scout'] as const)('a %s', (role) => {
   it.each(Object.entries(RESTRICTING_ACTIONS))(
     'who %s is absent from every route and media URL',
-    async (_label, restrictUser) => {
+    async (_description, restrictUser) => {
       const accounts = await createPopulatedAccounts(server);
       const user = accounts[role];
       const viewer = role === 'player' ? accounts.club : accounts.player;

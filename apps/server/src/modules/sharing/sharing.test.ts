@@ -47,7 +47,7 @@ describe('POST /profile/share-link', () => {
     expect((await anonymousClient.get(`/p/${token}`)).status).toBe(404);
   });
 
-  it('ends the media URLs of a replaced link', async () => {
+  it('invalidates the media URLs of a replaced link', async () => {
     const { client, profile, token } = await createSharedPlayer();
     await insertReadyVideo(server, profile.id);
     const { videos } = await requireSuccess(
@@ -95,11 +95,20 @@ describe('the share page', () => {
     expect(page.querySelector(`a[href="lucarne://p/${token}"]`)?.text).toBe('Open in Lucarne');
   });
 
-  it('has videos that load only on demand and need no sign-in', async () => {
+  it('does not preload a video', async () => {
     const { profile, token } = await createSharedPlayer();
     await insertReadyVideo(server, profile.id);
 
-    const source = (await loadSharePage(token)).querySelector('video[preload="none"] source');
+    const page = await loadSharePage(token);
+
+    expect(page.querySelector('video')?.getAttribute('preload')).toBe('none');
+  });
+
+  it('has video URLs that need no sign-in', async () => {
+    const { profile, token } = await createSharedPlayer();
+    await insertReadyVideo(server, profile.id);
+
+    const source = (await loadSharePage(token)).querySelector('video source');
 
     expect((await anonymousClient.get(String(source?.getAttribute('src')))).status).toBe(200);
   });
@@ -138,10 +147,10 @@ async function createDeletedProfileToken(): Promise<string> {
 }
 
 describe.each([
-  ['a hidden profile', async () => (await createSharedPlayer({ visibility: 'hidden' })).token],
-  ['a deleted profile', createDeletedProfileToken],
-  ['a malformed token', () => Promise.resolve('%00')],
-])('the link of %s', (_name, createToken) => {
+  ['to a hidden profile', async () => (await createSharedPlayer({ visibility: 'hidden' })).token],
+  ['to a deleted profile', createDeletedProfileToken],
+  ['with a malformed token', () => Promise.resolve('%00')],
+])('a link %s', (_description, createToken) => {
   const UNKNOWN_TOKEN = '0'.repeat(32);
 
   it('opens the same page as an unknown link', async () => {

@@ -28,7 +28,7 @@ async function createListWithPlayer() {
   };
 }
 
-describe('shortlists', () => {
+describe('/shortlists', () => {
   it('creates a list that holds playerProfileId', async () => {
     const { scout, player } = await createListWithPlayer();
 
@@ -53,7 +53,10 @@ describe('shortlists', () => {
     expect(await listAllItems(scout.client, '/shortlists')).toEqual([]);
   });
 
-  it.each(['  ', 'x'.repeat(51)])('refuses the name "%s"', async (name) => {
+  it.each([
+    ['blank', '  '],
+    ['51 characters long', 'x'.repeat(51)],
+  ])('refuses a name that is %s', async (_description, name) => {
     const scout = await createTestUser(server, { role: 'scout' });
 
     const response = await scout.client.post('/shortlists', { name });
@@ -89,7 +92,7 @@ describe('shortlists', () => {
     expect((await scout.client.get(listPath)).status).toBe(404);
   });
 
-  it('returns 404 to another recruiter on every route, and changes nothing', async () => {
+  it('refuses another recruiter on every route', async () => {
     const { scout, player, listPath, itemsPath, itemPath } = await createListWithPlayer();
     const { client } = await createTestUser(server, { role: 'agent' });
 
@@ -109,7 +112,7 @@ describe('shortlists', () => {
   });
 });
 
-describe('shortlist items', () => {
+describe('/shortlists/:shortlistId/items', () => {
   it('pages the players, latest added first', async () => {
     const { scout, shortlist, itemsPath } = await createListWithPlayer();
     await addTestShortlistItem(

@@ -11,9 +11,9 @@ const server = await setUpTestServer();
 
 describe('upload token', () => {
   it.each([
-    [6, 200],
-    [8, 401],
-  ])('after %i days gets status %i', async (dayCount, expectedStatus) => {
+    ['accepted', 6, 200],
+    ['refused', 8, 401],
+  ])('is %s after %i days', async (_description, dayCount, expectedStatus) => {
     const { client } = await createTestUser(server, { role: 'player' });
     const upload = await createTestUpload(client);
 

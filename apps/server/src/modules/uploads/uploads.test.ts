@@ -110,7 +110,7 @@ describe('byte ranges', () => {
     ['a changed total', 'bytes 0-2/11'],
     ['a range that differs from Content-Length', 'bytes 0-3/10'],
     ['an unsafe integer', 'bytes 0-2/99999999999999999999'],
-  ])('returns 400 for %s', async (_title, contentRange) => {
+  ])('returns 400 for %s', async (_description, contentRange) => {
     const { upload } = await createUpload(10);
 
     const response = await sendChunk(upload, 0, 'abc', { 'content-range': contentRange });
@@ -150,7 +150,7 @@ describe('byte ranges', () => {
 });
 
 describe('interrupted requests', () => {
-  it('keeps the prefix of a chunk whose connection is cut', async () => {
+  it('keeps the prefix of a chunk whose connection is aborted', async () => {
     const { upload } = await createUpload(10);
     const { request } = openChunkRequest(upload, { start: 0, length: 10 });
 

@@ -169,7 +169,7 @@ describe('a portrait recording', () => {
 describe.each([
   ['remuxed', []],
   ['encoded', MPEG4_CODEC],
-])('a rendition that is %s', (_title, codecArguments) => {
+])('a rendition that is %s', (_description, codecArguments) => {
   it('has no GPS position', async () => {
     const outputArguments = [...codecArguments, '-metadata', 'location=+05.3600-004.0083/'];
     const file = await createFile({ container: 'mov', outputArguments });
@@ -180,7 +180,7 @@ describe.each([
     expect(rendition.toString('latin1')).not.toMatch(/©xyz|loci|05\.3600/);
   });
 
-  it('has its index before the media data', async () => {
+  it('has its moov box before its mdat box', async () => {
     const video = await processFile(await createFile({ outputArguments: codecArguments }));
 
     const rendition = await downloadFile(getRenditionUrl(video, '720p'));
@@ -216,8 +216,8 @@ describe('an invalid file', () => {
     ['start', FASTSTART],
     ['end', []],
   ])(
-    'fails as file_corrupted when it is a truncated MP4 with the index at the %s',
-    async (_title, outputArguments) => {
+    'fails as file_corrupted when it is a truncated MP4 with the moov box at the %s',
+    async (_description, outputArguments) => {
       const file = await createFile({ durationSec: 4, outputArguments });
 
       const video = await processFile(file.subarray(0, Math.floor(file.length * 0.8)));
@@ -229,20 +229,23 @@ describe('an invalid file', () => {
   it.each<[string, VideoFileOptions]>([
     ['an MP4', {}],
     ['a WebM without a duration', { container: 'webm', outputArguments: NO_DURATION_HEADER }],
-  ])('fails as duration_exceeded when %s declared as 60 s lasts 183 s', async (_title, options) => {
-    const file = await createFile({
-      ...options,
-      durationSec: 183,
-      frameRate: 1,
-      width: 32,
-      height: 32,
-      hasAudio: false,
-    });
+  ])(
+    'fails as duration_exceeded when %s declared as 60 s lasts 183 s',
+    async (_description, options) => {
+      const file = await createFile({
+        ...options,
+        durationSec: 183,
+        frameRate: 1,
+        width: 32,
+        height: 32,
+        hasAudio: false,
+      });
 
-    const video = await processFile(file, { durationSec: 60 });
+      const video = await processFile(file, { durationSec: 60 });
 
-    expect(video.failureCode).toBe('duration_exceeded');
-  });
+      expect(video.failureCode).toBe('duration_exceeded');
+    },
+  );
 
   it('is removed from storage', async () => {
     const video = await processFile(Buffer.from('not a video'));

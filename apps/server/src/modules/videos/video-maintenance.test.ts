@@ -23,7 +23,7 @@ async function cleanUpAfterDays(dayCount: number): Promise<void> {
 }
 
 describe('cleanUpVideos', () => {
-  it('fails an upload that is idle for 7 days and removes its file', async () => {
+  it('marks an upload that is idle for 7 days as failed', async () => {
     const { client, upload } = await createPartialUpload();
 
     await cleanUpAfterDays(7);
@@ -32,6 +32,13 @@ describe('cleanUpVideos', () => {
       status: 'failed',
       failureCode: 'upload_expired',
     });
+  });
+
+  it('removes the file of an upload that is idle for 7 days', async () => {
+    const { upload } = await createPartialUpload();
+
+    await cleanUpAfterDays(7);
+
     expect(await server.fileStore.listIds('videos')).not.toContain(upload.id);
   });
 

@@ -157,7 +157,7 @@ describe('restored backup', () => {
 });
 
 describe('worker process', () => {
-  it('recovers a video whose worker is killed while its encoder lives on', async () => {
+  it('recovers a video whose worker is killed while its encoder keeps running', async () => {
     const encoder = await pauseEncoder('720p.mp4');
     const { id, getVideo } = await uploadVideo();
     const worker = await startWorker();

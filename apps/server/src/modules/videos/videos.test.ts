@@ -59,7 +59,7 @@ describe('POST /videos', () => {
     expect(await listTitles(client)).toHaveLength(10);
   });
 
-  it('returns 200 for a repeated ID when the 10 slots are full', async () => {
+  it('returns 200 for a repeated ID when the player has 10 videos', async () => {
     const client = await createPlayerClient();
     const { id } = await createTestUpload(client);
     await Promise.all(Array.from({ length: 9 }, () => createTestUpload(client)));
