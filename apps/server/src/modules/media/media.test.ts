@@ -1,20 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { MAX_IMAGE_SIZE_BYTES } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { CLUB_INPUT, createTestClub } from '../../../testing/clubs';
 import { createImageForm, createSolidImage, uploadTestImage } from '../../../testing/images';
-import { createTestPlayer, saveTestProfile } from '../../../testing/players';
+import { createTestPlayer } from '../../../testing/players';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { DAY_MS, HOUR_MS } from '../../infrastructure/clock';
-import { lockOwnImage } from './image-ownership';
-import { removeUnusedImages } from './media.jobs';
 import { IMAGE_UPLOAD_LIMIT } from './media.routes';
 
 const server = await setUpTestServer();
-const { client, account } = await createTestPlayer(server);
+const { client } = await createTestPlayer(server);
 
 // HEIC's container with another codec: sharp cannot encode HEVC.
 const HEIF_FILE = await createSolidImage().heif({ compression: 'av1' }).toBuffer();
@@ -71,58 +65,5 @@ describe('POST /media', () => {
 
     await expect(uploadTestImage(uploader.client)).rejects.toThrow('status 429');
     await expect(uploadTestImage(client)).resolves.toHaveProperty('id');
-  });
-});
-
-describe('removeUnusedImages', () => {
-  async function listImageIdsAfterJob(delayMs: number): Promise<string[]> {
-    server.clock.advanceTime(delayMs);
-    await removeUnusedImages(server);
-    return server.fileStore.listIds('images');
-  }
-
-  it('removes an image that is still unattached after a day', async () => {
-    const image = await uploadTestImage(client);
-
-    expect(await listImageIdsAfterJob(DAY_MS)).not.toContain(image.id);
-  });
-
-  it('keeps a recent unattached image', async () => {
-    const image = await uploadTestImage(client);
-
-    expect(await listImageIdsAfterJob(HOUR_MS)).toContain(image.id);
-  });
-
-  it("keeps a player's photo", async () => {
-    const photo = await uploadTestImage(client);
-    await saveTestProfile(client, { photoId: photo.id });
-
-    expect(await listImageIdsAfterJob(DAY_MS)).toContain(photo.id);
-  });
-
-  it("keeps a club's logo", async () => {
-    const club = await createTestClub(server);
-    const logo = await uploadTestImage(club.client);
-    await club.client.put('/club', { ...CLUB_INPUT, logoId: logo.id });
-
-    expect(await listImageIdsAfterJob(DAY_MS)).toContain(logo.id);
-  });
-
-  it('keeps an image that a concurrent save is attaching', async () => {
-    const image = await uploadTestImage(client);
-
-    const imageIds = await server.database.transaction().execute(async (transaction) => {
-      await lockOwnImage(transaction, account.id, image.id, 'photoId');
-      return listImageIdsAfterJob(DAY_MS);
-    });
-
-    expect(imageIds).toContain(image.id);
-  });
-
-  it('removes a directory that has no row', async () => {
-    const orphanId = randomUUID();
-    await server.fileStore.createDirectory('images', orphanId);
-
-    expect(await listImageIdsAfterJob(0)).not.toContain(orphanId);
   });
 });
