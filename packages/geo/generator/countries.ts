@@ -1,6 +1,6 @@
+import type { Language } from '../src/language';
 import { readSourceJson, readSourceText } from './sources';
 
-type Language = 'en' | 'fr';
 type ContainmentFile = {
   supplemental: { territoryContainment: Record<string, { _contains: string[] }> };
 };

@@ -1,3 +1,5 @@
+import type { Language } from './language';
+
 export type City = {
   /** The GeoNames ID, or a synthetic ID from 1,000,000,000. Both fit a PostgreSQL integer. */
   id: number;
@@ -47,10 +49,7 @@ export function serializeCities(cities: readonly City[]): string {
   return cities.map((city) => `${createCityRow(city).join('\t')}\n`).join('');
 }
 
-export function getCityName(
-  city: Pick<City, 'name' | 'frenchName'>,
-  language: 'en' | 'fr',
-): string {
+export function getCityName(city: Pick<City, 'name' | 'frenchName'>, language: Language): string {
   return language === 'fr' ? (city.frenchName ?? city.name) : city.name;
 }
 

@@ -1,11 +1,10 @@
 import { COUNTRY_NAMES } from '../data/countries';
 import { FLAG_SVGS } from '../data/flags';
+import type { Language } from './language';
 import { createIndexEntry, searchIndex, type IndexEntry } from './name-index';
 import { normalizeSearchText } from './search-text';
 
 export { AFRICA_COUNTRY_CODES, EUROPE_COUNTRY_CODES } from '../data/countries';
-
-type Language = 'en' | 'fr';
 
 /** ISO 3166-1 alpha-2 codes of the inhabited countries and territories, and XK for Kosovo. */
 export const COUNTRY_CODES: readonly string[] = [...COUNTRY_NAMES.keys()];

@@ -8,7 +8,7 @@ import type { DB } from './schema.generated';
 export type Database = Kysely<DB>;
 
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 // PostgreSQL's defaults suit large reports on rotating disks. For one page of a list, compilation
 // costs more than the query, and parallel workers keep scanning after the page is full.

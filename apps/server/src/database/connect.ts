@@ -1,8 +1,7 @@
 import pg from 'pg';
 
 import { StartupError } from '../startup';
-
-const CONNECTION_TIMEOUT_MS = 10_000;
+import { CONNECTION_TIMEOUT_MS } from './client';
 
 /** Runs a start-up or administrative operation on its own connection, outside the pool. */
 export async function runWithConnection<Result>(

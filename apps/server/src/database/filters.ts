@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@lucarne/geo';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 export type Condition = Expression<SqlBool>;
 
@@ -14,6 +14,11 @@ export function applyFilter<Value>(
 /** The conjunction of the conditions that are defined. */
 export function combineFilters(conditions: (Condition | undefined)[]): Condition {
   return expressionBuilder().and(conditions.filter((condition) => condition !== undefined));
+}
+
+/** Unlike IN, this sends one parameter for any number of `ids`, including none. */
+export function matchesAnyId(column: string, ids: string[]): Condition {
+  return sql`${sql.ref(column)} = any(${ids})`;
 }
 
 /** `searchName` contains every word of `name`, in any order. Normalization removes LIKE wildcards. */

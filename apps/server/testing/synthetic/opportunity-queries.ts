@@ -11,7 +11,7 @@ import fc from 'fast-check';
 
 import { includeInPercent, sampleFilters, selectOne, selectSome } from './arbitraries';
 
-export type OpportunityFilters = Omit<OpportunityQuery, 'cursor' | 'limit'>;
+type OpportunityFilters = Omit<OpportunityQuery, 'cursor' | 'limit'>;
 
 /** Random list queries. Each filter is drawn independently, so some combinations match nothing. */
 export function sampleOpportunityFilters(

@@ -2,6 +2,7 @@ import type { ApplicationStatus } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/client';
+import { matchesAnyId } from '../../database/filters';
 import { notifyApplicants, notifyClub } from '../notifications/notification-creation';
 import type { ApplicationActor } from './application-access';
 
@@ -43,7 +44,7 @@ export async function changeStatuses(
   await transaction
     .updateTable('applications')
     .set({ status: change.status, attendanceStatus: null })
-    .where('id', '=', sql<string>`any(${applicationIds})`)
+    .where(matchesAnyId('id', applicationIds))
     .execute();
   await recordStatusChanges(transaction, actor, applicationIds, change);
 }

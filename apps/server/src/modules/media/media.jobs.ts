@@ -2,6 +2,7 @@ import type { TaskList } from 'graphile-worker';
 import { sql, type SqlBool } from 'kysely';
 
 import { runInTransaction, type AppContext } from '../../context';
+import { matchesAnyId } from '../../database/filters';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { removeOrphanDirectories } from './orphan-directories';
 
@@ -25,10 +26,11 @@ async function deleteUnattachedImages(context: AppContext): Promise<void> {
       .forUpdate()
       .skipLocked()
       .execute();
+    const imageIds = images.map((image) => image.id);
     // A second statement sees a save that committed while the first was acquiring its locks.
     await database
       .deleteFrom('images')
-      .where('id', '=', sql<string>`any(${images.map((image) => image.id)})`)
+      .where(matchesAnyId('id', imageIds))
       .where(isUnattached)
       .execute();
   });

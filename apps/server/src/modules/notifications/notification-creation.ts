@@ -8,6 +8,7 @@ import type {
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/client';
+import { matchesAnyId } from '../../database/filters';
 
 export interface NotificationEvent<Type> {
   type: Type;
@@ -36,7 +37,7 @@ async function insertApplicationNotifications(
       sql.val(event.senderUserId).as('senderUserId'),
       sql.val(event.createdAt).as('createdAt'),
     ])
-    .where('applications.id', '=', sql<string>`any(${applicationIds})`)
+    .where(matchesAnyId('applications.id', applicationIds))
     // A reference to a user whose purge is in progress would deadlock or violate its foreign key.
     .where('users.deletedAt', 'is', null);
 

@@ -1,4 +1,4 @@
-import type { PlayerDetail, Shortlist } from '@lucarne/contracts';
+import type { PlayerDetail } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
 import { createTestApplication, updateTestApplication } from '../../../testing/applications';
@@ -8,6 +8,7 @@ import { createTestShareToken, updateTestProfile } from '../../../testing/player
 import { insertReadyVideo } from '../../../testing/ready-videos';
 import { restrictTestUser } from '../../../testing/restrictions';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
+import { addTestShortlistItem, createTestShortlist } from '../../../testing/shortlists';
 import { requireSuccess, type TestClient } from '../../../testing/test-client';
 import { createTestUser } from '../../../testing/users';
 
@@ -40,11 +41,9 @@ async function createExposedPlayer() {
   await insertReadyVideo(server, player.profile.id);
   const shareToken = await createTestShareToken(player.client);
   const scout = await createTestUser(server, { role: 'scout' });
-  const shortlist = await requireSuccess(
-    scout.client.post<Shortlist>('/shortlists', { name: 'U16' }),
-  );
+  const shortlist = await createTestShortlist(scout);
   const itemsPath = `/shortlists/${shortlist.id}/items`;
-  await requireSuccess(scout.client.post(itemsPath, { playerProfileId: player.profile.id }));
+  await addTestShortlistItem(scout, shortlist.id, player);
 
   const detailPath = `/players/${player.profile.id}`;
   const createCheck = (client: TestClient, path: string) => async () =>

@@ -137,12 +137,8 @@ describe('the share page', () => {
 });
 
 async function createDeletedProfileToken(): Promise<string> {
-  const { account, token } = await createSharedPlayer();
-  await server.database
-    .updateTable('users')
-    .set('deletedAt', account.createdAt)
-    .where('id', '=', account.id)
-    .execute();
+  const { client, token } = await createSharedPlayer();
+  await requireSuccess(client.delete('/account'));
   return token;
 }
 

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { TEST_START_TIME } from '../../../testing/test-clock';
 import { createTestUser } from '../../../testing/users';
 import { createTestUpload, getUploadState, sendChunk } from '../../../testing/videos';
 import { DAY_MS } from '../../infrastructure/clock';
 import { createAccessToken } from '../auth/access-tokens';
+import { setSuspension } from '../moderation/account-moderation';
 
 const server = await setUpTestServer();
 
@@ -45,11 +45,7 @@ describe('upload token', () => {
   it('is refused once the owner is suspended', async () => {
     const { client, account } = await createTestUser(server, { role: 'player' });
     const upload = await createTestUpload(client);
-    await server.database
-      .updateTable('users')
-      .set({ suspendedAt: TEST_START_TIME })
-      .where('id', '=', account.id)
-      .execute();
+    await setSuspension(server, account.id, true);
 
     const response = await sendChunk(upload, 0, 'abc');
 
