@@ -15,7 +15,7 @@ const SIGNED_IN = ['no role', ...ALL_ROLES] as const;
 const EVERYONE = ['anonymous', ...SIGNED_IN] as const;
 type CallerType = (typeof EVERYONE)[number];
 
-/** The callers that each route admits. Ownership and signed URLs have tests in their modules. */
+/** The callers that each route allows. Ownership and signed URLs have tests in their modules. */
 const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /health': EVERYONE,
   'GET /terms': EVERYONE,
@@ -115,7 +115,7 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'DELETE /account': SIGNED_IN,
 };
 
-const REFUSAL_CODES = ['unauthenticated', 'account_required', 'role_forbidden'];
+const ACCESS_ERROR_CODES = ['unauthenticated', 'account_required', 'role_forbidden'];
 
 async function createCallerClient(callerType: CallerType): Promise<TestClient> {
   if (callerType === 'anonymous') return server.anonymousClient;
@@ -123,7 +123,7 @@ async function createCallerClient(callerType: CallerType): Promise<TestClient> {
   return (await createTestUser(server, { role: callerType })).client;
 }
 
-/** The request has no fields and random IDs, so an admitted caller often gets 400 or 404. */
+/** The request has no fields and random IDs, so an authorized caller often gets 400 or 404. */
 function sendEmptyRequest(client: TestClient, route: string) {
   const [method = '', pattern = ''] = route.split(' ');
   const path = pattern.replace(/:\w+/g, randomUUID());
@@ -132,10 +132,10 @@ function sendEmptyRequest(client: TestClient, route: string) {
   return client[method.toLowerCase() as 'get' | 'post' | 'patch' | 'delete'](path);
 }
 
-async function isAdmitted(client: TestClient, route: string): Promise<boolean> {
+async function isAuthorized(client: TestClient, route: string): Promise<boolean> {
   const { status, body } = await sendEmptyRequest(client, route);
   if (status >= 500) throw new Error(`${route} returned status ${status}`);
-  return !REFUSAL_CODES.includes(body.code);
+  return !ACCESS_ERROR_CODES.includes(body.code);
 }
 
 it('has an access table entry for every route, and no other', async () => {
@@ -145,17 +145,17 @@ it('has an access table entry for every route, and no other', async () => {
 });
 
 it.each(EVERYONE)(
-  'admits the caller "%s" to exactly the routes of the table',
+  'authorizes the caller "%s" for exactly the routes of the table',
   async (callerType) => {
     const client = await createCallerClient(callerType);
     const routes = Object.keys(EXPECTED_ACCESS);
 
-    const admittedRoutes = [];
+    const authorizedRoutes = [];
     for (const route of routes) {
-      if (await isAdmitted(client, route)) admittedRoutes.push(route);
+      if (await isAuthorized(client, route)) authorizedRoutes.push(route);
     }
 
-    expect(admittedRoutes).toEqual(
+    expect(authorizedRoutes).toEqual(
       routes.filter((route) => EXPECTED_ACCESS[route]?.includes(callerType)),
     );
   },

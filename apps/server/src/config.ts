@@ -49,8 +49,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!result.success) {
-    const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-    throw new StartupError(`Invalid configuration: ${problems.join('; ')}.`);
+    const messages = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+    throw new StartupError(`Invalid configuration: ${messages.join('; ')}.`);
   }
   const variables = result.data;
   return {

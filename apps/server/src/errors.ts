@@ -1,7 +1,7 @@
 import { getIssueMessage, type ErrorCode, type ValidationMessage } from '@lucarne/contracts';
 import type { z } from 'zod';
 
-/** A refusal. The client receives `extensions` as additional members of the problem document. */
+/** An error response. `extensions` become additional members of the problem document. */
 export class AppError extends Error {
   constructor(
     readonly code: ErrorCode,

@@ -44,7 +44,7 @@ export function getUploadState(upload: VideoUpload): Promise<UploadResponse> {
   return createTestClient(upload.uploadUrl, () => headers).get(upload.uploadUrl);
 }
 
-/** Sends the headers of a chunk. The caller writes its body, and can stall or cut it. */
+/** Sends the headers of a chunk. The caller writes its body, and can stall or abort it. */
 export function openChunkRequest(
   upload: VideoUpload,
   range: { start: number; length: number },
@@ -66,7 +66,7 @@ export function openChunkRequest(
     const [message] = (await once(chunkRequest, 'response')) as [IncomingMessage];
     return { status: message.statusCode, body: (await json(message)) as UploadResponse['body'] };
   })();
-  // A caller that cuts the connection expects the error and does not await the response.
+  // A caller that aborts the connection expects the error and does not await the response.
   chunkRequest.on('error', () => undefined);
   response.catch(() => undefined);
   return { request: chunkRequest, response };

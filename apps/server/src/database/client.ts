@@ -35,7 +35,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   });
 
   // An `error` event with no listener ends the process. The pool replaces a lost connection itself.
-  const logConnectionError = (error: Error) => logger.warn({ err: error }, 'connection lost');
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'PostgreSQL connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 

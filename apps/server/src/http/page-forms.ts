@@ -6,17 +6,17 @@ import { LAYOUT_TEXT } from '../locales/layout';
 import { formatFieldErrors } from './error-handler';
 import { getPageLanguage } from './pages';
 
-/** What a hosted form shows after a refused submission. A password is never sent back. */
+/** The values and errors of a hosted form. It never includes a password. */
 export interface FormState {
   email: string;
   fieldErrors: Record<string, string>;
   formError?: string;
 }
 
-const typedEmailSchema = z.object({ email: z.string().max(1000) }).catch({ email: '' });
+const submittedEmailSchema = z.object({ email: z.string().max(1000) }).catch({ email: '' });
 
 export function createFormState(reply: FastifyReply, formError?: string): FormState {
-  return { ...typedEmailSchema.parse(reply.request.body), fieldErrors: {}, formError };
+  return { ...submittedEmailSchema.parse(reply.request.body), fieldErrors: {}, formError };
 }
 
 /** Sets the status of `reply` for invalid input or a rate limit, and rethrows any other `error`. */

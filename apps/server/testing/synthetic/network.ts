@@ -5,7 +5,7 @@ import { getTimestamp } from '../../src/infrastructure/clock';
 
 const PLAYERS_PER_SCOUT = 25;
 
-function drawTimestamp(context: AppContext): RawBuilder<string> {
+function sampleTimestamp(context: AppContext): RawBuilder<string> {
   return sql`${getTimestamp(context.clock)}::timestamptz - random() * interval '1 year'`;
 }
 
@@ -13,7 +13,7 @@ function drawTimestamp(context: AppContext): RawBuilder<string> {
 async function insertContacts(context: AppContext, pairs: RawBuilder<unknown>): Promise<void> {
   await sql`
     with pairs as (
-      select *, ${drawTimestamp(context)} as created_at from (${pairs}) as pair
+      select *, ${sampleTimestamp(context)} as created_at from (${pairs}) as pair
     ), new_items as (
       insert into shortlist_items (shortlist_id, player_profile_id, added_at)
       select shortlists.id, md5('profile' || number)::uuid, pairs.created_at
@@ -39,7 +39,7 @@ export async function seedNetwork(context: AppContext, playerCount: number): Pro
     with scouts as (
       insert into users (id, role, display_name, search_name, city_id, country, language, created_at)
       select md5('scout' || number)::uuid, 'scout', display_name, search_name, city_id, country,
-        language, ${drawTimestamp(context)}
+        language, ${sampleTimestamp(context)}
       from generate_series(1, ${scoutCount}::integer) as number
       join users on users.id = md5('user' || number)::uuid
       returning id, created_at

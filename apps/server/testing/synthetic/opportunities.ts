@@ -16,12 +16,12 @@ async function insertClubs(
 ): Promise<void> {
   const cityIds = cities.map((city) => city.id);
   await sql`
-    with draws as (
+    with samples as (
       select number, 1 + floor(random() * ${cityIds.length})::bigint as city_index
       from generate_series(1, ${clubCount}::integer) as number
     ), owners as (
       select number, md5('club user' || number)::uuid as id, 'FC ' || name_en as name, city_id, country
-      from draws
+      from samples
       join unnest(${cityIds}::integer[]) with ordinality as sample (city_id, city_index)
         using (city_index)
       join cities on cities.id = city_id
@@ -47,7 +47,7 @@ async function insertOpportunities(
   now: string,
 ): Promise<void> {
   await sql`
-    with draws as (
+    with samples as (
       select number, number <= ${openCount} as is_open,
         md5('club' || 1 + floor(random() * ${clubCount}))::uuid as club_id,
         ${now}::date + case when number <= ${openCount} then 1 + 120 * (1 - sqrt(random()))
@@ -71,7 +71,7 @@ async function insertOpportunities(
       min_age, min_age + 1 + floor(random() * 8), event_date, event_date - 3,
       cities.id, cities.country, time_zone, lat + random() / 50, lng + random() / 50, 20,
       event_date - (1 + random()) * interval '121 days', case when not is_open then event_date end
-    from draws
+    from samples
     join clubs on clubs.id = club_id
     join cities on cities.id = clubs.city_id
     order by number

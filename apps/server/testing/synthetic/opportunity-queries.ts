@@ -13,7 +13,7 @@ import { includeInPercent, sampleFilters, selectOne, selectSome } from './arbitr
 
 type OpportunityFilters = Omit<OpportunityQuery, 'cursor' | 'limit'>;
 
-/** Random list queries. Each filter is drawn independently, so some combinations match nothing. */
+/** Random queries. Each filter is sampled independently, so some combinations match no row. */
 export function sampleOpportunityFilters(
   cities: City[],
   count: number,

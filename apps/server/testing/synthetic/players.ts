@@ -7,7 +7,7 @@ import { getTimestamp } from '../../src/infrastructure/clock';
 import { COMMON_SURNAMES, FIRST_NAMES } from './names';
 import { runWithRandomSeed } from './random-seed';
 
-/** A temporary table whose `index` column counts from 0, for drawing rows at random. */
+/** A temporary table whose `index` column counts from 0, for sampling rows. */
 async function createLookupTable(
   transaction: Database,
   table: string,
@@ -24,16 +24,16 @@ async function createLookupTable(
   await sql`analyze ${sql.table(table)}`.execute(transaction);
 }
 
-/** Four players in ten have a common surname. Names of towns stand in for the rare ones. */
-async function drawPeople(transaction: Database, cities: City[], count: number): Promise<void> {
+/** 40% of the players have one of COMMON_SURNAMES. Rare surnames are sampled from city names. */
+async function samplePlayers(transaction: Database, cities: City[], count: number): Promise<void> {
   const surnames = [...COMMON_SURNAMES, ...new Set(cities.map((city) => city.name))];
   const createEntries = (names: string[]) => names.map((name) => ({ name }));
   await createLookupTable(transaction, 'weighted_cities', cities);
   await createLookupTable(transaction, 'first_names', createEntries(FIRST_NAMES));
   await createLookupTable(transaction, 'surnames', createEntries(surnames));
   await sql`
-    create temporary table people on commit drop as
-    with draws as (
+    create temporary table sampled_players on commit drop as
+    with samples as (
       select number,
         floor(random() * ${cities.length})::integer as city_index,
         floor(random() * ${cities.length})::integer as origin_index,
@@ -48,7 +48,7 @@ async function drawPeople(transaction: Database, cities: City[], count: number):
       city.id as city_id, city.country, origin.country as origin_country,
       case when random() < 0.88 then city.country else origin.country end as nationality,
       case when random() < 0.7 then md5('image' || number)::uuid end as photo_id
-    from draws
+    from samples
     join weighted_cities as city on city.index = city_index
     join weighted_cities as origin on origin.index = origin_index
     join first_names on first_names.index = first_name_index
@@ -64,11 +64,11 @@ async function insertUsers(transaction: Database, now: string): Promise<void> {
     select user_id, 'player', display_name, search_name, city_id, country, 'fr',
       ${now}::timestamptz - interval '2 years',
       case when random() < 0.002 then ${now}::timestamptz end
-    from people
+    from sampled_players
   `.execute(transaction);
   await sql`
     insert into images (id, owner_user_id, created_at)
-    select photo_id, user_id, ${now} from people where photo_id is not null
+    select photo_id, user_id, ${now} from sampled_players where photo_id is not null
   `.execute(transaction);
 }
 
@@ -100,14 +100,15 @@ async function insertProfiles(transaction: Database, now: string): Promise<void>
       case when number % 2 = 0 then ${now}::timestamptz end,
       case when number % 5 = 0 then md5('share' || number) end,
       ${now}::timestamptz - random() ^ 2 * interval '2 years'
-    from people
+    from sampled_players
   `.execute(transaction);
 }
 
 async function insertVideos(transaction: Database, now: string): Promise<void> {
   await sql`
     with owners as (
-      select number, ceil(random() ^ 2 * 3)::integer as video_count from people where random() < 0.3
+      select number, ceil(random() ^ 2 * 3)::integer as video_count
+      from sampled_players where random() < 0.3
     )
     insert into videos (id, profile_id, sort_index, title, status, size_bytes, created_at)
     select md5('video' || number || '-' || sort_index)::uuid, md5('profile' || number)::uuid,
@@ -129,7 +130,7 @@ export async function seedPlayers(
 ): Promise<void> {
   const now = getTimestamp(context.clock);
   await runWithRandomSeed(context, seed, async (transaction) => {
-    await drawPeople(transaction, cities, count);
+    await samplePlayers(transaction, cities, count);
     await insertUsers(transaction, now);
     await insertProfiles(transaction, now);
     await insertVideos(transaction, now);

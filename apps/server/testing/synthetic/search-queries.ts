@@ -43,7 +43,7 @@ function createLocationArbitrary(cities: City[], countries: string[]): FilterArb
   );
 }
 
-/** Random searches. Each filter is drawn independently, so some combinations match nobody. */
+/** Random searches. Each filter is sampled independently, so some combinations match no row. */
 export function sampleSearchFilters(cities: City[], count: number, seed: number): SearchFilters[] {
   const countries = cities.map((city) => city.country);
   const ageRange = fc

@@ -9,7 +9,7 @@ interface StandingInput {
   opportunity: Pick<ApplicationOpportunity, 'status' | 'isCancelled' | 'club'>;
 }
 
-/** What the player reads first: the status, unless the opportunity's state makes it misleading. */
+/** The displayed status: `status`, unless the state of `opportunity` overrides it. */
 export function getApplicationStanding({
   status,
   opportunity,

@@ -3,7 +3,7 @@ import { CONSENT_AGE } from './age';
 
 type ProfileStatus = 'unsaved' | 'consentRequired' | 'hidden' | 'public';
 
-/** Tells the owner why a profile is not visible. Only a `public` one is in search and on links. */
+/** Any result other than `public` is the reason why search and share links omit `profile`. */
 export function getProfileStatus(
   profile: Pick<PlayerProfile, 'age' | 'guardianConsent' | 'visibility'>,
 ): ProfileStatus {

@@ -88,7 +88,7 @@ export const applicationQuerySchema = applicationFiltersSchema.safeExtend({
 });
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
 
-/** What a bulk decision needs to know about an application. */
+/** The fields of an application that a bulk decision requires. */
 const applicationStateSchema = z.object({ id: z.string(), status: applicationStatusSchema });
 export type ApplicationState = z.infer<typeof applicationStateSchema>;
 export const applicationStateListSchema = z.object({ items: z.array(applicationStateSchema) });

@@ -50,7 +50,7 @@ export type Connection = z.infer<typeof connectionSchema>;
 /** `GET /connections/state` */
 export const connectionStateQuerySchema = z.object({ userId: idSchema });
 
-/** What a Connect button shows. In the state `none`, a request can be sent. */
+/** The state of a Connect button. In the state `none`, a request can be sent. */
 export const connectionStateSchema = z.object({
   state: z.enum(['none', 'outgoing', 'incoming', 'connected', 'declined', 'not_allowed']),
   /** Set in the states `outgoing`, `incoming` and `connected`. */

@@ -33,7 +33,7 @@ export async function listApplicationStates(
 }
 
 /** Free text is most of a page's size, and a list row shows only one line of the note. */
-function removeLongText({ privateNote, ...application }: ApplicationSummary): ApplicationSummary {
+function compactSummary({ privateNote, ...application }: ApplicationSummary): ApplicationSummary {
   const notePreview = privateNote && [...privateNote].slice(0, NOTE_PREVIEW_LENGTH).join('');
   return { ...application, message: null, privateNote: notePreview };
 }
@@ -51,7 +51,7 @@ export async function listApplications(
 
   const page = createPage(rows, limit, (row) => [row.createdAt, row.id]);
   const summaries = mapPage(page, (row) => createApplicationSummary(context, actor, row));
-  return isCompact ? mapPage(summaries, removeLongText) : summaries;
+  return isCompact ? mapPage(summaries, compactSummary) : summaries;
 }
 
 export async function getApplication(

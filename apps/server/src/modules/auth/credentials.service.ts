@@ -55,7 +55,7 @@ export async function verifyCredentials(
   context: AppContext,
   { email, password }: Credentials,
 ): Promise<Identity | null> {
-  // The attempt is counted before the verification, so concurrent guesses cannot exceed the limit.
+  // The attempt is counted before the verification, so concurrent requests share the limit.
   await consumeRateLimit(context, SIGN_IN_LIMIT, email);
   const identity = await findIdentity(context, email);
   const isPasswordValid = await verifyPassword(identity?.passwordHash, password);

@@ -5,7 +5,7 @@ export const OAUTH_ERROR_CODES = [
   'unsupported_grant_type',
 ] as const;
 
-/** A refusal of the token or revocation endpoint, as defined in RFC 6749, section 5.2. */
+/** An error response of the token or revocation endpoint, as in RFC 6749, section 5.2. */
 export class OAuthError extends Error {
   constructor(
     readonly code: (typeof OAUTH_ERROR_CODES)[number],

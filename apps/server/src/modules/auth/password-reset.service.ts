@@ -33,7 +33,7 @@ async function issueResetLink(
   return `${context.config.publicUrl}/auth/reset-password?token=${token}`;
 }
 
-/** For the operator to pass on: valid for 24 hours. Returns null when no account has `email`. */
+/** A link for the operator, valid for 24 hours. Returns null when no account has `email`. */
 export async function createPasswordResetLink(
   context: AppContext,
   email: string,
@@ -117,7 +117,7 @@ export async function resetPassword(
     const { id } = identity;
     await database.updateTable('identities').set({ passwordHash }).where('id', '=', id).execute();
     await database.deleteFrom('passwordResetTokens').where('identityId', '=', id).execute();
-    // Codes go first: this waits for an exchange in progress, whose session is then deleted too.
+    // Deleting codes before sessions waits for an exchange in progress, which creates a session.
     await database.deleteFrom('authorizationCodes').where('identityId', '=', id).execute();
     await database.deleteFrom('sessions').where('identityId', '=', id).execute();
     return identity.email;

@@ -1,2 +1,2 @@
-/** An operator's command cannot be carried out. It is printed as one line, with no stack trace. */
+/** An admin command has an invalid argument. It is printed as one line, with no stack trace. */
 export class CommandError extends Error {}

@@ -51,7 +51,7 @@ async function deleteMessage(context: AppContext, messageId: string): Promise<vo
   await context.database.deleteFrom('messages').where('id', '=', messageId).execute();
 }
 
-const REMOVALS = {
+const REMOVAL_HANDLERS = {
   profile: { table: 'users', removeRecord: clearProfile },
   video: { table: 'videos', removeRecord: deleteVideo },
   opportunity: { table: 'opportunities', removeRecord: removeOpportunity },
@@ -63,7 +63,7 @@ export async function removeContent(
   type: ContentType,
   id: string,
 ): Promise<void> {
-  const { table, removeRecord } = REMOVALS[type];
+  const { table, removeRecord } = REMOVAL_HANDLERS[type];
   await context.database
     .selectFrom(table)
     .select('id')

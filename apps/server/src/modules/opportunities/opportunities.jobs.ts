@@ -5,7 +5,7 @@ import { deleteOrphanedOpportunities } from '../clubs/club-deletion';
 import { closePastOpportunities } from './opportunity-closing';
 
 export const OPPORTUNITY_CRONTAB = [
-  // Every UTC offset is a multiple of 15 minutes, so one run falls on each venue's midnight.
+  // Every UTC offset is a multiple of 15 minutes, so one run starts at each venue's midnight.
   '*/15 * * * * close_past_opportunities',
   '40 3 * * * delete_orphaned_opportunities',
 ];

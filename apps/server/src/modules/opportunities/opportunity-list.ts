@@ -33,7 +33,7 @@ function isAfterCursor(origin: Geo, cursor: string | undefined): Condition {
     > (${eventDate}, ${distanceKm}, ${id})`;
 }
 
-/** Covers a late closing job. The first term spares nearly every row a time zone conversion. */
+/** Covers a late closing job. The first term avoids a time zone conversion for most rows. */
 function isUpcoming(clock: Clock): Condition {
   return sql`(opportunities.event_date > ${getCurrentDate(clock)}
     or opportunities.event_date >= ${selectVenueDate(clock)})`;

@@ -22,7 +22,7 @@ export function deleteAccount(
   return runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     const deletedAt = getTimestamp(context.clock);
-    // The lock waits for a concurrent role selection, whose user would otherwise be left behind.
+    // The lock waits for a concurrent role selection, whose user would otherwise be orphaned.
     await database
       .selectFrom('identities')
       .select('id')
@@ -44,7 +44,7 @@ export function deleteAccount(
 
 /** Foreign keys cascade from the `users` row to every other row of the user. */
 export async function purgeUser(context: AppContext, userId: string): Promise<void> {
-  // Files go first: after a crash, the rows tell the next attempt which directories remain.
+  // Files are deleted before rows, because a retry after a crash lists them from the rows.
   for (const { category, id } of await listUserDirectories(context.database, userId)) {
     await context.fileStore.removeDirectory(category, id);
   }

@@ -25,13 +25,13 @@ function sendDeletionPage(context: AppContext, reply: FastifyReply, form: FormSt
 
 async function handleDeletionForm(context: AppContext, reply: FastifyReply) {
   const text = getPageText(reply);
-  const sendRefusal = (message: string) =>
+  const sendFormError = (message: string) =>
     sendDeletionPage(context, reply, createFormState(reply.code(400), message));
 
   const { confirmation, ...credentials } = parseInput(deletionFormSchema, reply.request.body);
-  if (confirmation === undefined) return sendRefusal(text.confirmationRequired);
+  if (confirmation === undefined) return sendFormError(text.confirmationRequired);
   const identity = await verifyCredentials(context, credentials);
-  if (identity === null) return sendRefusal(text.signIn.wrongCredentials);
+  if (identity === null) return sendFormError(text.signIn.wrongCredentials);
 
   // A suspended user keeps the right to erasure.
   await deleteAccount(context, identity.identityId);

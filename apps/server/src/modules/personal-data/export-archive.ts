@@ -67,7 +67,7 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .executeTakeFirst();
   if (request === undefined) return;
 
-  // A recovery job can run beside a slow first attempt, so each attempt writes its own file.
+  // A recovery job can overlap a slow first attempt, so each attempt writes its own file.
   const temporaryPath = context.fileStore.getPath('exports', requestId, randomUUID());
   const archivePath = getArchivePath(context, requestId);
   await context.fileStore.createDirectory('exports', requestId);
@@ -91,6 +91,6 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .where('users.deletedAt', 'is', null)
     .returning('deletionRequests.id')
     .executeTakeFirst();
-  // The account was deleted meanwhile, and its purge may already have passed this directory.
+  // The account was deleted during the export, and its purge may have run before this write.
   if (completedRequest === undefined) await context.fileStore.removeDirectory('exports', requestId);
 }

@@ -100,7 +100,7 @@ describe('encoder faults', () => {
     expect(await getVideo()).toMatchObject({ failureCode: 'processing_failed' });
   });
 
-  it('does not count an attempt that finds the disk full', async () => {
+  it('does not count an attempt that fails with ENOSPC', async () => {
     await wrapFfmpeg('echo "No space left on device" >&2; exit 1');
     const { id, getVideo } = await uploadVideo();
     await setAttemptCount(id, MAX_ATTEMPT_COUNT - 1);

@@ -20,8 +20,8 @@ import type { VideoFile } from './video-probe';
 
 /**
  * Bounds the retries of a file that gets the worker killed, by exhausting its memory for example.
- * A restart looks the same, so the limit is far above any realistic number of restarts. An attempt
- * that finds the disk full is not counted.
+ * A restart also counts, so the limit is far above any realistic number of restarts. An attempt
+ * that fails with ENOSPC is not counted.
  */
 export const MAX_ATTEMPT_COUNT = 100;
 

@@ -21,7 +21,7 @@ import type { PlayerActor } from '../auth/actor';
 import { renewUpload } from '../uploads/upload-access';
 import { getVisibleVideo, listProfileVideos } from './video-queries';
 
-// Deleting a video frees its slot, so the slot count alone does not bound the encoding work.
+// MAX_VIDEO_COUNT excludes deleted videos, so it does not bound the encoding work.
 const CREATION_RATE_LIMIT: RateLimit = { name: 'video-creation', maxCount: 200, windowMs: DAY_MS };
 
 const indexCursorSchema = z.tuple([createIntegerSchema(0, MAX_VIDEO_COUNT)]);
