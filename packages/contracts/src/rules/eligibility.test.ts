@@ -22,26 +22,38 @@ describe('findIneligibilityReason', () => {
   const PLAYER = { age: 20, hasGuardianConsent: false };
 
   it.each([
-    [null, {}, {}],
-    ['opportunity_closed', { status: 'closed' }, {}],
-    ['opportunity_closed', { status: 'closed', isDeadlinePassed: true }, {}],
-    ['deadline_passed', { isDeadlinePassed: true }, {}],
-    ['deadline_passed', { isDeadlinePassed: true }, { age: null }],
-    ['profile_incomplete', {}, { age: null }],
-    ['age_out_of_range', { maxAge: 19 }, { age: 20 }],
-    ['age_out_of_range', { minAge: 16 }, { age: 15 }],
-    ['guardian_consent_required', {}, { age: 15 }],
-    [null, {}, { age: 15, hasGuardianConsent: true }],
-    [null, {}, { age: 16 }],
-  ])(
-    'returns %s for the opportunity overrides %j and the player overrides %j',
-    (expected, opportunity, player) => {
-      const reason = findIneligibilityReason(
-        { ...OPPORTUNITY, ...opportunity },
-        { ...PLAYER, ...player },
-      );
+    ['is an adult', { age: 20 }],
+    ['is 16 without consent', { age: 16 }],
+    ['is 15 with consent', { age: 15, hasGuardianConsent: true }],
+  ])('returns null when the player %s', (_description, player) => {
+    expect(findIneligibilityReason(OPPORTUNITY, { ...PLAYER, ...player })).toBeNull();
+  });
 
-      expect(reason).toBe(expected);
-    },
-  );
+  it.each([
+    ['opportunity_closed', 'a closed opportunity', { status: 'closed' }, {}],
+    [
+      'opportunity_closed',
+      'a closed opportunity with a past deadline',
+      { status: 'closed', isDeadlinePassed: true },
+      {},
+    ],
+    ['deadline_passed', 'a past deadline', { isDeadlinePassed: true }, {}],
+    [
+      'deadline_passed',
+      'a past deadline and an unsaved profile',
+      { isDeadlinePassed: true },
+      { age: null },
+    ],
+    ['profile_incomplete', 'an unsaved profile', {}, { age: null }],
+    ['age_out_of_range', 'an age above maxAge', { maxAge: 19 }, { age: 20 }],
+    ['age_out_of_range', 'an age below minAge', { minAge: 16 }, { age: 15 }],
+    ['guardian_consent_required', 'a player of 15 without consent', {}, { age: 15 }],
+  ])('returns %s for %s', (expected, _description, opportunity, player) => {
+    const reason = findIneligibilityReason(
+      { ...OPPORTUNITY, ...opportunity },
+      { ...PLAYER, ...player },
+    );
+
+    expect(reason).toBe(expected);
+  });
 });
