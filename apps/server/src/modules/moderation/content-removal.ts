@@ -1,6 +1,8 @@
 import { runInTransaction, type AppContext } from '../../context';
+import type { Database } from '../../database/client';
 import { getTimestamp } from '../../infrastructure/clock';
 import { removeOpportunity } from '../clubs/club-deletion';
+import { enqueueExportRebuilds } from '../personal-data/related-exports';
 import { CommandError } from './command-error';
 
 export const CONTENT_TYPES = ['profile', 'video', 'opportunity', 'message'] as const;
@@ -52,22 +54,38 @@ async function deleteMessage(context: AppContext, messageId: string): Promise<vo
 }
 
 const REMOVAL_HANDLERS = {
-  profile: { table: 'users', removeRecord: clearProfile },
-  video: { table: 'videos', removeRecord: deleteVideo },
-  opportunity: { table: 'opportunities', removeRecord: removeOpportunity },
-  message: { table: 'messages', removeRecord: deleteMessage },
-} as const;
+  profile: clearProfile,
+  video: deleteVideo,
+  opportunity: removeOpportunity,
+  message: deleteMessage,
+};
+
+function findAuthor(database: Database, type: ContentType, id: string) {
+  const queries = {
+    profile: database.selectFrom('users').select('id as userId').where('id', '=', id),
+    video: database
+      .selectFrom('videos')
+      .innerJoin('playerProfiles', 'playerProfiles.id', 'videos.profileId')
+      .select('userId')
+      .where('videos.id', '=', id),
+    opportunity: database
+      .selectFrom('opportunities')
+      .leftJoin('clubs', 'clubs.id', 'opportunities.clubId')
+      .select('ownerUserId as userId')
+      .where('opportunities.id', '=', id),
+    message: database.selectFrom('messages').select('senderId as userId').where('id', '=', id),
+  };
+  return queries[type].executeTakeFirst();
+}
 
 export async function removeContent(
   context: AppContext,
   type: ContentType,
   id: string,
 ): Promise<void> {
-  const { table, removeRecord } = REMOVAL_HANDLERS[type];
-  await context.database
-    .selectFrom(table)
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new CommandError(`No row of ${table} has the ID ${id}.`));
-  await removeRecord(context, id);
+  const author = await findAuthor(context.database, type, id);
+  if (author === undefined) throw new CommandError(`No ${type} has the ID ${id}.`);
+  await REMOVAL_HANDLERS[type](context, id);
+  // The opportunity of a purged club has no author.
+  if (author.userId !== null) await enqueueExportRebuilds(context, author.userId);
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ReportInput } from '@lucarne/contracts';
+import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { createTestApplication } from '../../../testing/applications';
 import { connectTestUsers, createTestPair, sendTestMessage } from '../../../testing/connections';
+import { downloadTestExport, requestTestExport } from '../../../testing/exports';
 import { openPage } from '../../../testing/hosted-pages';
 import { uploadTestImage } from '../../../testing/images';
 import { listTestNotifications } from '../../../testing/notifications';
@@ -73,6 +75,19 @@ describe('remove-content', () => {
 
     expect(await listAllItems(player.client, '/videos')).toEqual([]);
     expect(await server.fileStore.listIds('videos')).not.toContain(videoId);
+  });
+
+  it('removes a video from the finished export of its player', async () => {
+    const player = await createTestPlayer(server);
+    const videoId = await insertReadyVideo(server, player.profile.id);
+    const exportRequest = await requestTestExport(player);
+    await server.runJobs();
+
+    await runCommand('remove-content', 'video', videoId);
+    await server.runJobs();
+
+    const archive = unzipSync(await downloadTestExport(server, player, exportRequest.id));
+    expect(Object.keys(archive).filter((entryName) => entryName.includes(videoId))).toEqual([]);
   });
 
   it('removes a message', async () => {

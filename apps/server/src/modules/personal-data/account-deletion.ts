@@ -7,8 +7,8 @@ import {
   deleteOrphanedOpportunities,
   eraseClubData,
 } from '../clubs/club-deletion';
-import { listRelatedExports } from './related-exports';
-import { enqueueRequest, insertRequest } from './request-queue';
+import { enqueueExportRebuilds } from './related-exports';
+import { insertRequest } from './request-queue';
 import { listUserDirectories } from './user-files';
 
 /**
@@ -50,10 +50,8 @@ export async function purgeUser(context: AppContext, userId: string): Promise<vo
   }
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
-    // These archives are written again after the commit, without the user's data.
-    for (const request of await listRelatedExports(database, userId)) {
-      await enqueueRequest(transactionContext, request);
-    }
+    // The jobs run after the commit, and so read none of the user's data.
+    await enqueueExportRebuilds(transactionContext, userId);
     await eraseClubData(database, userId);
     await database.deleteFrom('users').where('id', '=', userId).execute();
   });

@@ -1,9 +1,11 @@
 import type { DeletionRequest } from '@lucarne/contracts';
 
+import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import { enqueueRequest } from './request-queue';
 
-/** The other users' exports that can contain messages or application notes of `userId`. */
-export function listRelatedExports(database: Database, userId: string): Promise<DeletionRequest[]> {
+/** The exports of `userId`, and those that can contain its messages, notes or opportunities. */
+function listRelatedExports(database: Database, userId: string): Promise<DeletionRequest[]> {
   const connections = database.selectFrom('connections');
   const applications = database
     .selectFrom('applications')
@@ -21,6 +23,13 @@ export function listRelatedExports(database: Database, userId: string): Promise<
     .selectFrom('deletionRequests')
     .selectAll()
     .where('kind', '=', 'export')
-    .where('userId', 'in', relatedUserIds)
+    .where((eb) => eb('userId', '=', userId).or('userId', 'in', relatedUserIds))
     .execute();
+}
+
+/** Has the worker write again every archive that can hold removed content of `userId`. */
+export async function enqueueExportRebuilds(context: AppContext, userId: string): Promise<void> {
+  for (const request of await listRelatedExports(context.database, userId)) {
+    await enqueueRequest(context, request);
+  }
 }
