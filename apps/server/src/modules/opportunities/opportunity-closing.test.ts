@@ -82,6 +82,21 @@ describe('cancelling', () => {
     expect(await listTestNotifications(player)).toMatchObject([{ type: 'opportunity_cancelled' }]);
   });
 
+  it('is refused after the event date', async () => {
+    const club = await createTestClub(server);
+    const { id } = await createTestOpportunity(club, {
+      eventDate: '2030-07-20',
+      deadline: '2030-07-10',
+    });
+    server.clock.setTime('2030-07-22T00:00:00Z');
+
+    const response = await club.client.post(`/opportunities/${id}/close`, {
+      cancellationReason: 'Flooded pitch',
+    });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'opportunity_closed' });
+  });
+
   it('is not undone by a later close with no reason', async () => {
     const club = await createTestClub(server);
     const { id } = await createTestOpportunity(club);

@@ -7,22 +7,25 @@ import type { ClubActor } from '../auth/actor';
 import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';
-import { selectVenueDate } from './venue-date';
+import { assertEventNotPast, selectVenueDate } from './venue-date';
 
-/** A closed opportunity can still be cancelled. A repeated request changes nothing. */
+/** A closed opportunity can be cancelled until its date. A repeated request changes nothing. */
 export async function closeOpportunity(
   context: AppContext,
   club: ClubActor,
   opportunityId: string,
   { cancellationReason }: CloseOpportunityInput,
 ): Promise<Opportunity> {
-  await runInTransaction(context, async ({ database }) => {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
     const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status === 'draft') throw new AppError('opportunity_not_published');
     if (stored.isCancelled) return;
 
     const timestamp = getTimestamp(context.clock);
     const isCancelled = cancellationReason !== null;
+    // A late cancellation would remove unanswered applications from the response rate.
+    if (isCancelled) await assertEventNotPast(transactionContext, stored);
     await database
       .updateTable('opportunities')
       .set({

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  isOrdered,
-  type CreateOpportunityInput,
-  type Opportunity,
-  type OpportunityInput,
-} from '@lucarne/contracts';
+import type { CreateOpportunityInput, Opportunity, OpportunityInput } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -17,7 +12,7 @@ import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
 import { assertPublishable } from './opportunity-publication';
-import { getVenueDate } from './venue-date';
+import { assertEventNotPast } from './venue-date';
 
 /** The date, time and venue. Applicants are notified when one of these changes. */
 const SCHEDULE_COLUMNS = [
@@ -68,8 +63,7 @@ export async function createDraft(
 async function assertEditable(context: AppContext, stored: StoredOpportunity): Promise<void> {
   if (stored.status !== 'closed') return;
   if (stored.isCancelled) throw new AppError('opportunity_cancelled');
-  const venueDate = await getVenueDate(context, stored.timeZone);
-  if (!isOrdered(venueDate, stored.eventDate)) throw new AppError('opportunity_closed');
+  await assertEventNotPast(context, stored);
 }
 
 export async function updateOpportunity(

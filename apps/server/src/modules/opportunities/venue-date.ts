@@ -1,7 +1,10 @@
+import { isOrdered } from '@lucarne/contracts';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { AppContext } from '../../context';
+import { AppError } from '../../errors';
 import { getTimestamp, type Clock } from '../../infrastructure/clock';
+import type { StoredOpportunity } from './opportunity-lock';
 
 /** The current calendar date in `timeZone`, which defaults to that of the `opportunities` row. */
 export function selectVenueDate(
@@ -20,4 +23,12 @@ export async function getVenueDate(
     .selectNoFrom(selectVenueDate(clock, sql.val(timeZone)).as('venueDate'))
     .executeTakeFirstOrThrow();
   return venueDate;
+}
+
+export async function assertEventNotPast(
+  context: AppContext,
+  { timeZone, eventDate }: StoredOpportunity,
+): Promise<void> {
+  const venueDate = await getVenueDate(context, timeZone);
+  if (!isOrdered(venueDate, eventDate)) throw new AppError('opportunity_closed');
 }
