@@ -28,6 +28,7 @@ it.each([
   ['PUBLIC_URL', 'lucarne.example'],
   ['SECRET_KEY', 'k'.repeat(31)],
   ['PORT', '65536'],
+  ['TRUST_PROXY', '1'],
   ['SMTP_URL', 'https://mail.example'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);

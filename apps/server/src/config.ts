@@ -39,7 +39,12 @@ const environmentSchema = z.object({
   SUPPORT_EMAIL: z.email('must be an email address'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z
+    .string()
+    // Fastify supports no hop count, and stringbool would read 1 as "trust every address".
+    .regex(/\D/, 'must list proxy addresses, not a number of hops')
+    .pipe(z.union([z.stringbool(), z.string()]))
+    .default(false),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an SMTP URL' }).optional(),
   FFMPEG_PATH: z.string().default('ffmpeg'),
   FFPROBE_PATH: z.string().default('ffprobe'),
