@@ -26,7 +26,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         items: [
           'A public player profile is visible to scouts, clubs and agents, and to anyone who has its share link. You can replace that link.',
           'A hidden profile is visible only to clubs you have applied to, unless you withdraw. Your contacts, and anyone you send a request to, still see your name and country.',
-          'Others see your age and birth year, never your birth date, email or guardian’s name.',
+          'Others see your birth year and your age, which changes on your birthday. Your birth date, email and guardian’s name are never shown.',
           'Club, scout and agent profiles are visible to signed-in users.',
           'A message is shown only to the two people in the conversation, and to us if it is reported. Messages are not end-to-end encrypted.',
           'We give data to the authorities when the law requires it.',
@@ -74,7 +74,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         items: [
           'Un profil de joueur public est visible des recruteurs, des clubs et des agents, et de toute personne qui a son lien de partage. Vous pouvez remplacer ce lien.',
           'Un profil masqué n’est visible que des clubs auprès desquels vous avez postulé, sauf si vous retirez votre candidature. Vos contacts, et les personnes à qui vous envoyez une demande, voient toujours votre nom et votre pays.',
-          'Les autres voient votre âge et votre année de naissance, jamais votre date de naissance, votre adresse e-mail ni le nom de votre parent ou tuteur.',
+          'Les autres voient votre année de naissance et votre âge, qui change le jour de votre anniversaire. Votre date de naissance, votre adresse e-mail et le nom de votre parent ou tuteur ne sont jamais affichés.',
           'Les profils des clubs, des recruteurs et des agents sont visibles des utilisateurs connectés.',
           'Un message n’est montré qu’aux deux personnes de la conversation, et à nous s’il est signalé. Les messages ne sont pas chiffrés de bout en bout.',
           'Nous transmettons des données aux autorités lorsque la loi l’exige.',

@@ -33,7 +33,7 @@ function handleOAuthError(error: FastifyError, request: FastifyRequest, reply: F
     return reply.code(400).send({ error: error.code, error_description: error.message });
   }
   const appError = convertToAppError(error);
-  // The app signs out after a 400, so a server failure must keep its 5xx status.
+  // OAuth clients treat a 400 as final, so a server failure must keep its 5xx status.
   if (ERROR_STATUSES[appError.code] >= 500) return handleError(error, request, reply);
 
   const description =
