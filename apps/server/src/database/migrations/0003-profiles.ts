@@ -95,7 +95,8 @@ async function createSearchIndexes(database: Kysely<unknown>): Promise<void> {
     create index on player_profiles (nationality, country, ${filterColumns});
     create index on player_profiles (second_nationality, country, ${filterColumns})
       where second_nationality is not null;
-    create index on player_profiles using gin (search_name gin_trgm_ops);
+    -- A common surname matches thousands of rows, which positions narrows before the table is read.
+    create index on player_profiles using gin (search_name gin_trgm_ops, positions);
 
     -- Most players live in their own country, and the planner assumes independent columns.
     create statistics player_countries (mcv) on country, nationality, second_nationality
