@@ -19,7 +19,7 @@ import {
   timestampSchema,
 } from './common';
 import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
-import { type PlayerDetail, playerDetailSchema } from './player';
+import { heightCmSchema, type PlayerDetail, playerDetailSchema } from './player';
 
 export const MAX_POSITION_COUNT = 3;
 export const MAX_OBJECTIVES_LENGTH = 1000;
@@ -29,17 +29,10 @@ const WEIGHT_RANGE_KG = { min: 35, max: 150 };
 export const profileVisibilitySchema = z.enum(['public', 'hidden']);
 export type ProfileVisibility = z.infer<typeof profileVisibilitySchema>;
 
-function isHeightInMetres(height: number): boolean {
-  return height >= 1 && height < 3;
-}
-
-const heightSchema = decimalSchema
-  .refine((height) => !isHeightInMetres(height), withMessage({ key: 'heightUnit' }))
-  .overwrite(Math.round)
-  .refine(
-    (height) => height >= HEIGHT_RANGE_CM.min && height <= HEIGHT_RANGE_CM.max,
-    withMessage({ key: 'heightRange', ...HEIGHT_RANGE_CM }),
-  );
+const heightSchema = heightCmSchema.refine(
+  (height) => height >= HEIGHT_RANGE_CM.min && height <= HEIGHT_RANGE_CM.max,
+  withMessage({ key: 'heightRange', ...HEIGHT_RANGE_CM }),
+);
 
 const weightSchema = decimalSchema
   .overwrite(Math.round)

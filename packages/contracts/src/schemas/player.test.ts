@@ -21,6 +21,7 @@ describe('playerSearchQuerySchema', () => {
   it.each([
     [{ minAge: '19', maxAge: '9' }, { maxAge: 'rangeOrder' }],
     [{ minHeightCm: '190', maxHeightCm: '170' }, { maxHeightCm: 'rangeOrder' }],
+    [{ minHeightCm: '1,85' }, { minHeightCm: 'heightUnit' }],
     [{ lat: '45.7' }, { lat: 'coordinatePair' }],
     [{ lat: '91', lng: '0' }, { lat: 'range' }],
     [{ radiusKm: '501' }, { radiusKm: 'range' }],

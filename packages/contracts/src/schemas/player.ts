@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { withMessage } from '../validation/issues';
-import { createIntegerSchema, isOrdered } from '../validation/number-fields';
+import { createIntegerSchema, decimalSchema, isOrdered } from '../validation/number-fields';
 import { createTextSchema } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { careerEntrySchema } from './career-entry';
@@ -50,7 +50,15 @@ export const playerDetailSchema = playerSummarySchema.extend({
 });
 export type PlayerDetail = z.infer<typeof playerDetailSchema>;
 
-const heightFilterSchema = createIntegerSchema(0, 300).optional();
+function isHeightInMetres(height: number): boolean {
+  return height >= 1 && height < 3;
+}
+
+export const heightCmSchema = decimalSchema
+  .refine((height) => !isHeightInMetres(height), withMessage({ key: 'heightUnit' }))
+  .overwrite(Math.round);
+
+const heightFilterSchema = heightCmSchema.pipe(createIntegerSchema(0, 300)).optional();
 
 export const rangeFilterShape = {
   minAge: ageFilterSchema,
