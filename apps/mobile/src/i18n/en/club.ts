@@ -9,7 +9,7 @@ export const club = {
   },
   incomplete: {
     title: 'Complete your club profile',
-    message: 'Players see it on each opportunity, so you need it before you publish.',
+    message: 'Players see it on each opportunity, before they decide to apply.',
     action: 'Complete the profile',
   },
   opportunities: {

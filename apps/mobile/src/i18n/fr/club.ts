@@ -11,7 +11,7 @@ export const club: typeof english = {
   },
   incomplete: {
     title: 'Complétez le profil du club',
-    message: 'Les joueurs le voient sur chaque opportunité\u00a0: il est nécessaire pour publier.',
+    message: 'Les joueurs le voient sur chaque opportunité, avant de postuler.',
     action: 'Compléter le profil',
   },
   opportunities: {

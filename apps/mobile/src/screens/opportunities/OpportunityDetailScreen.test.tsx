@@ -17,12 +17,16 @@ function renderForPlayer(opportunity: Partial<Opportunity>, profile: Partial<Pla
   });
 }
 
-function renderForClub(clubId: string) {
+function renderForClub(clubId: string, opportunity: Partial<Opportunity> = {}) {
   return renderScreen(OpportunityDetailScreen, {
     account: createTestAccount({ role: 'club' }),
     params: { opportunityId: 'trial' },
     handlers: {
-      'GET /opportunities/trial': createTestOpportunity({ id: 'trial', clubId: 'owner' }),
+      'GET /opportunities/trial': createTestOpportunity({
+        id: 'trial',
+        clubId: 'owner',
+        ...opportunity,
+      }),
       'GET /club': createTestClub({ id: clubId }),
       'POST /opportunities/trial/close': {},
     },
@@ -93,4 +97,11 @@ it('sends the owner’s reason with a cancellation', async () => {
   expect(server.getRequests('POST /opportunities/trial/close')).toMatchObject([
     { body: { cancellationReason: 'The pitch is flooded.' } },
   ]);
+});
+
+it('offers the owner no menu after the event', async () => {
+  await renderForClub('owner', { status: 'closed', eventDate: '2020-07-20' });
+  await screen.findByRole('button', { name: /applicants/i });
+
+  expect(screen.queryByRole('button', { name: 'More actions' })).not.toBeOnTheScreen();
 });

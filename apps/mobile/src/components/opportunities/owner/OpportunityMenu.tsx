@@ -44,12 +44,16 @@ export function OpportunityMenu({ opportunity }: OpportunityMenuProps) {
     onPress: () => setOpenModal('cancellation'),
   };
 
-  const isPast = dayjs().isAfter(opportunity.eventDate, 'day');
-  const closedActions = isPast ? [cancelAction] : [editAction, cancelAction];
+  const isEventPast =
+    opportunity.status === 'closed' && dayjs().isAfter(opportunity.eventDate, 'day');
+  const actions =
+    opportunity.status === 'open'
+      ? [editAction, closeAction, cancelAction]
+      : [editAction, cancelAction];
 
   return (
     <>
-      {opportunity.status !== 'draft' && !opportunity.isCancelled && (
+      {opportunity.status !== 'draft' && !opportunity.isCancelled && !isEventPast && (
         <IconButton
           icon={EllipsisVertical}
           label={t('common.actions.more')}
@@ -59,9 +63,7 @@ export function OpportunityMenu({ opportunity }: OpportunityMenuProps) {
       <ActionMenu
         visible={openModal === 'menu'}
         title={opportunity.title}
-        actions={
-          opportunity.status === 'open' ? [editAction, closeAction, cancelAction] : closedActions
-        }
+        actions={actions}
         onClose={() => setOpenModal(null)}
       />
       <CancelOpportunityDialog
