@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, type FileHandle } from 'expo-file-system';
 
 import { createCacheFile } from '../../../testing/testFiles';
 import type { RangeRequest } from '../types/uploadFiles';
@@ -23,6 +23,13 @@ function createRequest(overrides: Partial<RangeRequest>): RangeRequest {
 
 function uploadDigits(overrides: Partial<RangeRequest> = {}) {
   return uploadRange(createCacheFile('clip.mp4', '0123456789'), createRequest(overrides));
+}
+
+// The library exports FileHandle as a type only, so its prototype comes from an instance.
+function spyOnWriteBytes() {
+  const handle = createCacheFile('empty.mp4').open();
+  handle.close();
+  return jest.spyOn(Object.getPrototypeOf(handle) as FileHandle, 'writeBytes');
 }
 
 beforeEach(() => {
@@ -67,11 +74,11 @@ it('sends a whole file without reading it', async () => {
 
 it('copies a 9 MiB range in chunks of at most 4 MiB', async () => {
   const source = createCacheFile('long.mp4', new Uint8Array(10 * MIB));
-  const write = jest.spyOn(File.prototype, 'write');
+  const writeBytes = spyOnWriteBytes();
 
   await uploadRange(source, createRequest({ offset: MIB, lengthBytes: 9 * MIB }));
 
-  expect(write.mock.calls.map(([chunk]) => chunk.length)).toEqual([4 * MIB, 4 * MIB, MIB]);
+  expect(writeBytes.mock.calls.map(([chunk]) => chunk.length)).toEqual([4 * MIB, 4 * MIB, MIB]);
 });
 
 it('keeps the byte order across chunks', async () => {
@@ -112,6 +119,17 @@ it('deletes the temporary copy after a network error', async () => {
   const source = createCacheFile('clip.mp4', '0123456789');
 
   await expect(uploadRange(source, createRequest({}))).rejects.toThrow('Connection lost');
+
+  expect(getRangeDirectory(source).list()).toEqual([]);
+});
+
+it('rejects and deletes the temporary copy when the disk is full', async () => {
+  const source = createCacheFile('clip.mp4', '0123456789');
+  spyOnWriteBytes().mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await expect(uploadRange(source, createRequest({}))).rejects.toThrow('No space left on device');
 
   expect(getRangeDirectory(source).list()).toEqual([]);
 });

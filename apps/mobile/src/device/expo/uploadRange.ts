@@ -20,6 +20,16 @@ function readChunk(file: File, offset: number, lengthBytes: number): Uint8Array 
   }
 }
 
+// On a full iPhone, File.write() with `append` raises an Objective-C exception, which ends the app.
+function appendChunk(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 async function copyRange(source: File, target: File, request: RangeRequest): Promise<void> {
   const { offset, lengthBytes, signal } = request;
   target.create({ intermediates: true });
@@ -30,7 +40,7 @@ async function copyRange(source: File, target: File, request: RangeRequest): Pro
       throw new Error(`Range at offset ${offset} was aborted after copiedBytes ${copiedBytes}`);
     }
     const chunkBytes = Math.min(CHUNK_BYTES, lengthBytes - copiedBytes);
-    target.write(readChunk(source, offset + copiedBytes, chunkBytes), { append: true });
+    appendChunk(target, readChunk(source, offset + copiedBytes, chunkBytes));
   }
 }
 
