@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   scheme: 'lucarne',
   version: packageJson.version,
   platforms: ['ios', 'android'],
-  // expo-video's fullscreenOptions.orientation overrides this for full-screen playback.
+  // Full-screen playback and Android's viewfinder override this.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestAccount } from '../../testing/fixtures/account';
+import { getScreenOrientation } from '../../testing/getScreenOrientation';
 import { renderApp } from '../../testing/renderApp';
 
 function getTabLabels(): unknown[] {
@@ -47,4 +49,10 @@ it('returns to Welcome on sign-out', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('requests portrait by default on Android only', async () => {
+  await renderApp();
+
+  expect(getScreenOrientation()).toBe(Platform.select({ android: 'portrait_up' }));
 });

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectAccount, selectSessionStatus } from '@/store/sessionSlice';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
+import { DEFAULT_ORIENTATION } from './orientations';
 import type { StackParamList } from './routes';
 import { signedInScreens } from './signedInScreens';
 import { Stack } from './Stack';
@@ -37,7 +38,7 @@ export function AppNavigator() {
         onReady={openPendingLink}
         onStateChange={openPendingLink}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false, orientation: DEFAULT_ORIENTATION }}>
           {renderScreens()}
           {/* A new key closes these screens, which would otherwise have nothing under them. */}
           <Stack.Group navigationKey={account?.id ?? sessionStatus}>

@@ -26,7 +26,10 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <View className="flex-1 bg-background">
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
       {header}
       <View className="flex-1">{children}</View>
       {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}

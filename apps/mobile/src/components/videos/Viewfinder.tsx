@@ -1,13 +1,14 @@
 import { MAX_VIDEO_DURATION_SEC } from '@lucarne/contracts';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device/DeviceContext';
 import type { CameraRecorderHandle } from '@/device/types/camera';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { NewVideo } from '@/services/uploads/uploadActions';
 import { formatDuration } from '@/utils/format';
 
@@ -45,6 +46,7 @@ type CameraStatus = 'starting' | 'ready' | 'recording' | 'failed';
 export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => void }) {
   const { t } = useTranslation();
   const { camera, videoInspector } = useDevice();
+  const isLandscape = useIsLandscape();
   const recorderRef = useRef<CameraRecorderHandle>(null);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const isRecording = status === 'recording';
@@ -68,29 +70,31 @@ export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => vo
 
   if (status === 'failed') {
     return (
-      <ErrorState
-        title={t('videos.recorder.errorTitle')}
-        message={t('videos.recorder.errorMessage')}
-        onRetry={() => setStatus('starting')}
-      />
+      <ScrollView contentContainerClassName="grow">
+        <ErrorState
+          title={t('videos.recorder.errorTitle')}
+          message={t('videos.recorder.errorMessage')}
+          onRetry={() => setStatus('starting')}
+        />
+      </ScrollView>
     );
   }
 
   return (
-    <>
+    <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
       <View className="flex-1 bg-black">
         <camera.Recorder
           ref={recorderRef}
           onReady={handleReady}
           onError={() => setStatus('failed')}
         />
-        {status === 'ready' && (
+        {!isRecording && (
           <View className="absolute inset-x-4 bottom-4 bg-black/80 px-3 py-2">
             <Text className="text-center text-white">{t('videos.recorder.hint')}</Text>
           </View>
         )}
       </View>
-      <View className="items-center gap-2 p-3">
+      <View className="items-center justify-center gap-2 p-3">
         <RecordingTimer isRunning={isRecording} />
         <Pressable
           role="button"
@@ -102,6 +106,6 @@ export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => vo
           <View className={`bg-error ${isRecording ? 'h-7 w-7' : 'h-14 w-14 rounded-full'}`} />
         </Pressable>
       </View>
-    </>
+    </View>
   );
 }

@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { type PermissionResponse, PermissionStatus } from 'expo';
 import { CameraView, useMicrophonePermissions } from 'expo-camera';
 import { createRef } from 'react';
+import { Dimensions, Platform } from 'react-native';
 
 import { createCacheFile } from '../../../testing/testFiles';
 import type { CameraRecorderHandle } from '../types/camera';
@@ -16,6 +17,9 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('expo-video', () => ({}));
 
+const PORTRAIT_SIZE = { width: 360, height: 800 };
+const LANDSCAPE_SIZE = { width: 800, height: 360 };
+
 function createPermission(granted: boolean): PermissionResponse {
   const status = granted ? PermissionStatus.GRANTED : PermissionStatus.DENIED;
   return { status, granted, canAskAgain: true, expires: 'never' };
@@ -29,6 +33,11 @@ function renderRecorder({ hasMicrophone = true } = {}) {
   return ref;
 }
 
+function setWindowSize(size: { width: number; height: number }): void {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), ...size } }));
+}
+
+beforeEach(() => setWindowSize(LANDSCAPE_SIZE));
 afterEach(() => jest.restoreAllMocks());
 
 it('configures the camera for 720p video at 4 Mbit/s with sound', () => {
@@ -78,4 +87,21 @@ it('does not start the camera until the microphone prompt is answered', () => {
   render(<camera.Recorder ref={null} onReady={jest.fn()} onError={jest.fn()} />);
 
   expect(screen.UNSAFE_queryByType(CameraView)).toBeNull();
+});
+
+it('starts the camera in a portrait window on iOS only', () => {
+  setWindowSize(PORTRAIT_SIZE);
+
+  renderRecorder();
+
+  expect(screen.UNSAFE_queryAllByType(CameraView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+});
+
+it('runs the camera after the window rotates to landscape', () => {
+  setWindowSize(PORTRAIT_SIZE);
+  renderRecorder();
+
+  setWindowSize(LANDSCAPE_SIZE);
+
+  expect(screen.UNSAFE_queryAllByType(CameraView)).toHaveLength(1);
 });

@@ -1,6 +1,9 @@
 import { Camera, CameraView, useMicrophonePermissions } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { RECORDING_BITS_PER_SECOND } from '../mediaSettings';
 import type { CameraAdapter, CameraRecorderProps } from '../types/camera';
@@ -13,6 +16,7 @@ function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
   const [microphonePermission] = useMicrophonePermissions({ request: true });
   // The screen lock would end a recording.
   useKeepAwake();
+  const isLandscape = useIsLandscape();
 
   useImperativeHandle(ref, () => ({
     async recordVideo(maxDurationSec) {
@@ -27,6 +31,8 @@ function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
   }));
 
   if (microphonePermission === null) return null;
+  // Android reads the display's rotation once, when the camera starts, so the screen rotates first.
+  if (Platform.OS === 'android' && !isLandscape) return null;
 
   return (
     <CameraView
@@ -37,7 +43,7 @@ function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
       videoBitrate={RECORDING_BITS_PER_SECOND}
       // Without the microphone permission Android refuses to record unless muted.
       mute={!microphonePermission.granted}
-      // The app is locked to portrait, but matches are filmed in landscape.
+      // iOS only. Its screen stays in portrait, but matches are filmed in landscape.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}

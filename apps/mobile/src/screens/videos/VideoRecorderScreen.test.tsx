@@ -1,8 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { selectUploads } from '@/store/uploadQueueSlice';
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
+import { getScreenOrientation } from '../../../testing/getScreenOrientation';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { VideoRecorderScreen } from './VideoRecorderScreen';
@@ -62,4 +64,19 @@ it('offers the system settings when the camera permission is blocked', async () 
   await pressButtons('Open settings');
 
   expect(device.links.openSystemSettings).toHaveBeenCalled();
+});
+
+it('locks the viewfinder to landscape on Android only', async () => {
+  await renderScreen(VideoRecorderScreen);
+
+  expect(getScreenOrientation()).toBe(Platform.select({ android: 'landscape_right' }));
+});
+
+it('does not keep landscape for the details of a recording', async () => {
+  await renderScreen(VideoRecorderScreen);
+
+  await pressButtons('Start recording', 'Stop recording');
+  await screen.findByLabelText('Title');
+
+  expect(getScreenOrientation()).toBe(Platform.select({ android: 'portrait_up' }));
 });

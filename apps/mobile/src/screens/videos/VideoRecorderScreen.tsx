@@ -1,5 +1,5 @@
 import VideoIcon from 'lucide-react-native/icons/video';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +8,7 @@ import { NewVideoModal } from '@/components/videos/NewVideoModal';
 import { Viewfinder } from '@/components/videos/Viewfinder';
 import { useDevice } from '@/device/DeviceContext';
 import { usePermission } from '@/hooks/usePermission';
+import { DEFAULT_ORIENTATION, VIEWFINDER_ORIENTATION } from '@/navigation/orientations';
 import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { NewVideo } from '@/services/uploads/uploadActions';
@@ -19,6 +20,12 @@ export function VideoRecorderScreen() {
   const { permission, requestPermission } = usePermission(camera);
   const [recording, setRecording] = useState<NewVideo | null>(null);
   const header = <ScreenHeader title={t('videos.manager.record')} />;
+  const hasViewfinder = permission === 'granted' && recording === null;
+
+  useLayoutEffect(() => {
+    const orientation = hasViewfinder ? VIEWFINDER_ORIENTATION : DEFAULT_ORIENTATION;
+    navigation.setOptions({ orientation });
+  }, [hasViewfinder, navigation]);
 
   if (permission === undefined) return <Screen header={header}>{null}</Screen>;
 
