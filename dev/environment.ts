@@ -12,7 +12,7 @@ const DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
 // Container, virtual machine and VPN interfaces, which a phone cannot reach.
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|u?tun|tailscale|wg)/i;
 
-export interface Ports {
+interface Ports {
   api: number;
   metro: number;
   preview: number;

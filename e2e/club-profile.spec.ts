@@ -1,7 +1,7 @@
 import { createSolidImage } from '@lucarne/server/testing/images';
 import { createTestUser } from '@lucarne/server/testing/users';
 
-import { pressButton } from './support/actions';
+import { chooseFile, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a new club completes its profile with a logo', async ({ server, openApp }) => {
@@ -10,9 +10,7 @@ test('a new club completes its profile with a logo', async ({ server, openApp })
   const buffer = await createSolidImage().png().toBuffer();
   await pressButton(page, 'Complete the profile');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a logo');
-  await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Add a logo', { name: 'logo.png', mimeType: 'image/png', buffer });
   await expect(page.getByRole('button', { name: 'Change logo' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Club name' }).fill('Étoile de Gerland');
   await page.getByRole('radio', { name: 'Semi-pro' }).click();

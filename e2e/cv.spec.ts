@@ -1,7 +1,7 @@
 import type { ShareLink } from '@lucarne/contracts';
+import { createTestPlayer } from '@lucarne/server/testing/players';
+import { createTestUser } from '@lucarne/server/testing/users';
 
-import { createTestPlayer } from '../apps/server/testing/players';
-import { createTestUser } from '../apps/server/testing/users';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { exportPdf, parsePdf } from './support/pdf';

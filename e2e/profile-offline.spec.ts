@@ -1,7 +1,8 @@
-import { createSolidImage } from '../apps/server/testing/images';
-import { createTestPlayer, updateTestProfile } from '../apps/server/testing/players';
-import { createTestUser } from '../apps/server/testing/users';
-import { goOffline, goOnline, openTab, pressButton } from './support/actions';
+import { createSolidImage } from '@lucarne/server/testing/images';
+import { createTestPlayer, updateTestProfile } from '@lucarne/server/testing/players';
+import { createTestUser } from '@lucarne/server/testing/users';
+
+import { chooseFile, goOffline, goOnline, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('an offline edit with a photo survives a restart and syncs by itself', async ({
@@ -15,9 +16,7 @@ test('an offline edit with a photo survives a restart and syncs by itself', asyn
   await goOffline(page);
 
   await pressButton(page, 'Edit profile');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
-  await (await fileChooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Add a photo', { name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Height' }).fill('183');
   await pressButton(page, 'Save');

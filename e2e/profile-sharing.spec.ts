@@ -1,6 +1,6 @@
 import type { ShareLink } from '@lucarne/contracts';
+import { createTestPlayer } from '@lucarne/server/testing/players';
 
-import { createTestPlayer } from '../apps/server/testing/players';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
 import type { Credentials } from '@lucarne/server/modules/auth/credentials.service';
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -7,6 +7,19 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Presses the button that opens the file chooser, and selects `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(file);
 }
 
 /** Cuts the network. As on a phone, the app's own files still load, so `page.reload()` works. */
@@ -56,16 +69,11 @@ export async function selectPickerOption(page: Page, fieldName: RegExp, optionNa
   await page.getByRole('searchbox').waitFor({ state: 'detached' });
 }
 
-/** Fills the country and city pickers of a form, in English. */
-export async function selectLocation(page: Page, country: string, city: string): Promise<void> {
-  await selectPickerOption(page, /^Country/, country);
-  await selectPickerOption(page, /^City/, city);
-}
-
 /** Submits the Role Picker, in English, with Dakar as the city. */
 export async function selectRole(page: Page, roleName: string, displayName: string): Promise<void> {
   await page.getByRole('radio', { name: roleName }).click();
   await page.getByRole('textbox', { name: /name/ }).fill(displayName);
-  await selectLocation(page, 'Senegal', 'Dakar');
+  await selectPickerOption(page, /^Country/, 'Senegal');
+  await selectPickerOption(page, /^City/, 'Dakar');
   await pressButton(page, 'Continue');
 }

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { type Page, test } from '@playwright/test';
 
-import { pressButton } from './actions';
+import { chooseFile, pressButton } from './actions';
 
 /** Picks `file` from the Video Manager, in English. */
 export async function pickVideo(page: Page, file: Buffer): Promise<void> {
@@ -11,11 +11,7 @@ export async function pickVideo(page: Page, file: Buffer): Promise<void> {
   await writeFile(filePath, file);
 
   await pressButton(page, 'Add a highlight');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose from gallery'),
-  ]);
-  await fileChooser.setFiles(filePath);
+  await chooseFile(page, 'Choose from gallery', filePath);
 }
 
 /** Submits the details of a picked video, in English. */

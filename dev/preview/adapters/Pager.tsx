@@ -35,7 +35,6 @@ export function Pager({ pageIndex, onPageChange, children }: PagerProps) {
   return (
     <div
       ref={containerRef}
-      data-testid="pager"
       tabIndex={0}
       style={CONTAINER_STYLE}
       // eslint-disable-next-line react/no-unknown-property -- React 19 supports it; the rule does not list it.
