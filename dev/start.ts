@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { runEntryPoint } from '@lucarne/server/startup';
 import concurrently from 'concurrently';
@@ -23,7 +23,7 @@ async function waitUntilReady(url: string): Promise<void> {
       () => false,
     );
   // The timer is unreferenced so that this process exits when the servers do.
-  while (!(await isReady())) await setTimeout(POLL_INTERVAL_MS, undefined, { ref: false });
+  while (!(await isReady())) await delay(POLL_INTERVAL_MS, undefined, { ref: false });
 }
 
 await runEntryPoint(async () => {

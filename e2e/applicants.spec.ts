@@ -95,10 +95,7 @@ test('a club takes 400 applicants to 20 accepted and 380 rejected', async ({ ser
   });
 });
 
-test('a decided applicant keeps their position between next and previous', async ({
-  server,
-  openApp,
-}) => {
+test('a decided applicant keeps their index for Next and Previous', async ({ server, openApp }) => {
   const page = await openApp({ user: await createClubWithTrial(server, { applicantCount: 3 }) });
   const rows = page.getByRole('button', { name: /^Applicant \d/ });
   await openApplicantList(page);

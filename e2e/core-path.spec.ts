@@ -10,7 +10,10 @@ import { expect, test } from './support/fixtures';
 import { confirmPublication, fillNewTrial, filterOpportunities } from './support/opportunities';
 import { pickVideo, submitVideo } from './support/videos';
 
-test('a new player’s clip leads to a new club’s decision', async ({ server, openApp }) => {
+test('a new player uploads a clip, applies and is accepted by a new club', async ({
+  server,
+  openApp,
+}) => {
   test.slow();
   const otherClub = await createTestClub(server);
   await createTestOpportunity(otherClub, { cityId: CITY_IDS.lyon, levels: ['academy'] });

@@ -61,7 +61,7 @@ test('a retried message whose response was lost is stored once', async ({ server
   const page = await openApp({ user: scout });
   await openThread(page, /Awa Koné/);
   await expect(page.getByRole('heading', { name: 'No messages yet' })).toBeVisible();
-  // Failed polls keep the app from learning that the server has the message.
+  // Aborted polls prevent the app from fetching the stored message.
   await page.route(`**/connections/${connection.id}`, (route) => route.abort());
   await dropMessageResponses(page);
   await sendMessage(page, 'See you on Saturday');
@@ -93,7 +93,7 @@ test('a message written offline can be retried after a restart', async ({ server
     .toEqual(['See you on Saturday']);
 });
 
-test('a blocked user leaves the screens that are cached offline', async ({ server, openApp }) => {
+test('blocking a user evicts their data from the offline cache', async ({ server, openApp }) => {
   const { scout, player } = await createTestPair(server, { displayName: 'Awa Koné' });
   await sendTestMessage(player, (await connectTestUsers(scout, player)).id, 'Answer me');
   const page = await openApp({ user: scout });

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-/** What is unread at the first poll after sign-in causes no alert. */
+/** A notification that is unread at the first poll after sign-in causes no alert. */
 async function waitForFirstPoll(page: Page): Promise<void> {
   await page.waitForFunction(() =>
     localStorage.getItem('lucarne.seenNotifications.v1')?.includes('"hasPolled":true'),
@@ -17,7 +17,7 @@ async function runWhileAppIsClosed(page: Page, operation: () => Promise<unknown>
   await page.goto('/');
 }
 
-function getBell(page: Page, unreadCount: number) {
+function getNotificationsButton(page: Page, unreadCount: number) {
   const name = unreadCount === 0 ? 'Notifications' : `Notifications (${unreadCount})`;
   return page.getByRole('button', { name, exact: true });
 }
@@ -47,7 +47,7 @@ test('an alert appears once across a restart, and its tap opens the application'
   await expect(page.getByRole('heading', { name: 'Accepted' })).toBeVisible();
 });
 
-test('a club opens a new applicant from its inbox, which clears the bell', async ({
+test('a club opens a new applicant from its inbox, which resets the unread count', async ({
   server,
   openApp,
 }) => {
@@ -57,11 +57,11 @@ test('a club opens a new applicant from its inbox, which clears the bell', async
   });
   const page = await openApp({ user: club });
 
-  await getBell(page, 1).click();
+  await getNotificationsButton(page, 1).click();
   await pressButton(page, /^Awa Koné applied/);
 
   await expect(page.getByText('Free all summer')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
-  await expect(getBell(page, 0)).toBeVisible();
+  await expect(getNotificationsButton(page, 0)).toBeVisible();
 });

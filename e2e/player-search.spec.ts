@@ -54,14 +54,14 @@ test('lists only the public strikers aged 16 to 18', async ({ server, openApp })
 });
 
 test('finds left-footed centre-backs under 19 in three countries', async ({ server, openApp }) => {
-  const match = { age: 18, positions: ['CB' as const], strongFoot: 'left' as const };
+  const matchingFields = { age: 18, positions: ['CB' as const], strongFoot: 'left' as const };
   await createPlayers(server, [
-    { ...match, displayName: 'In Senegal', cityId: CITY_IDS.dakar },
-    { ...match, displayName: 'In Mali', cityId: CITY_IDS.bamako },
-    { ...match, displayName: 'In France', cityId: CITY_IDS.paris },
-    { ...match, displayName: 'In England', cityId: CITY_IDS.london },
-    { ...match, displayName: 'Right Footed', cityId: CITY_IDS.dakar, strongFoot: 'right' },
-    { ...match, displayName: 'Too Old', cityId: CITY_IDS.dakar, age: 19 },
+    { ...matchingFields, displayName: 'In Senegal', cityId: CITY_IDS.dakar },
+    { ...matchingFields, displayName: 'In Mali', cityId: CITY_IDS.bamako },
+    { ...matchingFields, displayName: 'In France', cityId: CITY_IDS.paris },
+    { ...matchingFields, displayName: 'In England', cityId: CITY_IDS.london },
+    { ...matchingFields, displayName: 'Right Footed', cityId: CITY_IDS.dakar, strongFoot: 'right' },
+    { ...matchingFields, displayName: 'Too Old', cityId: CITY_IDS.dakar, age: 19 },
   ]);
   const page = await openApp({ user: await createTestUser(server, { role: 'scout' }) });
 

@@ -5,7 +5,7 @@ import { createTestUser } from '@lucarne/server/testing/users';
 import { chooseFile, goOffline, goOnline, openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('an offline edit with a photo survives a restart and syncs by itself', async ({
+test('an offline edit with a photo survives a restart and syncs automatically', async ({
   server,
   openApp,
 }) => {
@@ -34,7 +34,7 @@ test('an offline edit with a photo survives a restart and syncs by itself', asyn
   });
 });
 
-test('an offline edit replaces a newer save only when the player chooses so', async ({
+test('an offline edit replaces a newer save only after the player confirms', async ({
   server,
   openApp,
 }) => {
@@ -69,7 +69,7 @@ test('a viewed player opens offline after a cold start', async ({ server, openAp
   await expect(page.getByText('Saved content only').last()).toBeVisible();
 });
 
-test('offline, a list that was never loaded says so', async ({ server, openApp }) => {
+test('an uncached list shows its offline state', async ({ server, openApp }) => {
   const page = await openApp({ user: await createTestPlayer(server) });
   await expect(page.getByText('Your profile is public')).toBeVisible();
   await goOffline(page);

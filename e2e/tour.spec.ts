@@ -8,7 +8,7 @@ import { expect, test } from './support/fixtures';
 import { saveScreenshot, SCREENSHOT_VARIANTS } from './support/screenshots';
 import { findDefects } from './tour/defects';
 import { createPlayerWithVideo, createTourRecords } from './tour/records';
-import { listScreenRoutes, type ScreenRoute, VISITORS } from './tour/screens';
+import { listScreenRoutes, type ScreenRoute, USER_TYPES } from './tour/screens';
 import { type Translation, TRANSLATIONS } from './tour/translations';
 
 // axe-core skips the contrast of text that is scrolled out of view.
@@ -34,8 +34,8 @@ async function expectNoDefects(page: Page, name: string): Promise<void> {
   if (process.env.E2E_SCREENSHOTS) await saveScreenshot(page, name);
 }
 
-for (const visitor of VISITORS) {
-  test(`each ${visitor} screen is accessible, translated and unclipped`, async ({
+for (const userType of USER_TYPES) {
+  test(`each ${userType} screen is accessible, translated and unclipped`, async ({
     server,
     openApp,
   }) => {
@@ -43,9 +43,9 @@ for (const visitor of VISITORS) {
 
     for (const variant of SCREENSHOT_VARIANTS) {
       const text = TRANSLATIONS[variant.language];
-      const page = await openApp({ user: users[visitor], height: VIEWPORT_HEIGHT, ...variant });
+      const page = await openApp({ user: users[userType], height: VIEWPORT_HEIGHT, ...variant });
       for (const [name, route] of Object.entries(listScreenRoutes(text, shareToken))) {
-        if (route.visitor !== visitor) continue;
+        if (route.userType !== userType) continue;
         await openScreen(page, text, route);
         await expectNoDefects(page, name);
       }

@@ -8,7 +8,7 @@ import { pickVideo, submitVideo } from './support/videos';
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
 
-// Filler data brings a tiny picture to 13 MB, so it has four chunks and encodes quickly.
+// Filler data pads a low-resolution clip to 13 MB, so it has four chunks and encodes quickly.
 const TWO_MINUTE_CLIP: VideoFileOptions = {
   durationSec: 120,
   frameRate: 5,
@@ -22,7 +22,7 @@ function parseRange(request: Request) {
 }
 
 /** The count is an upper bound: an interrupted request counts for its whole range. */
-function countSentBytes(page: Page): () => number {
+function trackSentBytes(page: Page): () => number {
   let sentBytes = 0;
   page.on('request', (request) => (sentBytes += parseRange(request).lengthBytes));
   return () => sentBytes;
@@ -33,10 +33,10 @@ function countSentBytes(page: Page): () => number {
  * been sent. Returns the function that restores the full speed.
  */
 async function startThrottledUpload(page: Page, file: Buffer): Promise<() => Promise<void>> {
-  const session = await page.context().newCDPSession(page);
+  const cdpSession = await page.context().newCDPSession(page);
   await page.route('**/uploads/*', async (route) => {
     if (parseRange(route.request()).offset === CHUNK_BYTES) {
-      await session.send('Network.emulateNetworkConditions', {
+      await cdpSession.send('Network.emulateNetworkConditions', {
         offline: false,
         latency: 0,
         downloadThroughput: -1,
@@ -53,16 +53,16 @@ async function startThrottledUpload(page: Page, file: Buffer): Promise<() => Pro
     .poll(async () => Number(await progressBar.getAttribute('aria-valuenow')))
     .toBeGreaterThan((100 * (CHUNK_BYTES + 200_000)) / file.length);
   await page.unroute('**/uploads/*');
-  return () => session.detach();
+  return () => cdpSession.detach();
 }
 
-test('an upload cut by going offline resumes and becomes ready, with at most one chunk sent twice', async ({
+test('an upload interrupted by going offline resumes and becomes ready, with at most one chunk sent twice', async ({
   server,
   openApp,
 }) => {
   const file = await createVideoFile(server.config, TWO_MINUTE_CLIP);
   const page = await openApp({ user: await createTestPlayer(server) });
-  const getSentBytes = countSentBytes(page);
+  const getSentBytes = trackSentBytes(page);
   await pressButton(page, 'Highlights');
   const restoreSpeed = await startThrottledUpload(page, file);
 
@@ -75,13 +75,13 @@ test('an upload cut by going offline resumes and becomes ready, with at most one
   expect(getSentBytes()).toBeLessThanOrEqual(file.length + CHUNK_BYTES);
 });
 
-test('an upload cut by an app restart resumes without the Video Manager', async ({
+test('an upload interrupted by an app restart resumes without the Video Manager', async ({
   server,
   openApp,
 }) => {
   const file = await createVideoFile(server.config, TWO_MINUTE_CLIP);
   const page = await openApp({ user: await createTestPlayer(server) });
-  const getSentBytes = countSentBytes(page);
+  const getSentBytes = trackSentBytes(page);
   await pressButton(page, 'Highlights');
   const restoreSpeed = await startThrottledUpload(page, file);
 

@@ -3,7 +3,7 @@ import axe from 'axe-core';
 
 const AXE_OPTIONS: axe.RunOptions = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-  // This rule takes the placeholder inside a picker's button for its label, which is above it.
+  // This rule treats the placeholder inside a picker's button as its label, which is above it.
   rules: { 'label-content-name-mismatch': { enabled: false } },
 };
 

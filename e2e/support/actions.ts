@@ -22,7 +22,7 @@ export async function chooseFile(
   await fileChooser.setFiles(file);
 }
 
-/** Cuts the network. As on a phone, the app's own files still load, so `page.reload()` works. */
+/** Disables the network. The app's own files still load, as on a phone, so a reload works. */
 export async function goOffline(page: Page): Promise<void> {
   const { origin } = new URL(page.url());
   // Chromium treats a fulfilled document as remote, so it needs this permission to call the API.

@@ -30,14 +30,16 @@ function findLayoutDefects(): string[] {
   }
 
   // Covered screens and inactive tabs stay in the DOM, under aria-hidden.
-  const texts = [...document.body.querySelectorAll(':not([aria-hidden=true] *)')].filter(
+  const textElements = [...document.body.querySelectorAll(':not([aria-hidden=true] *)')].filter(
     (element) =>
       element.childElementCount === 0 && element.textContent && element.checkVisibility(),
   );
   return [
     ...(document.documentElement.scrollWidth > viewportWidth ? ['horizontal page scroll'] : []),
-    ...texts.filter(isOverflowing).map((element) => `overflow: ${element.textContent}`),
-    ...texts.filter(isClippedLabel).map((element) => `clipped label: ${element.textContent}`),
+    ...textElements.filter(isOverflowing).map((element) => `overflow: ${element.textContent}`),
+    ...textElements
+      .filter(isClippedLabel)
+      .map((element) => `clipped label: ${element.textContent}`),
   ];
 }
 

@@ -2,10 +2,10 @@ import type { ScreenName, TabParamList } from '../../apps/mobile/src/navigation/
 import { LONG_NAMES } from './records';
 import type { Translation } from './translations';
 
-export const VISITORS = ['player', 'club', 'scout', 'newUser', 'guest'] as const;
+export const USER_TYPES = ['player', 'club', 'scout', 'newUser', 'guest'] as const;
 
 export interface ScreenRoute {
-  visitor: (typeof VISITORS)[number];
+  userType: (typeof USER_TYPES)[number];
   deepLink?: string;
   tab?: keyof TabParamList;
   /** Part of the name of each button to press, in order. */
@@ -23,45 +23,45 @@ export function listScreenRoutes(
   // One route per line reads as a table.
   // prettier-ignore
   return {
-    Welcome: { visitor: 'guest' },
-    SharedProfile: { visitor: 'guest', deepLink: `/p/${shareToken}` },
-    RolePicker: { visitor: 'newUser' },
+    Welcome: { userType: 'guest' },
+    SharedProfile: { userType: 'guest', deepLink: `/p/${shareToken}` },
+    RolePicker: { userType: 'newUser' },
 
-    Profile: { visitor: 'player', tab: 'Profile' },
-    ProfileEditor: { visitor: 'player', tab: 'Profile', buttons: [text.profile.editor.editTitle] },
-    CvPreview: { visitor: 'player', tab: 'Profile', buttons: [shortcuts.cv] },
-    ShareProfile: { visitor: 'player', tab: 'Profile', buttons: [shortcuts.share] },
-    VideoManager: { visitor: 'player', tab: 'Profile', buttons: [shortcuts.videos] },
-    VideoRecorder: { visitor: 'player', tab: 'Profile', buttons: [shortcuts.videos, text.videos.manager.add, text.videos.manager.record] },
-    MediaGallery: { visitor: 'player', tab: 'Profile', buttons: ['Season highlights'] },
-    Opportunities: { visitor: 'player', tab: 'Opportunities' },
-    OpportunityDetail: { visitor: 'player', tab: 'Opportunities', buttons: [trial] },
-    ClubPage: { visitor: 'player', tab: 'Opportunities', buttons: [trial, text.opportunities.detail.viewClub] },
-    Applications: { visitor: 'player', tab: 'Applications' },
-    Notifications: { visitor: 'player', tab: 'Applications', buttons: [text.navigation.notifications] },
-    ApplicationDetail: { visitor: 'player', tab: 'Applications', buttons: [club] },
-    BlockedUsers: { visitor: 'player', tab: 'Settings', buttons: [text.safety.blockedUsers.title] },
+    Profile: { userType: 'player', tab: 'Profile' },
+    ProfileEditor: { userType: 'player', tab: 'Profile', buttons: [text.profile.editor.editTitle] },
+    CvPreview: { userType: 'player', tab: 'Profile', buttons: [shortcuts.cv] },
+    ShareProfile: { userType: 'player', tab: 'Profile', buttons: [shortcuts.share] },
+    VideoManager: { userType: 'player', tab: 'Profile', buttons: [shortcuts.videos] },
+    VideoRecorder: { userType: 'player', tab: 'Profile', buttons: [shortcuts.videos, text.videos.manager.add, text.videos.manager.record] },
+    MediaGallery: { userType: 'player', tab: 'Profile', buttons: ['Season highlights'] },
+    Opportunities: { userType: 'player', tab: 'Opportunities' },
+    OpportunityDetail: { userType: 'player', tab: 'Opportunities', buttons: [trial] },
+    ClubPage: { userType: 'player', tab: 'Opportunities', buttons: [trial, text.opportunities.detail.viewClub] },
+    Applications: { userType: 'player', tab: 'Applications' },
+    Notifications: { userType: 'player', tab: 'Applications', buttons: [text.navigation.notifications] },
+    ApplicationDetail: { userType: 'player', tab: 'Applications', buttons: [club] },
+    BlockedUsers: { userType: 'player', tab: 'Settings', buttons: [text.safety.blockedUsers.title] },
 
-    Club: { visitor: 'club', tab: 'Club' },
-    ClubEditor: { visitor: 'club', tab: 'Club', buttons: [text.club.edit] },
-    ClubOpportunities: { visitor: 'club', tab: 'ClubOpportunities' },
-    OpportunityEditor: { visitor: 'club', tab: 'ClubOpportunities', buttons: [text.opportunities.create] },
-    Applicants: { visitor: 'club', tab: 'Applicants' },
-    OpportunityApplicants: { visitor: 'club', tab: 'Applicants', buttons: [trial] },
-    ApplicantDetail: { visitor: 'club', tab: 'Applicants', buttons: [trial, player] },
+    Club: { userType: 'club', tab: 'Club' },
+    ClubEditor: { userType: 'club', tab: 'Club', buttons: [text.club.edit] },
+    ClubOpportunities: { userType: 'club', tab: 'ClubOpportunities' },
+    OpportunityEditor: { userType: 'club', tab: 'ClubOpportunities', buttons: [text.opportunities.create] },
+    Applicants: { userType: 'club', tab: 'Applicants' },
+    OpportunityApplicants: { userType: 'club', tab: 'Applicants', buttons: [trial] },
+    ApplicantDetail: { userType: 'club', tab: 'Applicants', buttons: [trial, player] },
 
-    PlayerSearch: { visitor: 'scout', tab: 'PlayerSearch' },
-    PlayerDetail: { visitor: 'scout', tab: 'PlayerSearch', buttons: [player] },
-    Shortlists: { visitor: 'scout', tab: 'Shortlists' },
-    ShortlistDetail: { visitor: 'scout', tab: 'Shortlists', buttons: [shortlist] },
-    Network: { visitor: 'scout', tab: 'Network' },
-    MessageThread: { visitor: 'scout', tab: 'Network', buttons: [player] },
-    Directory: { visitor: 'scout', tab: 'Network', buttons: [text.network.directory.open] },
-    ProfessionalDetail: { visitor: 'scout', tab: 'Network', buttons: [text.network.directory.open, agent] },
-    Settings: { visitor: 'scout', tab: 'Settings' },
-    AccountEditor: { visitor: 'scout', tab: 'Settings', buttons: [text.settings.account.title] },
-    ProProfileEditor: { visitor: 'scout', tab: 'Settings', buttons: [text.network.editor.title] },
-    PersonalData: { visitor: 'scout', tab: 'Settings', buttons: [text.settings.personalData] },
-    Credits: { visitor: 'scout', tab: 'Settings', buttons: [text.settings.credits.title] },
+    PlayerSearch: { userType: 'scout', tab: 'PlayerSearch' },
+    PlayerDetail: { userType: 'scout', tab: 'PlayerSearch', buttons: [player] },
+    Shortlists: { userType: 'scout', tab: 'Shortlists' },
+    ShortlistDetail: { userType: 'scout', tab: 'Shortlists', buttons: [shortlist] },
+    Network: { userType: 'scout', tab: 'Network' },
+    MessageThread: { userType: 'scout', tab: 'Network', buttons: [player] },
+    Directory: { userType: 'scout', tab: 'Network', buttons: [text.network.directory.open] },
+    ProfessionalDetail: { userType: 'scout', tab: 'Network', buttons: [text.network.directory.open, agent] },
+    Settings: { userType: 'scout', tab: 'Settings' },
+    AccountEditor: { userType: 'scout', tab: 'Settings', buttons: [text.settings.account.title] },
+    ProProfileEditor: { userType: 'scout', tab: 'Settings', buttons: [text.network.editor.title] },
+    PersonalData: { userType: 'scout', tab: 'Settings', buttons: [text.settings.personalData] },
+    Credits: { userType: 'scout', tab: 'Settings', buttons: [text.settings.credits.title] },
   };
 }

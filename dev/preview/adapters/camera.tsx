@@ -4,7 +4,7 @@ import { RECORDING_BITS_PER_SECOND } from '@/device/mediaSettings';
 import type { CameraAdapter, CameraRecorderProps } from '@/device/types/camera';
 
 import { queryPermission } from './permissions';
-import { describeVideo } from './videoPicker';
+import { createLocalVideo } from './videoPicker';
 
 function openStream(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({ video: { width: 1280, height: 720 } });
@@ -50,7 +50,7 @@ function CameraRecorder({ ref, onReady, onError }: CameraRecorderProps) {
     async recordVideo(maxDurationSec) {
       if (recorderRef.current === null) return null;
       const blob = await recordBlob(recorderRef.current, maxDurationSec);
-      return blob.size === 0 ? null : describeVideo(blob);
+      return blob.size === 0 ? null : createLocalVideo(blob);
     },
     stopRecording: () => recorderRef.current?.stop(),
   }));
@@ -68,7 +68,7 @@ export const camera: CameraAdapter = {
       closeStream(await openStream());
       return 'granted';
     } catch (error) {
-      // A missing or busy webcam is no refusal: the recorder reports it, as on a phone.
+      // A missing or busy webcam is not a denial: the recorder reports it, as on a phone.
       return error instanceof DOMException && error.name === 'NotAllowedError'
         ? 'blocked'
         : 'granted';

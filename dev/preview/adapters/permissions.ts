@@ -1,6 +1,6 @@
 import type { PermissionState } from '@/device/types/permission';
 
-// A browser never prompts again after a refusal.
+// A browser never prompts again for a denied permission.
 const PERMISSION_STATES = {
   prompt: 'undetermined',
   granted: 'granted',

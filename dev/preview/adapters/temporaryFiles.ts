@@ -1,6 +1,6 @@
 const fileNamesByUri = new Map<string, string>();
 
-/** Returns an object URL and remembers the name, which such a URL cannot carry. */
+/** Returns an object URL and stores `fileName`, which the URL cannot contain. */
 export function createTemporaryFile(blob: Blob, fileName: string): string {
   const uri = URL.createObjectURL(blob);
   fileNamesByUri.set(uri, fileName);

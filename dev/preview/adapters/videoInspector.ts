@@ -25,7 +25,7 @@ export const videoInspector: VideoInspectorAdapter = {
   },
 };
 
-export async function measureDuration(videoUri: string): Promise<number | null> {
+export async function readDurationSec(videoUri: string): Promise<number | null> {
   const video = await loadVideo(videoUri);
   return video !== null && Number.isFinite(video.duration) ? video.duration : null;
 }

@@ -1,11 +1,11 @@
 import type { LocalVideo, VideoPickerAdapter } from '@/device/types/videoPicker';
 
 import { chooseFile } from './fileChooser';
-import { measureDuration } from './videoInspector';
+import { readDurationSec } from './videoInspector';
 
-export async function describeVideo(blob: Blob): Promise<LocalVideo> {
+export async function createLocalVideo(blob: Blob): Promise<LocalVideo> {
   const uri = URL.createObjectURL(blob);
-  return { uri, sizeBytes: blob.size, durationSec: await measureDuration(uri) };
+  return { uri, sizeBytes: blob.size, durationSec: await readDurationSec(uri) };
 }
 
 export const videoPicker: VideoPickerAdapter = {
@@ -14,6 +14,6 @@ export const videoPicker: VideoPickerAdapter = {
 
   async pickVideo() {
     const file = await chooseFile('video/*');
-    return file && describeVideo(file);
+    return file && createLocalVideo(file);
   },
 };
