@@ -7,12 +7,17 @@ import { expect, test } from './support/fixtures';
 test('switching to French changes the interface without a restart', async ({ server, openApp }) => {
   const page = await openApp({ user: await createTestUser(server, { role: 'scout' }) });
   await openTab(page, 'Settings');
+  const initialTimeOrigin = await page.evaluate(() => performance.timeOrigin);
 
   await page.getByRole('radio', { name: 'Français' }).click();
 
   await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Se déconnecter' })).toBeVisible();
   await expect(page.getByRole('tab')).toHaveText(['Recherche', 'Listes', 'Réseau', 'Réglages']);
+  // Search was mounted before the language changed.
+  await openTab(page, 'Recherche');
+  await expect(page.getByRole('button', { name: 'Filtres', exact: true })).toBeVisible();
+  expect(await page.evaluate(() => performance.timeOrigin)).toBe(initialTimeOrigin);
 });
 
 test('switching to French updates the account', async ({ server, openApp }) => {

@@ -66,6 +66,7 @@ test('a retried message whose response was lost is stored once', async ({ server
   await dropMessageResponses(page);
   await sendMessage(page, 'See you on Saturday');
   await expect(page.getByText('Not sent')).toBeVisible();
+  expect(await listMessageBodies(player, connection.id)).toHaveLength(1);
 
   await page.unroute('**/messages*');
   await pressButton(page, 'Retry');
@@ -100,6 +101,7 @@ test('blocking a user evicts their data from the offline cache', async ({ server
   await pressButton(page, /Awa Koné/);
   await pressButton(page, 'Send a message');
   await expect(page.getByText('Answer me')).toBeVisible();
+  await expect.poll(() => readStorage(page)).toContain('Koné');
 
   await pressButton(page, 'Report or block');
   await pressButton(page, 'Block this account');

@@ -39,6 +39,13 @@ test('a deleted account signs up again with the same email and starts empty', as
   for (const label of ['Birth date', 'Height', 'Objectives']) {
     await expect(page.getByLabel(label, { exact: true })).toHaveValue('');
   }
+  const activeUsers = await server.database
+    .selectFrom('users')
+    .select('id')
+    .where('deletedAt', 'is', null)
+    .execute();
+  expect(activeUsers).toHaveLength(1);
+  expect(activeUsers).not.toContainEqual({ id: player.account.id });
 });
 
 test('a requested export opens in the share sheet once it is ready', async ({

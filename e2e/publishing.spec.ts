@@ -94,6 +94,7 @@ test('publishing again after a lost response creates one opportunity', async ({
   const restoreResponses = await dropResponses(page, server);
   await confirmPublication(page);
   await expect(page.getByText('Can’t reach Lucarne')).toBeVisible();
+  expect(await server.database.selectFrom('opportunities').select('id').execute()).toHaveLength(1);
   await restoreResponses();
   await confirmPublication(page);
 

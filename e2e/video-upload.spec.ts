@@ -72,6 +72,7 @@ test('an upload interrupted by going offline resumes and becomes ready, with at 
   await goOnline(page);
 
   await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+  expect(getSentBytes()).toBeGreaterThanOrEqual(file.length);
   expect(getSentBytes()).toBeLessThanOrEqual(file.length + CHUNK_BYTES);
 });
 
@@ -89,6 +90,7 @@ test('an upload interrupted by an app restart resumes without the Video Manager'
   await restoreSpeed();
 
   await expect(page.getByRole('button', { name: 'Watch Cup final' })).toBeVisible();
+  expect(getSentBytes()).toBeGreaterThanOrEqual(file.length);
   expect(getSentBytes()).toBeLessThanOrEqual(file.length + CHUNK_BYTES);
 });
 
