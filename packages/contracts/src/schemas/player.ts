@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { withMessage } from '../validation/issues';
-import { createIntegerSchema, decimalSchema, isOrdered } from '../validation/number-fields';
+import { createRangeCheck, decimalSchema, isOrdered } from '../validation/number-fields';
 import { createTextSchema } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { careerEntrySchema } from './career-entry';
@@ -58,7 +58,7 @@ export const heightCmSchema = decimalSchema
   .refine((height) => !isHeightInMetres(height), withMessage({ key: 'heightUnit' }))
   .overwrite(Math.round);
 
-const heightFilterSchema = heightCmSchema.pipe(createIntegerSchema(0, 300)).optional();
+const heightFilterSchema = heightCmSchema.check(createRangeCheck(0, 300)).optional();
 
 export const rangeFilterShape = {
   minAge: ageFilterSchema,

@@ -14,11 +14,15 @@ export const decimalSchema = z
   })
   .transform((value) => (typeof value === 'number' ? value : Number(value.replace(',', '.'))));
 
-export function createDecimalSchema(min: number, max: number) {
-  return decimalSchema.refine(
+export function createRangeCheck(min: number, max: number) {
+  return z.refine<number>(
     (value) => value >= min && value <= max,
     withMessage({ key: 'range', min, max }),
   );
+}
+
+export function createDecimalSchema(min: number, max: number) {
+  return decimalSchema.check(createRangeCheck(min, max));
 }
 
 export function createIntegerSchema(min: number, max: number) {
