@@ -85,6 +85,18 @@ it('keys fieldErrors by dotted path', async () => {
   expect(response.json()).toMatchObject({ fieldErrors: { 'tags.1': 'Use at most 3 characters.' } });
 });
 
+it('keeps the connection open when it refuses an oversized body', async () => {
+  const app = await createTestApp();
+
+  const response = await app
+    .inject()
+    .post('/items/1')
+    .body({ tags: ['x'.repeat(300_000)] });
+
+  expect(response.statusCode).toBe(413);
+  expect(response.headers.connection).not.toBe('close');
+});
+
 it.each([
   ['malformed JSON', 'invalid_input', 'application/json', '{"tags":'],
   ['a body of 300 kB', 'body_too_large', 'application/json', `"${'x'.repeat(300_000)}"`],
