@@ -28,6 +28,12 @@ const MAX_REMUX_BITS_PER_SEC = 5_500_000;
 const MAX_REMUX_H264_LEVEL = 42;
 const MAX_REMUX_FRAME_RATE = 61;
 
+// Frame threads wait for each other, so ffmpeg's default count leaves a small machine partly idle.
+const THREAD_ARGUMENTS = ['-threads', '8'];
+
+// About 9 Mbit/s at 1080p and 30 frames per second. Phone cameras record above it.
+const MIN_CAMERA_BITS_PER_PIXEL = 0.15;
+
 // The tonemap filter needs linear light in floating point, which is slow, so scaling comes first.
 const TONE_MAPPING_FILTERS = [
   'setparams=color_primaries=bt2020:colorspace=bt2020nc',
@@ -81,6 +87,17 @@ export function isRemuxable({ isMp4, sizeBytes, durationSec, video }: VideoFile)
   );
 }
 
+/**
+ * Deblocking takes a fifth of the decoding time. A lightly compressed video has only faint block
+ * edges, which downscaling removes as well.
+ */
+function needsDeblocking(input: VideoFile, shortSide: number): boolean {
+  const { width, height, avg_frame_rate: frameRate } = input.video;
+  const pixelCount = width * height * (frameRate ?? Infinity) * (input.durationSec ?? Infinity);
+  const bitsPerPixel = (input.sizeBytes * 8) / pixelCount;
+  return bitsPerPixel < MIN_CAMERA_BITS_PER_PIXEL || getScaleFactor(input.video, shortSide) === 1;
+}
+
 function createMp4Arguments(input: VideoFile, codecArguments: string[][]): string[] {
   return [
     // Without -xerror, a truncated input produces a shorter video and exit code 0.
@@ -120,7 +137,14 @@ export function createEncodeArguments(input: VideoFile, resolution: Resolution):
   ];
   // A file can exceed the rate limit by one buffer, so a short video needs a small buffer.
   const bufferDurationSec = Math.min(2, (input.durationSec ?? Infinity) / 6);
-  return createMp4Arguments(input, [
+  const decoderArguments = [
+    THREAD_ARGUMENTS,
+    needsDeblocking(input, shortSide) ? [] : ['-skip_loop_filter', 'all'],
+    // Only tone mapping is slow enough to gain from dividing each frame among threads.
+    isHdr(input.video) ? [] : ['-filter_threads', '1'],
+  ];
+  const mp4Arguments = createMp4Arguments(input, [
+    THREAD_ARGUMENTS,
     ['-vf', filters.join(','), '-c:v', 'libx264', '-preset', preset, '-crf', String(crf)],
     ['-maxrate', `${videoKbps}k`, '-bufsize', `${Math.ceil(videoKbps * bufferDurationSec)}k`],
     // The superfast preset turns off macroblock-tree rate control, which saves a quarter of the size.
@@ -131,6 +155,7 @@ export function createEncodeArguments(input: VideoFile, resolution: Resolution):
     ['-g', String(3 * TARGET_FRAME_RATE)],
     createAudioEncoderArguments(resolution),
   ]);
+  return [...decoderArguments.flat(), ...mp4Arguments];
 }
 
 export function createThumbnailArguments(input: VideoFile): string[] {
