@@ -9,6 +9,7 @@ import { enforceAccessPolicies } from './http/access-policy';
 import type { App } from './http/app-type';
 import { removeEmptyBodyContentType } from './http/empty-body';
 import { handleError, handleUnknownRoute } from './http/error-handler';
+import { keepOversizedBodyConnection } from './http/oversized-body';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 
@@ -34,6 +35,7 @@ export async function createApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.addHook('onRequest', removeEmptyBodyContentType);
+  app.addHook('onError', keepOversizedBodyConnection);
 
   await registerPlugins?.(app);
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });

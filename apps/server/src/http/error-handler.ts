@@ -56,8 +56,6 @@ function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
   reply.header('cache-control', 'no-store');
   if (error.code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
   if (error.code === 'rate_limited') reply.header('retry-after', error.extensions.retryAfterSec);
-  // Fastify would close the connection, and a client that is still sending would miss the response.
-  if (error.code === 'body_too_large') reply.removeHeader('connection');
   return reply.code(status).type('application/problem+json').send(problem);
 }
 
