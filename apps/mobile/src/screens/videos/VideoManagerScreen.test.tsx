@@ -2,10 +2,13 @@ import type { Video } from '@lucarne/contracts';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
+import * as videoThumbnail from '@/components/videos/VideoThumbnail';
 import {
   PROCESSING_POLL_INTERVAL_MS,
   videoProcessingService,
 } from '@/services/videoProcessingService';
+import { uploadProgressed } from '@/store/uploadProgressSlice';
+import { selectUploads } from '@/store/uploadQueueSlice';
 
 import { Reply } from '../../../testing/fakeServer';
 import { createTestPage } from '../../../testing/fixtures/page';
@@ -33,6 +36,24 @@ it('queues a picked video while offline', async () => {
 
   expect(await screen.findByText('Paused until you’re online')).toBeOnTheScreen();
   expect(screen.getByText('1 of 10 videos')).toBeOnTheScreen();
+});
+
+it('re-renders no video card when an upload progresses', async () => {
+  const renderThumbnail = jest.spyOn(videoThumbnail, 'VideoThumbnail');
+  const { device, store } = await renderManager([createTestVideo()], { isOnline: false });
+  jest.mocked(device.videoPicker.pickVideo).mockResolvedValue(CLIP);
+  await pressButtons('Add a highlight', 'Choose from gallery');
+  await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Cup final');
+  await pressButtons('Upload later (42 MB)');
+  await screen.findByText('2 of 10 videos');
+  const videoId = selectUploads(store.getState())[0]?.id ?? null;
+  expect(renderThumbnail).toHaveBeenCalled();
+  renderThumbnail.mockClear();
+
+  act(() => void store.dispatch(uploadProgressed({ videoId, uploadedBytes: 21_000_000 })));
+
+  expect(await screen.findByText('21 MB / 42 MB')).toBeOnTheScreen();
+  expect(renderThumbnail).not.toHaveBeenCalled();
 });
 
 it('keeps the typed title when the phone cannot store the video', async () => {
