@@ -1,12 +1,12 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { AppProviders } from '@/context/AppProviders';
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
-import { AppNavigator } from '@/navigation/AppNavigator';
-import { startServices } from '@/services/serviceRunner';
-import type { AppStore } from '@/store/createAppStore';
-import { loadAppStore } from '@/store/loadAppStore';
+import { AppProviders } from '@/root/AppProviders';
+import { loadAppStore } from '@/root/loadAppStore';
+import { AppNavigator } from '@/root/navigators/AppNavigator';
+import { startServices } from '@/root/serviceRunner';
+import type { AppStore } from '@/store/AppStore';
 import { useAppFonts } from '@/theme/useAppFonts';
 
 void preventAutoHideAsync();

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { defineBackgroundTask } from '@/device/expo/backgroundTasks';
-import { expoAdapters } from '@/device/expoAdapters';
-import { runBackgroundServices } from '@/services/serviceRunner';
-import { loadAppStore } from '@/store/loadAppStore';
+import { defineBackgroundTask } from '@/adapters/backgroundTasks';
+import { expoAdapters } from '@/adapters/expoAdapters';
+import { loadAppStore } from '@/root/loadAppStore';
+import { runBackgroundServices } from '@/root/serviceRunner';
 
 import { App } from './App';
 

@@ -3,12 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
-import { api } from '@/services/api';
+import { createAppStore } from '@/root/createAppStore';
+import { readPersistedState } from '@/root/persistence';
+import { api } from '@/services/http/api';
 import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
-import { type AppStore, createAppStore } from '@/store/createAppStore';
-import { readPersistedState } from '@/store/persistence';
+import type { AppStore } from '@/store/AppStore';
 import { preferencesChanged, type PreferencesState } from '@/store/preferencesSlice';
-import type { RootState } from '@/store/rootReducer';
+import type { RootState } from '@/store/RootState';
 import { accountLoaded, sessionStarted } from '@/store/sessionSlice';
 
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';

@@ -1,5 +1,5 @@
-import { AppNavigator } from '@/navigation/AppNavigator';
-import { ACCOUNT_SERVICES } from '@/services/accountServices';
+import { ACCOUNT_SERVICES } from '@/root/accountServices';
+import { AppNavigator } from '@/root/navigators/AppNavigator';
 
 import { type RenderOptions, renderWithStore } from './renderScreen';
 

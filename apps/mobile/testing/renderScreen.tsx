@@ -8,9 +8,9 @@ import { renderAsync } from '@testing-library/react-native';
 import { type ComponentType, type PropsWithChildren, type ReactElement, useEffect } from 'react';
 
 import { AccountContext } from '@/context/AccountContext';
-import { AppProviders } from '@/context/AppProviders';
-import type { AccountService } from '@/services/accountServices';
-import { startServices } from '@/services/serviceRunner';
+import { AppProviders } from '@/root/AppProviders';
+import { startServices } from '@/root/serviceRunner';
+import type { AccountService } from '@/store/AccountService';
 import { useAppSelector } from '@/store/hooks';
 import { selectAccount } from '@/store/sessionSlice';
 

@@ -1,7 +1,7 @@
 import type { Page } from '@lucarne/contracts';
 
-import { api } from '@/services/api';
-import { createPagedQuery, type Cursor } from '@/services/pagedQuery';
+import { api } from '@/services/http/api';
+import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
 
 export interface Sample {
   id: string;

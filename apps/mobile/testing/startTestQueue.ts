@@ -1,7 +1,7 @@
-import { startServices } from '@/services/serviceRunner';
-import { enqueueUpload } from '@/services/uploads/uploadActions';
-import { uploadQueueService } from '@/services/uploads/uploadQueueService';
-import { type QueuedUpload, selectUploads } from '@/store/uploadQueueSlice';
+import { startServices } from '@/root/serviceRunner';
+import { enqueueUpload } from '@/services/videos/uploads/uploadActions';
+import { uploadQueueService } from '@/services/videos/uploads/uploadQueueService';
+import { type QueuedUpload, selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
 
 import { createTestStore, type TestStoreOptions } from './createTestStore';
 import { installFakeUploadServer } from './fakeUploadServer';

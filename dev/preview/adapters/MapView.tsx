@@ -1,8 +1,8 @@
 import { unzipSync } from 'fflate';
 import { type CSSProperties, type MouseEvent, useEffect, useState } from 'react';
 
+import { TownLabel } from '@/components/geo/TownLabel';
 import { MAX_TILE_ZOOM } from '@/device/mapSettings';
-import { TownLabel } from '@/device/TownLabel';
 import type { MapViewProps } from '@/device/types/map';
 import { PALETTES } from '@/theme/colors';
 

@@ -2,7 +2,7 @@ import type { City } from '@lucarne/geo';
 import { useEffect, useState } from 'react';
 
 import { useDevice } from '@/device/DeviceContext';
-import { loadCities } from '@/services/cityLoader';
+import { loadCities } from '@/services/geo/cityLoader';
 
 const NO_CITIES: readonly City[] = [];
 

@@ -1,8 +1,8 @@
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import type { AppStore } from './AppStore';
 import type { AppDispatch } from './AppThunk';
-import type { AppStore } from './createAppStore';
-import type { RootState } from './rootReducer';
+import type { RootState } from './RootState';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();

@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import type { RootState } from './rootReducer';
+import type { RootState } from './RootState';
 
 /** Calls `listener` with the selected value now and after each change. Returns the unsubscriber. */
 export function observeStore<Value>(

@@ -1,5 +1,5 @@
 import type { Account } from '@lucarne/contracts';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface SessionState {
   /** `expired` is signed out by a refused refresh, with the account slices kept. */
@@ -36,6 +36,8 @@ export const sessionSlice = createSlice({
     selectAccount: (state) => state.account,
   },
 });
+
+export const accountSlicesReset = createAction('accountSlices/reset');
 
 export const { sessionStarted, accountLoaded, sessionExpired, sessionEnded } = sessionSlice.actions;
 export const { selectSessionStatus, selectAccount } = sessionSlice.selectors;

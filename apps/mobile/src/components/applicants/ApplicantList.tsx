@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 
 import { PagedList } from '@/components/query/PagedList';
 import { useNextPagePrefetch } from '@/components/query/useNextPagePrefetch';
+import { usePullToRefresh } from '@/components/query/usePullToRefresh';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ApplicantParams } from '@/utils/searchFilters';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ApplicantRow } from './ApplicantRow';
 import { ClosingPrompt } from './ClosingPrompt';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/useToast';
-import { useDecideApplicantsMutation } from '@/services/applicantsApi';
+import { useDecideApplicantsMutation } from '@/services/applicants/applicantsApi';
 
 import { DecisionDialog } from './DecisionDialog';
 import { OverbookingNotice } from './OverbookingNotice';

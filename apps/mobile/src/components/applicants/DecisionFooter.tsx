@@ -2,7 +2,7 @@ import type { Application, ClubOpportunity } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ui/useToast';
-import { useUpdateApplicantMutation } from '@/services/applicantsApi';
+import { useUpdateApplicantMutation } from '@/services/applicants/applicantsApi';
 
 import { DecisionButtons } from './DecisionButtons';
 import { DecisionDialog } from './DecisionDialog';

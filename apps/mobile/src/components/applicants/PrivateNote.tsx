@@ -11,7 +11,7 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { ListRow } from '@/components/ui/ListRow';
-import { savePrivateNote } from '@/services/privateNoteService';
+import { savePrivateNote } from '@/services/applicants/privateNoteService';
 import { useAppDispatch } from '@/store/hooks';
 
 import { usePrivateNote } from './usePrivateNote';

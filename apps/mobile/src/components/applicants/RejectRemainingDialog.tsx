@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
-import { useRejectRemainingApplicantsMutation } from '@/services/applicantsApi';
+import { useRejectRemainingApplicantsMutation } from '@/services/applicants/applicantsApi';
 
 import { DecisionDialog } from './DecisionDialog';
 

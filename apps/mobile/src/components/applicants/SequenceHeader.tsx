@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import type { ApplicantSequence } from './useApplicantSequence';
 

@@ -5,8 +5,8 @@ import {
   applicantsApi,
   hasSeveralPages,
   useListApplicantsInfiniteQuery,
-} from '@/services/applicantsApi';
-import { getPagedItems } from '@/services/pagedQuery';
+} from '@/services/applicants/applicantsApi';
+import { getPagedItems } from '@/services/http/pagedQuery';
 import { useAppSelector } from '@/store/hooks';
 import type { ApplicantParams } from '@/utils/searchFilters';
 

@@ -2,10 +2,10 @@ import { type ApplicationState, MAX_BULK_DECISION_SIZE } from '@lucarne/contract
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useShowError } from '@/hooks/useShowError';
-import { applicantsApi } from '@/services/applicantsApi';
-import type { ApplicantParams } from '@/utils/searchFilters';
+import { useShowError } from '@/components/form/useShowError';
+import { applicantsApi } from '@/services/applicants/applicantsApi';
 import { useAppDispatch } from '@/store/hooks';
+import type { ApplicantParams } from '@/utils/searchFilters';
 
 export type ApplicantSelection = ReturnType<typeof useApplicantSelection>;
 

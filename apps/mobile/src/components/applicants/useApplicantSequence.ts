@@ -1,10 +1,10 @@
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
+import { useShowError } from '@/components/form/useShowError';
 import { useNextPagePrefetch } from '@/components/query/useNextPagePrefetch';
-import { useShowError } from '@/hooks/useShowError';
+import { getPagedItems } from '@/services/http/pagedQuery';
 import type { ApplicantParams } from '@/utils/searchFilters';
-import { getPagedItems } from '@/services/pagedQuery';
 
 import { useApplicantList } from './useApplicantList';
 

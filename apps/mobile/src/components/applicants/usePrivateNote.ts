@@ -1,7 +1,7 @@
 import type { ApplicationSummary } from '@lucarne/contracts';
 
+import { selectQueuedNote } from '@/services/applicants/privateNoteQueueSlice';
 import { useAppSelector } from '@/store/hooks';
-import { selectQueuedNote } from '@/store/privateNoteQueueSlice';
 
 /** The club's note on `application`: the queued text, or else the server's. */
 export function usePrivateNote(application: ApplicationSummary) {

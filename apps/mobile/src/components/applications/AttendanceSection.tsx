@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowError } from '@/components/form/useShowError';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { useShowError } from '@/hooks/useShowError';
-import { useUpdateOwnApplicationMutation } from '@/services/applicationsApi';
+import { useUpdateOwnApplicationMutation } from '@/services/applications/applicationsApi';
 
 import { AttendanceChip } from './AttendanceChip';
 

@@ -1,11 +1,11 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
-import { useShowError } from '@/hooks/useShowError';
-import { useUpdateOwnApplicationMutation } from '@/services/applicationsApi';
+import { useUpdateOwnApplicationMutation } from '@/services/applications/applicationsApi';
 
 export function WithdrawButton({ applicationId }: { applicationId: string }) {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
+import { useShowError } from '@/components/form/useShowError';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
-import { useShowError } from '@/hooks/useShowError';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useAccountCreation } from '@/services/accountApi';
+import { useAccountCreation } from '@/services/account/accountApi';
 
 import { RoleCards } from './RoleCards';
 

@@ -14,7 +14,7 @@ import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
-import { useSaveOwnClubMutation } from '@/services/clubApi';
+import { useSaveOwnClubMutation } from '@/services/club/clubApi';
 
 import { LogoField } from './LogoField';
 import { useLogoUpload } from './useLogoUpload';

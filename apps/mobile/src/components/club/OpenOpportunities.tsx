@@ -7,8 +7,8 @@ import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useListOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
-import { getPagedItems } from '@/services/pagedQuery';
+import { getPagedItems } from '@/services/http/pagedQuery';
+import { useListOpportunitiesInfiniteQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function OpenOpportunities({
   clubId,

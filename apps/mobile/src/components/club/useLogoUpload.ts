@@ -5,7 +5,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useDevice } from '@/device/DeviceContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { isApiError } from '@/services/http/apiError';
-import { useUploadImageMutation } from '@/services/mediaApi';
+import { useUploadImageMutation } from '@/services/media/mediaApi';
 
 export type LogoUpload = ReturnType<typeof useLogoUpload>;
 

@@ -1,7 +1,11 @@
 import omit from 'lodash/omit';
 
+import {
+  type SearchName,
+  searchSaved,
+  selectSavedSearch,
+} from '@/services/filters/savedSearchesSlice';
 import { useAppSelector, useAppStore } from '@/store/hooks';
-import { type SearchName, searchSaved, selectSavedSearch } from '@/store/savedSearchesSlice';
 import { createFilterParams, type SearchFilters, type UpdateFilters } from '@/utils/searchFilters';
 
 import { useSearchOrigin } from './useSearchOrigin';

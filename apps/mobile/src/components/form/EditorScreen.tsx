@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useToast } from '@/components/ui/useToast';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useDiscardGuard } from './useDiscardGuard';
+import { useShowError } from './useShowError';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   header: ReactNode;

@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useAccount } from '@/context/AccountContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { messageDequeued } from '@/services/messages/messageOutboxSlice';
 import { useAppDispatch } from '@/store/hooks';
-import { messageDequeued } from '@/store/messageOutboxSlice';
 
 import type { ThreadMessage } from './useMessageOutbox';
 

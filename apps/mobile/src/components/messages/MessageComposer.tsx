@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { Field, getInputClasses } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useThemeColors } from '@/theme/ThemeProvider';
 

@@ -2,10 +2,10 @@ import type { UserSummary } from '@lucarne/contracts';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useOpenUserProfile } from '@/components/network/useOpenUserProfile';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 export function ThreadHeader({ user }: { user: UserSummary }) {
   const { t } = useTranslation();

@@ -5,11 +5,15 @@ import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { useShowError } from '@/components/form/useShowError';
 import { useAccount } from '@/context/AccountContext';
-import { useShowError } from '@/hooks/useShowError';
-import { useSendMessageMutation } from '@/services/messagesApi';
+import {
+  messageDequeued,
+  messageQueued,
+  selectUnsentMessages,
+} from '@/services/messages/messageOutboxSlice';
+import { useSendMessageMutation } from '@/services/messages/messagesApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { messageDequeued, messageQueued, selectUnsentMessages } from '@/store/messageOutboxSlice';
 
 export interface ThreadMessage extends Message {
   /** Undefined once the server has stored the message. */

@@ -3,10 +3,13 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import { useGetConnectionQuery } from '@/services/connectionsApi';
-import { useFetchNewMessagesMutation, useListMessagesInfiniteQuery } from '@/services/messagesApi';
-import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
-import { getPagedItems } from '@/services/pagedQuery';
+import { getPagedItems } from '@/services/http/pagedQuery';
+import {
+  useFetchNewMessagesMutation,
+  useListMessagesInfiniteQuery,
+} from '@/services/messages/messagesApi';
+import { useGetConnectionQuery } from '@/services/network/connectionsApi';
+import { useMarkNotificationsReadMutation } from '@/services/notifications/notificationsApi';
 
 export const THREAD_POLL_INTERVAL_MS = 3000;
 

@@ -4,17 +4,17 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowError } from '@/components/form/useShowError';
 import { useRefetchOnScreenFocus } from '@/components/query/useRefetchOnScreenFocus';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { isUnavailableError } from '@/services/http/apiError';
 import {
   useGetConnectionStateQuery,
   useRequestConnectionMutation,
-} from '@/services/connectionsApi';
-import { isUnavailableError } from '@/services/http/apiError';
+} from '@/services/network/connectionsApi';
 import { requestAlertPermission } from '@/services/notifications/alerts';
 import { useAppDispatch } from '@/store/hooks';
 

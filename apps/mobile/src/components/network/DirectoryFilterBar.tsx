@@ -10,7 +10,7 @@ import { DebouncedSearchField } from '@/components/filters/DebouncedSearchField'
 import { CountriesPicker } from '@/components/geo/CountriesPicker';
 import { useCountrySummary } from '@/components/geo/useCountrySummary';
 import { Chip } from '@/components/ui/Chip';
-import type { DirectoryFilters } from '@/services/professionalsApi';
+import type { DirectoryFilters } from '@/services/network/professionalsApi';
 
 interface DirectoryFilterBarProps {
   filters: DirectoryFilters;

@@ -3,13 +3,13 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowError } from '@/components/form/useShowError';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useShowError } from '@/hooks/useShowError';
-import { useAnswerConnectionMutation } from '@/services/connectionsApi';
-import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
+import { useAnswerConnectionMutation } from '@/services/network/connectionsApi';
+import { useMarkNotificationsReadMutation } from '@/services/notifications/notificationsApi';
 
 export function RequestAnswerButtons({ connectionId }: { connectionId: string }) {
   const { t } = useTranslation();

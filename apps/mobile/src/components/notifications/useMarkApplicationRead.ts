@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { QueryResult } from '@/components/query/queryResult';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
-import { useMarkNotificationsReadMutation } from '@/services/notificationsApi';
+import { useMarkNotificationsReadMutation } from '@/services/notifications/notificationsApi';
 
 import { useUnreadCount } from './useUnreadCount';
 

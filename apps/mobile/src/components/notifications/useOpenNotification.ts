@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import type { AlertData } from '@/device/types/notifications';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { notificationsApi } from '@/services/notificationsApi';
+import { notificationsApi } from '@/services/notifications/notificationsApi';
 import { useAppDispatch } from '@/store/hooks';
 
 const { markNotificationsRead } = notificationsApi.endpoints;

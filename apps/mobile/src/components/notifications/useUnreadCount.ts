@@ -1,4 +1,4 @@
-import { selectUnreadSummaryQuery } from '@/services/notificationsApi';
+import { selectUnreadSummaryQuery } from '@/services/notifications/notificationsApi';
 import { useAppSelector } from '@/store/hooks';
 
 /** Reads the result of `notificationService`'s polling, and sends no request. */

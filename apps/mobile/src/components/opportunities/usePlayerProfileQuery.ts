@@ -1,5 +1,5 @@
 import { useAccount } from '@/context/AccountContext';
-import { useGetOwnProfileQuery } from '@/services/profileApi';
+import { useGetOwnProfileQuery } from '@/services/profile/profileApi';
 
 /** The signed-in player's saved profile. The query is skipped for the other roles. */
 export function usePlayerProfileQuery() {

@@ -8,10 +8,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
-import { discardProfileDraft } from '@/services/profileDraft/draftEditing';
-import { listChangedFields } from '@/services/profileDraft/profileFields';
+import { discardProfileDraft } from '@/services/profile/draftEditing';
+import { draftRebased, type ProfileDraft } from '@/services/profile/profileDraftSlice';
+import { listChangedFields } from '@/services/profile/profileFields';
 import { useAppDispatch } from '@/store/hooks';
-import { draftRebased, type ProfileDraft } from '@/store/profileDraftSlice';
 
 const PROFILE_VERSIONS = ['local', 'remote'] as const;
 export type ProfileVersion = (typeof PROFILE_VERSIONS)[number];

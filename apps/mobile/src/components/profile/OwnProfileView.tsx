@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { selectProfileDraft } from '@/services/profile/profileDraftSlice';
 import { useAppSelector } from '@/store/hooks';
-import { selectProfileDraft } from '@/store/profileDraftSlice';
 
 import { DraftConflictCard, type ProfileVersion } from './DraftConflictCard';
 import { PlayerProfileView } from './PlayerProfileView';

@@ -4,6 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ConnectButton } from '@/components/network/ConnectButton';
 import type { QueryResult } from '@/components/query/queryResult';
 import { QueryScreen } from '@/components/query/QueryScreen';
@@ -11,7 +12,6 @@ import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { SaveToShortlistButton } from '@/components/shortlists/SaveToShortlistButton';
 import { Button } from '@/components/ui/Button';
 import { AccountContext } from '@/context/AccountContext';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { isUnavailableError } from '@/services/http/apiError';
 

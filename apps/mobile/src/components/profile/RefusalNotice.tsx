@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { DraftRefusal } from '@/store/profileDraftSlice';
+import type { DraftRefusal } from '@/services/profile/profileDraftSlice';
 
 export function RefusalNotice({ refusal, action }: { refusal: DraftRefusal; action: Action }) {
   const { t } = useTranslation();

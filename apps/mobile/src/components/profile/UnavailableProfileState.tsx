@@ -1,8 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
+import { useBackAction } from '@/components/navigation/useBackAction';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useBackAction } from '@/navigation/useBackAction';
 import { hasErrorCode } from '@/services/http/apiError';
 
 /** The same for a hidden, deleted or unknown profile. */

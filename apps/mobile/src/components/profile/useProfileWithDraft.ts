@@ -2,8 +2,8 @@ import { getUtcDate, type PlayerProfile } from '@lucarne/contracts';
 import { useMemo } from 'react';
 
 import { useDevice } from '@/device/DeviceContext';
-import { applyProfileFields } from '@/services/profileDraft/profileFields';
-import type { ProfileDraft } from '@/store/profileDraftSlice';
+import type { ProfileDraft } from '@/services/profile/profileDraftSlice';
+import { applyProfileFields } from '@/services/profile/profileFields';
 
 /** Returns `profile` with the fields and the local photo of `draft`. */
 export function useProfileWithDraft(

@@ -2,15 +2,15 @@ import { type ReactNode, useMemo } from 'react';
 
 import { List, type ListProps } from '@/components/ui/List';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isUnavailableError } from '@/services/http/apiError';
-import { getPagedItems, type PagedData } from '@/services/pagedQuery';
+import { getPagedItems, type PagedData } from '@/services/http/pagedQuery';
 
 import { QueryErrorState } from './QueryErrorState';
 import { getSettledError, type QueryResult, refetchQuery } from './queryResult';
 import { StaleDataNotice } from './StaleDataNotice';
 import { UnavailableState } from './UnavailableState';
 import { useNextPageRequest } from './useNextPageRequest';
+import { usePullToRefresh } from './usePullToRefresh';
 import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 
 const LONG_LIST_REFETCH_AGE_MS = 60 * 60_000;

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import { createTestStore, restartTestStore } from '../../../testing/createTestStore';
 import {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ScrollScreen } from '@/components/ui/Screen';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isUnavailableError } from '@/services/http/apiError';
 
 import { refetchQuery } from './queryResult';
 import { QueryView, type QueryViewProps } from './QueryView';
+import { usePullToRefresh } from './usePullToRefresh';
 
 interface QueryScreenProps<Data> extends QueryViewProps<Data> {
   header: ReactNode;

@@ -1,10 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
+import { useBackAction } from '@/components/navigation/useBackAction';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useBackAction } from '@/navigation/useBackAction';
 
 export function UnavailableState({ error }: { error: unknown }) {
   const { t } = useTranslation();

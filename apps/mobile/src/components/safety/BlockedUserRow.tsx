@@ -2,13 +2,13 @@ import type { BlockedUser } from '@lucarne/contracts';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { RowText } from '@/components/ui/RowText';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useShowError } from '@/hooks/useShowError';
-import { useUnblockUserMutation } from '@/services/safetyApi';
+import { useUnblockUserMutation } from '@/services/safety/safetyApi';
 
 export const BlockedUserRow = memo(function BlockedUserRow({ user }: { user: BlockedUser }) {
   const { t } = useTranslation();

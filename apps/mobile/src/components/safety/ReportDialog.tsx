@@ -13,7 +13,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useToast } from '@/components/ui/useToast';
-import { useCreateReportMutation } from '@/services/safetyApi';
+import { useCreateReportMutation } from '@/services/safety/safetyApi';
 
 const reportFormSchema = reportInputSchema.pick({ reason: true, details: true });
 

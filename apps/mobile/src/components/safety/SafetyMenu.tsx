@@ -5,14 +5,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { AccountContext } from '@/context/AccountContext';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useBlockUserMutation } from '@/services/safetyApi';
+import { useBlockUserMutation } from '@/services/safety/safetyApi';
 
 import { ReportDialog, type ReportTarget } from './ReportDialog';
 

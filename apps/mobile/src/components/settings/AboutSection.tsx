@@ -4,11 +4,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { openHostedPage } from '@/services/openHostedPage';
+import { openHostedPage } from '@/services/account/openHostedPage';
 import { useAppDispatch } from '@/store/hooks';
 
 const LEGAL_PAGES = [

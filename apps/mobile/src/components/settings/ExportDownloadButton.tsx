@@ -8,7 +8,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useDevice } from '@/device/DeviceContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { downloadExport } from '@/services/downloadExport';
+import { downloadExport } from '@/services/account/downloadExport';
 import { isApiError } from '@/services/http/apiError';
 import { useAppStore } from '@/store/hooks';
 import { selectAccount } from '@/store/sessionSlice';

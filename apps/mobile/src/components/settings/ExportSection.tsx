@@ -2,6 +2,7 @@ import { type DeletionRequest, EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,8 +11,10 @@ import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useShowError } from '@/hooks/useShowError';
-import { useGetLatestExportQuery, useRequestExportMutation } from '@/services/personalDataApi';
+import {
+  useGetLatestExportQuery,
+  useRequestExportMutation,
+} from '@/services/account/personalDataApi';
 
 import { ExportDownloadButton } from './ExportDownloadButton';
 

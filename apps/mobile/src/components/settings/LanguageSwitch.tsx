@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLanguage } from '@/i18n/useLanguage';
-import { changeLanguage } from '@/services/changeLanguage';
+import { changeLanguage } from '@/services/account/changeLanguage';
 import { useAppDispatch } from '@/store/hooks';
 
 // Each language has its own name, so that a user who cannot read the current one finds theirs.

@@ -3,12 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
-import { useShowError } from '@/hooks/useShowError';
-import { useReplaceShareLinkMutation } from '@/services/profileApi';
+import { useReplaceShareLinkMutation } from '@/services/profile/profileApi';
 
 export function ShareLinkActions({ url }: { url: string }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { getPagedItems } from '@/services/pagedQuery';
-import { useListShortlistsInfiniteQuery } from '@/services/shortlistsApi';
+import { getPagedItems } from '@/services/http/pagedQuery';
+import { useListShortlistsInfiniteQuery } from '@/services/shortlists/shortlistsApi';
 
 import { SaveToShortlistDialog } from './SaveToShortlistDialog';
 

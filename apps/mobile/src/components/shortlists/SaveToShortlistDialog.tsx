@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { useToast } from '@/components/ui/useToast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { getPagedItems } from '@/services/pagedQuery';
-import { useCreateShortlistMutation } from '@/services/shortlistsApi';
+import { getPagedItems } from '@/services/http/pagedQuery';
+import { useCreateShortlistMutation } from '@/services/shortlists/shortlistsApi';
 
 import { ShortlistCheckbox } from './ShortlistCheckbox';
 

@@ -7,7 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import {
   useAddShortlistItemMutation,
   useRemoveShortlistItemMutation,
-} from '@/services/shortlistsApi';
+} from '@/services/shortlists/shortlistsApi';
 
 import { useConfirmRemoval } from './useConfirmRemoval';
 

@@ -6,14 +6,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useShowError } from '@/components/form/useShowError';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { useOpenPlayer } from '@/components/players/useOpenPlayer';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowText } from '@/components/ui/RowText';
 import { Text } from '@/components/ui/Text';
-import { useShowError } from '@/hooks/useShowError';
-import { useRemoveShortlistItemMutation } from '@/services/shortlistsApi';
+import { useRemoveShortlistItemMutation } from '@/services/shortlists/shortlistsApi';
 
 import { useConfirmRemoval } from './useConfirmRemoval';
 

@@ -5,12 +5,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useDeleteShortlistMutation, useRenameShortlistMutation } from '@/services/shortlistsApi';
+import {
+  useDeleteShortlistMutation,
+  useRenameShortlistMutation,
+} from '@/services/shortlists/shortlistsApi';
 
 import { ShortlistNameDialog } from './ShortlistNameDialog';
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { useSaveShortlistNoteMutation } from '@/services/shortlistsApi';
+import { useSaveShortlistNoteMutation } from '@/services/shortlists/shortlistsApi';
 
 interface ShortlistNoteDialogProps {
   visible: boolean;

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { enqueueUpload, type NewVideo } from '@/services/uploads/uploadActions';
-import { selectPauseReason } from '@/services/uploads/uploadSelectors';
+import { enqueueUpload, type NewVideo } from '@/services/videos/uploads/uploadActions';
+import { selectPauseReason } from '@/services/videos/uploads/uploadSelectors';
 import { selectIsCellular } from '@/store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 

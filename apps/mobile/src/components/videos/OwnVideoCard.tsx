@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDevice } from '@/device/DeviceContext';
-import type { OwnVideo } from '@/services/ownVideos';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 
 import { PendingVideoStatus } from './PendingVideoStatus';
 import { VideoCaption } from './VideoCaption';

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
-import type { OwnVideo } from '@/services/ownVideos';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 
 import { OwnVideoCard } from './OwnVideoCard';
 import { listReadyVideos } from './readyVideos';

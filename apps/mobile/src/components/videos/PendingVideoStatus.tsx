@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { retryUpload } from '@/services/ownVideoActions';
-import type { OwnVideo } from '@/services/ownVideos';
+import { retryUpload } from '@/services/videos/ownVideoActions';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 import { useAppDispatch } from '@/store/hooks';
 
 import { UploadProgressBar } from './UploadProgressBar';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useFormatters } from '@/hooks/useFormatters';
-import { selectActiveUpload, selectPauseReason } from '@/services/uploads/uploadSelectors';
+import { selectUploadProgress } from '@/services/videos/uploads/uploadProgressSlice';
+import type { QueuedUpload } from '@/services/videos/uploads/uploadQueueSlice';
+import { selectActiveUpload, selectPauseReason } from '@/services/videos/uploads/uploadSelectors';
 import { useAppSelector } from '@/store/hooks';
-import type { RootState } from '@/store/rootReducer';
-import { selectUploadProgress } from '@/store/uploadProgressSlice';
-import type { QueuedUpload } from '@/store/uploadQueueSlice';
+import type { RootState } from '@/store/RootState';
 
 function selectUploadPhase(state: RootState, videoId: string) {
   if (selectActiveUpload(state)?.id !== videoId) return selectPauseReason(state) ?? 'queued';

@@ -7,10 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
-import { useShowError } from '@/hooks/useShowError';
-import { reorderVideos, updateVideoDetails } from '@/services/ownVideoActions';
-import type { OwnVideo } from '@/services/ownVideos';
+import { reorderVideos, updateVideoDetails } from '@/services/videos/ownVideoActions';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useDeleteVideo } from './useDeleteVideo';

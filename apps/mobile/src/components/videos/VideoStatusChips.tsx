@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatusChip } from '@/components/ui/StatusChip';
-import type { OwnVideo } from '@/services/ownVideos';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 
 const CHIP_STYLES = {
   ready: { tone: 'success', icon: CircleCheck },

@@ -3,13 +3,13 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device/DeviceContext';
 import type { CameraRecorderHandle } from '@/device/types/camera';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import type { NewVideo } from '@/services/uploads/uploadActions';
+import type { NewVideo } from '@/services/videos/uploads/uploadActions';
 import { formatDuration } from '@/utils/format';
 
 const TIMER_INTERVAL_MS = 250;

@@ -1,6 +1,6 @@
 import type { Rendition, Resolution } from '@lucarne/contracts';
 
-import type { RootState } from '@/store/rootReducer';
+import type { RootState } from '@/store/RootState';
 
 export function selectPreferredResolution({ connectivity, preferences }: RootState): Resolution {
   if (preferences.playbackQuality !== 'auto') return preferences.playbackQuality;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { useShowError } from '@/hooks/useShowError';
-import { deleteVideo } from '@/services/ownVideoActions';
-import type { OwnVideo } from '@/services/ownVideos';
+import { deleteVideo } from '@/services/videos/ownVideoActions';
+import type { OwnVideo } from '@/services/videos/ownVideos';
 import { useAppDispatch } from '@/store/hooks';
 
 /** Returns a function that deletes a video after a confirmation. */

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { mergeOwnVideos } from '@/services/ownVideos';
-import { profileApi } from '@/services/profileApi';
-import { useListOwnVideosQuery } from '@/services/videosApi';
+import { profileApi } from '@/services/profile/profileApi';
+import { mergeOwnVideos } from '@/services/videos/ownVideos';
+import { selectCancelledIds, selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
+import { useListOwnVideosQuery } from '@/services/videos/videosApi';
 import { useAppSelector } from '@/store/hooks';
-import { selectCancelledIds, selectUploads } from '@/store/uploadQueueSlice';
 
 /** The server's videos merged with the upload queue, and the query that loads the former. */
 export function useOwnVideos() {

@@ -9,9 +9,9 @@ import { useMarkApplicationRead } from '@/components/notifications/useMarkApplic
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import type { StackScreenProps } from '@/navigation/routes';
-import { useGetApplicationQuery } from '@/services/applicationsApi';
-import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
-import { useGetPlayerQuery } from '@/services/profileApi';
+import { useGetApplicationQuery } from '@/services/applications/applicationsApi';
+import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
+import { useGetPlayerQuery } from '@/services/profile/profileApi';
 
 export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDetail'>) {
   const { applicationId, listParams, totalCount } = route.params;

@@ -2,12 +2,12 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicantCountsCard } from '@/components/applicants/ApplicantCountsCard';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
 import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
+import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function ApplicantsScreen() {
   const { t } = useTranslation();

@@ -13,12 +13,12 @@ import { useApplicantSelection } from '@/components/applicants/useApplicantSelec
 import { useDecisionDialog } from '@/components/applicants/useDecisionDialog';
 import { FilterBar } from '@/components/filters/FilterBar';
 import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
+import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 import { createFilterParams, type SearchFilters, type UpdateFilters } from '@/utils/searchFilters';
 
 export function OpportunityApplicantsScreen({ route }: StackScreenProps<'OpportunityApplicants'>) {

@@ -11,13 +11,13 @@ import { HistorySection } from '@/components/applications/HistorySection';
 import { OpportunityLink } from '@/components/applications/OpportunityLink';
 import { StandingPanel } from '@/components/applications/StandingPanel';
 import { WithdrawButton } from '@/components/applications/WithdrawButton';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Button } from '@/components/ui/Button';
 import { TextSection } from '@/components/ui/TextSection';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetApplicationQuery } from '@/services/applicationsApi';
+import { useGetApplicationQuery } from '@/services/applications/applicationsApi';
 
 const ACTIVE_STANDINGS: ApplicationStanding[] = [
   'submitted',

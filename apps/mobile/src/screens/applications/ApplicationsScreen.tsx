@@ -2,12 +2,12 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicationCard } from '@/components/applications/ApplicationCard';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListOwnApplicationsInfiniteQuery } from '@/services/applicationsApi';
+import { useListOwnApplicationsInfiniteQuery } from '@/services/applications/applicationsApi';
 
 export function ApplicationsScreen() {
   const { t } = useTranslation();

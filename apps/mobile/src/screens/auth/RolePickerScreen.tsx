@@ -2,11 +2,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
 import { NewAccountForm } from '@/components/auth/NewAccountForm';
+import { useSignOut } from '@/components/auth/useSignOut';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { useSignOut } from '@/hooks/useSignOut';
-import { useGetAccountQuery } from '@/services/accountApi';
+import { useGetAccountQuery } from '@/services/account/accountApi';
 import { hasErrorCode } from '@/services/http/apiError';
 
 /** Follows every sign-in. The navigator replaces it as soon as an account is loaded or created. */

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { openAuthorizationPage } from '@/services/session/signIn';
-import type { AppStore } from '@/store/createAppStore';
+import type { AppStore } from '@/store/AppStore';
 
 import {
   createTestStore,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClubEditor } from '@/components/club/ClubEditor';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetOwnClubQuery } from '@/services/clubApi';
+import { useGetOwnClubQuery } from '@/services/club/clubApi';
 
 export function ClubEditorScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubHeader } from '@/components/club/ClubHeader';
 import { OpenOpportunities } from '@/components/club/OpenOpportunities';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ConnectButton } from '@/components/network/ConnectButton';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
@@ -9,8 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetClubQuery } from '@/services/clubApi';
+import { useGetClubQuery } from '@/services/club/clubApi';
 
 export function ClubPageScreen({ route }: StackScreenProps<'ClubPage'>) {
   const { t } = useTranslation();

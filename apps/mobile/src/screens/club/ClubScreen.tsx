@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ClubHeader } from '@/components/club/ClubHeader';
 import { IncompleteClubNotice } from '@/components/club/IncompleteClubNotice';
 import { OpenOpportunities } from '@/components/club/OpenOpportunities';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { EmptySlot } from '@/components/ui/EmptySlot';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextSection } from '@/components/ui/TextSection';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGetOwnClubQuery } from '@/services/clubApi';
+import { useGetOwnClubQuery } from '@/services/club/clubApi';
 
 export function ClubScreen() {
   const { t } = useTranslation();

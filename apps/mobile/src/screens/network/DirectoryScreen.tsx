@@ -3,17 +3,17 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useBackAction } from '@/components/navigation/useBackAction';
 import { DirectoryFilterBar } from '@/components/network/DirectoryFilterBar';
 import { ProfessionalRow } from '@/components/network/ProfessionalRow';
 import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useBackAction } from '@/navigation/useBackAction';
 import {
   type DirectoryFilters,
   useListProfessionalsInfiniteQuery,
-} from '@/services/professionalsApi';
+} from '@/services/network/professionalsApi';
 
 const NO_FILTERS: DirectoryFilters = { displayName: '', role: [], country: [] };
 

@@ -10,15 +10,15 @@ import { MessageList } from '@/components/messages/MessageList';
 import { ThreadHeader } from '@/components/messages/ThreadHeader';
 import { type ThreadMessage, useMessageOutbox } from '@/components/messages/useMessageOutbox';
 import { useMessageThread } from '@/components/messages/useMessageThread';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { getSettledError } from '@/components/query/queryResult';
 import { StaleDataNotice } from '@/components/query/StaleDataNotice';
 import { UnavailableState } from '@/components/query/UnavailableState';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { isUnavailableError } from '@/services/http/apiError';
 
 function MessageThread({ connectionId }: { connectionId: string }) {

@@ -3,6 +3,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ContactRow } from '@/components/network/ContactRow';
 import { RequestRow } from '@/components/network/RequestRow';
 import { PagedList } from '@/components/query/PagedList';
@@ -12,10 +13,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import type { StackParamList } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useListConnectionsInfiniteQuery } from '@/services/connectionsApi';
-import { getPagedItems } from '@/services/pagedQuery';
+import { getPagedItems } from '@/services/http/pagedQuery';
+import { useListConnectionsInfiniteQuery } from '@/services/network/connectionsApi';
 
 const TAB_FILTERS = {
   contacts: { status: 'accepted' },

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ProfessionalProfile } from '@/components/network/ProfessionalProfile';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetProfessionalQuery } from '@/services/professionalsApi';
+import { useGetProfessionalQuery } from '@/services/network/professionalsApi';
 
 export function ProfessionalDetailScreen({ route }: StackScreenProps<'ProfessionalDetail'>) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { responseCached } from '@/store/offlineCacheSlice';
+import { responseCached } from '@/services/offline/offlineCacheSlice';
 
 import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
 import { createTestConnection, createTestUserSummary } from '../../../testing/fixtures/network';

@@ -2,6 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useBackAction } from '@/components/navigation/useBackAction';
 import { AlertPermissionNotice } from '@/components/notifications/AlertPermissionNotice';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { useOpenNotification } from '@/components/notifications/useOpenNotification';
@@ -11,14 +14,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/context/AccountContext';
-import { useShowError } from '@/hooks/useShowError';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useBackAction } from '@/navigation/useBackAction';
+import { getPagedItems } from '@/services/http/pagedQuery';
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
-} from '@/services/notificationsApi';
-import { getPagedItems } from '@/services/pagedQuery';
+} from '@/services/notifications/notificationsApi';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();

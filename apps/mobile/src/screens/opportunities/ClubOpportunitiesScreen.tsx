@@ -5,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ClubOpportunityCard } from '@/components/opportunities/owner/ClubOpportunityCard';
 import { useCreateOpportunityAction } from '@/components/opportunities/owner/useCreateOpportunityAction';
 import { PagedList } from '@/components/query/PagedList';
@@ -13,8 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import type { TabParamList } from '@/navigation/paramLists';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
+import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunities/opportunitiesApi';
 
 type TabProps = BottomTabScreenProps<TabParamList, 'ClubOpportunities'>;
 

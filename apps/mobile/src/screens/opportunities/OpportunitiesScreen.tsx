@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/filters/FilterBar';
 import { useSavedSearch } from '@/components/filters/useSavedSearch';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NoOpportunitiesState } from '@/components/opportunities/list/NoOpportunitiesState';
 import { OpportunityFilterFields } from '@/components/opportunities/list/OpportunityFilterFields';
 import { OpportunityList } from '@/components/opportunities/list/OpportunityList';
 import { ProfileFilterChip } from '@/components/opportunities/list/ProfileFilterChip';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useListOpportunitiesInfiniteQuery } from '@/services/opportunitiesApi';
+import { useListOpportunitiesInfiniteQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function OpportunitiesScreen() {
   const { t } = useTranslation();

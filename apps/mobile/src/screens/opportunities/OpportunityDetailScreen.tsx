@@ -1,6 +1,7 @@
 import type { Opportunity } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ApplyFooter } from '@/components/opportunities/detail/ApplyFooter';
 import { CriteriaSection } from '@/components/opportunities/detail/CriteriaSection';
 import { NoFeeNotice } from '@/components/opportunities/detail/NoFeeNotice';
@@ -15,9 +16,8 @@ import { Notice } from '@/components/ui/Notice';
 import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetOwnClubQuery } from '@/services/clubApi';
-import { useGetOpportunityQuery } from '@/services/opportunitiesApi';
+import { useGetOwnClubQuery } from '@/services/club/clubApi';
+import { useGetOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function OpportunityDetailScreen({
   navigation,

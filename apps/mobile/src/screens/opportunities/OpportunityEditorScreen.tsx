@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OpportunityEditor } from '@/components/opportunities/editor/OpportunityEditor';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetOwnClubQuery } from '@/services/clubApi';
-import { useGetOpportunityQuery } from '@/services/opportunitiesApi';
+import { useGetOwnClubQuery } from '@/services/club/clubApi';
+import { useGetOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function OpportunityEditorScreen({ route }: StackScreenProps<'OpportunityEditor'>) {
   const { t } = useTranslation();

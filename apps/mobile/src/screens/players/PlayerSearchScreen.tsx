@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { FilterBar } from '@/components/filters/FilterBar';
 import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
 import { useSavedSearch } from '@/components/filters/useSavedSearch';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NoPlayersState } from '@/components/players/NoPlayersState';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { useOpenPlayer } from '@/components/players/useOpenPlayer';
 import { PagedList } from '@/components/query/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useSearchPlayersInfiniteQuery } from '@/services/playerSearchApi';
+import { useSearchPlayersInfiniteQuery } from '@/services/players/playerSearchApi';
 
 export function PlayerSearchScreen() {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CvPreview } from '@/components/cv/CvPreview';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { ProfileStatusNotice } from '@/components/profile/ProfileStatusNotice';
 import { UnavailableProfileState } from '@/components/profile/UnavailableProfileState';
@@ -11,15 +12,14 @@ import { useProfileWithDraft } from '@/components/profile/useProfileWithDraft';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { ScrollScreen } from '@/components/ui/Screen';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { isUnavailableError } from '@/services/http/apiError';
 import {
   useGetOwnProfileQuery,
   useGetPlayerQuery,
   useGetShareLinkQuery,
-} from '@/services/profileApi';
+} from '@/services/profile/profileApi';
+import { selectProfileDraft } from '@/services/profile/profileDraftSlice';
 import { useAppSelector } from '@/store/hooks';
-import { selectProfileDraft } from '@/store/profileDraftSlice';
 
 interface OwnCvProps {
   header: ReactNode;

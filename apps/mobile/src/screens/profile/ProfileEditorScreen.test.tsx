@@ -8,7 +8,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { profileApi } from '@/services/profileApi';
+import { profileApi } from '@/services/profile/profileApi';
 
 import { restartTestStore } from '../../../testing/createTestStore';
 import {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ProfileEditor } from '@/components/profile/editor/ProfileEditor';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetOwnProfileQuery } from '@/services/profileApi';
+import { useGetOwnProfileQuery } from '@/services/profile/profileApi';
 
 export function ProfileEditorScreen({ route }: StackScreenProps<'ProfileEditor'>) {
   const { t } = useTranslation();

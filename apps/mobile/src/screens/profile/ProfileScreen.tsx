@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OwnProfileView } from '@/components/profile/OwnProfileView';
 import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGetOwnProfileQuery } from '@/services/profileApi';
+import { useGetOwnProfileQuery } from '@/services/profile/profileApi';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,8 @@ import { getProfileStatus } from '@lucarne/contracts';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ProfileStatusNotice } from '@/components/profile/ProfileStatusNotice';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { ShareCard } from '@/components/share/ShareCard';
@@ -9,9 +11,7 @@ import { ShareLinkActions } from '@/components/share/ShareLinkActions';
 import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/context/AccountContext';
 import { useDevice } from '@/device/DeviceContext';
-import { useShowError } from '@/hooks/useShowError';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetOwnProfileQuery, useGetShareLinkQuery } from '@/services/profileApi';
+import { useGetOwnProfileQuery, useGetShareLinkQuery } from '@/services/profile/profileApi';
 
 export function ShareProfileScreen() {
   const { t } = useTranslation();

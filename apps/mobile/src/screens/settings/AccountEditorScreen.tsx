@@ -5,11 +5,11 @@ import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/context/AccountContext';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useUpdateAccountMutation } from '@/services/accountApi';
+import { useUpdateAccountMutation } from '@/services/account/accountApi';
 
 const accountFormSchema = createAccountInputSchema.pick({ displayName: true, cityId: true });
 

@@ -1,13 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { useBackAction } from '@/components/navigation/useBackAction';
 import { PagedList } from '@/components/query/PagedList';
 import { BlockedUserRow } from '@/components/safety/BlockedUserRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useBackAction } from '@/navigation/useBackAction';
-import { useListBlockedUsersInfiniteQuery } from '@/services/safetyApi';
+import { useListBlockedUsersInfiniteQuery } from '@/services/safety/safetyApi';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useDevice } from '@/device/DeviceContext';
-import { useShowError } from '@/hooks/useShowError';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 const CREDITS = [
   {

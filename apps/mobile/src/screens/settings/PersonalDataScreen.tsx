@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AccountDeletionDialog } from '@/components/settings/AccountDeletionDialog';
 import { ExportSection } from '@/components/settings/ExportSection';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useRequestDeletionMutation } from '@/services/personalDataApi';
+import { useRequestDeletionMutation } from '@/services/account/personalDataApi';
 
 export function PersonalDataScreen() {
   const { t } = useTranslation();

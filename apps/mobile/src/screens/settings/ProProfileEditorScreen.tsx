@@ -6,13 +6,13 @@ import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { CountriesField } from '@/components/geo/CountriesField';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Text } from '@/components/ui/Text';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import {
   useGetOwnProProfileQuery,
   useSaveOwnProProfileMutation,
-} from '@/services/professionalsApi';
+} from '@/services/network/professionalsApi';
 
 function ProProfileEditor({ profile: { organisation, regions, bio } }: { profile: ProProfile }) {
   const { t } = useTranslation();

@@ -3,6 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSignOut } from '@/components/auth/useSignOut';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountDeletionDialog } from '@/components/settings/AccountDeletionDialog';
 import { AccountSection } from '@/components/settings/AccountSection';
@@ -12,9 +14,7 @@ import { PermissionsSection } from '@/components/settings/PermissionsSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { useSignOut } from '@/hooks/useSignOut';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useDeleteAccountMutation } from '@/services/personalDataApi';
+import { useDeleteAccountMutation } from '@/services/account/personalDataApi';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

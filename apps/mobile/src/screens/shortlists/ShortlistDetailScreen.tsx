@@ -3,6 +3,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { PagedList } from '@/components/query/PagedList';
 import { ShortlistItemRow } from '@/components/shortlists/ShortlistItemRow';
 import { ShortlistMenu } from '@/components/shortlists/ShortlistMenu';
@@ -10,8 +11,10 @@ import { ShortlistNoteDialog } from '@/components/shortlists/ShortlistNoteDialog
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
-import { useGetShortlistQuery, useListShortlistItemsInfiniteQuery } from '@/services/shortlistsApi';
+import {
+  useGetShortlistQuery,
+  useListShortlistItemsInfiniteQuery,
+} from '@/services/shortlists/shortlistsApi';
 
 export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'ShortlistDetail'>) {
   const { t } = useTranslation();

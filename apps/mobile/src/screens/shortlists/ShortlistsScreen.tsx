@@ -3,17 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { PagedList } from '@/components/query/PagedList';
 import { ShortlistNameDialog } from '@/components/shortlists/ShortlistNameDialog';
 import { ShortlistRow } from '@/components/shortlists/ShortlistRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import {
   useCreateShortlistMutation,
   useListShortlistsInfiniteQuery,
-} from '@/services/shortlistsApi';
+} from '@/services/shortlists/shortlistsApi';
 
 export function ShortlistsScreen() {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { CachedImage } from '@/components/ui/CachedImage';
 import { Screen } from '@/components/ui/Screen';
@@ -11,7 +12,6 @@ import { listReadyVideos } from '@/components/videos/readyVideos';
 import { VideoPage } from '@/components/videos/VideoPage';
 import { useDevice } from '@/device/DeviceContext';
 import type { StackScreenProps } from '@/navigation/routes';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 function PhotoPage({ uri, name }: { uri: string; name: string }) {
   const { t } = useTranslation();

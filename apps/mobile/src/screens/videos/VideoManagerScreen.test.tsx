@@ -3,12 +3,12 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import * as videoThumbnail from '@/components/videos/VideoThumbnail';
+import { uploadProgressed } from '@/services/videos/uploads/uploadProgressSlice';
+import { selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
 import {
   PROCESSING_POLL_INTERVAL_MS,
   videoProcessingService,
-} from '@/services/videoProcessingService';
-import { uploadProgressed } from '@/store/uploadProgressSlice';
-import { selectUploads } from '@/store/uploadQueueSlice';
+} from '@/services/videos/videoProcessingService';
 
 import { Reply } from '../../../testing/fakeServer';
 import { createTestPage } from '../../../testing/fixtures/page';

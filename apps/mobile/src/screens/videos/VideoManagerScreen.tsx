@@ -2,7 +2,9 @@ import Film from 'lucide-react-native/icons/film';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryView } from '@/components/query/QueryView';
+import { usePullToRefresh } from '@/components/query/usePullToRefresh';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { AddVideoButton } from '@/components/videos/AddVideoButton';
@@ -10,8 +12,6 @@ import { OwnVideoList } from '@/components/videos/OwnVideoList';
 import { useOwnVideos } from '@/components/videos/useOwnVideos';
 import { VideoSlots } from '@/components/videos/VideoSlots';
 import { useAccount } from '@/context/AccountContext';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function VideoManagerScreen() {

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { selectUploads } from '@/store/uploadQueueSlice';
+import { selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { getScreenOrientation } from '../../../testing/getScreenOrientation';

@@ -2,6 +2,7 @@ import VideoIcon from 'lucide-react-native/icons/video';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
 import { NewVideoModal } from '@/components/videos/NewVideoModal';
@@ -9,9 +10,8 @@ import { Viewfinder } from '@/components/videos/Viewfinder';
 import { useDevice } from '@/device/DeviceContext';
 import { usePermission } from '@/hooks/usePermission';
 import { DEFAULT_ORIENTATION, VIEWFINDER_ORIENTATION } from '@/navigation/orientations';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { NewVideo } from '@/services/uploads/uploadActions';
+import type { NewVideo } from '@/services/videos/uploads/uploadActions';
 
 export function VideoRecorderScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { Video } from '@lucarne/contracts';
 import QRCode from 'qrcode';
 
-import { MARK_PATHS, MARK_VIEW_BOX } from '@/components/ui/BrandMark';
 import { i18n } from '@/i18n';
+import { MARK_PATHS, MARK_VIEW_BOX } from '@/theme/brandMark';
 import { createFormatters } from '@/utils/format';
 
 import { renderCareer } from './cvCareer';

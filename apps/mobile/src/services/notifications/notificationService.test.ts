@@ -1,6 +1,9 @@
 import type { InboxNotification } from '@lucarne/contracts';
 import times from 'lodash/times';
 
+import { runBackgroundServices } from '@/root/serviceRunner';
+import { applicationsApi } from '@/services/applications/applicationsApi';
+
 import {
   createTestStore,
   restartTestStore,
@@ -10,8 +13,6 @@ import {
 import { failWithNetworkError, type Handlers } from '../../../testing/fakeServer';
 import { createTestNotification } from '../../../testing/fixtures/application';
 import { createTestPage } from '../../../testing/fixtures/page';
-import { applicationsApi } from '../applicationsApi';
-import { runBackgroundServices } from '../serviceRunner';
 import { NOTIFICATION_POLL_INTERVAL_MS, notificationService } from './notificationService';
 
 function createUnreadHandlers(items: InboxNotification[]): Handlers {

@@ -1,12 +1,12 @@
 import type { InboxNotification, UnreadSummary } from '@lucarne/contracts';
 
+import type { AccountService } from '@/store/AccountService';
 import type { AppThunk } from '@/store/AppThunk';
 import { observeStore } from '@/store/observeStore';
-import { notificationsSeen, selectIsNewNotification } from '@/store/seenNotificationsSlice';
 
-import type { AccountService } from '../accountServices';
-import { INBOX_TAG, notificationsApi, selectUnreadSummaryQuery } from '../notificationsApi';
 import { showAlerts } from './alerts';
+import { INBOX_TAG, notificationsApi, selectUnreadSummaryQuery } from './notificationsApi';
+import { notificationsSeen, selectIsNewNotification } from './seenNotificationsSlice';
 
 export const NOTIFICATION_POLL_INTERVAL_MS = 30_000;
 

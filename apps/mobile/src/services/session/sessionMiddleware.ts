@@ -2,9 +2,9 @@ import type { Account } from '@lucarne/contracts';
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 
-import { accountApi } from '@/services/accountApi';
+import { accountApi } from '@/services/account/accountApi';
 import type { AppDispatch, AppThunk } from '@/store/AppThunk';
-import type { RootState } from '@/store/rootReducer';
+import type { RootState } from '@/store/RootState';
 import { accountLoaded } from '@/store/sessionSlice';
 
 import { clearAccountData, clearSessionData } from './signOut';

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { accountApi } from '@/services/accountApi';
+import { accountApi } from '@/services/account/accountApi';
+import { privateNoteQueued } from '@/services/applicants/privateNoteQueueSlice';
 import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
-import { selectHasUnsentWork } from '@/store/accountSlices';
-import { privateNoteQueued } from '@/store/privateNoteQueueSlice';
+import { selectHasUnsentWork } from '@/services/session/unsentWork';
 import { sessionExpired, sessionStarted } from '@/store/sessionSlice';
 
 import {

@@ -1,8 +1,7 @@
-import { api } from '@/services/api';
+import { api } from '@/services/http/api';
+import { offlineCacheCleared } from '@/services/offline/offlineCacheSlice';
 import type { AppThunk } from '@/store/AppThunk';
-import { offlineCacheCleared } from '@/store/offlineCacheSlice';
-import { accountSlicesReset } from '@/store/rootReducer';
-import { sessionEnded } from '@/store/sessionSlice';
+import { accountSlicesReset, sessionEnded } from '@/store/sessionSlice';
 
 /** One failed step must neither skip the others nor keep the user signed in. */
 async function awaitCleanupSteps(steps: Promise<void>[]): Promise<void> {

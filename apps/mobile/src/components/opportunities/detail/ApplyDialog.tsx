@@ -9,6 +9,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/form/FormTextField';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useZodForm } from '@/components/form/useZodForm';
 import { QueryView } from '@/components/query/QueryView';
 import { Button } from '@/components/ui/Button';
@@ -17,11 +18,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { hasErrorCode } from '@/services/http/apiError';
 import { requestAlertPermission } from '@/services/notifications/alerts';
-import { useSubmitApplicationMutation } from '@/services/opportunitiesApi';
+import { useSubmitApplicationMutation } from '@/services/opportunities/opportunitiesApi';
 import { useAppDispatch } from '@/store/hooks';
 
 import { usePlayerProfileQuery } from '../usePlayerProfileQuery';

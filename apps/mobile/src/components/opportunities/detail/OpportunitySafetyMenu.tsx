@@ -1,7 +1,7 @@
 import type { Opportunity } from '@lucarne/contracts';
 
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
-import { useGetClubQuery } from '@/services/clubApi';
+import { useGetClubQuery } from '@/services/club/clubApi';
 
 export function OpportunitySafetyMenu({ opportunity }: { opportunity: Opportunity }) {
   const { currentData: club } = useGetClubQuery(opportunity.clubId);

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { IncompleteClubNotice } from '@/components/club/IncompleteClubNotice';
 import { useZodForm } from '@/components/form/useZodForm';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenHeader } from '@/navigation/ScreenHeader';
 
 import { CriteriaFields, ScheduleFields, SummaryFields } from './opportunityFields';
 import { createFormValues } from './opportunityForm';

@@ -2,9 +2,9 @@ import type { OpportunityStatus } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useShowError } from '@/components/form/useShowError';
 import { useToast } from '@/components/ui/useToast';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { OpportunityForm } from './opportunityForm';

@@ -12,7 +12,7 @@ import {
   useDeleteDraftMutation,
   usePublishOpportunityMutation,
   useUpdateOpportunityMutation,
-} from '@/services/opportunitiesApi';
+} from '@/services/opportunities/opportunitiesApi';
 import { useAppDispatch } from '@/store/hooks';
 
 import { findPublicationErrors, type OpportunityForm } from './opportunityForm';

@@ -8,7 +8,7 @@ import { type PagedQueryResult, PagedRowList } from '@/components/query/PagedLis
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getPagedItems } from '@/services/pagedQuery';
+import { getPagedItems } from '@/services/http/pagedQuery';
 
 import { OpportunityCard } from '../OpportunityCard';
 import { usePlayerProfileQuery } from '../usePlayerProfileQuery';

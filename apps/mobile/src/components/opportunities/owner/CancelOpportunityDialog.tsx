@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
-import { useCloseOpportunityMutation } from '@/services/opportunitiesApi';
+import { useCloseOpportunityMutation } from '@/services/opportunities/opportunitiesApi';
 
 interface CancelOpportunityDialogProps {
   opportunityId: string;

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
 import { Button } from '@/components/ui/Button';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useGetClubOpportunityQuery } from '@/services/opportunitiesApi';
+import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 
 import { ApplicantFigures } from './ApplicantFigures';
 import { useCloseOpportunity } from './useCloseOpportunity';

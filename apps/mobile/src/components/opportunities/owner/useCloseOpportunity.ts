@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useShowError } from '@/components/form/useShowError';
 import type { ConfirmOptions } from '@/components/ui/overlay/ConfirmDialog';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
-import { useShowError } from '@/hooks/useShowError';
-import { useCloseOpportunityMutation } from '@/services/opportunitiesApi';
+import { useCloseOpportunityMutation } from '@/services/opportunities/opportunitiesApi';
 
 /**
  * Returns a function that closes an opportunity after a confirmation. `confirmOptions` rewords the

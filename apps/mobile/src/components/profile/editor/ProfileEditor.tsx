@@ -7,8 +7,8 @@ import { FormField } from '@/components/form/FormField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import type { ProfileEditorField } from '@/navigation/paramLists';
+import { type DraftRefusal, selectProfileDraft } from '@/services/profile/profileDraftSlice';
 import { useAppSelector } from '@/store/hooks';
-import { type DraftRefusal, selectProfileDraft } from '@/store/profileDraftSlice';
 
 import { RefusalNotice } from '../RefusalNotice';
 import { useProfileWithDraft } from '../useProfileWithDraft';

@@ -10,7 +10,7 @@ import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
 import { useZodForm } from '@/components/form/useZodForm';
-import { pickProfileFields } from '@/services/profileDraft/profileFields';
+import { pickProfileFields } from '@/services/profile/profileFields';
 
 /** The server's rules, which offline edits must also meet. The output is a `ProfileEdit`. */
 function createFormSchema(savedBirthDate: string | null) {

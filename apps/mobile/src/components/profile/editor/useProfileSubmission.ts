@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useShowError } from '@/components/form/useShowError';
 import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useShowError } from '@/hooks/useShowError';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   discardProfileDraft,
   type ProfileEdit,
   saveProfileEdit,
-} from '@/services/profileDraft/draftEditing';
-import { syncProfileDraft } from '@/services/profileDraft/draftSync';
+} from '@/services/profile/draftEditing';
+import { syncProfileDraft } from '@/services/profile/draftSync';
 import { useAppDispatch } from '@/store/hooks';
 
 import type { ProfileForm } from './useProfileForm';

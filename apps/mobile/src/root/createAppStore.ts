@@ -1,0 +1,55 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+import type { DeviceAdapters } from '@/device/DeviceAdapters';
+import { api } from '@/services/http/api';
+import { createHttpClient, type HttpOptions } from '@/services/http/httpClient';
+import { TokenManager } from '@/services/http/TokenManager';
+import { offlineCacheMiddleware } from '@/services/offline/offlineCacheMiddleware';
+import { createSessionMiddleware } from '@/services/session/sessionMiddleware';
+import type { AppStore } from '@/store/AppStore';
+import type { RootState } from '@/store/RootState';
+import type { ThunkDependencies } from '@/store/ThunkDependencies';
+
+import { createStateWriter } from './persistence';
+import { rootReducer } from './rootReducer';
+
+declare module '@/store/ThunkDependencies' {
+  interface ThunkDependencies {
+    tokens: TokenManager;
+  }
+}
+
+interface AppStoreOptions extends HttpOptions {
+  device: DeviceAdapters;
+  preloadedState: Partial<RootState>;
+}
+
+export function createAppStore({
+  device,
+  preloadedState,
+  ...httpOptions
+}: AppStoreOptions): AppStore {
+  const http = createHttpClient(httpOptions);
+  const dependencies: ThunkDependencies = {
+    device,
+    http,
+    tokens: new TokenManager(http, device.secureStore),
+    saveState: createStateWriter(() => store.getState(), preloadedState),
+  };
+
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks would traverse the whole offline cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createSessionMiddleware(), api.middleware, offlineCacheMiddleware),
+    // The default batches by animation frame, and no frame is drawn in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+  store.subscribe(() => void dependencies.saveState());
+  return store;
+}

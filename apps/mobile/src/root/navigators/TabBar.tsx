@@ -1,0 +1,85 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { TabParamList } from '@/navigation/paramLists';
+
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Profile: UserRound,
+  Opportunities: CalendarDays,
+  Applications: ClipboardList,
+  PlayerSearch: Search,
+  Shortlists: Bookmark,
+  Network: UsersRound,
+  Club: Shield,
+  ClubOpportunities: CalendarDays,
+  Applicants: ClipboardList,
+  Settings,
+};
+
+interface TabButtonProps {
+  name: keyof TabParamList;
+  selected: boolean;
+  onPress: () => void;
+}
+
+/** A tab is as wide as its label needs: five equal cells would cut French labels at 320 points. */
+function TabButton({ name, selected, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const label = t(`navigation.tabs.${name}`);
+  const color = selected ? 'primary' : 'foreground-secondary';
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      // The label cannot grow with the system text size, so iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      className={`h-14 min-w-11 shrink grow items-center justify-center gap-0.5 border-t-2 active:bg-foreground/10 ${selected ? 'border-primary' : 'border-transparent'}`}
+      onPress={onPress}
+    >
+      <Icon icon={TAB_ICONS[name]} color={color} size={22} />
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="tracking-[-0.4px]"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-header px-1"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabParamList}
+          selected={index === state.index}
+          onPress={() => navigation.navigate(route.name)}
+        />
+      ))}
+    </View>
+  );
+}

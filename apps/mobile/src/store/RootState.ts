@@ -1,0 +1,11 @@
+import type { ConnectivityState } from '@/device/types/connectivity';
+
+import type { PreferencesState } from './preferencesSlice';
+import type { SessionState } from './sessionSlice';
+
+/** root/rootReducer.ts adds the slices of `services` by declaration merging. */
+export interface RootState {
+  connectivity: ConnectivityState;
+  preferences: PreferencesState;
+  session: SessionState;
+}
