@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import vitest from '@vitest/eslint-plugin';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -6,6 +8,66 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 const TOOLING_DIRECTORIES = ['./dev', './e2e', './bench'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+const WORKSPACE_ZONES = [
+  { target: './packages', from: ['./apps', ...TOOLING_DIRECTORIES] },
+  { target: './apps/server', from: ['./apps/mobile', ...TOOLING_DIRECTORIES] },
+  { target: './apps/mobile', from: ['./apps/server', ...TOOLING_DIRECTORIES] },
+];
+
+/**
+ * Forbids each of `layers` to import an earlier one, so that they form no cycle. A layer is a path
+ * under `directory`, or a list of paths that may import each other.
+ */
+function createLayerZones(directory, layers) {
+  const layerPaths = layers.map((layer) => [layer].flat().map((name) => `${directory}/${name}`));
+  return layerPaths.slice(1).map((target, index) => ({
+    target,
+    from: layerPaths.slice(0, index + 1).flat(),
+    message: 'A layer imports only the layers listed after it in eslint.config.js.',
+  }));
+}
+
+/** Makes a layer of every subdirectory. Those that `orderedNames` omits come first. */
+function createSubdirectoryZones(directory, orderedNames) {
+  const otherNames = readdirSync(new URL(directory, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && !orderedNames.includes(entry.name))
+    .map((entry) => entry.name);
+  return createLayerZones(directory, [...otherNames, ...orderedNames]);
+}
+
+const SERVER_ZONES = [
+  ...createLayerZones('./apps/server/src', [
+    ['server.ts', 'worker.ts', 'admin.ts', 'app.ts', 'routes.ts', 'job-runner.ts'],
+    'modules',
+    'http',
+    'access',
+    ['database', 'infrastructure'],
+  ]),
+  ...createSubdirectoryZones('./apps/server/src/modules', [
+    'moderation',
+    'personal-data',
+    'safety',
+    'sharing',
+    'shortlists',
+    'applications',
+    'opportunities',
+    'clubs',
+    'profiles',
+    'players',
+    'uploads',
+    'videos',
+    'media',
+    'messages',
+    'connections',
+    'professionals',
+    'accounts',
+    'verification',
+    'notifications',
+    'auth',
+    'cities',
+  ]),
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', '**/test-results', 'apps/mobile/{android,ios}']),
@@ -27,16 +89,14 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
 
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: './packages', from: ['./apps', ...TOOLING_DIRECTORIES] },
-            { target: './apps/server', from: ['./apps/mobile', ...TOOLING_DIRECTORIES] },
-            { target: './apps/mobile', from: ['./apps/server', ...TOOLING_DIRECTORIES] },
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: WORKSPACE_ZONES }],
+    },
+  },
+  {
+    files: ['apps/*/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...WORKSPACE_ZONES, ...SERVER_ZONES] }],
     },
   },
   {

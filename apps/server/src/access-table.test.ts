@@ -9,8 +9,8 @@ import { createTestIdentity, createTestUser } from '../testing/users';
 
 const server = await setUpTestServer();
 
-const RECRUITERS = ['scout', 'club', 'agent'] as const;
-const ALL_ROLES = ['player', ...RECRUITERS] as const;
+const PROFESSIONALS = ['scout', 'club', 'agent'] as const;
+const ALL_ROLES = ['player', ...PROFESSIONALS] as const;
 const SIGNED_IN = ['no role', ...ALL_ROLES] as const;
 const EVERYONE = ['anonymous', ...SIGNED_IN] as const;
 type CallerType = (typeof EVERYONE)[number];
@@ -55,8 +55,8 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /videos/:id': ['player'],
   'PATCH /videos/:id': ['player'],
   'DELETE /videos/:id': ['player'],
-  'GET /players': RECRUITERS,
-  'GET /players/:id': RECRUITERS,
+  'GET /players': PROFESSIONALS,
+  'GET /players/:id': PROFESSIONALS,
 
   'GET /club': ['club'],
   'PUT /club': ['club'],
@@ -78,15 +78,15 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'PATCH /applications/:id': ['player', 'club'],
   'POST /applications/decisions': ['club'],
 
-  'GET /shortlists': RECRUITERS,
-  'POST /shortlists': RECRUITERS,
-  'GET /shortlists/:shortlistId': RECRUITERS,
-  'PATCH /shortlists/:shortlistId': RECRUITERS,
-  'DELETE /shortlists/:shortlistId': RECRUITERS,
-  'GET /shortlists/:shortlistId/items': RECRUITERS,
-  'POST /shortlists/:shortlistId/items': RECRUITERS,
-  'PATCH /shortlists/:shortlistId/items/:itemId': RECRUITERS,
-  'DELETE /shortlists/:shortlistId/items/:itemId': RECRUITERS,
+  'GET /shortlists': PROFESSIONALS,
+  'POST /shortlists': PROFESSIONALS,
+  'GET /shortlists/:shortlistId': PROFESSIONALS,
+  'PATCH /shortlists/:shortlistId': PROFESSIONALS,
+  'DELETE /shortlists/:shortlistId': PROFESSIONALS,
+  'GET /shortlists/:shortlistId/items': PROFESSIONALS,
+  'POST /shortlists/:shortlistId/items': PROFESSIONALS,
+  'PATCH /shortlists/:shortlistId/items/:itemId': PROFESSIONALS,
+  'DELETE /shortlists/:shortlistId/items/:itemId': PROFESSIONALS,
 
   'GET /professionals': ALL_ROLES,
   'GET /professionals/:id': ALL_ROLES,

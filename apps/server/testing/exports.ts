@@ -1,14 +1,14 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 
+import { createAccessToken } from '../src/access/access-tokens';
 import type { AppContext } from '../src/context';
-import { createAccessToken } from '../src/modules/auth/access-tokens';
 import { requireSuccess } from './test-client';
 import type { TestUser } from './users';
 
 /** The export is `pending` until a worker has run. */
-export function requestTestExport(user: TestUser): Promise<DeletionRequest> {
+export function requestTestExport(user: TestUser): Promise<PersonalDataRequest> {
   return requireSuccess(
-    user.client.post<DeletionRequest>('/deletion-requests', { kind: 'export' }),
+    user.client.post<PersonalDataRequest>('/deletion-requests', { kind: 'export' }),
   );
 }
 

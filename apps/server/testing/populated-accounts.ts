@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { RECRUITER_ROLES, type Role } from '@lucarne/contracts';
+import { PROFESSIONAL_ROLES, type Role } from '@lucarne/contracts';
 
 import type { AppContext } from '../src/context';
 import { submitTestApplication, updateTestApplication } from './applications';
@@ -52,7 +52,7 @@ async function createPopulatedClub(context: AppContext) {
   return club;
 }
 
-async function createPopulatedPro(context: AppContext, role: Role) {
+async function createPopulatedScoutAgent(context: AppContext, role: Role) {
   const user = await trackUser(await createTestUser(context, { role }));
   await requireSuccess(user.client.put('/profile', { bio: user.createText('Bio') }));
   return user;
@@ -70,8 +70,8 @@ export async function createPopulatedAccounts(context: AppContext) {
   const [player, club, scout, agent, offender] = await Promise.all([
     createPopulatedPlayer(context),
     createPopulatedClub(context),
-    createPopulatedPro(context, 'scout'),
-    createPopulatedPro(context, 'agent'),
+    createPopulatedScoutAgent(context, 'scout'),
+    createPopulatedScoutAgent(context, 'agent'),
     createTestUser(context, { role: 'scout' }),
   ]);
   const users = { player, club, scout, agent };
@@ -90,16 +90,16 @@ export async function createPopulatedAccounts(context: AppContext) {
     privateNote: club.createText('Private note'),
   });
 
-  for (const recruiter of RECRUITER_ROLES.map((role) => users[role])) {
-    const shortlist = await createTestShortlist(recruiter, recruiter.createText('Shortlist'));
+  for (const professional of PROFESSIONAL_ROLES.map((role) => users[role])) {
+    const shortlist = await createTestShortlist(professional, professional.createText('Shortlist'));
     await addTestShortlistItem(
-      recruiter,
+      professional,
       shortlist.id,
       player,
-      recruiter.createText('Shortlist note'),
+      professional.createText('Shortlist note'),
     );
-    const connection = await connectTestUsers(recruiter, player);
-    await sendTestMessage(recruiter, connection.id, recruiter.createText('Message'));
+    const connection = await connectTestUsers(professional, player);
+    await sendTestMessage(professional, connection.id, professional.createText('Message'));
     await sendTestMessage(player, connection.id, player.createText('Message'));
   }
   await Promise.all(Object.values(users).map((user) => addSafetyRecords(user, offender)));

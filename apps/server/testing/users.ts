@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Account, CreateAccountInput, Role } from '@lucarne/contracts';
 
+import { createAccessToken } from '../src/access/access-tokens';
 import type { AppContext } from '../src/context';
 import { getTimestamp } from '../src/infrastructure/clock';
-import { createAccessToken } from '../src/modules/auth/access-tokens';
 import { CITY_IDS } from './cities';
 import { createTestClient, requireSuccess, type TestClient } from './test-client';
 

@@ -18,7 +18,6 @@ export * from './schemas/club';
 export * from './schemas/club-opportunity';
 export * from './schemas/common';
 export * from './schemas/connection';
-export * from './schemas/deletion-request';
 export * from './schemas/enums';
 export * from './schemas/errors';
 export * from './schemas/lists';
@@ -27,11 +26,12 @@ export * from './schemas/message';
 export * from './schemas/notification';
 export * from './schemas/oauth';
 export * from './schemas/opportunity';
+export * from './schemas/personal-data-request';
 export * from './schemas/player';
 export * from './schemas/player-profile';
-export * from './schemas/pro-profile';
 export * from './schemas/professional';
 export * from './schemas/safety';
+export * from './schemas/scout-agent-profile';
 export * from './schemas/shortlist';
 export * from './schemas/user-summary';
 export * from './schemas/video';
@@ -39,3 +39,11 @@ export * from './validation/issues';
 export * from './validation/messages';
 export * from './validation/number-fields';
 export * from './validation/text-fields';
+
+export { PROFESSIONAL_ROLES as RECRUITER_ROLES } from './schemas/enums';
+export type { PersonalDataRequest as DeletionRequest } from './schemas/personal-data-request';
+export {
+  scoutAgentProfileInputSchema as proProfileInputSchema,
+  type ScoutAgentProfile as ProProfile,
+  type ScoutAgentProfileInput as ProProfileInput,
+} from './schemas/scout-agent-profile';

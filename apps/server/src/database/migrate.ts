@@ -3,7 +3,7 @@ import { Migrator } from 'kysely';
 import type { Logger } from 'pino';
 
 import { createWorkerLogger } from '../infrastructure/logger';
-import { importCities } from '../modules/cities/city-import';
+import { importCities } from './city-import';
 import { createDatabase, type Database } from './client';
 import { runWithConnection } from './connect';
 import { MIGRATIONS } from './migrations';

@@ -3,10 +3,10 @@ import { expect, it } from 'vitest';
 import { createBearerClient } from '../../testing/oauth';
 import { setUpTestServer } from '../../testing/set-up-test-server';
 import { createTestIdentity, createTestUser } from '../../testing/users';
+import { createAccessToken } from '../access/access-tokens';
 import { createApp } from '../app';
 import { MINUTE_MS } from '../infrastructure/clock';
 import { signToken } from '../infrastructure/signed-tokens';
-import { createAccessToken } from '../modules/auth/access-tokens';
 
 const server = await setUpTestServer();
 

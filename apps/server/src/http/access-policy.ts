@@ -1,10 +1,10 @@
 import type { Role } from '@lucarne/contracts';
 import type { FastifyRequest } from 'fastify';
 
+import { authenticateAccessToken } from '../access/access-tokens';
+import type { Actor, Caller, ClubActor, PlayerActor } from '../access/actor';
 import type { AppContext } from '../context';
 import { AppError } from '../errors';
-import type { Actor, Caller, ClubActor, PlayerActor } from '../modules/auth/actor';
-import { authenticateAccessToken } from '../modules/auth/access-tokens';
 import type { App } from './app-type';
 import { getRequestLanguage } from './language';
 

@@ -1,6 +1,6 @@
 import { AFRICA_COUNTRY_CODES, EUROPE_COUNTRY_CODES, parseCities, type City } from '@lucarne/geo';
 
-import { readCityFiles } from '../../src/modules/cities/city-import';
+import { readCityFiles } from '../../src/database/city-import';
 
 const SAMPLE_SIZE = 200_000;
 const MAIN_COUNTRY_CODES = ['FR', 'BE', 'SN', 'CI', 'ML', 'CM', 'MA'];

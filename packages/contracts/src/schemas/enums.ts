@@ -8,8 +8,8 @@ export const ROLES = ['player', 'scout', 'club', 'agent'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
-export const RECRUITER_ROLES = ['scout', 'club', 'agent'] as const;
-export const recruiterRoleSchema = z.enum(RECRUITER_ROLES);
+export const PROFESSIONAL_ROLES = ['scout', 'club', 'agent'] as const;
+export const professionalRoleSchema = z.enum(PROFESSIONAL_ROLES);
 
 export const POSITIONS = ['GK', 'CB', 'FB', 'DM', 'CM', 'AM', 'W', 'ST'] as const;
 export const positionSchema = z.enum(POSITIONS);

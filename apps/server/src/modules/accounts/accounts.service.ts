@@ -2,12 +2,12 @@ import type { Account, CreateAccountInput, UpdateAccountInput } from '@lucarne/c
 import { normalizeSearchText } from '@lucarne/geo';
 import type { Selectable } from 'kysely';
 
+import type { Caller } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { Users } from '../../database/schema.generated';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import type { Caller } from '../auth/actor';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
 
 export async function getAccount(context: AppContext, caller: Caller): Promise<Account> {

@@ -1,5 +1,5 @@
+import type { ClubActor, PlayerActor } from '../../access/actor';
 import type { Database } from '../../database/client';
-import type { ClubActor, PlayerActor } from '../auth/actor';
 
 /** One of the two users who can read an application. */
 export type ApplicationActor = PlayerActor | ClubActor;

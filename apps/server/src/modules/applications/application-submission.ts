@@ -1,11 +1,11 @@
 import type { Application, CreateApplicationInput } from '@lucarne/contracts';
 
+import type { PlayerActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import { lockUsers } from '../accounts/user-lock';
-import type { PlayerActor } from '../auth/actor';
 import { getOpportunity } from '../opportunities/opportunity-detail';
 import { getApplication } from './application-queries';
 import { recordStatusChanges } from './status-changes';

@@ -2,14 +2,14 @@ import type { ApplicationOpportunity, ApplicationSummary } from '@lucarne/contra
 import { expressionBuilder, type InferResult } from 'kysely';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { isPlayerVisible } from '../../access/player-visibility';
+import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getCityNameColumn } from '../cities/cities.service';
 import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
 import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
-import { isPlayerVisible } from '../players/player-visibility';
-import { isUserVisible } from '../safety/user-visibility';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 
 const eb = expressionBuilder<DB, 'applications' | 'opportunities'>();

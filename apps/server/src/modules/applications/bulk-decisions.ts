@@ -6,9 +6,9 @@ import {
   type DecisionNoteInput,
 } from '@lucarne/contracts';
 
+import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
-import type { ClubActor } from '../auth/actor';
 import { lockOwnOpportunity } from '../opportunities/opportunity-lock';
 import { selectOwnApplicationsForUpdate } from './application-access';
 import { changeStatuses } from './status-changes';

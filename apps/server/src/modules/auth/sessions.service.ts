@@ -1,12 +1,12 @@
 import type { TokenResponse } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import { ACCESS_TOKEN_LIFETIME_MS, createAccessToken } from '../../access/access-tokens';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { verifyToken } from '../../infrastructure/signed-tokens';
-import { ACCESS_TOKEN_LIFETIME_MS, createAccessToken } from './access-tokens';
 import { OAuthError } from './oauth-error';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
 

@@ -2,10 +2,10 @@ import type { ClubSummary } from '@lucarne/contracts';
 import { expressionBuilder, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
+import type { Actor } from '../../access/actor';
+import { createImageUrl } from '../../access/image-urls';
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/schema.generated';
-import type { Actor } from '../auth/actor';
-import { createImageUrl } from '../media/image-urls';
 
 interface ClubSummaryRow {
   id: string;

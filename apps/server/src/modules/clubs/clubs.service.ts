@@ -1,13 +1,13 @@
 import type { Club, ClubInput } from '@lucarne/contracts';
 import { normalizeSearchText } from '@lucarne/geo';
 
+import type { Actor, ClubActor } from '../../access/actor';
+import { createImageUrl } from '../../access/image-urls';
+import { isUserVisible } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
-import type { Actor, ClubActor } from '../auth/actor';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
 import { lockOwnImage } from '../media/image-ownership';
-import { createImageUrl } from '../media/image-urls';
-import { isUserVisible } from '../safety/user-visibility';
 import { getResponseRate } from './response-rate';
 
 export async function getClub(context: AppContext, actor: Actor, clubId: string): Promise<Club> {

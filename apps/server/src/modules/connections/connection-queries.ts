@@ -2,21 +2,21 @@ import type { Connection, ConnectionQuery, Page } from '@lucarne/contracts';
 import { expressionBuilder, type InferResult } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import type { Actor } from '../../access/actor';
+import { isConnectionVisible } from '../../access/connection-visibility';
+import {
+  createUserSummary,
+  selectUserSummary,
+  selectUsersWithProfiles,
+} from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
+import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { lockUsers } from '../accounts/user-lock';
-import {
-  createUserSummary,
-  selectUserSummary,
-  selectUsersWithProfiles,
-} from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
-import { isConnectionVisible } from './connection-visibility';
 
 const MESSAGE_PREVIEW_LENGTH = 100;
 

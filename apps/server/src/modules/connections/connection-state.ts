@@ -1,12 +1,16 @@
 import type { ConnectionState } from '@lucarne/contracts';
 
+import type { Actor } from '../../access/actor';
+import {
+  isConnectionBetween,
+  isUserReachable,
+  meetsAgentRule,
+} from '../../access/connection-visibility';
+import { selectUsersWithProfiles } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
-import { selectUsersWithProfiles } from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
 import { selectVisibleConnections } from './connection-queries';
-import { isConnectionBetween, isUserReachable, meetsAgentRule } from './connection-visibility';
 
 async function getUnconnectedState(
   context: AppContext,

@@ -6,14 +6,14 @@ import {
 } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import type { Actor, PlayerActor } from '../../access/actor';
+import { meetsConsentRule } from '../../access/player-visibility';
 import { runInTransaction, type AppContext } from '../../context';
+import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
 import { DAY_MS, getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import { lockUsers } from '../accounts/user-lock';
-import type { Actor, PlayerActor } from '../auth/actor';
 import { notifyConnectionUser } from '../notifications/notification-creation';
-import { meetsConsentRule } from '../players/player-visibility';
 import { getConnection, lockConnection } from './connection-queries';
 import { getConnectionState } from './connection-state';
 

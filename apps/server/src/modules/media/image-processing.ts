@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
+import type { ImageVariant } from '../../access/image-urls';
 import { AppError } from '../../errors';
-import type { ImageVariant } from './image-urls';
 
 const MAX_IMAGE_PIXEL_COUNT = 60_000_000;
 const MAX_SMALL_IMAGE_SIZE_BYTES = 15_000;

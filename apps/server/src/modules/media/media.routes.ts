@@ -3,6 +3,8 @@ import { idParamsSchema, imageSchema, MAX_IMAGE_SIZE_BYTES, ROLES } from '@lucar
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { IMAGE_VARIANTS } from '../../access/image-urls';
+import { verifyMediaUrl } from '../../access/media-urls';
 import type { AppContext } from '../../context';
 import { AppError, ValidationError } from '../../errors';
 import { getActor } from '../../http/access-policy';
@@ -10,8 +12,6 @@ import type { App } from '../../http/app-type';
 import { sendMediaFile } from '../../http/send-media-file';
 import { HOUR_MS } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import { IMAGE_VARIANTS } from './image-urls';
-import { verifyMediaUrl } from './media-urls';
 import { assertImageVisible, createImage, getImageFilePath } from './media.service';
 
 export const IMAGE_UPLOAD_LIMIT: RateLimit = {

@@ -1,19 +1,16 @@
 import { writeFile } from 'node:fs/promises';
 
 import type { UploadedImage } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import { getImagePathname, IMAGE_VARIANTS, type ImageVariant } from '../../access/image-urls';
+import { createMediaUrl } from '../../access/media-urls';
+import { isImageVisible } from '../../access/media-visibility';
+import type { Viewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
-import type { Condition } from '../../database/filters';
-import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
-import { isPlayerVisible, type Viewer } from '../players/player-visibility';
-import { isUserVisible } from '../safety/user-visibility';
 import { encodeImageVariants } from './image-processing';
-import { getImagePathname, IMAGE_VARIANTS, type ImageVariant } from './image-urls';
-import { createMediaUrl } from './media-urls';
 
 export function getImageFilePath(
   context: AppContext,
@@ -40,15 +37,6 @@ export async function createImage(
     await writeFile(getImageFilePath(context, id, variant), variants[variant], { flush: true });
   }
   return { id, url: createMediaUrl(context, actor, getImagePathname(id, 'large')) };
-}
-
-/** Other users see an image only while it is a visible player's photo or a visible club's logo. */
-function isImageVisible(viewer: Viewer, currentDate: string): Condition {
-  const eb = expressionBuilder<DB, 'users' | 'clubs'>();
-  const isVisiblePhoto = isPlayerVisible(viewer, currentDate);
-  if ('shareToken' in viewer) return isVisiblePhoto;
-  const isVisibleLogo = eb('clubs.id', 'is not', null).and(isUserVisible(viewer.userId));
-  return eb.or([eb('users.id', '=', viewer.userId), isVisiblePhoto, isVisibleLogo]);
 }
 
 export async function assertImageVisible(

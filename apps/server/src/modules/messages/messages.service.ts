@@ -7,13 +7,13 @@ import {
 } from '@lucarne/contracts';
 import { z } from 'zod';
 
+import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { AppError, ValidationError } from '../../errors';
 import { getTimestamp, HOUR_MS } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import type { Actor } from '../auth/actor';
 import {
   getStoredConnection,
   lockConnection,

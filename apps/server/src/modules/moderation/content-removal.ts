@@ -1,7 +1,7 @@
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { getTimestamp } from '../../infrastructure/clock';
-import { removeOpportunity } from '../clubs/club-deletion';
+import { removeOpportunity } from '../opportunities/opportunity-erasure';
 import { enqueueExportRebuilds } from '../personal-data/related-exports';
 import { CommandError } from './command-error';
 

@@ -1,5 +1,4 @@
 import {
-  CLUB_NOTIFICATION_TYPES,
   MAX_UNREAD_COUNT,
   type InboxNotification,
   type MarkNotificationsReadInput,
@@ -9,39 +8,26 @@ import {
 } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import { isNotificationVisible } from '../../access/notification-visibility';
+import { selectPublicName } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { selectPublicName } from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
-import { isConnectionVisible } from '../connections/connection-visibility';
-import { isPlayerVisible } from '../players/player-visibility';
-import { isUserVisible } from '../safety/user-visibility';
 
 const eb = expressionBuilder<DB, 'notifications'>();
 
-/** Newest first, joined to the sender's `users` row. A hidden sender hides the notification. */
+/** Newest first, joined to the sender's `users` row. */
 function selectVisibleNotifications(context: AppContext, actor: Actor) {
-  const isSenderVisible = eb
-    .case()
-    .when('notifications.senderUserId', 'is', null)
-    .then(true)
-    .when('notifications.type', 'in', CLUB_NOTIFICATION_TYPES)
-    .then(isPlayerVisible(actor, getCurrentDate(context.clock)))
-    .when('notifications.connectionId', 'is not', null)
-    .then(isConnectionVisible(actor, getCurrentDate(context.clock)))
-    .else(isUserVisible(actor.userId))
-    .end();
-
   return context.database
     .selectFrom('notifications')
     .leftJoin('users', 'users.id', 'notifications.senderUserId')
     .leftJoin('playerProfiles', 'playerProfiles.userId', 'users.id')
     .leftJoin('connections', 'connections.id', 'notifications.connectionId')
     .where('notifications.userId', '=', actor.userId)
-    .where(isSenderVisible)
+    .where(isNotificationVisible(actor, getCurrentDate(context.clock)))
     .orderBy('notifications.createdAt', 'desc')
     .orderBy('notifications.id', 'desc');
 }

@@ -1,13 +1,13 @@
 import type { ClubOpportunity, ClubOpportunityQuery, Geo, Page } from '@lucarne/contracts';
 import type { InferResult } from 'kysely';
 
+import type { ClubActor } from '../../access/actor';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
-import { createApplicantCounts, selectApplicantGroups } from '../applications/applicant-counts';
-import type { ClubActor } from '../auth/actor';
 import { getCity } from '../cities/cities.service';
+import { createApplicantCounts, selectApplicantGroups } from './applicant-counts';
 import { createOpportunitySummary, selectOpportunitySummaries } from './opportunity-summary';
 
 function selectClubOpportunities(context: AppContext, club: ClubActor, origin: Geo) {

@@ -1,8 +1,8 @@
 import type { TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
-import { deleteOrphanedOpportunities } from '../clubs/club-deletion';
 import { closePastOpportunities } from './opportunity-closing';
+import { deleteOrphanedOpportunities } from './opportunity-erasure';
 
 export const OPPORTUNITY_CRONTAB = [
   // Every UTC offset is a multiple of 15 minutes, so one run starts at each venue's midnight.

@@ -1,9 +1,9 @@
 import type { CloseOpportunityInput, Opportunity } from '@lucarne/contracts';
 
+import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import type { ClubActor } from '../auth/actor';
 import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';

@@ -7,10 +7,10 @@ import {
 } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import type { Actor } from '../../access/actor';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { getCity } from '../cities/cities.service';
 import { createOpportunitySummary, selectOpportunitySummaries } from './opportunity-summary';
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { CreateOpportunityInput, Opportunity, OpportunityInput } from '@lucarne/contracts';
 
+import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import type { ClubActor } from '../auth/actor';
 import { getCity } from '../cities/cities.service';
 import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';

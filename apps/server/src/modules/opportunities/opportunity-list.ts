@@ -9,13 +9,13 @@ import {
 import { sql, type NotNull } from 'kysely';
 import { z } from 'zod';
 
+import type { Actor } from '../../access/actor';
+import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { createPage, decodeCursor, mapPage } from '../../database/pagination';
 import { getCurrentDate, type Clock } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { resolveOrigin } from '../cities/cities.service';
-import { isUserVisible } from '../safety/user-visibility';
 import { matchesOpportunityFilters } from './opportunity-filters';
 import {
   createOpportunitySummary,

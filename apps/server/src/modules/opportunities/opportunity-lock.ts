@@ -1,9 +1,9 @@
 import type { Selectable } from 'kysely';
 
+import type { ClubActor } from '../../access/actor';
 import type { Database } from '../../database/client';
 import type { Opportunities } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
-import type { ClubActor } from '../auth/actor';
 
 export type StoredOpportunity = Selectable<Opportunities>;
 

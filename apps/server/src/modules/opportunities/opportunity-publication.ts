@@ -1,10 +1,10 @@
 import { createPublicationSchema, type Opportunity } from '@lucarne/contracts';
 
+import type { ClubActor } from '../../access/actor';
+import { isUserActive } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError, parseInput } from '../../errors';
-import type { ClubActor } from '../auth/actor';
-import { isUserActive } from '../safety/user-visibility';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';
 import { getVenueDate } from './venue-date';

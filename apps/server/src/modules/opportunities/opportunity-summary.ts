@@ -2,13 +2,13 @@ import type { Geo, OpportunitySummary } from '@lucarne/contracts';
 import { expressionBuilder, sql, type InferResult, type RawBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import type { Actor } from '../../access/actor';
+import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/schema.generated';
-import type { Actor } from '../auth/actor';
 import { getCityNameColumn } from '../cities/cities.service';
 import { selectDistanceKm } from '../cities/distance-sql';
 import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
-import { isUserVisible } from '../safety/user-visibility';
 import { selectVenueDate } from './venue-date';
 
 const eb = expressionBuilder<DB, 'opportunities'>();

@@ -1,4 +1,4 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
@@ -6,7 +6,7 @@ import {
   cancelClubOpportunities,
   deleteOrphanedOpportunities,
   eraseClubData,
-} from '../clubs/club-deletion';
+} from '../opportunities/opportunity-erasure';
 import { enqueueExportRebuilds } from './related-exports';
 import { insertRequest } from './request-queue';
 import { listUserDirectories } from './user-files';
@@ -18,7 +18,7 @@ import { listUserDirectories } from './user-files';
 export function deleteAccount(
   context: AppContext,
   identityId: string,
-): Promise<DeletionRequest | null> {
+): Promise<PersonalDataRequest | null> {
   return runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     const deletedAt = getTimestamp(context.clock);

@@ -7,9 +7,9 @@ import { pipeline } from 'node:stream/promises';
 import { EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
 import { ZipFile } from 'yazl';
 
+import { IMAGE_VARIANTS } from '../../access/image-urls';
 import type { AppContext } from '../../context';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { IMAGE_VARIANTS } from '../media/image-urls';
 import { getImageFilePath } from '../media/media.service';
 import { ORIGINAL_FILE_NAME, SERVED_FILE_NAMES } from '../videos/video-files';
 import { createExportQueries } from './export-records';

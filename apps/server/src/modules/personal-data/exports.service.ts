@@ -1,12 +1,12 @@
-import type { DeletionRequest, Page, PageQuery } from '@lucarne/contracts';
+import type { PersonalDataRequest, Page, PageQuery } from '@lucarne/contracts';
 
+import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { createPage, paginateByRecency } from '../../database/pagination';
+import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import { lockUsers } from '../accounts/user-lock';
-import type { Actor } from '../auth/actor';
 import { removeOrphanDirectories } from '../media/orphan-directories';
 import { getArchivePath } from './export-archive';
 import { insertRequest } from './request-queue';
@@ -15,7 +15,7 @@ import { selectUserRequests } from './user-files';
 export const EXPORT_LIMIT: RateLimit = { name: 'export', maxCount: 3, windowMs: DAY_MS };
 
 /** While an export is pending, a repeated request returns it. */
-export function requestExport(context: AppContext, actor: Actor): Promise<DeletionRequest> {
+export function requestExport(context: AppContext, actor: Actor): Promise<PersonalDataRequest> {
   return runInTransaction(context, async (transactionContext) => {
     await lockUsers(transactionContext.database, [actor.userId]);
     const pendingRequest = await selectUserRequests(transactionContext.database, actor.userId)
@@ -32,7 +32,7 @@ export async function listExports(
   context: AppContext,
   actor: Actor,
   query: PageQuery,
-): Promise<Page<DeletionRequest>> {
+): Promise<Page<PersonalDataRequest>> {
   const requests = await selectUserRequests(context.database, actor.userId)
     .where((eb) => eb('status', '=', 'pending').or('expiresAt', '>', getTimestamp(context.clock)))
     .$call(paginateByRecency('createdAt', 'id', query))

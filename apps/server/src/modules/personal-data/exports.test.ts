@@ -1,4 +1,4 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
 import { downloadTestExport, requestTestExport } from '../../../testing/exports';
@@ -26,7 +26,7 @@ describe('/deletion-requests', () => {
 
     const archive = await downloadTestExport(server, player, id);
 
-    const [request] = await listAllItems<DeletionRequest>(player.client, '/deletion-requests');
+    const [request] = await listAllItems<PersonalDataRequest>(player.client, '/deletion-requests');
     expect(request).toMatchObject({ status: 'done', sizeBytes: archive.length });
     expect(request?.expiresAt).toContain('2030-06-22T12:00');
   });

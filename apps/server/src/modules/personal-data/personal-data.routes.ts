@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import {
   createPageSchema,
-  deletionRequestInputSchema,
-  deletionRequestSchema,
+  personalDataRequestInputSchema,
+  personalDataRequestSchema,
   idParamsSchema,
   pageQuerySchema,
   ROLES,
@@ -35,17 +35,17 @@ export async function registerPersonalDataRoutes(app: App, context: AppContext):
     config: { access: ROLES },
     schema: {
       summary: 'Request an export of the caller’s data, or delete the account',
-      body: deletionRequestInputSchema,
-      response: { 201: deletionRequestSchema },
+      body: personalDataRequestInputSchema,
+      response: { 201: personalDataRequestSchema },
     },
     handler: async (request, reply) => {
-      const deletionRequest =
+      const personalDataRequest =
         request.body.kind === 'export'
           ? await requestExport(context, getActor(request))
           : await deleteAccount(context, getCaller(request).identityId);
       // A concurrent request has deleted the account.
-      if (deletionRequest === null) throw new AppError('unauthenticated');
-      return reply.code(201).send(deletionRequest);
+      if (personalDataRequest === null) throw new AppError('unauthenticated');
+      return reply.code(201).send(personalDataRequest);
     },
   });
 
@@ -54,7 +54,7 @@ export async function registerPersonalDataRoutes(app: App, context: AppContext):
     schema: {
       summary: 'List the caller’s pending and available exports, newest first',
       querystring: pageQuerySchema,
-      response: { 200: createPageSchema(deletionRequestSchema) },
+      response: { 200: createPageSchema(personalDataRequestSchema) },
     },
     handler: (request) => listExports(context, getActor(request), request.query),
   });

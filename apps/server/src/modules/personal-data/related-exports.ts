@@ -1,11 +1,11 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { enqueueRequest } from './request-queue';
 
 /** The exports of `userId`, and those that can contain its messages, notes or opportunities. */
-function listRelatedExports(database: Database, userId: string): Promise<DeletionRequest[]> {
+function listRelatedExports(database: Database, userId: string): Promise<PersonalDataRequest[]> {
   const connections = database.selectFrom('connections');
   const applications = database
     .selectFrom('applications')

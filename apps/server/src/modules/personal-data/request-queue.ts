@@ -1,11 +1,11 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
 
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export function enqueueRequest(context: AppContext, request: DeletionRequest): Promise<void> {
+export function enqueueRequest(context: AppContext, request: PersonalDataRequest): Promise<void> {
   const { database, jobQueue } = context;
   const options = { jobKey: `deletion-request:${request.id}` };
   return request.kind === 'export'
@@ -17,8 +17,8 @@ export function enqueueRequest(context: AppContext, request: DeletionRequest): P
 export async function insertRequest(
   context: AppContext,
   userId: string,
-  kind: DeletionRequest['kind'],
-): Promise<DeletionRequest> {
+  kind: PersonalDataRequest['kind'],
+): Promise<PersonalDataRequest> {
   const request = await context.database
     .insertInto('deletionRequests')
     .values({ userId, kind, createdAt: getTimestamp(context.clock) })

@@ -8,11 +8,11 @@ import {
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
+import type { Actor } from '../../access/actor';
 import type { AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { createPage, cursorTimestampSchema, decodeCursor } from '../../database/pagination';
 import { getCurrentDate } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { isWithinRadius, selectDistanceKm } from '../cities/distance-sql';
 import { matchesPlayerFilters } from './player-filters';
 import { selectRecentPlayers, type SearchPage } from './recency-search';

@@ -1,8 +1,8 @@
 import type { Page, PlayerSearchQuery, PlayerSearchResult } from '@lucarne/contracts';
 
+import type { Actor } from '../../access/actor';
 import type { AppContext } from '../../context';
 import { mapPage } from '../../database/pagination';
-import type { Actor } from '../auth/actor';
 import { resolveOrigin } from '../cities/cities.service';
 import { searchByDistance } from './distance-search';
 import { createPlayerSummary } from './player-summary';

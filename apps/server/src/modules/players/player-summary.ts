@@ -2,12 +2,12 @@ import { calculateAge, type Language, type PlayerSummary } from '@lucarne/contra
 import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
+import { createImageUrl } from '../../access/image-urls';
+import type { Viewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getCityNameColumn } from '../cities/cities.service';
-import { createImageUrl } from '../media/image-urls';
-import type { Viewer } from './player-visibility';
 
 export type PlayerSummaryRow = Omit<PlayerSummary, 'photoUrl' | 'age' | 'birthYear'> & {
   photoId: string | null;

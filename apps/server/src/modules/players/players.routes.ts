@@ -4,7 +4,7 @@ import {
   playerDetailSchema,
   playerSearchQuerySchema,
   playerSearchResultSchema,
-  RECRUITER_ROLES,
+  PROFESSIONAL_ROLES,
 } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
@@ -15,7 +15,7 @@ import { getPlayerDetail } from './players.service';
 
 export function registerPlayerRoutes(app: App, context: AppContext): void {
   app.get('/players', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Search players: nearest first with a radius, otherwise most recently updated first',
       querystring: playerSearchQuerySchema,
@@ -25,7 +25,7 @@ export function registerPlayerRoutes(app: App, context: AppContext): void {
   });
 
   app.get('/players/:id', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Get a player with career and videos',
       params: idParamsSchema,

@@ -1,13 +1,14 @@
 import type { Language, PlayerDetail } from '@lucarne/contracts';
 
+import { createImageUrl } from '../../access/image-urls';
+import { isPlayerVisible } from '../../access/player-visibility';
+import type { Viewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { createImageUrl } from '../media/image-urls';
-import { listCareerEntries } from '../profiles/career-entries';
 import { listProfileVideos } from '../videos/video-queries';
+import { listCareerEntries } from './career-entries';
 import { createPlayerSummary, selectPlayerSummary } from './player-summary';
-import { isPlayerVisible, type Viewer } from './player-visibility';
 
 export async function getPlayerDetail(
   context: AppContext,

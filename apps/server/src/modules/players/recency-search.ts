@@ -1,14 +1,14 @@
 import type { Page, PlayerFilters, PlayerSearchQuery } from '@lucarne/contracts';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import { isPlayerSearchable } from '../../access/player-visibility';
 import type { AppContext } from '../../context';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { PlayerProfiles } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { matchesPlayerFilters } from './player-filters';
 import { selectPlayerSummary, type PlayerSummaryRow } from './player-summary';
-import { isPlayerVisible } from './player-visibility';
 
 export type SearchPage = Page<{ summary: PlayerSummaryRow; distanceKm?: number }>;
 
@@ -25,14 +25,12 @@ export function selectRecentPlayers(
   limit: number,
   source = ALL_PROFILES,
 ) {
-  // The viewer has no `clubId`: a hidden applicant is visible to the club, but never in search.
-  const viewer = { userId: actor.userId };
   return context.database
     .selectFrom(source.as('playerProfiles'))
     .innerJoin('users', 'users.id', 'playerProfiles.userId')
     .select(['playerProfiles.id', 'playerProfiles.updatedAt'])
     .select(selectPlayerSummary(actor.language).as('summary'))
-    .where(isPlayerVisible(viewer, getCurrentDate(context.clock)))
+    .where(isPlayerSearchable(actor, getCurrentDate(context.clock)))
     .orderBy('playerProfiles.updatedAt', 'desc')
     .orderBy('playerProfiles.id', 'desc')
     .limit(limit + 1);

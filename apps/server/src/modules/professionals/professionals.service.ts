@@ -1,19 +1,19 @@
 import type { Page, Professional, ProfessionalQuery, UserSummary } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import {
+  createUserSummary,
+  selectUserSummary,
+  selectUsersWithProfiles,
+} from '../../access/user-summary';
+import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters, matchesName } from '../../database/filters';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
-import {
-  createUserSummary,
-  selectUserSummary,
-  selectUsersWithProfiles,
-} from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
 import { getCityNameColumn } from '../cities/cities.service';
-import { isUserVisible } from '../safety/user-visibility';
 
 const eb = expressionBuilder<DB, 'users' | 'cities'>();
 

@@ -5,17 +5,17 @@ import {
 } from '@lucarne/contracts';
 import type { Selectable } from 'kysely';
 
+import type { PlayerActor } from '../../access/actor';
+import { createImageUrl } from '../../access/image-urls';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { PlayerProfiles } from '../../database/schema.generated';
 import { AppError, createNotFoundError, ValidationError } from '../../errors';
 import { getCurrentDate, getTimeMs } from '../../infrastructure/clock';
-import type { PlayerActor } from '../auth/actor';
 import { lockOwnImage } from '../media/image-ownership';
-import { createImageUrl } from '../media/image-urls';
+import { listCareerEntries, replaceCareerEntries } from '../players/career-entries';
 import { getAgeFields, selectPlayerSummary } from '../players/player-summary';
 import { listProfileVideos } from '../videos/video-queries';
-import { listCareerEntries, replaceCareerEntries } from './career-entries';
 
 type StoredProfile = Selectable<PlayerProfiles>;
 

@@ -1,8 +1,8 @@
 import {
   createPlayerProfileInputSchema,
   playerProfileSchema,
-  proProfileInputSchema,
-  proProfileSchema,
+  scoutAgentProfileInputSchema,
+  scoutAgentProfileSchema,
 } from '@lucarne/contracts';
 import { z } from 'zod';
 
@@ -12,10 +12,10 @@ import { getActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getPlayerProfile, savePlayerProfile } from './player-profiles.service';
-import { getProProfile, saveProProfile } from './pro-profiles.service';
+import { getScoutAgentProfile, saveScoutAgentProfile } from './scout-agent-profiles.service';
 
 const PROFILE_ROLES = ['player', 'scout', 'agent'] as const;
-const profileSchema = z.union([playerProfileSchema, proProfileSchema]);
+const profileSchema = z.union([playerProfileSchema, scoutAgentProfileSchema]);
 
 export function registerProfileRoutes(app: App, context: AppContext): void {
   const createPlayerInputSchema = () =>
@@ -28,7 +28,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
       const actor = getActor(request);
       return actor.role === 'player'
         ? getPlayerProfile(context, actor)
-        : getProProfile(context, actor.userId);
+        : getScoutAgentProfile(context, actor.userId);
     },
   });
 
@@ -36,7 +36,7 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
     config: { access: PROFILE_ROLES },
     schema: {
       summary: 'Replace the caller’s profile',
-      body: z.union([createPlayerInputSchema(), proProfileInputSchema]),
+      body: z.union([createPlayerInputSchema(), scoutAgentProfileInputSchema]),
       response: { 200: profileSchema },
     },
     // The rules depend on the caller's role and on the date, so the handler validates the body.
@@ -45,7 +45,11 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
       const actor = getActor(request);
       return actor.role === 'player'
         ? savePlayerProfile(context, actor, parseInput(createPlayerInputSchema(), request.body))
-        : saveProProfile(context, actor.userId, parseInput(proProfileInputSchema, request.body));
+        : saveScoutAgentProfile(
+            context,
+            actor.userId,
+            parseInput(scoutAgentProfileInputSchema, request.body),
+          );
     },
   });
 }

@@ -1,19 +1,15 @@
 import type { BlockedUser, Page, PageQuery } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import { isConnectionBetween } from '../../access/connection-visibility';
+import { isBlockedUserNameVisible, selectKnownUser } from '../../access/known-users';
+import { selectPublicName, selectUsersWithProfiles } from '../../access/user-summary';
+import { isUserActive } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
-import type { Condition } from '../../database/filters';
 import { createPage, paginateByRecency } from '../../database/pagination';
-import type { DB } from '../../database/schema.generated';
+import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
-import { lockUsers } from '../accounts/user-lock';
-import { selectPublicName, selectUsersWithProfiles } from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
-import { isConnectionBetween } from '../connections/connection-visibility';
-import { meetsConsentRule } from '../players/player-visibility';
-import { selectKnownUser } from './known-users';
-import { isUserActive, selectBlockerUserIds } from './user-visibility';
 
 export async function blockUser(
   context: AppContext,
@@ -50,13 +46,6 @@ export async function unblockUser(
     .execute();
 }
 
-/** Blocking a player in return must not let `actor` keep reading that player's current name. */
-function isNameVisible(actor: Actor, currentDate: string): Condition {
-  const eb = expressionBuilder<DB, 'users'>();
-  const hasNotBlockedActor = eb('users.id', 'not in', selectBlockerUserIds(actor.userId));
-  return eb('users.role', '!=', 'player').or(hasNotBlockedActor.and(meetsConsentRule(currentDate)));
-}
-
 export async function listBlockedUsers(
   context: AppContext,
   actor: Actor,
@@ -70,7 +59,7 @@ export async function listBlockedUsers(
       'blocks.createdAt as blockedAt',
       eb
         .case()
-        .when(isNameVisible(actor, getCurrentDate(context.clock)))
+        .when(isBlockedUserNameVisible(actor, getCurrentDate(context.clock)))
         .then(selectPublicName())
         .end()
         .as('displayName'),

@@ -1,13 +1,13 @@
 import type { ReportTargetType } from '@lucarne/contracts';
 
+import type { Actor } from '../../access/actor';
+import { selectKnownUser } from '../../access/known-users';
+import { selectPublicName } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
-import { selectPublicName } from '../accounts/user-summary';
-import type { Actor } from '../auth/actor';
 import { getClub } from '../clubs/clubs.service';
 import { getOpportunity } from '../opportunities/opportunity-detail';
 import { getVisibleVideo } from '../videos/video-queries';
-import { selectKnownUser } from './known-users';
 
 interface ReportTarget {
   authorUserId: string;

@@ -1,11 +1,11 @@
 import type { ReportInput, ReportReceipt } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
+import { lockUsers } from '../../database/user-lock';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import { lockUsers } from '../accounts/user-lock';
-import type { Actor } from '../auth/actor';
 import { REPORT_TARGET_GETTERS } from './report-targets';
 
 export const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 50, windowMs: DAY_MS };

@@ -3,9 +3,9 @@ import { randomBytes } from 'node:crypto';
 import type { Language, PlayerDetail, ShareLink, ShareLinkInput } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import type { PlayerActor } from '../../access/actor';
 import type { AppContext } from '../../context';
 import { AppError, createNotFoundError } from '../../errors';
-import type { PlayerActor } from '../auth/actor';
 import { getPlayerDetail } from '../players/players.service';
 
 // Hexadecimal, because messaging apps leave a trailing "-" or "_" out of a link.

@@ -1,13 +1,13 @@
 import type { Page, PageQuery, ShortlistItem, ShortlistItemInput } from '@lucarne/contracts';
 import type { InferResult } from 'kysely';
 
+import type { Actor } from '../../access/actor';
+import { isPlayerVisible } from '../../access/player-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { AppError, createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
-import { isPlayerVisible } from '../players/player-visibility';
 
 interface ItemKey {
   shortlistId: string;

@@ -3,7 +3,7 @@ import {
   createShortlistInputSchema,
   idSchema,
   pageQuerySchema,
-  RECRUITER_ROLES,
+  PROFESSIONAL_ROLES,
   shortlistInputSchema,
   shortlistItemInputSchema,
   shortlistItemSchema,
@@ -35,7 +35,7 @@ const itemParamsSchema = listParamsSchema.extend({ itemId: idSchema });
 
 function registerListRoutes(app: App, context: AppContext): void {
   app.get('/shortlists', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'List the caller’s shortlists, newest first',
       querystring: shortlistQuerySchema,
@@ -45,7 +45,7 @@ function registerListRoutes(app: App, context: AppContext): void {
   });
 
   app.post('/shortlists', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Create a shortlist, optionally with its first player',
       body: createShortlistInputSchema,
@@ -56,7 +56,7 @@ function registerListRoutes(app: App, context: AppContext): void {
   });
 
   app.get('/shortlists/:shortlistId', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Get a shortlist',
       params: listParamsSchema,
@@ -66,7 +66,7 @@ function registerListRoutes(app: App, context: AppContext): void {
   });
 
   app.patch('/shortlists/:shortlistId', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Rename a shortlist',
       params: listParamsSchema,
@@ -78,7 +78,7 @@ function registerListRoutes(app: App, context: AppContext): void {
   });
 
   app.delete('/shortlists/:shortlistId', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Delete a shortlist and its items',
       params: listParamsSchema,
@@ -93,7 +93,7 @@ function registerListRoutes(app: App, context: AppContext): void {
 
 function registerItemRoutes(app: App, context: AppContext): void {
   app.get('/shortlists/:shortlistId/items', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'List the players of a shortlist, latest added first',
       params: listParamsSchema,
@@ -105,7 +105,7 @@ function registerItemRoutes(app: App, context: AppContext): void {
   });
 
   app.post('/shortlists/:shortlistId/items', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Add a player to a shortlist; 200 when it already holds that player',
       params: listParamsSchema,
@@ -121,7 +121,7 @@ function registerItemRoutes(app: App, context: AppContext): void {
   });
 
   app.patch('/shortlists/:shortlistId/items/:itemId', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Replace the note of a shortlist item',
       params: itemParamsSchema,
@@ -133,7 +133,7 @@ function registerItemRoutes(app: App, context: AppContext): void {
   });
 
   app.delete('/shortlists/:shortlistId/items/:itemId', {
-    config: { access: RECRUITER_ROLES },
+    config: { access: PROFESSIONAL_ROLES },
     schema: {
       summary: 'Remove a player from a shortlist',
       params: itemParamsSchema,

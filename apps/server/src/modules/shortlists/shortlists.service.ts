@@ -1,11 +1,11 @@
 import type { CreateShortlistInput, Page, Shortlist, ShortlistQuery } from '@lucarne/contracts';
 
+import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
 import { insertShortlistItem } from './shortlist-items.service';
 
 function selectOwnShortlists(database: Database, actor: Actor, playerProfileId?: string) {

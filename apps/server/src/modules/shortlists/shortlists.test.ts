@@ -92,7 +92,7 @@ describe('/shortlists', () => {
     expect((await scout.client.get(listPath)).status).toBe(404);
   });
 
-  it('refuses another recruiter on every route', async () => {
+  it('refuses another professional on every route', async () => {
     const { scout, player, listPath, itemsPath, itemPath } = await createListWithPlayer();
     const { client } = await createTestUser(server, { role: 'agent' });
 

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestUser } from '../../../testing/users';
 import { createTestUpload, getUploadState, sendChunk } from '../../../testing/videos';
+import { createAccessToken } from '../../access/access-tokens';
 import { DAY_MS } from '../../infrastructure/clock';
-import { createAccessToken } from '../auth/access-tokens';
 import { setSuspension } from '../moderation/account-moderation';
 
 const server = await setUpTestServer();

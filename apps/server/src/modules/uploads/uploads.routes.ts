@@ -3,9 +3,9 @@ import { idParamsSchema, uploadStateSchema } from '@lucarne/contracts';
 import type { AppContext } from '../../context';
 import { getBearerToken } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
+import { getUploadState } from '../videos/upload-access';
 import { parseContentRange } from './content-range';
 import { discardBody } from './request-body';
-import { getUploadState } from './upload-access';
 import { receiveChunk } from './uploads.service';
 
 export function registerUploadRoutes(app: App, context: AppContext): void {

@@ -10,11 +10,11 @@ import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimeMs, getTimestamp } from '../../infrastructure/clock';
 import { addRenditionJob } from '../videos/rendition-queue';
+import { getUploadState, UPLOAD_LIFETIME_MS } from '../videos/upload-access';
 import { flushToDisk, ORIGINAL_FILE_NAME } from '../videos/video-files';
 import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from '../videos/video-lease';
 import type { ByteRange } from './content-range';
 import { readBody, skipBytes } from './request-body';
-import { getUploadState, UPLOAD_LIFETIME_MS } from './upload-access';
 
 /**
  * A long request commits its offset at this interval, which bounds what a crash makes the phone

@@ -1,22 +1,14 @@
 import type { Video } from '@lucarne/contracts';
-import { expressionBuilder, type InferResult } from 'kysely';
+import type { InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import { createMediaUrl } from '../../access/media-urls';
+import { isVideoVisible } from '../../access/media-visibility';
+import type { Viewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
-import type { Condition } from '../../database/filters';
-import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { createMediaUrl } from '../media/media-urls';
-import { isPlayerVisible, type Viewer } from '../players/player-visibility';
 import { getRenditionFileName, THUMBNAIL_FILE_NAME, type ServedFileName } from './video-files';
-
-/** The owner sees every video. Others see the ready videos of a player who is visible to them. */
-function isVideoVisible(viewer: Viewer, currentDate: string): Condition {
-  const eb = expressionBuilder<DB, 'videos' | 'users'>();
-  const isPublished = eb('videos.status', '=', 'ready').and(isPlayerVisible(viewer, currentDate));
-  return 'shareToken' in viewer ? isPublished : eb('users.id', '=', viewer.userId).or(isPublished);
-}
 
 function selectVisibleVideos(context: AppContext, viewer: Viewer) {
   return context.database

@@ -10,11 +10,11 @@ import {
 } from '@lucarne/contracts';
 import { z } from 'zod';
 
+import { verifyMediaUrl } from '../../access/media-urls';
 import type { AppContext } from '../../context';
 import { getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { sendMediaFile } from '../../http/send-media-file';
-import { verifyMediaUrl } from '../media/media-urls';
 import { SERVED_FILE_NAMES } from './video-files';
 import { getVisibleVideo } from './video-queries';
 import {

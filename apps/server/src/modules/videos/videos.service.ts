@@ -11,14 +11,14 @@ import {
 } from '@lucarne/contracts';
 import { z } from 'zod';
 
+import type { PlayerActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { AppError, createNotFoundError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
-import type { PlayerActor } from '../auth/actor';
-import { renewUpload } from '../uploads/upload-access';
+import { renewUpload } from './upload-access';
 import { getVisibleVideo, listProfileVideos } from './video-queries';
 
 // MAX_VIDEO_COUNT excludes deleted videos, so it does not bound the encoding work.

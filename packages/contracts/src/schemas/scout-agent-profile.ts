@@ -11,7 +11,7 @@ import { createDefaultedListSchema, createUniqueListSchema } from './common';
 export const MAX_BIO_LENGTH = 1000;
 const MAX_REGION_COUNT = 300;
 
-export const proProfileInputSchema = z.object({
+export const scoutAgentProfileInputSchema = z.object({
   organisation: makeOptional(createLineSchema(MAX_NAME_LENGTH)),
   /** Country codes, or the names of other areas. */
   regions: createDefaultedListSchema(
@@ -19,14 +19,14 @@ export const proProfileInputSchema = z.object({
   ),
   bio: createDefaultedTextSchema(MAX_BIO_LENGTH),
 });
-export type ProProfileInput = z.output<typeof proProfileInputSchema>;
+export type ScoutAgentProfileInput = z.output<typeof scoutAgentProfileInputSchema>;
 
 /** The profile of a scout or an agent. */
-export const proProfileSchema = z.object({
+export const scoutAgentProfileSchema = z.object({
   id: z.string(),
   userId: z.string(),
   organisation: z.string().nullable(),
   regions: z.array(z.string()),
   bio: z.string(),
 });
-export type ProProfile = z.infer<typeof proProfileSchema>;
+export type ScoutAgentProfile = z.infer<typeof scoutAgentProfileSchema>;

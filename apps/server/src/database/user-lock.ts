@@ -1,5 +1,5 @@
-import type { Database } from '../../database/client';
-import { createNotFoundError } from '../../errors';
+import { createNotFoundError } from '../errors';
+import type { Database } from './client';
 
 /**
  * Serializes the transactions that involve these users, and throws `not_found` if one is deleted.

@@ -1,7 +1,7 @@
 import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
-import type { Condition } from '../../database/filters';
-import type { DB } from '../../database/schema.generated';
+import type { Condition } from '../database/filters';
+import type { DB } from '../database/schema.generated';
 
 const eb = expressionBuilder<DB, 'users'>();
 

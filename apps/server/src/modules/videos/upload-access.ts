@@ -1,10 +1,10 @@
 import type { UploadState, VideoUpload } from '@lucarne/contracts';
 
+import { isUserActive } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { signToken, verifyToken } from '../../infrastructure/signed-tokens';
-import { isUserActive } from '../safety/user-visibility';
 
 /** The lifetime of an upload token, and of an upload that receives no byte. */
 export const UPLOAD_LIFETIME_MS = 7 * DAY_MS;

@@ -1,16 +1,16 @@
 import type { PlayerDetail } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { createTestApplication, updateTestApplication } from '../../../testing/applications';
-import { blockTestUser } from '../../../testing/connections';
-import { uploadTestImage } from '../../../testing/images';
-import { createTestShareToken, updateTestProfile } from '../../../testing/players';
-import { insertReadyVideo } from '../../../testing/ready-videos';
-import { restrictTestUser } from '../../../testing/restrictions';
-import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { addTestShortlistItem, createTestShortlist } from '../../../testing/shortlists';
-import { requireSuccess, type TestClient } from '../../../testing/test-client';
-import { createTestUser } from '../../../testing/users';
+import { createTestApplication, updateTestApplication } from '../../testing/applications';
+import { blockTestUser } from '../../testing/connections';
+import { uploadTestImage } from '../../testing/images';
+import { createTestShareToken, updateTestProfile } from '../../testing/players';
+import { insertReadyVideo } from '../../testing/ready-videos';
+import { restrictTestUser } from '../../testing/restrictions';
+import { setUpTestServer } from '../../testing/set-up-test-server';
+import { addTestShortlistItem, createTestShortlist } from '../../testing/shortlists';
+import { requireSuccess, type TestClient } from '../../testing/test-client';
+import { createTestUser } from '../../testing/users';
 
 const server = await setUpTestServer();
 const { anonymousClient } = server;

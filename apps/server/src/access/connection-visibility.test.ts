@@ -1,18 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
-import { createTestApplication } from '../../../testing/applications';
+import { createTestApplication } from '../../testing/applications';
 import {
   connectTestUsers,
   createTestPair,
   getTestConnectionState,
   postConnection,
   requestTestConnection,
-} from '../../../testing/connections';
-import { uploadTestImage } from '../../../testing/images';
-import { listAllItems } from '../../../testing/pages';
-import { createTestPlayer, updateTestProfile } from '../../../testing/players';
-import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { createTestUser } from '../../../testing/users';
+} from '../../testing/connections';
+import { uploadTestImage } from '../../testing/images';
+import { listAllItems } from '../../testing/pages';
+import { createTestPlayer, updateTestProfile } from '../../testing/players';
+import { setUpTestServer } from '../../testing/set-up-test-server';
+import { createTestUser } from '../../testing/users';
 
 const server = await setUpTestServer();
 

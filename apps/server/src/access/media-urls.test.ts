@@ -1,14 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { CLUB_INPUT, createTestClub } from '../../../testing/clubs';
-import { uploadTestImage } from '../../../testing/images';
-import { createTestPlayer, saveTestProfile } from '../../../testing/players';
-import { restrictTestUser } from '../../../testing/restrictions';
-import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { createTestUser } from '../../../testing/users';
-import { DAY_MS, HOUR_MS } from '../../infrastructure/clock';
+import { CLUB_INPUT, createTestClub } from '../../testing/clubs';
+import { uploadTestImage } from '../../testing/images';
+import { createTestPlayer, saveTestProfile } from '../../testing/players';
+import { restrictTestUser } from '../../testing/restrictions';
+import { setUpTestServer } from '../../testing/set-up-test-server';
+import { createTestUser } from '../../testing/users';
+import { DAY_MS, HOUR_MS } from '../infrastructure/clock';
 import { getImagePathname } from './image-urls';
 import { createMediaUrl } from './media-urls';
+import { getActiveViewer } from './viewer';
 
 const server = await setUpTestServer();
 
@@ -97,7 +98,8 @@ describe('a signed media URL', () => {
   it("serves a club's image to a player only once it is the logo", async () => {
     const club = await createTestClub(server);
     const logo = await uploadTestImage(club.client);
-    const viewer = { userId: (await createTestPlayer(server)).account.id };
+    const player = await createTestPlayer(server);
+    const viewer = await getActiveViewer(server.database, player.account.id);
     const logoUrl = createMediaUrl(server, viewer, getImagePathname(logo.id, 'small'));
     expect(await getStatus(logoUrl)).toBe(404);
 

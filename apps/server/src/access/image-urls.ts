@@ -1,6 +1,6 @@
-import type { AppContext } from '../../context';
-import type { Viewer } from '../players/player-visibility';
+import type { AppContext } from '../context';
 import { createMediaUrl } from './media-urls';
+import type { Viewer } from './viewer';
 
 export const IMAGE_VARIANTS = ['small', 'large'] as const;
 

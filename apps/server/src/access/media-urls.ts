@@ -1,11 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-import type { AppContext } from '../../context';
-import type { Database } from '../../database/client';
-import { createNotFoundError } from '../../errors';
-import { getTimeMs, HOUR_MS } from '../../infrastructure/clock';
-import type { Viewer } from '../players/player-visibility';
-import { isUserActive } from '../safety/user-visibility';
+import type { AppContext } from '../context';
+import { createNotFoundError } from '../errors';
+import { getTimeMs, HOUR_MS } from '../infrastructure/clock';
+import { getActiveViewer, type Viewer } from './viewer';
 
 /** A URL is constant within one period, so it can be cached, and expires at the end of the next. */
 const MEDIA_URL_PERIOD_MS = 12 * HOUR_MS;
@@ -38,17 +36,6 @@ export function createMediaUrl(context: AppContext, viewer: Viewer, pathname: st
   return `${context.config.publicUrl}${unsignedUrl}${SIGNATURE_PARAMETER}${signature}`;
 }
 
-async function getActiveViewer(database: Database, userId: string | null): Promise<Viewer> {
-  const user = await database
-    .selectFrom('users')
-    .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
-    .select(['users.id', 'clubs.id as clubId'])
-    .where('users.id', '=', userId)
-    .where(isUserActive())
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return { userId: user.id, clubId: user.clubId ?? undefined };
-}
-
 /**
  * Returns the viewer for whom `requestUrl` (path and query) was signed, or throws `not_found`.
  * The caller must still check that this viewer may see the file now.
@@ -63,5 +50,7 @@ export async function verifyMediaUrl(context: AppContext, requestUrl: string): P
 
   const shareToken = searchParams.get('share');
   if (shareToken !== null) return { shareToken };
-  return getActiveViewer(context.database, searchParams.get('viewer'));
+  const userId = searchParams.get('viewer');
+  if (userId === null) throw createNotFoundError();
+  return getActiveViewer(context.database, userId);
 }

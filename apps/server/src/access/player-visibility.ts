@@ -1,14 +1,14 @@
 import { CONSENT_AGE, getLatestBirthDate } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
-import type { Condition } from '../../database/filters';
-import type { DB } from '../../database/schema.generated';
-import { isUserActive, isUserVisible } from '../safety/user-visibility';
-
-/** A signed-in user, which any `Actor` is, or the anonymous holder of a share link. */
-export type Viewer = { userId: string; clubId?: string } | { shareToken: string };
+import type { Condition } from '../database/filters';
+import type { DB } from '../database/schema.generated';
+import { isUserActive, isUserVisible } from './user-visibility';
+import type { UserViewer, Viewer } from './viewer';
 
 const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
+
+const isPublic = eb('playerProfiles.visibility', '=', 'public');
 
 /** False for an unsaved profile, which has neither a birth date nor a consent. */
 export function meetsConsentRule(currentDate: string): Condition {
@@ -35,8 +35,6 @@ function hasApplicationToClub(clubId: string): Condition {
  * The query must join `playerProfiles` to that player's `users` row.
  */
 export function isPlayerVisible(viewer: Viewer, currentDate: string): Condition {
-  const isPublic = eb('playerProfiles.visibility', '=', 'public');
-
   if ('shareToken' in viewer) {
     const hasShareToken = eb('playerProfiles.shareToken', '=', viewer.shareToken);
     return eb.and([hasShareToken, isUserActive(), meetsConsentRule(currentDate), isPublic]);
@@ -45,6 +43,11 @@ export function isPlayerVisible(viewer: Viewer, currentDate: string): Condition 
   return eb.and([
     isUserVisible(viewer.userId),
     meetsConsentRule(currentDate),
-    viewer.clubId === undefined ? isPublic : isPublic.or(hasApplicationToClub(viewer.clubId)),
+    viewer.role === 'club' ? isPublic.or(hasApplicationToClub(viewer.clubId)) : isPublic,
   ]);
+}
+
+/** As `isPlayerVisible`, except that a hidden applicant is not listed for the club either. */
+export function isPlayerSearchable(viewer: UserViewer, currentDate: string): Condition {
+  return eb.and([isUserVisible(viewer.userId), meetsConsentRule(currentDate), isPublic]);
 }

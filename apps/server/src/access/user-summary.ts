@@ -2,13 +2,13 @@ import type { UserSummary } from '@lucarne/contracts';
 import { expressionBuilder, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import type { AppContext } from '../../context';
-import type { Database } from '../../database/client';
-import type { DB } from '../../database/schema.generated';
-import { getCurrentDate } from '../../infrastructure/clock';
-import type { Actor } from '../auth/actor';
-import { createImageUrl } from '../media/image-urls';
-import { isPlayerVisible } from '../players/player-visibility';
+import type { AppContext } from '../context';
+import type { Database } from '../database/client';
+import type { DB } from '../database/schema.generated';
+import { getCurrentDate } from '../infrastructure/clock';
+import type { Actor } from './actor';
+import { createImageUrl } from './image-urls';
+import { isPlayerVisible } from './player-visibility';
 
 type UserSummaryRow = Omit<UserSummary, 'photoUrl'> & { photoId: string | null };
 

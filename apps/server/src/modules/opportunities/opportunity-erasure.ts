@@ -5,8 +5,8 @@ import type { Database } from '../../database/client';
 import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 import { getTimestamp } from '../../infrastructure/clock';
-import { notifyActiveApplicants } from '../opportunities/applicant-notifications';
-import { selectVenueDate } from '../opportunities/venue-date';
+import { notifyActiveApplicants } from './applicant-notifications';
+import { selectVenueDate } from './venue-date';
 
 const ERASED_OPPORTUNITY_FIELDS = {
   clubId: null,

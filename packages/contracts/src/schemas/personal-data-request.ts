@@ -5,10 +5,10 @@ import { timestampSchema } from './common';
 export const EXPORT_LIFETIME_DAYS = 7;
 
 /** `POST /deletion-requests`. The kind `delete` has the same effect as `DELETE /account`. */
-export const deletionRequestInputSchema = z.object({ kind: z.enum(['export', 'delete']) });
+export const personalDataRequestInputSchema = z.object({ kind: z.enum(['export', 'delete']) });
 
 /** `GET /deletion-requests` lists the unexpired ones, newest first. */
-export const deletionRequestSchema = deletionRequestInputSchema.extend({
+export const personalDataRequestSchema = personalDataRequestInputSchema.extend({
   id: z.string(),
   userId: z.string(),
   status: z.enum(['pending', 'done']),
@@ -17,4 +17,4 @@ export const deletionRequestSchema = deletionRequestInputSchema.extend({
   expiresAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
-export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+export type PersonalDataRequest = z.infer<typeof personalDataRequestSchema>;

@@ -1,11 +1,11 @@
 import { ADULT_AGE, getLatestBirthDate } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
-import type { Condition } from '../../database/filters';
-import type { DB } from '../../database/schema.generated';
-import type { Actor } from '../auth/actor';
-import { isPlayerVisible, meetsConsentRule } from '../players/player-visibility';
-import { isUserVisible } from '../safety/user-visibility';
+import type { Condition } from '../database/filters';
+import type { DB } from '../database/schema.generated';
+import { isPlayerVisible, meetsConsentRule } from './player-visibility';
+import { isUserVisible } from './user-visibility';
+import type { UserViewer } from './viewer';
 
 // In these conditions, `users` is the other user, with a left join to their `playerProfiles` row.
 const eb = expressionBuilder<DB, 'connections' | 'users' | 'playerProfiles'>();
@@ -13,48 +13,48 @@ const eb = expressionBuilder<DB, 'connections' | 'users' | 'playerProfiles'>();
 const isProfessional = eb('users.role', '!=', 'player');
 
 /** The player of the pair, on whichever side, meets `condition`. True for two professionals. */
-function matchesPlayerOfPair(actor: Actor, condition: Condition): Condition {
-  if (actor.role !== 'player') return isProfessional.or(condition);
-  // Inside the subquery, `playerProfiles` is the actor's own profile.
+function matchesPlayerOfPair(viewer: UserViewer, condition: Condition): Condition {
+  if (viewer.role !== 'player') return isProfessional.or(condition);
+  // Inside the subquery, `playerProfiles` is the viewer's own profile.
   return eb.exists(
     eb
       .selectFrom('playerProfiles')
       .select('playerProfiles.id')
-      .where('playerProfiles.id', '=', actor.profileId)
+      .where('playerProfiles.id', '=', viewer.profileId)
       .where(condition),
   );
 }
 
 /** False for an agent and a player under 18 (FIFA Football Agent Regulations, article 13). */
-export function meetsAgentRule(actor: Actor, currentDate: string): Condition {
+export function meetsAgentRule(viewer: UserViewer, currentDate: string): Condition {
   const isAdult = eb('playerProfiles.birthDate', '<=', getLatestBirthDate(ADULT_AGE, currentDate));
-  const hasNoMinor = matchesPlayerOfPair(actor, isAdult);
-  return actor.role === 'agent' ? hasNoMinor : eb('users.role', '!=', 'agent').or(hasNoMinor);
+  const hasNoMinor = matchesPlayerOfPair(viewer, isAdult);
+  return viewer.role === 'agent' ? hasNoMinor : eb('users.role', '!=', 'agent').or(hasNoMinor);
 }
 
-/** `actor` can find the other user. Players find professionals only. */
-export function isUserReachable(actor: Actor, currentDate: string): Condition {
-  const isListed = isProfessional.and(isUserVisible(actor.userId));
-  return actor.role === 'player'
+/** `viewer` can find the other user. Players find professionals only. */
+export function isUserReachable(viewer: UserViewer, currentDate: string): Condition {
+  const isListed = isProfessional.and(isUserVisible(viewer.userId));
+  return viewer.role === 'player'
     ? isListed
-    : eb.or([isListed, isPlayerVisible(actor, currentDate)]);
+    : eb.or([isListed, isPlayerVisible(viewer, currentDate)]);
 }
 
 /**
- * Decides whether a connection, its messages and its notifications exist for `actor`. It is
+ * Decides whether a connection, its messages and its notifications exist for `viewer`. It is
  * evaluated on each read, so a withdrawn consent or a corrected birth date applies at once.
  * Hiding a profile stops discovery only: the player keeps their contacts and the requests they sent.
  */
-export function isConnectionVisible(actor: Actor, currentDate: string): Condition {
+export function isConnectionVisible(viewer: UserViewer, currentDate: string): Condition {
   return eb.and([
     eb.not('connections.isEnded'),
-    isUserVisible(actor.userId),
-    matchesPlayerOfPair(actor, meetsConsentRule(currentDate)),
-    meetsAgentRule(actor, currentDate),
+    isUserVisible(viewer.userId),
+    matchesPlayerOfPair(viewer, meetsConsentRule(currentDate)),
+    meetsAgentRule(viewer, currentDate),
     eb.or([
       eb('connections.status', '=', 'accepted'),
-      eb('connections.toUserId', '=', actor.userId),
-      isUserReachable(actor, currentDate),
+      eb('connections.toUserId', '=', viewer.userId),
+      isUserReachable(viewer, currentDate),
     ]),
   ]);
 }

@@ -1,9 +1,12 @@
-import type { ProProfile, ProProfileInput } from '@lucarne/contracts';
+import type { ScoutAgentProfile, ScoutAgentProfileInput } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 
-export function getProProfile(context: AppContext, userId: string): Promise<ProProfile> {
+export function getScoutAgentProfile(
+  context: AppContext,
+  userId: string,
+): Promise<ScoutAgentProfile> {
   return context.database
     .selectFrom('proProfiles')
     .selectAll()
@@ -11,11 +14,11 @@ export function getProProfile(context: AppContext, userId: string): Promise<ProP
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export function saveProProfile(
+export function saveScoutAgentProfile(
   context: AppContext,
   userId: string,
-  input: ProProfileInput,
-): Promise<ProProfile> {
+  input: ScoutAgentProfileInput,
+): Promise<ScoutAgentProfile> {
   return context.database
     .updateTable('proProfiles')
     .set(input)

@@ -1,17 +1,17 @@
 import type { Role, Shortlist } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { blockTestUser, getTestConnectionState } from '../../../testing/connections';
-import { listAllItems } from '../../../testing/pages';
+import { blockTestUser, getTestConnectionState } from '../../testing/connections';
+import { listAllItems } from '../../testing/pages';
 import {
   createPopulatedAccounts,
   type PopulatedAccounts,
   type PopulatedUser,
-} from '../../../testing/populated-accounts';
-import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { requireSuccess } from '../../../testing/test-client';
-import { type TestUser } from '../../../testing/users';
-import { setSuspension } from '../moderation/account-moderation';
+} from '../../testing/populated-accounts';
+import { setUpTestServer } from '../../testing/set-up-test-server';
+import { requireSuccess } from '../../testing/test-client';
+import { type TestUser } from '../../testing/users';
+import { setSuspension } from '../modules/moderation/account-moderation';
 
 const server = await setUpTestServer();
 

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { parseCities } from '@lucarne/geo';
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/client';
+import type { Database } from './client';
 
 const CITY_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve('@lucarne/geo/data/cities/FR.tsv'),
