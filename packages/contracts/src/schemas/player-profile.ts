@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { calculateAge, MINIMUM_AGE } from '../rules/age';
+import { heightCmSchema, weightKgSchema } from '../validation/body-measurements';
 import { withMessage } from '../validation/issues';
-import { decimalSchema } from '../validation/number-fields';
 import {
   createDefaultedTextSchema,
   createLineSchema,
@@ -19,7 +19,7 @@ import {
   timestampSchema,
 } from './common';
 import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
-import { heightCmSchema, type PlayerDetail, playerDetailSchema } from './player';
+import { type PlayerDetail, playerDetailSchema } from './player';
 
 export const MAX_POSITION_COUNT = 3;
 export const MAX_OBJECTIVES_LENGTH = 1000;
@@ -34,8 +34,7 @@ const heightSchema = heightCmSchema.refine(
   withMessage({ key: 'heightRange', ...HEIGHT_RANGE_CM }),
 );
 
-const weightSchema = decimalSchema
-  .overwrite(Math.round)
+const weightSchema = weightKgSchema
   .refine(
     (weight) => weight >= WEIGHT_RANGE_KG.min && weight <= WEIGHT_RANGE_KG.max,
     withMessage({ key: 'weightRange', ...WEIGHT_RANGE_KG }),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { heightCmSchema } from '../validation/body-measurements';
 import { withMessage } from '../validation/issues';
-import { createRangeCheck, decimalSchema, isOrdered } from '../validation/number-fields';
+import { createRangeCheck, isOrdered } from '../validation/number-fields';
 import { createTextSchema } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { careerEntrySchema } from './career-entry';
@@ -49,14 +50,6 @@ export const playerDetailSchema = playerSummarySchema.extend({
   updatedAt: timestampSchema,
 });
 export type PlayerDetail = z.infer<typeof playerDetailSchema>;
-
-function isHeightInMetres(height: number): boolean {
-  return height >= 1 && height < 3;
-}
-
-export const heightCmSchema = decimalSchema
-  .refine((height) => !isHeightInMetres(height), withMessage({ key: 'heightUnit' }))
-  .overwrite(Math.round);
 
 const heightFilterSchema = heightCmSchema.check(createRangeCheck(0, 300)).optional();
 

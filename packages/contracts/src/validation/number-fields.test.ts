@@ -19,6 +19,10 @@ describe('decimalSchema', () => {
     expect(decimalSchema.parse('\u202a182\u202c')).toBe(182);
   });
 
+  it.each(['١٨٢', '۱۸۲', '１８２'])('parses the digits of %s', (text) => {
+    expect(decimalSchema.parse(text)).toBe(182);
+  });
+
   it.each(['abc', '1e3', '0x10', '1,2,3', '72 kg', 'Infinity'])('rejects %j', (text) => {
     expect(getFieldErrorKeys(decimalSchema, text)).toEqual({ '': 'number' });
   });
