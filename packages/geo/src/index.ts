@@ -12,3 +12,4 @@ export {
 export { calculateDistanceKm, EARTH_RADIUS_KM, type Coordinates } from './distance';
 export { findNearestCity, selectSpacedCities } from './nearby-cities';
 export { normalizeSearchText } from './search-text';
+export { createSpellingMatcher, foldSpelling } from './spelling';

@@ -16,6 +16,7 @@ describe('normalizeSearchText', () => {
     ['İzmir Bayındır', 'izmir bayindir'],
     ['Marcq-en-Barœul', 'marcq en baroeul'],
     ['Ɗanjuma', 'danjuma'],
+    ['Ɲuman', 'numan'],
     ['Schalke 04 ⚽️', 'schalke 04'],
     ['\u200eLyon\u00a0', 'lyon'],
     ['Москва', 'москва'],

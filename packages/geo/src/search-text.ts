@@ -17,6 +17,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ɗ: 'd',
   ƙ: 'k',
   ŋ: 'n',
+  ɲ: 'n',
+  ƴ: 'y',
   ς: 'σ',
 };
 const REPLACEABLE_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
