@@ -48,6 +48,8 @@ const config: ExpoConfig = {
   },
 
   plugins: [
+    // iOS 27 terminates an app that does not adopt the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -62,6 +64,7 @@ const config: ExpoConfig = {
       {
         cameraPermission: permissionTexts.NSCameraUsageDescription,
         microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+        // On Android, only a source build reads this: see `buildFromSource` in package.json.
         barcodeScannerEnabled: false,
       },
     ],
@@ -72,7 +75,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so the App Store requires a text for it.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
     './plugins/removePushEntitlement',

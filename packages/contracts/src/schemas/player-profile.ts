@@ -34,11 +34,10 @@ const heightSchema = heightCmSchema.refine(
   withMessage({ key: 'heightRange', ...HEIGHT_RANGE_CM }),
 );
 
-const weightSchema = weightKgSchema
-  .refine(
-    (weight) => weight >= WEIGHT_RANGE_KG.min && weight <= WEIGHT_RANGE_KG.max,
-    withMessage({ key: 'weightRange', ...WEIGHT_RANGE_KG }),
-  );
+const weightSchema = weightKgSchema.refine(
+  (weight) => weight >= WEIGHT_RANGE_KG.min && weight <= WEIGHT_RANGE_KG.max,
+  withMessage({ key: 'weightRange', ...WEIGHT_RANGE_KG }),
+);
 
 /** The minimum age and the latest career year depend on `currentDate`, a UTC calendar date. */
 export function createPlayerProfileInputSchema(currentDate: string) {
