@@ -132,6 +132,17 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/server/src/**/*.ts'],
+    // The city import reads the data files of @lucarne/geo, not the media directory.
+    ignores: [...TEST_FILES, 'apps/server/src/infrastructure/**', '**/city-import.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(node:)?fs(/|$)', message: 'Use infrastructure/file-store.' }] },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     plugins: { vitest },
     rules: {

@@ -1,34 +1,179 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { appendFile, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import type { Writable } from 'node:stream';
 
 export type FileCategory = 'images' | 'videos' | 'exports';
+
+export interface FileWriter {
+  stream: Writable;
+  /** Returns the offset before which every byte is on disk. */
+  flush(): Promise<number>;
+}
 
 /** Each record owns one directory, `<MEDIA_DIRECTORY>/<category>/<record ID>`. */
 export interface FileStore {
   getPath(category: FileCategory, id: string, fileName: string): string;
+  listIds(category: FileCategory): Promise<string[]>;
   createDirectory(category: FileCategory, id: string): Promise<void>;
   removeDirectory(category: FileCategory, id: string): Promise<void>;
-  listIds(category: FileCategory): Promise<string[]>;
+  removeFile(category: FileCategory, id: string, fileName: string): Promise<void>;
+  removeFilesExcept(category: FileCategory, id: string, fileNames: string[]): Promise<void>;
+  /**
+   * Passes `write` a new temporary directory, then flushes its files and moves them into the
+   * record's directory, which must exist. A reader never sees a partial file.
+   */
+  writeFiles<Result>(
+    category: FileCategory,
+    id: string,
+    write: (outputDirectory: string) => Promise<Result>,
+  ): Promise<Result>;
+  /** Writes or replaces one file, with the guarantees of `writeFiles`. Returns its size in bytes. */
+  writeFile(
+    category: FileCategory,
+    id: string,
+    fileName: string,
+    content: Buffer | AsyncIterable<Buffer>,
+  ): Promise<number>;
+  /** Creates the directory and an empty file where they are missing. Returns the file's size. */
+  ensureFile(category: FileCategory, id: string, fileName: string): Promise<number>;
+  /** Overwrites an existing file in place, from the byte offset `start`. */
+  openWriter(category: FileCategory, id: string, fileName: string, start: number): FileWriter;
+}
+
+const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+const STORAGE_FULL_ERROR_CODES = ['ENOSPC', 'EDQUOT'];
+const STORAGE_ERROR_CODES = [
+  ...STORAGE_FULL_ERROR_CODES,
+  ...['EACCES', 'EIO', 'EMFILE', 'ENOENT', 'ENOTCONN', 'ENOTDIR', 'EPERM', 'EROFS', 'ESTALE'],
+];
+
+function hasErrorCode(error: unknown, codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}
+
+export function isStorageFullError(error: unknown): boolean {
+  return hasErrorCode(error, STORAGE_FULL_ERROR_CODES);
+}
+
+/** The media directory is the cause, not the content of a file. */
+export function isStorageError(error: unknown): boolean {
+  return hasErrorCode(error, STORAGE_ERROR_CODES);
+}
+
+/** Throws ENOENT for a missing file. */
+export async function getFileSize(filePath: string): Promise<number> {
+  return (await stat(filePath)).size;
+}
+
+/** Unlike `existsSync`, it throws when the storage cannot answer. */
+export async function isFilePresent(filePath: string): Promise<boolean> {
+  try {
+    await stat(filePath);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, ['ENOENT'])) return false;
+    throw error;
+  }
+}
+
+/** Makes the content of a file, or the entries of a directory, survive a power failure. */
+async function flushToDisk(entryPath: string): Promise<void> {
+  const handle = await open(entryPath);
+  try {
+    await handle.datasync();
+  } finally {
+    await handle.close();
+  }
+}
+
+function removeEntry(entryPath: string): Promise<void> {
+  // A retry handles ENOTEMPTY, raised when an encoder adds a file during the removal.
+  return rm(entryPath, { recursive: true, force: true, maxRetries: 3 });
+}
+
+async function moveFiles(sourceDirectory: string, targetDirectory: string): Promise<void> {
+  for (const fileName of await readdir(sourceDirectory)) {
+    await flushToDisk(path.join(sourceDirectory, fileName));
+    await rename(path.join(sourceDirectory, fileName), path.join(targetDirectory, fileName));
+  }
+  await flushToDisk(targetDirectory);
 }
 
 export function createFileStore(mediaDirectory: string): FileStore {
-  return {
-    getPath: (category, id, fileName) => path.join(mediaDirectory, category, id, fileName),
+  const getDirectory = (category: FileCategory, id: string) =>
+    path.join(mediaDirectory, category, id);
 
-    async createDirectory(category, id) {
-      await mkdir(path.join(mediaDirectory, category, id), { recursive: true });
-    },
-
-    async removeDirectory(category, id) {
-      // A retry handles ENOTEMPTY, raised when an encoder adds a file during the removal.
-      const options = { recursive: true, force: true, maxRetries: 3 };
-      await rm(path.join(mediaDirectory, category, id), options);
-    },
+  const fileStore: FileStore = {
+    getPath: (category, id, fileName) => path.join(getDirectory(category, id), fileName),
 
     async listIds(category) {
       const categoryDirectory = path.join(mediaDirectory, category);
       await mkdir(categoryDirectory, { recursive: true });
       return readdir(categoryDirectory);
     },
+
+    async createDirectory(category, id) {
+      await mkdir(getDirectory(category, id), { recursive: true });
+    },
+
+    removeDirectory: (category, id) => removeEntry(getDirectory(category, id)),
+
+    removeFile: (category, id, fileName) => removeEntry(fileStore.getPath(category, id, fileName)),
+
+    async removeFilesExcept(category, id, fileNames) {
+      for (const fileName of await readdir(getDirectory(category, id))) {
+        if (!fileNames.includes(fileName)) await fileStore.removeFile(category, id, fileName);
+      }
+    },
+
+    async writeFiles(category, id, write) {
+      // Attempts can overlap: the ffmpeg child of a killed worker keeps writing.
+      const outputDirectory = fileStore.getPath(category, id, `attempt-${randomUUID()}`);
+      await mkdir(outputDirectory);
+      try {
+        const result = await write(outputDirectory);
+        await moveFiles(outputDirectory, getDirectory(category, id));
+        return result;
+      } finally {
+        await removeEntry(outputDirectory);
+      }
+    },
+
+    writeFile: (category, id, fileName, content) =>
+      fileStore.writeFiles(category, id, async (outputDirectory) => {
+        const outputPath = path.join(outputDirectory, fileName);
+        await writeFile(outputPath, content);
+        return getFileSize(outputPath);
+      }),
+
+    async ensureFile(category, id, fileName) {
+      const filePath = fileStore.getPath(category, id, fileName);
+      await fileStore.createDirectory(category, id);
+      await appendFile(filePath, '');
+      const sizeBytes = await getFileSize(filePath);
+      if (sizeBytes === 0) {
+        await flushToDisk(getDirectory(category, id));
+        await flushToDisk(path.join(mediaDirectory, category));
+      }
+      return sizeBytes;
+    },
+
+    openWriter(category, id, fileName, start) {
+      const filePath = fileStore.getPath(category, id, fileName);
+      const options = { flags: 'r+', start, highWaterMark: WRITE_BUFFER_BYTES };
+      const stream = createWriteStream(filePath, options);
+      return {
+        stream,
+        async flush() {
+          const offset = start + stream.bytesWritten;
+          await flushToDisk(filePath);
+          return offset;
+        },
+      };
+    },
   };
+  return fileStore;
 }

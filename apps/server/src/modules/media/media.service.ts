@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-
 import type { UploadedImage } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
@@ -12,12 +10,16 @@ import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import { encodeImageVariants } from './image-processing';
 
+function getImageFileName(variant: ImageVariant): string {
+  return `${variant}.webp`;
+}
+
 export function getImageFilePath(
   context: AppContext,
   imageId: string,
   variant: ImageVariant,
 ): string {
-  return context.fileStore.getPath('images', imageId, `${variant}.webp`);
+  return context.fileStore.getPath('images', imageId, getImageFileName(variant));
 }
 
 export async function createImage(
@@ -34,7 +36,7 @@ export async function createImage(
     .executeTakeFirstOrThrow();
   await context.fileStore.createDirectory('images', id);
   for (const variant of IMAGE_VARIANTS) {
-    await writeFile(getImageFilePath(context, id, variant), variants[variant], { flush: true });
+    await context.fileStore.writeFile('images', id, getImageFileName(variant), variants[variant]);
   }
   return { id, url: createMediaUrl(context, actor, getImagePathname(id, 'large')) };
 }

@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { PassThrough } from 'node:stream';
 
 import { EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
 import { ZipFile } from 'yazl';
@@ -10,6 +7,7 @@ import { ZipFile } from 'yazl';
 import { IMAGE_VARIANTS } from '../../access/image-urls';
 import type { AppContext } from '../../context';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
+import { isFilePresent } from '../../infrastructure/file-store';
 import { getImageFilePath } from '../media/media.service';
 import { ORIGINAL_FILE_NAME, SERVED_FILE_NAMES } from '../videos/video-files';
 import { createExportQueries } from './export-records';
@@ -32,30 +30,29 @@ async function listMediaPaths(context: AppContext, userId: string): Promise<stri
     const fileNames = status === 'processing' ? [ORIGINAL_FILE_NAME] : SERVED_FILE_NAMES;
     return fileNames.map((fileName) => context.fileStore.getPath('videos', id, fileName));
   });
-  return [...imagePaths, ...videoPaths].filter((filePath) => existsSync(filePath));
+  const filePaths = [...imagePaths, ...videoPaths];
+  const isPresent = await Promise.all(filePaths.map(isFilePresent));
+  return filePaths.filter((_filePath, index) => isPresent[index]);
 }
 
-async function writeArchive(
-  context: AppContext,
-  userId: string,
-  outputPath: string,
-): Promise<void> {
+async function* generateArchive(context: AppContext, userId: string): AsyncGenerator<Buffer> {
+  const mediaPaths = await listMediaPaths(context, userId);
   const archive = new ZipFile();
   for (const [table, query] of Object.entries(createExportQueries(context.database, userId))) {
     if (query === null) continue;
     const json = JSON.stringify(await query.execute(), null, 2);
     archive.addBuffer(Buffer.from(json), `records/${table}.json`);
   }
-  for (const filePath of await listMediaPaths(context, userId)) {
+  for (const filePath of mediaPaths) {
     const entryName = path.relative(context.config.mediaDirectory, filePath);
     archive.addFile(filePath, entryName, { compress: false });
   }
   archive.end();
 
-  const output = createWriteStream(outputPath, { flush: true });
+  const output = archive.outputStream.pipe(new PassThrough());
   // yazl reports an unreadable file on the archive, not on its stream.
   archive.on('error', (error: Error) => output.destroy(error));
-  await pipeline(archive.outputStream, output);
+  yield* output;
 }
 
 /** For a finished export, it replaces the archive and keeps the expiry. */
@@ -67,23 +64,20 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .executeTakeFirst();
   if (request === undefined) return;
 
-  // A recovery job can overlap a slow first attempt, so each attempt writes its own file.
-  const temporaryPath = context.fileStore.getPath('exports', requestId, randomUUID());
-  const archivePath = getArchivePath(context, requestId);
   await context.fileStore.createDirectory('exports', requestId);
-  try {
-    await writeArchive(context, request.userId, temporaryPath);
-    await rename(temporaryPath, archivePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
+  const sizeBytes = await context.fileStore.writeFile(
+    'exports',
+    requestId,
+    ARCHIVE_FILE_NAME,
+    generateArchive(context, request.userId),
+  );
 
   const completedRequest = await context.database
     .updateTable('deletionRequests')
     .from('users')
     .set({
       status: 'done',
-      sizeBytes: (await stat(archivePath)).size,
+      sizeBytes,
       expiresAt: request.expiresAt ?? getTimestamp(context.clock, EXPORT_LIFETIME_DAYS * DAY_MS),
     })
     .where('deletionRequests.id', '=', requestId)

@@ -1,6 +1,3 @@
-import { createWriteStream } from 'node:fs';
-import { appendFile, stat } from 'node:fs/promises';
-import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
@@ -11,7 +8,7 @@ import { AppError } from '../../errors';
 import { getTimeMs, getTimestamp } from '../../infrastructure/clock';
 import { addRenditionJob } from '../videos/rendition-queue';
 import { getUploadState, UPLOAD_LIFETIME_MS } from '../videos/upload-access';
-import { flushToDisk, ORIGINAL_FILE_NAME } from '../videos/video-files';
+import { ORIGINAL_FILE_NAME } from '../videos/video-files';
 import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from '../videos/video-lease';
 import type { ByteRange } from './content-range';
 import { readBody, skipBytes } from './request-body';
@@ -22,32 +19,18 @@ import { readBody, skipBytes } from './request-body';
  */
 export const CHECKPOINT_INTERVAL_MS = 2000;
 
-const WRITE_BUFFER_BYTES = 1024 * 1024;
-
 interface Chunk {
   range: ByteRange;
   body: Readable;
 }
 
-function getOriginalPath(context: AppContext, lease: VideoLease): string {
-  return context.fileStore.getPath('videos', lease.video.id, ORIGINAL_FILE_NAME);
-}
-
 /** Creates the file if it is missing, and returns the offset of the next byte to write. */
 async function prepareFile(context: AppContext, lease: VideoLease): Promise<number> {
-  const filePath = getOriginalPath(context, lease);
-  await context.fileStore.createDirectory('videos', lease.video.id);
-  await appendFile(filePath, '');
-
+  const { id, uploadOffset } = lease.video;
+  const sizeBytes = await context.fileStore.ensureFile('videos', id, ORIGINAL_FILE_NAME);
   // After a restore from backup, the file can be shorter than the database says.
-  const offset = Math.min(lease.video.uploadOffset, (await stat(filePath)).size);
-  if (offset < lease.video.uploadOffset) await lease.updateVideo({ uploadOffset: offset });
-  if (offset === 0) {
-    const videoDirectory = path.dirname(filePath);
-    await flushToDisk(videoDirectory);
-    await flushToDisk(path.dirname(videoDirectory));
-  }
-  return offset;
+  if (sizeBytes < uploadOffset) await lease.updateVideo({ uploadOffset: sizeBytes });
+  return Math.min(uploadOffset, sizeBytes);
 }
 
 function createProgressChanges(context: AppContext, uploadOffset: number) {
@@ -61,33 +44,22 @@ async function writeBuffers(
   buffers: AsyncIterable<Buffer>,
   start: number,
 ): Promise<number> {
-  const filePath = getOriginalPath(context, lease);
-  const output = createWriteStream(filePath, {
-    flags: 'r+',
-    start,
-    highWaterMark: WRITE_BUFFER_BYTES,
-  });
-
-  async function flushOutput(): Promise<number> {
-    const offset = start + output.bytesWritten;
-    await flushToDisk(filePath);
-    return offset;
-  }
+  const output = context.fileStore.openWriter('videos', lease.video.id, ORIGINAL_FILE_NAME, start);
 
   async function* addCheckpoints() {
     let checkpointTimeMs = getTimeMs(context.clock);
     for await (const buffer of buffers) {
       const timeMs = getTimeMs(context.clock);
       if (timeMs - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS) {
-        await lease.updateVideo(createProgressChanges(context, await flushOutput()));
+        await lease.updateVideo(createProgressChanges(context, await output.flush()));
         checkpointTimeMs = timeMs;
       }
       yield buffer;
     }
   }
 
-  await pipeline(addCheckpoints, output);
-  return flushOutput();
+  await pipeline(addCheckpoints, output.stream);
+  return output.flush();
 }
 
 async function commitOffset(context: AppContext, lease: VideoLease, offset: number): Promise<void> {

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import {
@@ -14,6 +13,7 @@ import {
   type FfmpegConfig,
   type ProgramOptions,
 } from '../../infrastructure/ffmpeg';
+import { isFilePresent } from '../../infrastructure/file-store';
 import {
   createEncodeArguments,
   createRemuxArguments,
@@ -90,7 +90,7 @@ async function writeThumbnail(request: RenditionRequest, rendition: VideoFile): 
     THUMBNAIL_FILE_NAME,
   );
   // ffmpeg exits with code 0 when it has decoded no frame.
-  if (!existsSync(outputPath)) throw new InvalidVideoError('file_corrupted');
+  if (!(await isFilePresent(outputPath))) throw new InvalidVideoError('file_corrupted');
 }
 
 /** Validates the original, then writes its 720p rendition and its thumbnail. */

@@ -1,20 +1,16 @@
-import { access, mkdir, readdir, rename, rm } from 'node:fs/promises';
-import path from 'node:path';
-
 import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { FfmpegError } from '../../infrastructure/ffmpeg';
-import type { FileStore } from '../../infrastructure/file-store';
+import {
+  getFileSize,
+  isFilePresent,
+  isStorageFullError,
+  type FileStore,
+} from '../../infrastructure/file-store';
 import { addRenditionJob } from './rendition-queue';
 import { InvalidVideoError, writeRendition } from './renditions';
-import {
-  flushToDisk,
-  getRenditionFileName,
-  ORIGINAL_FILE_NAME,
-  removeFilesExcept,
-  THUMBNAIL_FILE_NAME,
-} from './video-files';
+import { getRenditionFileName, ORIGINAL_FILE_NAME, THUMBNAIL_FILE_NAME } from './video-files';
 import { LeaseUnavailableError, runWithVideoLease, type VideoLease } from './video-lease';
 import type { VideoFile } from './video-probe';
 
@@ -31,21 +27,11 @@ async function selectInputFileName(
   videoId: string,
   resolution: Resolution,
 ): Promise<string> {
-  const fileNames = await readdir(fileStore.getPath('videos', videoId, '.'));
-  const isOriginalUsed = resolution === '720p' && fileNames.includes(ORIGINAL_FILE_NAME);
+  const originalPath = fileStore.getPath('videos', videoId, ORIGINAL_FILE_NAME);
+  const isOriginalUsed = resolution === '720p' && (await isFilePresent(originalPath));
   return isOriginalUsed ? ORIGINAL_FILE_NAME : getRenditionFileName('720p');
 }
 
-async function moveFilesToParent(directory: string): Promise<void> {
-  const parentDirectory = path.dirname(directory);
-  for (const fileName of await readdir(directory)) {
-    await flushToDisk(path.join(directory, fileName));
-    await rename(path.join(directory, fileName), path.join(parentDirectory, fileName));
-  }
-  await flushToDisk(parentDirectory);
-}
-
-/** Each attempt has its own directory, because the ffmpeg child of a killed worker keeps writing. */
 async function writeFiles(
   { config, fileStore }: AppContext,
   lease: VideoLease,
@@ -58,21 +44,15 @@ async function writeFiles(
     config,
     resolution,
     inputPath: fileStore.getPath('videos', videoId, inputFileName),
-    outputDirectory: fileStore.getPath('videos', videoId, `attempt-${lease.id}`),
     signal: AbortSignal.any([lease.signal, shutdownSignal]),
     isLowPriority: resolution === '360p',
   };
   // ffprobe would report a storage fault as an invalid video.
-  await access(request.inputPath);
-  await removeFilesExcept(fileStore, videoId, [inputFileName, THUMBNAIL_FILE_NAME]);
-  await mkdir(request.outputDirectory);
-  try {
-    const rendition = await writeRendition(request);
-    await moveFilesToParent(request.outputDirectory);
-    return rendition;
-  } finally {
-    await rm(request.outputDirectory, { recursive: true, force: true });
-  }
+  await getFileSize(request.inputPath);
+  await fileStore.removeFilesExcept('videos', videoId, [inputFileName, THUMBNAIL_FILE_NAME]);
+  return fileStore.writeFiles('videos', videoId, (outputDirectory) =>
+    writeRendition({ ...request, outputDirectory }),
+  );
 }
 
 async function recordRendition(
@@ -97,7 +77,7 @@ async function recordRendition(
       .execute();
     if (pendingResolution) await addRenditionJob(transactionContext, videoId, pendingResolution);
   });
-  await rm(context.fileStore.getPath('videos', videoId, ORIGINAL_FILE_NAME), { force: true });
+  await context.fileStore.removeFile('videos', videoId, ORIGINAL_FILE_NAME);
 }
 
 /** Returns null when the cause is not the video, so that a later attempt can succeed. */
@@ -127,7 +107,7 @@ async function recordFailure(
 
 function isStorageFull(error: unknown): boolean {
   if (error instanceof FfmpegError) return error.reason === 'storage_full';
-  return (error as NodeJS.ErrnoException).code === 'ENOSPC';
+  return isStorageFullError(error);
 }
 
 async function attemptRendition(
