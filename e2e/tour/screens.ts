@@ -60,7 +60,7 @@ export function listScreenRoutes(
     ProfessionalDetail: { userType: 'scout', tab: 'Network', buttons: [text.network.directory.open, agent] },
     Settings: { userType: 'scout', tab: 'Settings' },
     AccountEditor: { userType: 'scout', tab: 'Settings', buttons: [text.settings.account.title] },
-    ProProfileEditor: { userType: 'scout', tab: 'Settings', buttons: [text.network.editor.title] },
+    ScoutAgentProfileEditor: { userType: 'scout', tab: 'Settings', buttons: [text.network.editor.title] },
     PersonalData: { userType: 'scout', tab: 'Settings', buttons: [text.settings.personalData] },
     Credits: { userType: 'scout', tab: 'Settings', buttons: [text.settings.credits.title] },
   };

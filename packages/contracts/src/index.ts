@@ -39,11 +39,3 @@ export * from './validation/issues';
 export * from './validation/messages';
 export * from './validation/number-fields';
 export * from './validation/text-fields';
-
-export { PROFESSIONAL_ROLES as RECRUITER_ROLES } from './schemas/enums';
-export type { PersonalDataRequest as DeletionRequest } from './schemas/personal-data-request';
-export {
-  scoutAgentProfileInputSchema as proProfileInputSchema,
-  type ScoutAgentProfile as ProProfile,
-  type ScoutAgentProfileInput as ProProfileInput,
-} from './schemas/scout-agent-profile';

@@ -55,7 +55,7 @@ export type SignedInParamList = {
   ProfessionalDetail: { userId: string };
   MessageThread: { connectionId: string };
   AccountEditor: undefined;
-  ProProfileEditor: undefined;
+  ScoutAgentProfileEditor: undefined;
   BlockedUsers: undefined;
   PersonalData: undefined;
   Credits: undefined;

@@ -1,4 +1,4 @@
-import { RECRUITER_ROLES } from '@lucarne/contracts';
+import { PROFESSIONAL_ROLES } from '@lucarne/contracts';
 import xor from 'lodash/xor';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -42,7 +42,7 @@ export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProp
           trailingIcon={ChevronDown}
           onPress={() => setIsPickerOpen(true)}
         />
-        {RECRUITER_ROLES.map((role) => (
+        {PROFESSIONAL_ROLES.map((role) => (
           <Chip
             key={role}
             role="checkbox"

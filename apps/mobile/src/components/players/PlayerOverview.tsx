@@ -31,7 +31,7 @@ function PositionTag({ position, isMain }: { position: Position; isMain: boolean
   );
 }
 
-/** The portrait and the facts that a recruiter compares down a list. */
+/** The portrait and the facts that a professional compares down a list. */
 export function PlayerOverview({ player }: { player: ListedPlayer }) {
   const { t } = useTranslation();
   const language = useLanguage();

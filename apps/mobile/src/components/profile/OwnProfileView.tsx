@@ -18,7 +18,7 @@ import { RefusalNotice } from './RefusalNotice';
 import { UnsavedProfileState } from './UnsavedProfileState';
 import { useProfileWithDraft } from './useProfileWithDraft';
 
-/** The profile as recruiters will see it, with the owner's notices and actions. */
+/** The profile as professionals will see it, with the owner's notices and actions. */
 export function OwnProfileView({ savedProfile }: { savedProfile: PlayerProfile }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -75,7 +75,7 @@ interface PlayerHeaderProps {
   onPressPhoto?: () => void;
 }
 
-/** The portrait, the identity and the figures that a recruiter compares first. */
+/** The portrait, the identity and the figures that a professional compares first. */
 export function PlayerHeader({ player, onPressPhoto }: PlayerHeaderProps) {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -19,7 +19,7 @@ import { PlayerProfileView } from './PlayerProfileView';
 import { ProfileSkeleton } from './ProfileSkeleton';
 import { UnavailableProfileState } from './UnavailableProfileState';
 
-function RecruiterActions({ player }: { player: PlayerDetail }) {
+function ProfessionalActions({ player }: { player: PlayerDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -43,7 +43,7 @@ function RecruiterActions({ player }: { player: PlayerDetail }) {
 export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
   const { t } = useTranslation();
   const account = use(AccountContext);
-  const isRecruiter = account !== null && account.role !== 'player';
+  const isProfessional = account !== null && account.role !== 'player';
   const shownPlayer = isUnavailableError(query.error) ? undefined : query.currentData;
   const safetyMenu = shownPlayer && (
     <SafetyMenu userId={shownPlayer.userId} displayName={shownPlayer.displayName} />
@@ -53,13 +53,13 @@ export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
     <QueryScreen
       header={<ScreenHeader title={t('profile.playerTitle')} actions={safetyMenu} />}
       query={query}
-      renderFooter={(player) => isRecruiter && <RecruiterActions player={player} />}
+      renderFooter={(player) => isProfessional && <ProfessionalActions player={player} />}
       skeleton={<ProfileSkeleton />}
       unavailableState={<UnavailableProfileState error={query.error} />}
     >
       {(player) => (
         <PlayerProfileView player={player}>
-          {isRecruiter && <ConnectButton userId={player.userId} />}
+          {isProfessional && <ConnectButton userId={player.userId} />}
         </PlayerProfileView>
       )}
     </QueryScreen>

@@ -17,7 +17,7 @@ export function UnavailableProfileState({ error }: { error: unknown }) {
       tone="neutral"
       title={t('profile.unavailable.title')}
       message={t(
-        isForbidden ? 'profile.unavailable.recruitersOnly' : 'profile.unavailable.message',
+        isForbidden ? 'profile.unavailable.professionalsOnly' : 'profile.unavailable.message',
       )}
       action={backAction}
     />

@@ -29,7 +29,7 @@ export function AccountSection() {
         <ListRow
           icon={BriefcaseBusiness}
           title={t('network.editor.title')}
-          onPress={() => navigation.navigate('ProProfileEditor')}
+          onPress={() => navigation.navigate('ScoutAgentProfileEditor')}
         />
       )}
     </ListGroup>

@@ -1,4 +1,4 @@
-import type { DeletionRequest } from '@lucarne/contracts';
+import type { PersonalDataRequest } from '@lucarne/contracts';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useAppStore } from '@/store/hooks';
 import { selectAccount } from '@/store/sessionSlice';
 
 /** Downloads a finished export and opens the share sheet, from which the user saves it. */
-export function ExportDownloadButton({ request }: { request: DeletionRequest }) {
+export function ExportDownloadButton({ request }: { request: PersonalDataRequest }) {
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
   const { share } = useDevice();

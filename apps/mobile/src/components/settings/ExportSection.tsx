@@ -1,4 +1,4 @@
-import { type DeletionRequest, EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
+import { type PersonalDataRequest, EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ import { ExportDownloadButton } from './ExportDownloadButton';
 
 const EXPORT_POLL_INTERVAL_MS = 3000;
 
-function ExportStatus({ request }: { request: DeletionRequest | null }) {
+function ExportStatus({ request }: { request: PersonalDataRequest | null }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const showError = useShowError();

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 
-/** Tells a recruiter which match this is and which player to watch. */
+/** Tells a professional which match this is and which player to watch. */
 export function VideoDescription({ video }: { video: Video }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

@@ -127,6 +127,7 @@ export const profile = {
   unavailable: {
     title: 'Profile unavailable',
     message: 'This profile is hidden or no longer exists, or its link has been replaced.',
-    recruitersOnly: 'This link is for scouts, clubs and agents. Ask the player for their own link.',
+    professionalsOnly:
+      'This link is for scouts, clubs and agents. Ask the player for their own link.',
   },
 };

@@ -136,7 +136,7 @@ export const profile: typeof english = {
   unavailable: {
     title: 'Profil indisponible',
     message: 'Ce profil est masqué ou n’existe plus, ou son lien a été remplacé.',
-    recruitersOnly:
+    professionalsOnly:
       'Ce lien est réservé aux recruteurs, clubs et agents. Demandez au joueur son propre lien.',
   },
 };

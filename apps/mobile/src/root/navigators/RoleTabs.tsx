@@ -44,8 +44,8 @@ const ROLE_TABS: Record<Role, (keyof TabParamList)[]> = {
 
 const ROLE_EDITORS = {
   player: 'ProfileEditor',
-  scout: 'ProProfileEditor',
-  agent: 'ProProfileEditor',
+  scout: 'ScoutAgentProfileEditor',
+  agent: 'ScoutAgentProfileEditor',
   club: 'ClubEditor',
 } as const;
 

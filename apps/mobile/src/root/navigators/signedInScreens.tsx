@@ -18,7 +18,7 @@ import { AccountEditorScreen } from '@/screens/settings/AccountEditorScreen';
 import { BlockedUsersScreen } from '@/screens/settings/BlockedUsersScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { PersonalDataScreen } from '@/screens/settings/PersonalDataScreen';
-import { ProProfileEditorScreen } from '@/screens/settings/ProProfileEditorScreen';
+import { ScoutAgentProfileEditorScreen } from '@/screens/settings/ScoutAgentProfileEditorScreen';
 import { ShortlistDetailScreen } from '@/screens/shortlists/ShortlistDetailScreen';
 import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
 import { VideoManagerScreen } from '@/screens/videos/VideoManagerScreen';
@@ -51,7 +51,7 @@ export const signedInScreens = (
     <Stack.Screen name="ProfessionalDetail" component={ProfessionalDetailScreen} />
     <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
     <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
-    <Stack.Screen name="ProProfileEditor" component={ProProfileEditorScreen} />
+    <Stack.Screen name="ScoutAgentProfileEditor" component={ScoutAgentProfileEditorScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="PersonalData" component={PersonalDataScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -18,8 +18,8 @@ jest.mock('@/screens/club/ClubEditorScreen', () => ({ ClubEditorScreen: mockScre
 jest.mock('@/screens/profile/ProfileEditorScreen', () => ({
   ProfileEditorScreen: mockScreen(),
 }));
-jest.mock('@/screens/settings/ProProfileEditorScreen', () => ({
-  ProProfileEditorScreen: mockScreen(),
+jest.mock('@/screens/settings/ScoutAgentProfileEditorScreen', () => ({
+  ScoutAgentProfileEditorScreen: mockScreen(),
 }));
 
 async function renderRolePicker(handlers: Handlers = {}) {
@@ -55,7 +55,7 @@ it('sends the role, the normalized name, the city and the language', async () =>
 
 it.each([
   ['ProfileEditor', 'player', 'Player'],
-  ['ProProfileEditor', 'scout', 'Scout'],
+  ['ScoutAgentProfileEditor', 'scout', 'Scout'],
   ['ClubEditor', 'club', 'Club'],
 ] as const)('opens %s for a new %s', async (expectedRoute, role, roleName) => {
   await renderRolePicker({ 'POST /account': createTestAccount({ role }) });

@@ -60,7 +60,7 @@ function OwnCvLoader({ header }: { header: ReactNode }) {
   return <OwnCv header={header} savedProfile={profile} shareUrl={link.url} />;
 }
 
-function RecruiterCvLoader({ header, profileId }: { header: ReactNode; profileId: string }) {
+function ProfessionalCvLoader({ header, profileId }: { header: ReactNode; profileId: string }) {
   const playerQuery = useGetPlayerQuery(profileId);
   const { currentData: player, error } = playerQuery;
 
@@ -82,5 +82,5 @@ export function CvPreviewScreen({ route }: StackScreenProps<'CvPreview'>) {
   const header = <ScreenHeader title={t('cv.title')} />;
 
   if (route.params === undefined) return <OwnCvLoader header={header} />;
-  return <RecruiterCvLoader header={header} profileId={route.params.profileId} />;
+  return <ProfessionalCvLoader header={header} profileId={route.params.profileId} />;
 }

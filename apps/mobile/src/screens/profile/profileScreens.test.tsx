@@ -105,7 +105,7 @@ describe('Player Detail', () => {
 });
 
 describe('Shared Profile', () => {
-  it('offers no recruiter action to a signed-out visitor', async () => {
+  it('offers no professional action to a signed-out visitor', async () => {
     await renderScreen(SharedProfileScreen, {
       account: null,
       params: { shareToken: 'token' },

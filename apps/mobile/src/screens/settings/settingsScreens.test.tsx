@@ -9,7 +9,7 @@ import { AccountEditorScreen } from './AccountEditorScreen';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { CreditsScreen } from './CreditsScreen';
 import { PersonalDataScreen } from './PersonalDataScreen';
-import { ProProfileEditorScreen } from './ProProfileEditorScreen';
+import { ScoutAgentProfileEditorScreen } from './ScoutAgentProfileEditorScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 async function confirmDeletion(text: string): Promise<void> {
@@ -144,7 +144,7 @@ it('saves a new account name', async () => {
 
 it('saves the organisation of a scout with the unedited fields', async () => {
   const profile = { organisation: null, regions: ['SN', 'ML'], bio: 'Youth scout' };
-  const { server } = await renderScreen(ProProfileEditorScreen, {
+  const { server } = await renderScreen(ScoutAgentProfileEditorScreen, {
     account: createTestAccount({ role: 'scout' }),
     handlers: { 'GET /profile': profile, 'PUT /profile': profile },
   });

@@ -1,20 +1,20 @@
-import type { DeletionRequest, Page } from '@lucarne/contracts';
+import type { PersonalDataRequest, Page } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 
 export const personalDataApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Null when no export is pending or available. */
-    getLatestExport: build.query<DeletionRequest | null, void>({
+    getLatestExport: build.query<PersonalDataRequest | null, void>({
       query: () => ({ url: '/deletion-requests', params: { limit: 1 } }),
-      transformResponse: (page: Page<DeletionRequest>) => page.items[0] ?? null,
-      providesTags: ['DeletionRequest'],
+      transformResponse: (page: Page<PersonalDataRequest>) => page.items[0] ?? null,
+      providesTags: ['PersonalDataRequest'],
     }),
-    requestExport: build.mutation<DeletionRequest, void>({
+    requestExport: build.mutation<PersonalDataRequest, void>({
       query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'export' } }),
-      invalidatesTags: ['DeletionRequest'],
+      invalidatesTags: ['PersonalDataRequest'],
     }),
-    requestDeletion: build.mutation<DeletionRequest, void>({
+    requestDeletion: build.mutation<PersonalDataRequest, void>({
       query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'delete' } }),
     }),
     deleteAccount: build.mutation<void, void>({

@@ -13,7 +13,7 @@ export interface Cv {
   /** This type has no birth date or guardian, so no CV can contain them. */
   player: PlayerDetail;
   language: Language;
-  /** The player's share link. It is null in a recruiter's CV, whose links open the app. */
+  /** The player's share link. It is null in a professional's CV, whose links open the app. */
   shareUrl: string | null;
 }
 

@@ -11,7 +11,7 @@ export const TAG_TYPES = [
   'Block',
   'Club',
   'Connection',
-  'DeletionRequest',
+  'PersonalDataRequest',
   'Message',
   'Notification',
   'Opportunity',

@@ -2,8 +2,8 @@ import type {
   Page,
   Professional,
   ProfessionalQuery,
-  ProProfile,
-  ProProfileInput,
+  ScoutAgentProfile,
+  ScoutAgentProfileInput,
   UserSummary,
 } from '@lucarne/contracts';
 
@@ -24,11 +24,11 @@ const professionalsApi = api.injectEndpoints({
       query: (userId) => ({ url: `/professionals/${userId}` }),
       providesTags: ['Professional'],
     }),
-    getOwnProProfile: build.query<ProProfile, void>({
+    getOwnScoutAgentProfile: build.query<ScoutAgentProfile, void>({
       query: () => ({ url: '/profile' }),
       providesTags: ['OwnProfile'],
     }),
-    saveOwnProProfile: build.mutation<ProProfile, ProProfileInput>({
+    saveOwnScoutAgentProfile: build.mutation<ScoutAgentProfile, ScoutAgentProfileInput>({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
       invalidatesTags: (profile) => (profile ? ['OwnProfile'] : []),
     }),
@@ -38,6 +38,6 @@ const professionalsApi = api.injectEndpoints({
 export const {
   useListProfessionalsInfiniteQuery,
   useGetProfessionalQuery,
-  useGetOwnProProfileQuery,
-  useSaveOwnProProfileMutation,
+  useGetOwnScoutAgentProfileQuery,
+  useSaveOwnScoutAgentProfileMutation,
 } = professionalsApi;

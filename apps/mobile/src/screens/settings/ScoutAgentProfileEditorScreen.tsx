@@ -1,4 +1,8 @@
-import { MAX_BIO_LENGTH, type ProProfile, proProfileInputSchema } from '@lucarne/contracts';
+import {
+  MAX_BIO_LENGTH,
+  type ScoutAgentProfile,
+  scoutAgentProfileInputSchema,
+} from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/form/EditorScreen';
@@ -10,15 +14,19 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Text } from '@/components/ui/Text';
 import {
-  useGetOwnProProfileQuery,
-  useSaveOwnProProfileMutation,
+  useGetOwnScoutAgentProfileQuery,
+  useSaveOwnScoutAgentProfileMutation,
 } from '@/services/network/professionalsApi';
 
-function ProProfileEditor({ profile: { organisation, regions, bio } }: { profile: ProProfile }) {
+function ScoutAgentProfileEditor({
+  profile: { organisation, regions, bio },
+}: {
+  profile: ScoutAgentProfile;
+}) {
   const { t } = useTranslation();
-  const [saveProfile] = useSaveOwnProProfileMutation();
+  const [saveProfile] = useSaveOwnScoutAgentProfileMutation();
   // The first `profile` can come from the cache; a newer one updates the unedited fields.
-  const form = useZodForm(proProfileInputSchema, {
+  const form = useZodForm(scoutAgentProfileInputSchema, {
     values: { organisation: organisation ?? '', regions, bio },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
@@ -64,10 +72,10 @@ function ProProfileEditor({ profile: { organisation, regions, bio } }: { profile
   );
 }
 
-export function ProProfileEditorScreen() {
+export function ScoutAgentProfileEditorScreen() {
   const { t } = useTranslation();
-  const query = useGetOwnProProfileQuery();
+  const query = useGetOwnScoutAgentProfileQuery();
 
-  if (query.currentData) return <ProProfileEditor profile={query.currentData} />;
+  if (query.currentData) return <ScoutAgentProfileEditor profile={query.currentData} />;
   return <QueryScreen header={<ScreenHeader title={t('network.editor.title')} />} query={query} />;
 }
