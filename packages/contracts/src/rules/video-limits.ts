@@ -2,7 +2,7 @@ export const MAX_VIDEO_SIZE_BYTES = 300_000_000;
 export const MAX_VIDEO_DURATION_SEC = 180;
 
 // Containers round the duration up, so a recording stopped at the limit can report slightly more.
-const DURATION_TOLERANCE_SEC = 1;
+export const DURATION_TOLERANCE_SEC = 1;
 
 export function findVideoLimitViolation(video: {
   sizeBytes: number;

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { getUtcDate } from '../rules/age';
+import { MAX_SEGMENT_COUNT } from '../rules/reel';
+import { DURATION_TOLERANCE_SEC } from '../rules/video-limits';
+import { withMessage } from '../validation/issues';
 import { createIntegerSchema } from '../validation/number-fields';
 import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
 import { calendarDateSchema, createUniqueListSchema, idSchema, timestampSchema } from './common';
@@ -41,12 +45,49 @@ export const updateVideoInputSchema = videoDetailsInputSchema
   .partial();
 export type UpdateVideoInput = z.output<typeof updateVideoInputSchema>;
 
+const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+
+/** Refuses a date that has not begun in any time zone at `currentTime`. */
+export function createMatchDateSchema(currentTime: Date) {
+  const latestDate = getUtcDate(new Date(currentTime.getTime() + MAX_UTC_OFFSET_MS));
+  return makeOptional(
+    calendarDateSchema.refine((date) => date <= latestDate, withMessage({ key: 'futureDate' })),
+  );
+}
+
+const fractionSchema = z.number().min(0).max(1);
+const timeMsSchema = z.int32().min(0);
+
+/** `x` and `y` are fractions of the displayed frame, from its top left corner. */
+const markerSchema = z.object({ timeMs: timeMsSchema, x: fractionSchema, y: fractionSchema });
+export type Marker = z.infer<typeof markerSchema>;
+
+/** The frames from `startMs` up to, but not including, `endMs`. */
+export const segmentSchema = z
+  .object({ startMs: timeMsSchema, endMs: timeMsSchema, marker: markerSchema.nullish() })
+  .refine(({ startMs, endMs }) => startMs < endMs, withMessage({ key: 'invalid' }, 'endMs'))
+  .refine(
+    ({ startMs, endMs, marker }) => !marker || (startMs <= marker.timeMs && marker.timeMs <= endMs),
+    withMessage({ key: 'invalid' }, 'marker'),
+  );
+export type Segment = z.infer<typeof segmentSchema>;
+
 /** The size and duration limits have their own error codes: see `findVideoLimitViolation`. */
-export const createVideoInputSchema = videoDetailsInputSchema.extend({
-  id: idSchema,
-  sizeBytes: z.int().min(1),
-  durationSec: makeOptional(z.number().min(0)),
-});
+export const createVideoInputSchema = videoDetailsInputSchema
+  .extend({
+    id: idSchema,
+    sizeBytes: z.int().min(1),
+    /** Of the uploaded file, also when it has `segments`. */
+    durationSec: makeOptional(z.number().min(0)),
+    /** The parts of the uploaded file that make a reel, in playing order. */
+    segments: z.array(segmentSchema).min(1).max(MAX_SEGMENT_COUNT).nullish(),
+  })
+  .refine(
+    ({ durationSec, segments }) =>
+      durationSec === null ||
+      (segments ?? []).every(({ endMs }) => endMs / 1000 <= durationSec + DURATION_TOLERANCE_SEC),
+    withMessage({ key: 'invalid' }, 'segments'),
+  );
 export type CreateVideoInput = z.output<typeof createVideoInputSchema>;
 
 export const videoOrderInputSchema = z.object({

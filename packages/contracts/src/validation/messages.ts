@@ -31,6 +31,7 @@ const en = {
   yearOrder: 'The last year cannot be before the first year.',
   rangeOrder: 'The maximum cannot be below the minimum.',
   deadlineOrder: 'The deadline cannot be after the event date.',
+  futureDate: 'This date cannot be in the future.',
   pastDate: 'This date has already passed.',
   coordinatePair: 'Latitude and longitude go together.',
 };
@@ -68,6 +69,7 @@ const fr: Record<ValidationMessageKey, string> = {
   yearOrder: 'L’année de départ ne peut pas précéder l’année d’arrivée.',
   rangeOrder: 'Le maximum ne peut pas être inférieur au minimum.',
   deadlineOrder: 'La date limite ne peut pas dépasser la date de l’événement.',
+  futureDate: 'Cette date ne peut pas être dans le futur.',
   pastDate: 'Cette date est déjà passée.',
   coordinatePair: 'La latitude et la longitude vont ensemble.',
 };
