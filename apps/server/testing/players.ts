@@ -25,7 +25,7 @@ export const PROFILE_INPUT: ProfileFields = {
   visibility: 'public',
 };
 
-/** Replaces the profile with `PROFILE_INPUT` and `fields`. */
+/** Saves `PROFILE_INPUT` and `fields`. */
 export function saveTestProfile(
   client: TestClient,
   fields: Partial<ProfileFields> = {},
@@ -34,12 +34,11 @@ export function saveTestProfile(
 }
 
 /** Changes `fields` and keeps the rest of the saved profile. */
-export async function updateTestProfile(
+export function updateTestProfile(
   client: TestClient,
   fields: Partial<ProfileFields>,
 ): Promise<PlayerProfile> {
-  const profile = await requireSuccess(client.get<PlayerProfile>('/profile'));
-  return requireSuccess(client.put<PlayerProfile>('/profile', { ...profile, ...fields }));
+  return requireSuccess(client.put<PlayerProfile>('/profile', fields));
 }
 
 /** A player with a saved profile. */

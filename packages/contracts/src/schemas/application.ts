@@ -4,7 +4,7 @@ import { APPLICATION_STATUSES, DECISION_STATUSES } from '../rules/application-st
 import { withMessage } from '../validation/issues';
 import { createTextSchema, makeOptional } from '../validation/text-fields';
 import { clubSummarySchema } from './club';
-import { idSchema, timestampSchema } from './common';
+import { clientIdSchema, idSchema, timestampSchema } from './common';
 import {
   booleanFilterSchema,
   createMultiValueFilterSchema,
@@ -26,8 +26,9 @@ export const ATTENDANCE_STATUSES = ['confirmed', 'declined'] as const;
 const attendanceStatusSchema = z.enum(ATTENDANCE_STATUSES);
 export type AttendanceStatus = z.infer<typeof attendanceStatusSchema>;
 
-/** A repeated request gets `application_already_exists`, with the `applicationId`. */
+/** A second request with another `id` gets `application_already_exists`, with the `applicationId`. */
 export const createApplicationInputSchema = z.object({
+  id: clientIdSchema,
   opportunityId: idSchema,
   message: makeOptional(createTextSchema(MAX_APPLICATION_MESSAGE_LENGTH)),
 });
@@ -60,7 +61,11 @@ export const updateApplicationInputSchema = decisionNoteInputSchema
   );
 export type UpdateApplicationInput = z.output<typeof updateApplicationInputSchema>;
 
+export const rejectRemainingInputSchema = decisionNoteInputSchema.extend({ id: clientIdSchema });
+export type RejectRemainingInput = z.output<typeof rejectRemainingInputSchema>;
+
 export const bulkDecisionInputSchema = decisionNoteInputSchema.extend({
+  id: clientIdSchema,
   applicationIds: z.array(idSchema).min(1).max(MAX_BULK_DECISION_SIZE),
   status: z.enum(DECISION_STATUSES),
 });

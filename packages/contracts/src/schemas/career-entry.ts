@@ -4,7 +4,12 @@ import { withMessage } from '../validation/issues';
 import { createIntegerSchema, isOrdered } from '../validation/number-fields';
 import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
-import { countryCodeSchema, createDefaultedListSchema, createUniqueListSchema } from './common';
+import {
+  clientIdSchema,
+  countryCodeSchema,
+  createDefaultedListSchema,
+  createUniqueListSchema,
+} from './common';
 import { levelSchema, positionSchema } from './enums';
 
 export const MAX_CAREER_ENTRY_COUNT = 40;
@@ -17,6 +22,8 @@ export function createCareerEntryInputSchema(currentDate: string) {
   const currentYear = Number(currentDate.slice(0, 4));
   return z
     .object({
+      /** An entry keeps its `id` across saves. Without one, the server generates it. */
+      id: clientIdSchema,
       clubName: createLineSchema(MAX_NAME_LENGTH),
       fromYear: yearSchema.refine(
         (year) => year <= currentYear,
@@ -38,6 +45,16 @@ export function createCareerEntryInputSchema(currentDate: string) {
     );
 }
 export type CareerEntryInput = z.output<ReturnType<typeof createCareerEntryInputSchema>>;
+
+export function createCareerInputSchema(currentDate: string) {
+  return z
+    .array(createCareerEntryInputSchema(currentDate))
+    .max(MAX_CAREER_ENTRY_COUNT)
+    .refine(
+      (entries) => new Set(entries.map((entry) => entry.id ?? entry)).size === entries.length,
+      withMessage({ key: 'duplicateItem' }),
+    );
+}
 
 export const careerEntrySchema = z.object({
   id: z.string(),

@@ -9,6 +9,8 @@ const MAX_POSTGRES_INTEGER = 2_147_483_647;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+/** The optional `id` of a creation. A request that repeats it gets the first one's result. */
+export const clientIdSchema = idSchema.nullish();
 export const cityIdSchema = createIntegerSchema(1, MAX_POSTGRES_INTEGER);
 
 export const countryCodeSchema = trimmedStringSchema
@@ -41,4 +43,12 @@ export function createUniqueListSchema<Item extends z.ZodType>(item: Item) {
 /** A list in which omitted and null become the empty list. */
 export function createDefaultedListSchema<Item extends z.ZodType>(list: z.ZodArray<Item>) {
   return list.nullish().transform((items) => items ?? []);
+}
+
+/**
+ * The fields of `schema` for a partial update. `required` removes their defaults, so an omitted
+ * field stays omitted. Rules between fields apply to the merged record, through `schema` itself.
+ */
+export function createChangesSchema<Shape extends z.ZodRawShape>(schema: z.ZodObject<Shape>) {
+  return z.object(schema.shape).required().partial();
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './common';
+import { clientIdSchema, idSchema, timestampSchema } from './common';
 import { pageQuerySchema } from './lists';
 import { messageSchema } from './message';
 import { userSummarySchema } from './user-summary';
@@ -11,7 +11,7 @@ const connectionStatusSchema = z.enum(['pending', 'accepted', 'declined']);
 export type ConnectionStatus = z.infer<typeof connectionStatusSchema>;
 
 /** `POST /connections`. It accepts a pending request from that user, if there is one. */
-export const connectionInputSchema = z.object({ toUserId: idSchema });
+export const connectionInputSchema = z.object({ id: clientIdSchema, toUserId: idSchema });
 export type ConnectionInput = z.output<typeof connectionInputSchema>;
 
 /** `PATCH /connections/:id`, by the recipient. Repeating the current status changes nothing. */

@@ -15,6 +15,7 @@ import { clubSummarySchema } from './club';
 import {
   calendarDateSchema,
   cityIdSchema,
+  clientIdSchema,
   countryCodeSchema,
   createDefaultedListSchema,
   createUniqueListSchema,
@@ -79,7 +80,7 @@ export type OpportunityInput = z.output<typeof opportunityInputSchema>;
 
 /** With a client-generated `id`, a repeated request updates the first one's opportunity. */
 export const createOpportunityInputSchema = opportunityInputSchema.safeExtend({
-  id: makeOptional(idSchema),
+  id: clientIdSchema,
 });
 export type CreateOpportunityInput = z.output<typeof createOpportunityInputSchema>;
 

@@ -9,7 +9,7 @@ import {
   makeOptional,
 } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
-import { createCareerEntryInputSchema, MAX_CAREER_ENTRY_COUNT } from './career-entry';
+import { createCareerInputSchema } from './career-entry';
 import {
   calendarDateSchema,
   countryCodeSchema,
@@ -58,9 +58,7 @@ export function createPlayerProfileInputSchema(currentDate: string) {
     objectives: createDefaultedTextSchema(MAX_OBJECTIVES_LENGTH),
     available: z.boolean(),
     visibility: profileVisibilitySchema,
-    careerEntries: createDefaultedListSchema(
-      z.array(createCareerEntryInputSchema(currentDate)).max(MAX_CAREER_ENTRY_COUNT),
-    ),
+    careerEntries: createDefaultedListSchema(createCareerInputSchema(currentDate)),
     /** Null withdraws the consent. When omitted, the stored consent is unchanged. */
     guardianConsent: z.object({ guardianName: createLineSchema(MAX_NAME_LENGTH) }).nullish(),
     expectedUpdatedAt: makeOptional(z.iso.datetime({ offset: true })),

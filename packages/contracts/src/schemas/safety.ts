@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, makeOptional } from '../validation/text-fields';
-import { idSchema, timestampSchema } from './common';
+import { clientIdSchema, idSchema, timestampSchema } from './common';
 import { roleSchema } from './enums';
 
 export const MAX_REPORT_DETAILS_LENGTH = 1000;
@@ -36,6 +36,7 @@ export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 /** `POST /reports`. For the type `user`, `targetId` is the user ID. */
 export const reportInputSchema = z.object({
+  id: clientIdSchema,
   targetType: reportTargetTypeSchema,
   targetId: idSchema,
   reason: reportReasonSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
-import { idSchema, timestampSchema } from './common';
+import { clientIdSchema, idSchema, timestampSchema } from './common';
 import { pageQuerySchema } from './lists';
 import { playerSummarySchema } from './player';
 
@@ -14,6 +14,7 @@ export type ShortlistInput = z.output<typeof shortlistInputSchema>;
 
 /** `POST /shortlists`. With `playerProfileId`, the new list holds that player. */
 export const createShortlistInputSchema = shortlistInputSchema.extend({
+  id: clientIdSchema,
   playerProfileId: makeOptional(idSchema),
 });
 export type CreateShortlistInput = z.output<typeof createShortlistInputSchema>;

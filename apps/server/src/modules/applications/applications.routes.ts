@@ -8,8 +8,8 @@ import {
   bulkDecisionResultSchema,
   createApplicationInputSchema,
   createPageSchema,
-  decisionNoteInputSchema,
   idParamsSchema,
+  rejectRemainingInputSchema,
   updateApplicationInputSchema,
 } from '@lucarne/contracts';
 import type { FastifyRequest } from 'fastify';
@@ -98,7 +98,7 @@ export function registerApplicationRoutes(app: App, context: AppContext): void {
     schema: {
       summary: 'Reject every application that is still submitted or in review',
       params: idParamsSchema,
-      body: decisionNoteInputSchema,
+      body: rejectRemainingInputSchema,
       response: { 200: bulkDecisionResultSchema },
     },
     handler: (request) =>

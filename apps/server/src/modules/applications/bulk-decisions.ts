@@ -1,33 +1,73 @@
 import {
-  isTransitionAllowed,
-  UNDECIDED_STATUSES,
+  type ApplicationState,
   type BulkDecisionInput,
   type BulkDecisionResult,
-  type DecisionNoteInput,
+  isTransitionAllowed,
+  type RejectRemainingInput,
+  UNDECIDED_STATUSES,
 } from '@lucarne/contracts';
 
 import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { matchesAnyId } from '../../database/filters';
 import { getTimestamp } from '../../infrastructure/clock';
 import { lockOwnOpportunity } from '../opportunities/opportunity-lock';
 import { selectOwnApplicationsForUpdate } from './application-access';
 import { changeStatuses } from './status-changes';
 
+interface Decision extends Omit<BulkDecisionInput, 'applicationIds'> {
+  isEligible: (application: ApplicationState) => boolean;
+}
+
+/** The applications to which an earlier request with the same `id` gave `status`. */
+async function listDecidedIds(
+  transaction: Database,
+  applications: ApplicationState[],
+  { id, status }: Decision,
+): Promise<string[]> {
+  if (!id) return [];
+  const applicationIds = applications.map((application) => application.id);
+  const entries = await transaction
+    .selectFrom('applicationHistoryEntries')
+    .select('applicationId')
+    .where(matchesAnyId('applicationId', applicationIds))
+    .where('decisionId', '=', id)
+    .where('status', '=', status)
+    .execute();
+  return entries.map((entry) => entry.applicationId);
+}
+
+/** Decides on those of the locked `applications` that are eligible, once, and returns their IDs. */
+async function applyDecision(
+  { database, clock }: AppContext,
+  club: ClubActor,
+  applications: ApplicationState[],
+  decision: Decision,
+): Promise<string[]> {
+  const decidedIds = await listDecidedIds(database, applications, decision);
+  if (decidedIds.length > 0) return decidedIds;
+
+  const { id: decisionId, status, note, isEligible } = decision;
+  const updatedIds = applications.filter(isEligible).map((application) => application.id);
+  const createdAt = getTimestamp(clock);
+  await changeStatuses(database, club, updatedIds, { status, note, createdAt, decisionId });
+  return updatedIds;
+}
+
 export function decideApplications(
   context: AppContext,
   club: ClubActor,
-  { applicationIds, status, note }: BulkDecisionInput,
+  { applicationIds, ...input }: BulkDecisionInput,
 ): Promise<BulkDecisionResult> {
-  return runInTransaction(context, async ({ database }) => {
-    const applications = await selectOwnApplicationsForUpdate(database, club)
+  return runInTransaction(context, async (transactionContext) => {
+    const applications = await selectOwnApplicationsForUpdate(transactionContext.database, club)
       .where('applications.id', 'in', applicationIds)
       .execute();
-    const updatedIds = applications
-      .filter((application) => isTransitionAllowed('club', application.status, status))
-      .map((application) => application.id);
-
-    const createdAt = getTimestamp(context.clock);
-    await changeStatuses(database, club, updatedIds, { status, note, createdAt });
+    const updatedIds = await applyDecision(transactionContext, club, applications, {
+      ...input,
+      isEligible: ({ status }) => isTransitionAllowed('club', status, input.status),
+    });
 
     const skippedIds = new Set(applicationIds);
     for (const id of updatedIds) skippedIds.delete(id);
@@ -40,18 +80,19 @@ export function rejectRemainingApplications(
   context: AppContext,
   club: ClubActor,
   opportunityId: string,
-  { note }: DecisionNoteInput,
+  input: RejectRemainingInput,
 ): Promise<BulkDecisionResult> {
-  return runInTransaction(context, async ({ database }) => {
+  return runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
     await lockOwnOpportunity(database, club, opportunityId);
     const applications = await selectOwnApplicationsForUpdate(database, club)
       .where('applications.opportunityId', '=', opportunityId)
-      .where('applications.status', 'in', UNDECIDED_STATUSES)
       .execute();
-    const updatedIds = applications.map((application) => application.id);
-
-    const createdAt = getTimestamp(context.clock);
-    await changeStatuses(database, club, updatedIds, { status: 'rejected', note, createdAt });
+    const updatedIds = await applyDecision(transactionContext, club, applications, {
+      ...input,
+      status: 'rejected',
+      isEligible: ({ status }) => UNDECIDED_STATUSES.includes(status),
+    });
     return { updatedCount: updatedIds.length, skippedIds: [] };
   });
 }

@@ -10,6 +10,8 @@ interface StatusChange {
   status: ApplicationStatus;
   note: string | null;
   createdAt: string;
+  /** The client ID of a bulk decision. */
+  decisionId?: string | null;
 }
 
 /** Adds one history entry to each application, and one notification for the other party. */
@@ -17,11 +19,11 @@ export async function recordStatusChanges(
   transaction: Database,
   actor: ApplicationActor,
   applicationIds: string[],
-  { status, note, createdAt }: StatusChange,
+  { status, note, createdAt, decisionId = null }: StatusChange,
 ): Promise<void> {
   await sql`
-    insert into application_history_entries (application_id, status, note, created_at)
-    select unnest(${applicationIds}::uuid[]), ${status}, ${note}, ${createdAt}
+    insert into application_history_entries (application_id, status, note, created_at, decision_id)
+    select unnest(${applicationIds}::uuid[]), ${status}, ${note}, ${createdAt}, ${decisionId}
   `.execute(transaction);
 
   const event = { senderUserId: actor.userId, createdAt };

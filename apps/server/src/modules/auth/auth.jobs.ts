@@ -7,6 +7,7 @@ import { REFRESH_TOKEN_LIFETIME_MS } from './sessions.service';
 
 const EXPIRING_TABLES = [
   'authorizationCodes',
+  'deletedAccountTokens',
   'passwordResetTokens',
   'rateLimitCounters',
   'refreshTokens',

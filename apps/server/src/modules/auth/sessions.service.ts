@@ -1,4 +1,4 @@
-import type { TokenResponse } from '@lucarne/contracts';
+import { ACCOUNT_DELETED_DESCRIPTION, type TokenResponse } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
 import { ACCESS_TOKEN_LIFETIME_MS, createAccessToken } from '../../access/access-tokens';
@@ -82,6 +82,33 @@ async function rotateRefreshToken(
   return issueTokens(context, token.sessionId, token.generation + 1);
 }
 
+/** Lets each phone of the identity learn of its deletion, even if the response to it was lost. */
+export async function recordDeletedAccountTokens(
+  transaction: Database,
+  identityId: string,
+): Promise<void> {
+  await transaction
+    .insertInto('deletedAccountTokens')
+    .columns(['tokenHash', 'expiresAt'])
+    .expression(
+      transaction
+        .selectFrom('refreshTokens')
+        .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
+        .select(['refreshTokens.tokenHash', 'refreshTokens.expiresAt'])
+        .where('sessions.identityId', '=', identityId),
+    )
+    .execute();
+}
+
+async function assertAccountNotDeleted(database: Database, refreshToken: string): Promise<void> {
+  const deletedToken = await database
+    .selectFrom('deletedAccountTokens')
+    .select('tokenHash')
+    .where('tokenHash', '=', hashToken(refreshToken))
+    .executeTakeFirst();
+  if (deletedToken) throw new OAuthError('invalid_grant', ACCOUNT_DELETED_DESCRIPTION);
+}
+
 /**
  * A phone can lose the response, so `refreshToken` is accepted until a token of a later generation
  * has been used. After that it indicates theft, and revokes the session.
@@ -94,6 +121,7 @@ export async function refreshSession(
     rotateRefreshToken(transactionContext, refreshToken),
   );
   if (tokens === null) {
+    await assertAccountNotDeleted(context.database, refreshToken);
     throw new OAuthError('invalid_grant', 'refresh_token is unknown, expired or revoked');
   }
   return tokens;

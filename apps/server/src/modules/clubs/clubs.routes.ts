@@ -1,4 +1,10 @@
-import { clubInputSchema, clubSchema, idParamsSchema, ROLES } from '@lucarne/contracts';
+import {
+  clubInputSchema,
+  clubSchema,
+  createChangesSchema,
+  idParamsSchema,
+  ROLES,
+} from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
 import { getActor, getClubActor } from '../../http/access-policy';
@@ -18,8 +24,8 @@ export function registerClubRoutes(app: App, context: AppContext): void {
   app.put('/club', {
     config: { access: ['club'] },
     schema: {
-      summary: 'Save the caller’s club',
-      body: clubInputSchema,
+      summary: 'Update the given fields of the caller’s club',
+      body: createChangesSchema(clubInputSchema),
       response: { 200: clubSchema },
     },
     handler: (request) => saveClub(context, getClubActor(request), request.body),

@@ -1,11 +1,12 @@
-import type { Club, ClubInput } from '@lucarne/contracts';
+import { type Club, type ClubInput, clubInputSchema } from '@lucarne/contracts';
 import { normalizeSearchText } from '@lucarne/geo';
 
 import type { Actor, ClubActor } from '../../access/actor';
 import { createImageUrl } from '../../access/image-urls';
 import { isUserVisible } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
-import { createNotFoundError } from '../../errors';
+import { lockUsers } from '../../database/user-lock';
+import { createNotFoundError, parseInput } from '../../errors';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
 import { lockOwnImage } from '../media/image-ownership';
 import { getResponseRate } from './response-rate';
@@ -37,10 +38,17 @@ export async function getClub(context: AppContext, actor: Actor, clubId: string)
 export async function saveClub(
   context: AppContext,
   club: ClubActor,
-  input: ClubInput,
+  changes: Partial<ClubInput>,
 ): Promise<Club> {
-  const city = await getCity(context.database, input.cityId);
   await runInTransaction(context, async ({ database }) => {
+    await lockUsers(database, [club.userId]);
+    const stored = await database
+      .selectFrom('clubs')
+      .selectAll()
+      .where('id', '=', club.clubId)
+      .executeTakeFirstOrThrow(createNotFoundError);
+    const input = parseInput(clubInputSchema, { ...stored, ...changes });
+    const city = await getCity(database, input.cityId);
     await database
       .updateTable('users')
       .set({ clubSearchName: normalizeSearchText(input.name), clubCountry: city.country })

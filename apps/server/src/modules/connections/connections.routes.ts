@@ -36,7 +36,7 @@ export function registerConnectionRoutes(app: App, context: AppContext): void {
       response: { 201: connectionSchema },
     },
     handler: async (request, reply) => {
-      const connection = await requestConnection(context, getActor(request), request.body.toUserId);
+      const connection = await requestConnection(context, getActor(request), request.body);
       return reply.code(201).send(connection);
     },
   });

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import {
-  CONNECTION_RESEND_DELAY_DAYS,
   type Connection,
+  CONNECTION_RESEND_DELAY_DAYS,
   type ConnectionAnswerInput,
+  type ConnectionInput,
   type ConnectionState,
 } from '@lucarne/contracts';
 import { sql } from 'kysely';
@@ -47,17 +50,28 @@ function assertStateAllowsRequest({ state, resendAt }: ConnectionState): void {
   }
 }
 
+async function assertIdUnused(context: AppContext, id: string): Promise<void> {
+  const row = await context.database
+    .selectFrom('connections')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (row !== undefined) throw createNotFoundError();
+}
+
+/** Two users have one row, so a request after a decline or a block keeps the earlier ID. */
 async function recordRequest(
   context: AppContext,
   fromUserId: string,
-  toUserId: string,
+  { id: requestedId, toUserId }: ConnectionInput,
 ): Promise<string> {
+  if (requestedId) await assertIdUnused(context, requestedId);
   await consumeRateLimit(context, CONNECTION_REQUEST_LIMIT, fromUserId);
   const createdAt = getTimestamp(context.clock);
   const request = { fromUserId, toUserId, createdAt, updatedAt: createdAt };
   const { id } = await context.database
     .insertInto('connections')
-    .values(request)
+    .values({ ...request, id: requestedId ?? randomUUID() })
     .onConflict((conflict) =>
       conflict
         .expression(PAIR_INDEX)
@@ -113,12 +127,14 @@ async function recordAnswer(
 export function requestConnection(
   context: AppContext,
   actor: Actor,
-  toUserId: string,
+  input: ConnectionInput,
 ): Promise<Connection> {
+  const { id, toUserId } = input;
   return runInTransaction(context, async (transactionContext) => {
     await lockUsers(transactionContext.database, [actor.userId, toUserId]);
     if (actor.role === 'player') await assertPlayerCanRequest(transactionContext, actor);
     const state = await getConnectionState(transactionContext, actor, toUserId);
+    if (id && id === state.connectionId) return getConnection(transactionContext, actor, id);
     assertStateAllowsRequest(state);
 
     const incomingId = state.connectionId;
@@ -126,7 +142,7 @@ export function requestConnection(
       await recordAnswer(transactionContext, incomingId, 'accepted');
       return getConnection(transactionContext, actor, incomingId);
     }
-    const outgoingId = await recordRequest(transactionContext, actor.userId, toUserId);
+    const outgoingId = await recordRequest(transactionContext, actor.userId, input);
     return getConnection(transactionContext, actor, outgoingId);
   });
 }

@@ -2,6 +2,7 @@ import {
   closeOpportunityInputSchema,
   clubOpportunityQuerySchema,
   clubOpportunitySchema,
+  createChangesSchema,
   createOpportunityInputSchema,
   createPageSchema,
   idParamsSchema,
@@ -80,9 +81,9 @@ function registerWriteRoutes(app: App, context: AppContext): void {
   app.put('/opportunities/:id', {
     config: { access: ['club'] },
     schema: {
-      summary: 'Replace the fields of an opportunity that is neither cancelled nor past',
+      summary: 'Update the given fields of an opportunity that is neither cancelled nor past',
       params: idParamsSchema,
-      body: opportunityInputSchema,
+      body: createChangesSchema(opportunityInputSchema),
       response: { 200: opportunitySchema },
     },
     handler: (request) =>

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CreateOpportunityInput, Opportunity, OpportunityInput } from '@lucarne/contracts';
+import {
+  type CreateOpportunityInput,
+  type Geo,
+  type Opportunity,
+  type OpportunityInput,
+  opportunityInputSchema,
+} from '@lucarne/contracts';
 
 import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
-import { AppError } from '../../errors';
+import { AppError, parseInput } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { getCity } from '../cities/cities.service';
 import { notifyActiveApplicants } from './applicant-notifications';
@@ -66,18 +72,37 @@ async function assertEditable(context: AppContext, stored: StoredOpportunity): P
   await assertEventNotPast(context, stored);
 }
 
+/** Null when the venue has the coordinates of its city, or none. */
+async function findMapPin(database: Database, stored: StoredOpportunity): Promise<Geo | null> {
+  const { cityId, lat, lng } = stored;
+  if (lat === null || lng === null) return null;
+  const city = cityId === null ? null : await getCity(database, cityId);
+  return lat === city?.lat && lng === city.lng ? null : { lat, lng };
+}
+
+/** A map pin belongs to its city, so another `cityId` without a `geo` removes it. */
+async function mergeChanges(
+  database: Database,
+  stored: StoredOpportunity,
+  changes: Partial<OpportunityInput>,
+): Promise<OpportunityInput> {
+  const fields = { ...stored, ...changes };
+  const geo = fields.cityId === stored.cityId ? await findMapPin(database, stored) : null;
+  return parseInput(opportunityInputSchema, { geo, ...fields });
+}
+
 export async function updateOpportunity(
   context: AppContext,
   club: ClubActor,
   opportunityId: string,
-  input: OpportunityInput,
+  changes: Partial<OpportunityInput>,
 ): Promise<Opportunity> {
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     const stored = await lockOwnOpportunity(database, club, opportunityId);
     await assertEditable(transactionContext, stored);
 
-    const columns = await resolveColumns(database, input);
+    const columns = await resolveColumns(database, await mergeChanges(database, stored, changes));
     if (stored.status !== 'draft') {
       await assertPublishable(transactionContext, columns, stored.deadline);
     }

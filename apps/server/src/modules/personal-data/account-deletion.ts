@@ -2,6 +2,7 @@ import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
+import { recordDeletedAccountTokens } from '../auth/sessions.service';
 import {
   cancelClubOpportunities,
   deleteOrphanedOpportunities,
@@ -36,6 +37,7 @@ export function deleteAccount(
       .returning('id')
       .executeTakeFirst();
     if (user !== undefined) await cancelClubOpportunities(transactionContext, user.id);
+    await recordDeletedAccountTokens(database, identityId);
     // This clears `authSubject`, which blocks new references to the user, so it follows other locks.
     await database.deleteFrom('identities').where('id', '=', identityId).execute();
     return user === undefined ? null : insertRequest(transactionContext, user.id, 'delete');

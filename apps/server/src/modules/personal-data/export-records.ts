@@ -109,6 +109,7 @@ export function createExportQueries(
     authorizationCodes: null,
     passwordResetTokens: null,
     refreshTokens: null,
+    deletedAccountTokens: null,
     rateLimitCounters: null,
     cities: null,
     cityImports: null,

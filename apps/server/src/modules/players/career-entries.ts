@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CareerEntry, CareerEntryInput } from '@lucarne/contracts';
 
 import type { Database } from '../../database/client';
@@ -33,6 +35,13 @@ export async function replaceCareerEntries(
   if (entries.length === 0) return;
   await transaction
     .insertInto('careerEntries')
-    .values(entries.map((entry, sortIndex) => ({ ...entry, profileId, sortIndex })))
+    .values(
+      entries.map((entry, sortIndex) => ({
+        ...entry,
+        id: entry.id ?? randomUUID(),
+        profileId,
+        sortIndex,
+      })),
+    )
     .execute();
 }

@@ -1,4 +1,5 @@
 import {
+  createChangesSchema,
   createPlayerProfileInputSchema,
   playerProfileSchema,
   scoutAgentProfileInputSchema,
@@ -16,10 +17,11 @@ import { getScoutAgentProfile, saveScoutAgentProfile } from './scout-agent-profi
 
 const PROFILE_ROLES = ['player', 'scout', 'agent'] as const;
 const profileSchema = z.union([playerProfileSchema, scoutAgentProfileSchema]);
+const scoutAgentChangesSchema = createChangesSchema(scoutAgentProfileInputSchema);
 
 export function registerProfileRoutes(app: App, context: AppContext): void {
-  const createPlayerInputSchema = () =>
-    createPlayerProfileInputSchema(getCurrentDate(context.clock));
+  const createPlayerChangesSchema = () =>
+    createChangesSchema(createPlayerProfileInputSchema(getCurrentDate(context.clock)));
 
   app.get('/profile', {
     config: { access: PROFILE_ROLES },
@@ -35,8 +37,8 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
   app.put('/profile', {
     config: { access: PROFILE_ROLES },
     schema: {
-      summary: 'Replace the caller’s profile',
-      body: z.union([createPlayerInputSchema(), scoutAgentProfileInputSchema]),
+      summary: 'Update the given fields of the caller’s profile',
+      body: z.union([createPlayerChangesSchema(), scoutAgentChangesSchema]),
       response: { 200: profileSchema },
     },
     // The rules depend on the caller's role and on the date, so the handler validates the body.
@@ -44,11 +46,11 @@ export function registerProfileRoutes(app: App, context: AppContext): void {
     handler: async (request) => {
       const actor = getActor(request);
       return actor.role === 'player'
-        ? savePlayerProfile(context, actor, parseInput(createPlayerInputSchema(), request.body))
+        ? savePlayerProfile(context, actor, parseInput(createPlayerChangesSchema(), request.body))
         : saveScoutAgentProfile(
             context,
             actor.userId,
-            parseInput(scoutAgentProfileInputSchema, request.body),
+            parseInput(scoutAgentChangesSchema, request.body),
           );
     },
   });

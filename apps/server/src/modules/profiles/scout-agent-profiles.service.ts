@@ -17,11 +17,12 @@ export function getScoutAgentProfile(
 export function saveScoutAgentProfile(
   context: AppContext,
   userId: string,
-  input: ScoutAgentProfileInput,
+  changes: Partial<ScoutAgentProfileInput>,
 ): Promise<ScoutAgentProfile> {
+  if (Object.keys(changes).length === 0) return getScoutAgentProfile(context, userId);
   return context.database
     .updateTable('proProfiles')
-    .set(input)
+    .set(changes)
     .where('userId', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(createNotFoundError);

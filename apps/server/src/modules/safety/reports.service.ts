@@ -1,37 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
 import type { ReportInput, ReportReceipt } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
 import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
+import type { Database } from '../../database/client';
 import { lockUsers } from '../../database/user-lock';
+import { createNotFoundError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
 import { REPORT_TARGET_GETTERS } from './report-targets';
 
 export const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 50, windowMs: DAY_MS };
 
+function selectReceipt(database: Database, actor: Actor, reportId: string) {
+  return database
+    .selectFrom('reports')
+    .select(['id', 'createdAt'])
+    .where('id', '=', reportId)
+    .where('reporterUserId', '=', actor.userId);
+}
+
 export async function createReport(
   context: AppContext,
   actor: Actor,
   input: ReportInput,
 ): Promise<ReportReceipt> {
+  const id = input.id ?? randomUUID();
+  // Checked first: a retry can arrive after the target has been removed.
+  const receipt = await selectReceipt(context.database, actor, id).executeTakeFirst();
+  if (receipt !== undefined) return receipt;
+
   await consumeRateLimit(context, REPORT_LIMIT, actor.userId);
   const getTarget = REPORT_TARGET_GETTERS[input.targetType];
   const { authorUserId, texts } = await getTarget(context, actor, input.targetId);
 
   return runInTransaction(context, async ({ database }) => {
     await lockUsers(database, [actor.userId, authorUserId]);
-    return database
+    await database
       .insertInto('reports')
       .values({
         ...input,
+        id,
         reporterUserId: actor.userId,
         reportedUserId: authorUserId,
         reportedText: texts.filter(Boolean).join('\n'),
         createdAt: getTimestamp(context.clock),
       })
-      .returning(['id', 'createdAt'])
-      .executeTakeFirstOrThrow();
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .execute();
+    return selectReceipt(database, actor, id).executeTakeFirstOrThrow(createNotFoundError);
   });
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CreateShortlistInput, Page, Shortlist, ShortlistQuery } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
@@ -46,22 +48,25 @@ export function getShortlist(
     .executeTakeFirstOrThrow(createNotFoundError);
 }
 
+/** A request with an existing `id` is a retry, and changes nothing. */
 export async function createShortlist(
   context: AppContext,
   actor: Actor,
-  { name, playerProfileId }: CreateShortlistInput,
+  { id, name, playerProfileId }: CreateShortlistInput,
 ): Promise<Shortlist> {
-  const shortlistId = await runInTransaction(context, async (transactionContext) => {
-    const { id } = await transactionContext.database
+  const shortlistId = id ?? randomUUID();
+  await runInTransaction(context, async (transactionContext) => {
+    const createdAt = getTimestamp(context.clock);
+    const insertedRow = await transactionContext.database
       .insertInto('shortlists')
-      .values({ ownerUserId: actor.userId, name, createdAt: getTimestamp(context.clock) })
+      .values({ id: shortlistId, ownerUserId: actor.userId, name, createdAt })
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow();
-    if (playerProfileId !== null) {
+      .executeTakeFirst();
+    if (insertedRow !== undefined && playerProfileId !== null) {
       const item = { playerProfileId, note: null };
-      await insertShortlistItem(transactionContext, actor, id, item);
+      await insertShortlistItem(transactionContext, actor, shortlistId, item);
     }
-    return id;
   });
   return getShortlist(context, actor, shortlistId);
 }
