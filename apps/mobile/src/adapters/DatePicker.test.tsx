@@ -41,13 +41,13 @@ afterEach(() => jest.clearAllMocks());
 it('opens the native picker on the current value', () => {
   openPicker({ value: '2008-03-14' });
 
-  expect(getNativeProps()?.value).toEqual(new Date('2008-03-14T00:00:00Z'));
+  expect(getNativeProps()?.value).toEqual(new Date(2008, 2, 14, 12));
 });
 
 it('reports a confirmed date as YYYY-MM-DD', () => {
   openPicker({ mode: 'date' });
 
-  confirmInstant(new Date('2008-02-29T00:00:00Z'));
+  confirmInstant(new Date(2008, 1, 29, 12));
 
   expect(onChange.mock.calls).toEqual([['2008-02-29']]);
 });
@@ -55,7 +55,7 @@ it('reports a confirmed date as YYYY-MM-DD', () => {
 it('reports a confirmed time as HH:mm', () => {
   openPicker({ mode: 'time' });
 
-  confirmInstant(new Date('2000-01-01T09:05:00Z'));
+  confirmInstant(new Date(2000, 0, 1, 9, 5));
 
   expect(onChange.mock.calls).toEqual([['09:05']]);
 });

@@ -1,6 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { clearVideoCacheAsync } from 'expo-video';
 
 import type { CachesAdapter } from '@/device/types/caches';
 
@@ -24,9 +23,5 @@ export const caches: CachesAdapter = {
       deleteIfExists(new Directory(Paths.cache, name));
     }
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    // expo-video refuses while a player exists, which must not fail a sign-out.
-    await clearVideoCacheAsync().catch((error: unknown) => {
-      console.warn('clearVideoCacheAsync failed', error);
-    });
   },
 };

@@ -9,10 +9,14 @@ it.each([
   expect(formatPickerValue(mode, createPickerOptions({ mode, value }).value)).toBe(value);
 });
 
-it("runs the picker in UTC, whatever the phone's time zone", () => {
-  expect(createPickerOptions({ mode: 'date', value: '2008-03-14' })).toMatchObject({
-    value: new Date(Date.UTC(2008, 2, 14)),
-    timeZoneName: 'UTC',
+it("gives the value and the limits in the phone's time zone", () => {
+  const props = { value: '2008-03-14', minimumDate: '2000-01-01', maximumDate: '2014-01-07' };
+
+  expect(createPickerOptions({ mode: 'date', ...props })).toEqual({
+    mode: 'date',
+    value: new Date(2008, 2, 14, 12),
+    minimumDate: new Date(2000, 0, 1, 12),
+    maximumDate: new Date(2014, 0, 7, 12),
   });
 });
 

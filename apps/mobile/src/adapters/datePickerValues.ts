@@ -10,18 +10,18 @@ type ValueProps = Pick<
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
+/** Daylight saving time never skips noon, nor any time on 1 January 2000. */
 function parsePickerValue(mode: Mode, value: string): Date {
-  return new Date(mode === 'date' ? `${value}T00:00:00Z` : `2000-01-01T${value}:00Z`);
+  return dayjs(mode === 'date' ? `${value}T12:00` : `2000-01-01T${value}`).toDate();
 }
 
 export function formatPickerValue(mode: Mode, instant: Date): string {
-  const isoString = instant.toISOString();
-  return mode === 'date' ? isoString.slice(0, 10) : isoString.slice(11, 16);
+  return dayjs(instant).format(FORMATS[mode]);
 }
 
 /**
- * Returns the native picker's props. It exchanges instants, so it runs in UTC: neither the phone's
- * offset nor daylight saving time can then shift a calendar date or a time of day.
+ * Returns the native picker's props, as instants in the phone's time zone. With `timeZoneName`,
+ * Android would still read the limits in the phone's zone, which shifts them by a day.
  */
 export function createPickerOptions(props: ValueProps) {
   const { mode } = props;
@@ -36,5 +36,5 @@ export function createPickerOptions(props: ValueProps) {
   if (minimumDate && value < minimumDate) value = minimumDate;
   if (maximumDate && value > maximumDate) value = maximumDate;
 
-  return { mode, value, minimumDate, maximumDate, timeZoneName: 'UTC' };
+  return { mode, value, minimumDate, maximumDate };
 }

@@ -49,3 +49,22 @@ it('moves the pin to a town whose label is tapped', async () => {
 it('does not pan without onPinChange', async () => {
   expect(await renderMap({})).toHaveProp('scrollEnabled', false);
 });
+
+it('renders as many markers with a town as with none', async () => {
+  const emptyChildCount = (await renderMap({})).children.length;
+
+  const mapView = await renderMap({ towns: [{ id: 1, name: 'Mbour', lat: 14.42, lng: -16.96 }] });
+
+  expect(mapView.children).toHaveLength(emptyChildCount);
+});
+
+it('limits the zoom with a complete range', async () => {
+  const cameraZoomRange = {
+    minCenterCoordinateDistance: 30_000,
+    maxCenterCoordinateDistance: 40_000_000,
+  };
+
+  expect((await renderMap({})).props).toMatchObject(
+    Platform.OS === 'ios' ? { cameraZoomRange } : { maxZoomLevel: 12 },
+  );
+});

@@ -19,7 +19,18 @@ const INITIAL_SPAN_DEGREES = 1.5;
 const PLATFORM_PROPS =
   Platform.OS === 'android'
     ? ({ mapType: 'none', maxZoomLevel: 12 } as const)
-    : { cameraZoomRange: { minCenterCoordinateDistance: 30_000 } };
+    : {
+        cameraZoomRange: {
+          minCenterCoordinateDistance: 30_000,
+          // The library passes 0 to MapKit for an omitted maximum.
+          maxCenterCoordinateDistance: 40_000_000,
+        },
+      };
+
+// Android's map overwrites the child at an index instead of inserting before it, which leaves the
+// old label drawn. The markers are therefore never added or removed: the unused ones are hidden.
+const TOWN_MARKER_COUNT = 40;
+const UNUSED_MARKER_TOWN = { name: '', lat: -85, lng: 0 };
 
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -76,17 +87,22 @@ function TileMap(props: MapViewProps) {
         maximumNativeZ={MAX_TILE_ZOOM}
         shouldReplaceMapContent
       />
-      {towns.map((town) => (
-        <Marker
-          key={town.id}
-          coordinate={convertToLatLng(town)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          stopPropagation
-          onPress={() => onPinChange?.({ lat: town.lat, lng: town.lng })}
-        >
-          <TownLabel name={town.name} />
-        </Marker>
-      ))}
+      {Array.from({ length: TOWN_MARKER_COUNT }, (_, index) => {
+        const { name, lat, lng } = towns[index] ?? UNUSED_MARKER_TOWN;
+        const isUsed = index < towns.length;
+        return (
+          <Marker
+            key={index}
+            coordinate={convertToLatLng({ lat, lng })}
+            anchor={{ x: 0.5, y: 0.5 }}
+            opacity={isUsed ? 1 : 0}
+            stopPropagation
+            onPress={() => isUsed && onPinChange?.({ lat, lng })}
+          >
+            <TownLabel name={name} />
+          </Marker>
+        );
+      })}
       {pin && (
         <Marker
           coordinate={convertToLatLng(pin)}

@@ -16,7 +16,8 @@ interface VideoPlaybackProps {
 
 /** Downloads and plays while it is mounted. It fills its parent. */
 export function VideoPlayback({ url, isLandscape, positionRef, onError }: VideoPlaybackProps) {
-  const player = useVideoPlayer({ uri: url, useCaching: true });
+  // No `useCaching`: its key is the URL, which changes, and on iOS it fails after a 5 s stall.
+  const player = useVideoPlayer({ uri: url });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const hasStartedRef = useRef(false);
 
