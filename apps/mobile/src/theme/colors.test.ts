@@ -7,6 +7,8 @@ const TEXT_COLORS = ['foreground', 'foreground-secondary', ...ACCENTS] as const;
 const TEXT_AND_FILL_PAIRS: (readonly [ColorName, ColorName])[] = [
   ...TEXT_COLORS.flatMap((text) => SURFACES.map((surface) => [text, surface] as const)),
   ...ACCENTS.map((accent) => [accent, `${accent}-tint`] as const),
+  ['pitch-foreground', 'pitch-stripe'],
+  ['pitch-accent', 'pitch-stripe'],
 ];
 
 function calculateLuminance(hexColor: string): number {

@@ -20,7 +20,7 @@ export function StandingPanel({ application }: { application: Application }) {
     <View aria-live="polite" className={`gap-2 border p-4 ${boxClasses}`}>
       <View className="flex-row items-center gap-2.5">
         <Icon icon={icon} color={color} size={26} />
-        <Text role="heading" aria-level={2} variant="name" color={color} className="flex-1">
+        <Text role="heading" variant="name" color={color} className="flex-1">
           {t(`applications.standings.${standing}`)}
         </Text>
       </View>

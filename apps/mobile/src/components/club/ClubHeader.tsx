@@ -41,7 +41,6 @@ export function ClubHeader({ club }: { club: Club }) {
         <View className="flex-1 gap-1.5">
           <Text
             role="heading"
-            aria-level={2}
             variant={name.length > LONG_NAME_LENGTH ? 'subtitle' : 'name'}
             maxFontSizeMultiplier={1.3}
           >

@@ -27,7 +27,7 @@ export function ProfessionalProfile({ professional }: { professional: Profession
       <Card className="flex-row border-t-[3px] border-t-primary">
         <Avatar name={displayName} uri={professional.photoUrl} size={64} />
         <View className="flex-1 gap-1">
-          <Text role="heading" aria-level={2} variant="subtitle" className="text-left">
+          <Text role="heading" variant="subtitle" className="text-left">
             {displayName}
           </Text>
           <Text variant="button" color="primary">

@@ -89,7 +89,6 @@ export function PlayerHeader({ player, onPressPhoto }: PlayerHeaderProps) {
         <View className="flex-1 gap-1">
           <Text
             role="heading"
-            aria-level={2}
             variant={hasLongName(player) ? 'subtitle' : 'name'}
             className="text-left font-bold"
             maxFontSizeMultiplier={1.3}

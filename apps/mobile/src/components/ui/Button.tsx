@@ -10,17 +10,17 @@ const getButtonClasses = tva({
   base: 'min-h-12 flex-row items-center justify-center gap-2 border px-4 py-2 active:opacity-60',
   variants: {
     variant: {
-      primary: 'border-primary bg-primary-tint',
-      secondary: 'border-border-input',
+      primary: 'border-primary bg-primary',
+      secondary: 'border-border-input bg-surface',
       tertiary: 'border-transparent px-2',
-      destructive: 'border-error bg-error-tint',
+      destructive: 'border-error bg-surface',
     },
     disabled: { true: 'opacity-40' },
   },
 });
 
 const LABEL_COLORS = {
-  primary: 'primary',
+  primary: 'background',
   secondary: 'foreground',
   tertiary: 'primary',
   destructive: 'error',

@@ -29,7 +29,7 @@ export function EmptyState({
       <View className={`mb-2 h-16 w-16 items-center justify-center border ${boxClasses}`}>
         <Icon icon={icon} color={color} size={28} />
       </View>
-      <Text role="heading" aria-level={2} variant="subtitle" className="text-center">
+      <Text role="heading" variant="subtitle" className="text-center">
         {title}
       </Text>
       {message !== undefined && (

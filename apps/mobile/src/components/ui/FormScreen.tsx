@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastOffset } from './overlay/ToastOffset';
 import { SCREEN_CONTENT_CLASSES, ScreenFooter, type ScreenProps } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
@@ -18,6 +19,7 @@ export function FormScreen({ header, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(footerHeight);
 
   return (
     <View className="flex-1 bg-background">

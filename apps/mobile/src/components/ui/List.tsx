@@ -18,6 +18,8 @@ export interface ListProps<Item>
   emptyState: ReactElement;
   /** Shows skeletons while `data` is empty, and otherwise a spinner under the last row. */
   loading?: boolean;
+  /** Full-width rows between dividers, for a dense list, instead of cards. */
+  divided?: boolean;
   /** Shows under the last row. */
   errorMessage?: string;
   onRetry?: () => unknown;
@@ -27,10 +29,15 @@ function CardSeparator() {
   return <View className="h-3" />;
 }
 
-/** A virtualized list of cards with its loading, empty and error states. */
+function RowDivider() {
+  return <View className="h-px bg-border" />;
+}
+
+/** A virtualized list with its loading, empty and error states. */
 export function List<Item>({
   emptyState,
   loading,
+  divided,
   errorMessage,
   onRetry,
   refreshing,
@@ -40,25 +47,30 @@ export function List<Item>({
   const { t } = useTranslation();
   const refreshControl = useRefreshControl({ refreshing, onRefresh });
 
-  function renderFooter() {
-    if (!listProps.data?.length) return null;
+  const hasRows = Boolean(listProps.data?.length);
+
+  function renderStatus() {
     if (loading) return <Spinner className="mt-4" />;
     if (errorMessage === undefined) return null;
     const action = onRetry && { label: t('common.actions.retry'), onPress: () => onRetry() };
     return <Notice tone="error" message={errorMessage} action={action} className="mt-3" />;
   }
 
+  const footer = (
+    <View className={divided ? 'border-t border-border px-4 pb-4' : ''}>{renderStatus()}</View>
+  );
+
   return (
     <FlashList
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={divided && hasRows ? undefined : CONTENT_STYLE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       CellRendererComponent={FlashListCell}
-      ItemSeparatorComponent={CardSeparator}
+      ItemSeparatorComponent={divided ? RowDivider : CardSeparator}
       ListEmptyComponent={loading ? <SkeletonList /> : emptyState}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={hasRows ? footer : null}
       {...listProps}
     />
   );

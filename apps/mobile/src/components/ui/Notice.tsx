@@ -10,7 +10,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
 
-const TONE_ICONS = { info: Info, success: CircleCheck, warning: TriangleAlert, error: CircleAlert };
+export const TONE_ICONS = {
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  error: CircleAlert,
+};
 
 export type NoticeTone = keyof typeof TONE_ICONS;
 

@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastOffset } from './overlay/ToastOffset';
 import { type RefreshProps, useRefreshControl } from './useRefreshControl';
 
 export const SCREEN_CONTENT_CLASSES = 'grow gap-5 p-4';
+/** Without the safe area. */
+export const TAB_BAR_HEIGHT = 56;
 
 export interface ScreenProps {
   /** A `Header`, unless the navigator renders one. */
@@ -24,6 +27,8 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset itself.
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset((footer ? footerHeight : 0) + (hasTabBar ? TAB_BAR_HEIGHT : 0));
 
   return (
     <View
@@ -32,7 +37,11 @@ export function Screen({ header, footer, children }: ScreenProps) {
     >
       {header}
       <View className="flex-1">{children}</View>
-      {Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}
+      {Boolean(footer) && (
+        <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </ScreenFooter>
+      )}
       {!hasTabBar && (
         <View
           className={footer ? 'bg-header' : 'bg-background'}

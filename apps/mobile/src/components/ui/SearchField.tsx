@@ -1,13 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
-
-import { useThemeColors } from '@/theme/ThemeProvider';
+import { View } from 'react-native';
 
 import { getInputClasses } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput, type TextInputProps } from './TextInput';
 
 interface SearchFieldProps extends TextInputProps {
   /** The accessible name and the default placeholder. */
@@ -18,7 +17,6 @@ interface SearchFieldProps extends TextInputProps {
 
 export function SearchField({ label, className = '', ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
 
   return (
     <View className={`justify-center ${className}`}>
@@ -26,12 +24,9 @@ export function SearchField({ label, className = '', ...inputProps }: SearchFiel
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors['foreground-secondary']}
-        cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
         className={getInputClasses({ isTextInput: true, class: 'pl-10 pr-11' })}
         {...inputProps}
       />

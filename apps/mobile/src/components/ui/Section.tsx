@@ -18,7 +18,7 @@ export function Section({ title, description, icon, children }: SectionProps) {
       <View className="gap-1">
         <View className="flex-row items-center gap-2">
           {icon && <Icon icon={icon} color="primary" size={18} />}
-          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+          <Text role="heading" variant="heading" className="flex-1">
             {title}
           </Text>
         </View>

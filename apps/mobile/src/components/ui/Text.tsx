@@ -20,6 +20,8 @@ const COLOR_CLASSES = {
   'foreground-secondary': 'text-foreground-secondary',
   background: 'text-background',
   primary: 'text-primary',
+  'pitch-foreground': 'text-pitch-foreground',
+  'pitch-accent': 'text-pitch-accent',
   error: 'text-error',
   warning: 'text-warning',
   info: 'text-info',

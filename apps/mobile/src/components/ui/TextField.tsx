@@ -1,13 +1,10 @@
-import type { Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-
-import { useThemeColors } from '@/theme/ThemeProvider';
+import { View } from 'react-native';
 
 import { Field, getInputClasses, type FieldProps } from './Field';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
-  ref?: Ref<TextInput>;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
   characterLimit?: number;
   /** A short suffix, such as "cm". */
@@ -36,7 +33,6 @@ export function TextField({
   unit,
   ...inputProps
 }: TextFieldProps) {
-  const colors = useThemeColors();
   const isInvalid = error !== undefined;
   const counter = characterLimit !== undefined && (
     <CharacterCounter length={inputProps.value?.length ?? 0} limit={characterLimit} />
@@ -54,11 +50,7 @@ export function TextField({
       <View className="justify-center">
         <TextInput
           aria-label={label}
-          aria-invalid={isInvalid}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors['foreground-secondary']}
-          cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={getInputClasses({
             isTextInput: true,

@@ -1,4 +1,4 @@
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
 import { OverlayProvider } from './OverlayProvider';
 import { useToast } from './useToast';
@@ -20,4 +20,15 @@ it('hides a short toast after 4 seconds', () => {
   act(() => jest.advanceTimersByTime(4000));
 
   expect(screen.queryByText('Profile saved')).toBeNull();
+});
+
+it('runs its action and closes', () => {
+  const onPress = jest.fn();
+  const { result } = renderHook(useToast, { wrapper: OverlayProvider });
+  act(() => result.current.showSuccess('Accepted', { action: { label: 'Undo', onPress } }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Accepted')).toBeNull();
 });

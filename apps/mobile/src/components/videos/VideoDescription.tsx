@@ -29,7 +29,7 @@ export function VideoDescription({ video }: { video: Video }) {
           </View>
         )}
         <View className="flex-1 gap-0.5">
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text role="heading" variant="heading">
             {video.title}
           </Text>
           {video.matchDate !== null && (

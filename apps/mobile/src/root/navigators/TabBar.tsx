@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { TAB_BAR_HEIGHT } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { TabParamList } from '@/navigation/paramLists';
 
@@ -48,7 +49,8 @@ function TabButton({ name, selected, onPress }: TabButtonProps) {
       // The label cannot grow with the system text size, so iOS enlarges it on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      className={`h-14 min-w-11 shrink grow items-center justify-center gap-0.5 border-t-2 active:bg-foreground/10 ${selected ? 'border-primary' : 'border-transparent'}`}
+      className={`min-w-11 shrink grow items-center justify-center gap-0.5 border-t-2 active:bg-foreground/10 ${selected ? 'border-primary' : 'border-transparent'}`}
+      style={{ height: TAB_BAR_HEIGHT }}
       onPress={onPress}
     >
       <Icon icon={TAB_ICONS[name]} color={color} size={22} />

@@ -31,11 +31,7 @@ export function OpportunityHeader({ opportunity }: { opportunity: Opportunity })
             <StatusChip icon={Lock} label={t(`football.opportunityStatuses.${status}`)} />
           )}
         </View>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'name'}
-        >
+        <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'name'}>
           {title}
         </Text>
       </View>

@@ -23,7 +23,7 @@ function DateHeading({ date }: { date: string }) {
   return (
     <View className="flex-row items-center gap-2 bg-background px-4 py-2.5">
       <Icon icon={CalendarDays} color="primary" size={16} />
-      <Text role="heading" aria-level={2} variant="strong" className="flex-1">
+      <Text role="heading" variant="strong" className="flex-1">
         {upperFirst(formatDate(date, 'full'))}
       </Text>
     </View>

@@ -1,8 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { ThemeScope } from '@/theme/ThemeProvider';
+
+import { SetToastOffsetContext } from './ToastOffset';
+
+/** False inside a modal until its window is on the screen. */
+export const IsWindowShownContext = createContext(true);
 
 export interface ModalProps {
   /** Keep the component mounted and toggle this: iOS reports the end of a dismissal only then. */
@@ -34,6 +39,9 @@ export function ThemedModal({
   onClosed,
   children,
 }: ThemedModalProps) {
+  const [isShown, setIsShown] = useState(false);
+  if (isShown && !visible) setIsShown(false);
+
   return (
     <Modal
       transparent
@@ -42,11 +50,16 @@ export function ThemedModal({
       aria-label={title}
       visible={visible}
       animationType={animationType}
+      onShow={() => setIsShown(true)}
       onRequestClose={() => onClose()}
     >
       {/* A modal covers the tab bar of the screen that renders it. */}
       <BottomTabBarHeightContext value={undefined}>
-        <ThemeScope>{children}</ThemeScope>
+        <SetToastOffsetContext value={null}>
+          <IsWindowShownContext value={isShown}>
+            <ThemeScope>{children}</ThemeScope>
+          </IsWindowShownContext>
+        </SetToastOffsetContext>
       </BottomTabBarHeightContext>
       <UnmountListener onUnmount={onClosed} />
     </Modal>
