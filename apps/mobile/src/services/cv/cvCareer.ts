@@ -9,11 +9,11 @@ import {
 } from '@lucarne/contracts';
 
 import { i18n } from '@/i18n';
+import { html, type Markup } from '@/services/documents/html';
 import { formatCareerRole } from '@/utils/playerFacts';
 
 import type { Cv } from './cvContent';
 import { renderFlag } from './cvFlag';
-import { html, type Markup } from './html';
 
 type StatisticName = keyof CareerStatistics;
 

@@ -5,17 +5,16 @@ import {
   createTestPlayer,
   createTestVideo,
 } from '../../../testing/fixtures/player';
+import { renderTestDocument } from '../../../testing/renderTestDocument';
 import { createCvDocument } from './cvDocument';
 
 const MARKUP = '</title><img src="x" onerror="alert(1)"> & co';
 const ESCAPED_MARKUP =
   '&lt;/title&gt;&lt;img src=&quot;x&quot; onerror=&quot;alert(1)&quot;&gt; &amp; co';
 
-function createDocument(overrides: Partial<PlayerDetail>, shareUrl: string | null = null) {
-  return createCvDocument(
-    { player: createTestPlayer(overrides), language: 'en', shareUrl },
-    { photoUri: null, regularUri: 'data:,', boldUri: 'data:,' },
-  );
+async function createDocument(overrides: Partial<PlayerDetail>, shareUrl: string | null = null) {
+  const cv = { player: createTestPlayer(overrides), language: 'en', shareUrl } as const;
+  return renderTestDocument(await createCvDocument(cv, null));
 }
 
 it.each<[string, Partial<PlayerDetail>]>([

@@ -1,6 +1,9 @@
 import { createPitchSvg, getInitials } from '@lucarne/contracts';
 
 import { i18n } from '@/i18n';
+import { DOCUMENT_COLORS } from '@/services/documents/documentStyles';
+import { html, Markup } from '@/services/documents/html';
+import { renderKeyFigures } from '@/services/documents/pdfDocument';
 import {
   findCurrentClubName,
   formatResidence,
@@ -12,13 +15,11 @@ import {
 
 import { type Cv, getProfileUrl } from './cvContent';
 import { renderFlag } from './cvFlag';
-import { CV_COLORS } from './cvStyles';
-import { html, Markup } from './html';
 
 const PITCH_COLORS = {
-  background: CV_COLORS['surface-inset'],
-  line: CV_COLORS['border-input'],
-  position: CV_COLORS.primary,
+  background: DOCUMENT_COLORS['surface-inset'],
+  line: DOCUMENT_COLORS['border-input'],
+  position: DOCUMENT_COLORS.primary,
 };
 
 export function renderHeader(cv: Cv, photoUri: string | null, qrCode: Markup): Markup {
@@ -35,7 +36,7 @@ export function renderHeader(cv: Cv, photoUri: string | null, qrCode: Markup): M
       <div class="identity">
         <p class="kind">${t('cv.documentTitle')}</p>
         <h1 class="${hasLongName(player) && 'long'}"><bdi>${player.displayName}</bdi></h1>
-        <p class="position">${mainPosition && t(`football.positions.${mainPosition}`)}</p>
+        <p class="subtitle">${mainPosition && t(`football.positions.${mainPosition}`)}</p>
         <p>
           <b><bdi>${findCurrentClubName(player)}</bdi></b>
         </p>
@@ -43,12 +44,7 @@ export function renderHeader(cv: Cv, photoUri: string | null, qrCode: Markup): M
       </div>
       <a class="qr-code" href="${getProfileUrl(cv)}">${qrCode}${t('cv.scanCode')}</a>
     </header>
-    <div class="figures">
-      ${listKeyFigures(player, language).map(
-        ({ label, value }) =>
-          html`<div><b>${value}</b> <span class="secondary">${label}</span></div>`,
-      )}
-    </div>`;
+    ${renderKeyFigures(listKeyFigures(player, language))}`;
 }
 
 function listCvAttributes({ player, language }: Cv): PlayerFact[] {
