@@ -25,10 +25,11 @@ await runEntryPoint(async () => {
     includePattern: 'public.*',
     // These match the type parsers in database/client.ts.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
-    customImports: { Level: '@lucarne/contracts', Position: '@lucarne/contracts' },
-    // node-postgres does not parse arrays of enums, so these columns are text[].
+    customImports: { Level: '@lucarne/contracts', NotificationType: '@lucarne/contracts', Position: '@lucarne/contracts' },
     overrides: {
       columns: {
+        'notifications.type': 'NotificationType',
+        // node-postgres does not parse arrays of enums, so these columns are text[].
         'player_profiles.positions': 'Generated<Position[]>',
         'career_entries.positions': 'Position[]',
         'opportunities.positions': 'Position[]',

@@ -31,6 +31,7 @@ const CONNECTION_NOTIFICATION_TYPES = [
 ] as const;
 export type ConnectionNotificationType = (typeof CONNECTION_NOTIFICATION_TYPES)[number];
 
+/** A type about an opportunity, a video or the account alone needs no group. */
 const notificationTypeSchema = z.enum([
   ...PLAYER_NOTIFICATION_TYPES,
   ...CLUB_NOTIFICATION_TYPES,
@@ -38,18 +39,23 @@ const notificationTypeSchema = z.enum([
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
-/** A connection type has `connectionId`; any other has the application and opportunity fields. */
+/** It refers to an application and its opportunity, an opportunity, a connection, a video or none. */
 export const notificationSchema = z.object({
   id: z.string(),
   type: notificationTypeSchema,
-  /** The club's name or the person's. Null when a club's deletion caused a cancellation. */
+  /** The club's name or the person's. Null when no current user caused the event. */
   senderName: z.string().nullable(),
   applicationId: z.string().nullable(),
-  /** The status that the application had when the notification was created. */
+  /** The status that the application had at the latest event. */
   status: applicationStatusSchema.nullable(),
   opportunityId: z.string().nullable(),
   opportunityTitle: z.string().nullable(),
   connectionId: z.string().nullable(),
+  videoId: z.string().nullable(),
+  /** Text whose meaning depends on `type`, such as the operator's reason. */
+  detail: z.string().nullable(),
+  /** The number of events merged into it. Each merge changes `id` and `createdAt`. */
+  eventCount: z.int(),
   isRead: z.boolean(),
   createdAt: timestampSchema,
 });

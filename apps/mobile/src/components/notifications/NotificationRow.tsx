@@ -1,18 +1,9 @@
-import type { InboxNotification, NotificationType } from '@lucarne/contracts';
-import Ban from 'lucide-react-native/icons/ban';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { InboxNotification } from '@lucarne/contracts';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  ATTENDANCE_STYLES,
-  STATUS_STYLES,
-  type StatusStyle,
-} from '@/components/applications/statusStyles';
+import { STATUS_STYLES } from '@/components/applications/statusStyles';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,17 +11,7 @@ import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatNotification } from '@/services/notifications/notificationText';
 
-const TYPE_STYLES: Record<Exclude<NotificationType, 'application_status_changed'>, StatusStyle> = {
-  opportunity_changed: { tone: 'warning', icon: CalendarClock },
-  opportunity_cancelled: { tone: 'error', icon: Ban },
-  application_submitted: STATUS_STYLES.submitted,
-  application_withdrawn: STATUS_STYLES.withdrawn,
-  attendance_confirmed: ATTENDANCE_STYLES.confirmed,
-  attendance_declined: ATTENDANCE_STYLES.declined,
-  connection_requested: { tone: 'info', icon: UserRoundPlus },
-  connection_accepted: { tone: 'success', icon: UserRoundCheck },
-  message_received: { tone: 'info', icon: MessageSquare },
-};
+import { NOTIFICATION_VIEWS } from './notificationViews';
 
 interface NotificationRowProps {
   notification: InboxNotification;
@@ -45,9 +26,7 @@ export const NotificationRow = memo(function NotificationRow({
   const { formatRelativeTime } = useFormatters();
   const { type, status, isRead, opportunityTitle, createdAt } = notification;
   const { tone, icon } =
-    type === 'application_status_changed'
-      ? STATUS_STYLES[status ?? 'submitted']
-      : TYPE_STYLES[type];
+    type === 'application_status_changed' && status ? STATUS_STYLES[status] : NOTIFICATION_VIEWS[type];
   const { color, boxClasses } = TONES[isRead ? 'neutral' : tone];
 
   return (

@@ -7,7 +7,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { notificationsApi } from '@/services/notifications/notificationsApi';
 import { useAppDispatch } from '@/store/hooks';
 
+import { NOTIFICATION_VIEWS, type NotificationView } from './notificationViews';
+
 const { markNotificationsRead } = notificationsApi.endpoints;
+
+// The `type` of a tapped alert is any string, and the summary alert has none.
+const VIEWS_BY_TYPE: Record<string, NotificationView> = NOTIFICATION_VIEWS;
 
 /** Returns a function that marks a notification as read and opens its subject. */
 export function useOpenNotification() {
@@ -16,17 +21,23 @@ export function useOpenNotification() {
   const { role } = useAccount();
 
   return useCallback(
-    ({ id, type, applicationId, connectionId }: InboxNotification | AlertData) => {
+    (notification: InboxNotification | AlertData) => {
+      const { id, type = '', applicationId, connectionId, opportunityId, videoId } = notification;
       if (id) void dispatch(markNotificationsRead.initiate({ notificationId: id }));
 
-      if (applicationId) {
+      const openScreen = VIEWS_BY_TYPE[type]?.openScreen;
+      if (openScreen) {
+        openScreen(navigation);
+      } else if (applicationId) {
         navigation.push(role === 'club' ? 'ApplicantDetail' : 'ApplicationDetail', {
           applicationId,
         });
-      } else if (type === 'connection_requested') {
-        navigation.push('Network', { tab: 'incoming' });
       } else if (connectionId) {
         navigation.push('MessageThread', { connectionId });
+      } else if (opportunityId) {
+        navigation.push(role === 'club' ? 'OpportunityApplicants' : 'OpportunityDetail', { opportunityId });
+      } else if (videoId) {
+        navigation.push('VideoManager');
       } else {
         navigation.navigate('Notifications');
       }

@@ -30,6 +30,7 @@ export const notifications = {
     attendance_declined: '{{name}} can’t attend',
     connection_requested: '{{name}} wants to connect',
     connection_accepted: '{{name}} accepted your request',
-    message_received: '{{name}} sent you a message',
+    message_received_one: '{{name}} sent you a message',
+    message_received_other: '{{name}} sent you {{count}} messages',
   },
 };

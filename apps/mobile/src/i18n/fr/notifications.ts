@@ -32,6 +32,7 @@ export const notifications: typeof english = {
     attendance_declined: '{{name}} ne pourra pas venir',
     connection_requested: '{{name}} souhaite entrer en contact',
     connection_accepted: '{{name}} a accepté votre demande',
-    message_received: '{{name}} vous a envoyé un message',
+    message_received_one: '{{name}} vous a envoyé un message',
+    message_received_other: '{{name}} vous a envoyé {{count}} messages',
   },
 };

@@ -10,16 +10,17 @@ import { formatNotification } from './notificationText';
 const MAX_ALERTS_PER_POLL = 4;
 
 function createAlert(notification: InboxNotification): LocalAlert {
-  const { id, type, applicationId, connectionId, opportunityTitle } = notification;
+  const { id, type, applicationId, connectionId, opportunityId, videoId } = notification;
   return {
     id,
-    title: opportunityTitle ?? i18n.t('navigation.tabs.Network'),
+    title: notification.opportunityTitle ?? (connectionId ? i18n.t('navigation.tabs.Network') : 'Lucarne'),
     body: formatNotification(notification, i18n.t),
     data: {
       id,
       type,
-      ...(applicationId && { applicationId }),
+      ...(applicationId ? { applicationId } : opportunityId && { opportunityId }),
       ...(connectionId && { connectionId }),
+      ...(videoId && { videoId }),
     },
   };
 }

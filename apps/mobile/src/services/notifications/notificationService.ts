@@ -1,5 +1,6 @@
 import type { InboxNotification, UnreadSummary } from '@lucarne/contracts';
 
+import { TAG_TYPES } from '@/services/http/api';
 import type { AccountService } from '@/store/AccountService';
 import type { AppThunk } from '@/store/AppThunk';
 import { observeStore } from '@/store/observeStore';
@@ -13,13 +14,13 @@ export const NOTIFICATION_POLL_INTERVAL_MS = 30_000;
 const SINGLE_REQUEST = { subscribe: false, forceRefetch: true };
 const { getUnreadSummary, listUnreadNotifications } = notificationsApi.endpoints;
 
-function getAffectedTags({ type, connectionId }: InboxNotification) {
+function getAffectedTags({ connectionId, opportunityId, videoId }: InboxNotification) {
   // An open thread fetches its new messages when its connection changes.
   if (connectionId !== null) return ['Connection'] as const;
-  if (type === 'opportunity_changed' || type === 'opportunity_cancelled') {
-    return ['Application', 'Opportunity'] as const;
-  }
-  return ['Application'] as const;
+  if (opportunityId !== null) return ['Application', 'Opportunity'] as const;
+  if (videoId !== null) return ['OwnVideos', 'OwnProfile'] as const;
+  // An event about the account is rare, and can change whom the user sees.
+  return TAG_TYPES.filter((tag) => tag !== 'Notification');
 }
 
 function handleUnreadSummary({ latestUnreadId }: UnreadSummary): AppThunk {

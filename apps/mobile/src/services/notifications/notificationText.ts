@@ -1,14 +1,14 @@
 import { type InboxNotification, isDecisionStatus } from '@lucarne/contracts';
 import type { TFunction } from 'i18next';
 
-/** The sentence that both the inbox and the alert show. */
+/** The sentence of the inbox and the alert. A type with plural forms counts its merged events. */
 export function formatNotification(
-  { type, status, senderName }: InboxNotification,
+  { type, status, senderName, detail, eventCount }: InboxNotification,
   t: TFunction,
 ): string {
   const name = senderName ?? t('notifications.unknownClub');
   if (type === 'application_status_changed' && isDecisionStatus(status)) {
     return t(`notifications.decisions.${status}`, { name });
   }
-  return t(`notifications.types.${type}`, { name });
+  return t(`notifications.types.${type}`, { name, detail, count: eventCount });
 }

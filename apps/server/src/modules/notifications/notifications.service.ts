@@ -40,16 +40,23 @@ export async function listNotifications(
   const rows = await selectVisibleNotifications(context, actor)
     .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
     .leftJoin('applications', 'applications.id', 'notifications.applicationId')
-    .leftJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+    .leftJoin('opportunities', (join) =>
+      join.on('opportunities.id', '=', ({ fn }) =>
+        fn.coalesce('notifications.opportunityId', 'applications.opportunityId'),
+      ),
+    )
     .select([
       'notifications.id',
       'notifications.type',
       'notifications.applicationId',
       'notifications.applicationStatus as status',
       'notifications.connectionId',
+      'notifications.videoId',
+      'notifications.detail',
+      'notifications.eventCount',
       'notifications.isRead',
       'notifications.createdAt',
-      'applications.opportunityId',
+      'opportunities.id as opportunityId',
       'opportunities.title as opportunityTitle',
       selectPublicName().as('senderName'),
     ])

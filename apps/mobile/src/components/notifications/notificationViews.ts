@@ -1,0 +1,35 @@
+import type { NotificationType } from '@lucarne/contracts';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+
+import {
+  ATTENDANCE_STYLES,
+  STATUS_STYLES,
+  type StatusStyle,
+} from '@/components/applications/statusStyles';
+import type { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export interface NotificationView extends StatusStyle {
+  /** The default is the screen of the application, connection, opportunity or video. */
+  openScreen?: (navigation: ReturnType<typeof useAppNavigation>) => void;
+}
+
+export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
+  application_status_changed: STATUS_STYLES.submitted,
+  opportunity_changed: { tone: 'warning', icon: CalendarClock },
+  opportunity_cancelled: { tone: 'error', icon: Ban },
+  application_submitted: STATUS_STYLES.submitted,
+  application_withdrawn: STATUS_STYLES.withdrawn,
+  attendance_confirmed: ATTENDANCE_STYLES.confirmed,
+  attendance_declined: ATTENDANCE_STYLES.declined,
+  connection_requested: {
+    tone: 'info',
+    icon: UserRoundPlus,
+    openScreen: (navigation) => navigation.push('Network', { tab: 'incoming' }),
+  },
+  connection_accepted: { tone: 'success', icon: UserRoundCheck },
+  message_received: { tone: 'info', icon: MessageSquare },
+};
