@@ -25,7 +25,11 @@ await runEntryPoint(async () => {
     includePattern: 'public.*',
     // These match the type parsers in database/client.ts.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
-    customImports: { Level: '@lucarne/contracts', NotificationType: '@lucarne/contracts', Position: '@lucarne/contracts' },
+    customImports: {
+      Level: '@lucarne/contracts',
+      NotificationType: '@lucarne/contracts',
+      Position: '@lucarne/contracts',
+    },
     overrides: {
       columns: {
         'notifications.type': 'NotificationType',

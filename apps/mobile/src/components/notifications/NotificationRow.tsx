@@ -26,7 +26,9 @@ export const NotificationRow = memo(function NotificationRow({
   const { formatRelativeTime } = useFormatters();
   const { type, status, isRead, opportunityTitle, createdAt } = notification;
   const { tone, icon } =
-    type === 'application_status_changed' && status ? STATUS_STYLES[status] : NOTIFICATION_VIEWS[type];
+    type === 'application_status_changed' && status
+      ? STATUS_STYLES[status]
+      : NOTIFICATION_VIEWS[type];
   const { color, boxClasses } = TONES[isRead ? 'neutral' : tone];
 
   return (

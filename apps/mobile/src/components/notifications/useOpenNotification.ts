@@ -35,7 +35,9 @@ export function useOpenNotification() {
       } else if (connectionId) {
         navigation.push('MessageThread', { connectionId });
       } else if (opportunityId) {
-        navigation.push(role === 'club' ? 'OpportunityApplicants' : 'OpportunityDetail', { opportunityId });
+        navigation.push(role === 'club' ? 'OpportunityApplicants' : 'OpportunityDetail', {
+          opportunityId,
+        });
       } else if (videoId) {
         navigation.push('VideoManager');
       } else {

@@ -13,7 +13,9 @@ function createAlert(notification: InboxNotification): LocalAlert {
   const { id, type, applicationId, connectionId, opportunityId, videoId } = notification;
   return {
     id,
-    title: notification.opportunityTitle ?? (connectionId ? i18n.t('navigation.tabs.Network') : 'Lucarne'),
+    title:
+      notification.opportunityTitle ??
+      (connectionId ? i18n.t('navigation.tabs.Network') : 'Lucarne'),
     body: formatNotification(notification, i18n.t),
     data: {
       id,

@@ -29,7 +29,9 @@ it('merges unread decisions into one notification with the latest status', async
     await updateTestApplication(club, application.id, { status });
   }
 
-  expect(await listTestNotifications(player)).toMatchObject([{ status: 'accepted', eventCount: 3 }]);
+  expect(await listTestNotifications(player)).toMatchObject([
+    { status: 'accepted', eventCount: 3 },
+  ]);
 });
 
 it('merges the unread edits of an opportunity', async () => {
@@ -46,7 +48,9 @@ it('merges the unread edits of an opportunity', async () => {
 });
 
 it('gives a merged notification a new ID', async () => {
-  const { club, player, application } = await createTestApplication(server, { status: 'in_review' });
+  const { club, player, application } = await createTestApplication(server, {
+    status: 'in_review',
+  });
   const [original] = await listTestNotifications(player);
 
   await updateTestApplication(club, application.id, { status: 'accepted' });
@@ -56,7 +60,9 @@ it('gives a merged notification a new ID', async () => {
 });
 
 it('does not merge into a notification that has been read', async () => {
-  const { club, player, application } = await createTestApplication(server, { status: 'in_review' });
+  const { club, player, application } = await createTestApplication(server, {
+    status: 'in_review',
+  });
   await player.client.post('/notifications/read');
 
   await updateTestApplication(club, application.id, { status: 'accepted' });
