@@ -7,7 +7,7 @@ import { expect, test } from './support/fixtures';
 /** A notification that is unread at the first poll after sign-in causes no alert. */
 async function waitForFirstPoll(page: Page): Promise<void> {
   await page.waitForFunction(() =>
-    localStorage.getItem('lucarne.seenNotifications.v1')?.includes('"hasPolled":true'),
+    localStorage.getItem('lucarne.seenNotifications.v2')?.includes('"hasPolled":true'),
   );
 }
 

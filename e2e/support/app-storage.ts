@@ -10,7 +10,7 @@ export async function createSignedInStorage(context: AppContext, user: TestUser 
   const session = { status: 'authenticated', account, dataOwnerId: account?.id ?? null };
   return [
     { name: 'secure-store.refreshToken', value: tokens.refresh_token },
-    { name: 'lucarne.session.v1', value: JSON.stringify(session) },
+    { name: 'lucarne.session.v2', value: JSON.stringify(session) },
   ];
 }
 

@@ -4,9 +4,10 @@ import { cleanup } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
 import { createAppStore } from '@/root/createAppStore';
-import { readPersistedState } from '@/root/persistence';
+import { STORED_SLICES } from '@/root/storedSlices';
 import { api } from '@/services/http/api';
 import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
+import { readPersistedState } from '@/services/offline/persistence';
 import type { AppStore } from '@/store/AppStore';
 import { preferencesChanged, type PreferencesState } from '@/store/preferencesSlice';
 import type { RootState } from '@/store/RootState';
@@ -93,5 +94,9 @@ export async function createTestStore({
 export async function restartTestStore(context: TestContext): Promise<TestContext> {
   const { store, device, server } = context;
   await saveState(store);
-  return { store: await openStore(device, server, await readPersistedState()), device, server };
+  return {
+    store: await openStore(device, server, await readPersistedState(STORED_SLICES)),
+    device,
+    server,
+  };
 }

@@ -1,5 +1,4 @@
 import { accountSyncService } from '@/services/account/accountSyncService';
-import { privateNoteService } from '@/services/applicants/privateNoteService';
 import { messageOutboxService } from '@/services/messages/messageOutboxService';
 import { notificationService } from '@/services/notifications/notificationService';
 import { profileDraftService } from '@/services/profile/profileDraftService';
@@ -7,11 +6,13 @@ import { uploadQueueService } from '@/services/videos/uploads/uploadQueueService
 import { videoProcessingService } from '@/services/videos/videoProcessingService';
 import type { AccountService } from '@/store/AccountService';
 
+import { outboxService } from './queuedWrites';
+
 export const ACCOUNT_SERVICES: AccountService[] = [
   accountSyncService,
   messageOutboxService,
   notificationService,
-  privateNoteService,
+  outboxService,
   profileDraftService,
   uploadQueueService,
   videoProcessingService,

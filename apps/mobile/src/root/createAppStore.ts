@@ -5,13 +5,14 @@ import { api } from '@/services/http/api';
 import { createHttpClient, type HttpOptions } from '@/services/http/httpClient';
 import { TokenManager } from '@/services/http/TokenManager';
 import { offlineCacheMiddleware } from '@/services/offline/offlineCacheMiddleware';
+import { createStateWriter } from '@/services/offline/persistence';
 import { createSessionMiddleware } from '@/services/session/sessionMiddleware';
 import type { AppStore } from '@/store/AppStore';
 import type { RootState } from '@/store/RootState';
 import type { ThunkDependencies } from '@/store/ThunkDependencies';
 
-import { createStateWriter } from './persistence';
 import { rootReducer } from './rootReducer';
+import { STORED_SLICES } from './storedSlices';
 
 declare module '@/store/ThunkDependencies' {
   interface ThunkDependencies {
@@ -34,7 +35,7 @@ export function createAppStore({
     device,
     http,
     tokens: new TokenManager(http, device.secureStore),
-    saveState: createStateWriter(() => store.getState(), preloadedState),
+    saveState: createStateWriter(STORED_SLICES, () => store.getState(), preloadedState),
   };
 
   const store = configureStore({

@@ -2,10 +2,11 @@ import once from 'lodash/once';
 
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import { i18n } from '@/i18n';
+import { readPersistedState } from '@/services/offline/persistence';
 import type { AppStore } from '@/store/AppStore';
 
 import { createAppStore } from './createAppStore';
-import { readPersistedState } from './persistence';
+import { STORED_SLICES } from './storedSlices';
 
 /**
  * Returns the one store of this process. The UI and the background task share it: two stores
@@ -16,7 +17,7 @@ export const loadAppStore = once(async (device: DeviceAdapters): Promise<AppStor
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
 
   const [persistedState, connectivity] = await Promise.all([
-    readPersistedState(),
+    readPersistedState(STORED_SLICES),
     device.connectivity.getState(),
   ]);
   const preloadedState = { ...persistedState, connectivity };

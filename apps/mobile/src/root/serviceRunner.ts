@@ -65,10 +65,15 @@ export async function runBackgroundServices(
 ): Promise<void> {
   if (store.getState().session.account === null) return;
   store.dispatch(connectivityChanged(await device.connectivity.getState()));
+  // Without the app, nothing else forwards connectivity to the store.
+  const unsubscribe = device.connectivity.subscribe((connectivity) => {
+    store.dispatch(connectivityChanged(connectivity));
+  });
 
   const results = await Promise.allSettled(
     services.map(async (service) => service.runInBackground?.(store, device)),
   );
+  unsubscribe();
   // The OS can end the process as soon as this function settles.
   await store.dispatch((_dispatch, _getState, { saveState }) => saveState());
   const failure = results.find((result) => result.status === 'rejected');

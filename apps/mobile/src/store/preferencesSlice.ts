@@ -1,20 +1,19 @@
-import type { Language, Resolution } from '@lucarne/contracts';
+import { languageSchema } from '@lucarne/contracts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
 import { getDeviceLanguage } from '@/i18n';
-import type { ThemePreference } from '@/theme/ThemeProvider';
-
-type PlaybackQuality = 'auto' | Resolution;
 
 /** Settings of the phone, not of an account: they survive a sign-out. */
-export interface PreferencesState {
+export const preferencesSchema = z.object({
   /** Set it with the `changeLanguage` thunk. */
-  language: Language;
-  theme: ThemePreference;
-  isUploadWifiOnly: boolean;
-  playbackQuality: PlaybackQuality;
-  areNotificationsEnabled: boolean;
-}
+  language: languageSchema,
+  theme: z.enum(['system', 'light', 'dark']),
+  isUploadWifiOnly: z.boolean(),
+  playbackQuality: z.enum(['auto', '720p', '360p']),
+  areNotificationsEnabled: z.boolean(),
+});
+export type PreferencesState = z.output<typeof preferencesSchema>;
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

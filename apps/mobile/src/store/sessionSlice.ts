@@ -1,14 +1,16 @@
-import type { Account } from '@lucarne/contracts';
+import { type Account, accountSchema } from '@lucarne/contracts';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-export interface SessionState {
+export const sessionSchema = z.object({
   /** `expired` is signed out by a refused refresh, with the account slices kept. */
-  status: 'signedOut' | 'expired' | 'authenticated';
-  /** Null until the role is selected and the account is loaded. */
-  account: Account | null;
+  status: z.enum(['signedOut', 'expired', 'authenticated']),
+  /** Null until the role is selected and the account is loaded. An invalid one is loaded again. */
+  account: accountSchema.nullable().catch(null),
   /** The account that the account slices and the upload files belong to. */
-  dataOwnerId: string | null;
-}
+  dataOwnerId: z.string().nullable(),
+});
+export type SessionState = z.output<typeof sessionSchema>;
 
 const initialState: SessionState = { status: 'signedOut', account: null, dataOwnerId: null };
 

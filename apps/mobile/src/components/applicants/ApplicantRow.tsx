@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { OutboxLabel } from '@/components/outbox/OutboxStatus';
 import { PlayerOverview } from '@/components/players/PlayerOverview';
 import { CheckboxIndicator } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
@@ -29,7 +30,7 @@ export const ApplicantRow = memo(function ApplicantRow({
   onToggle,
 }: ApplicantRowProps) {
   const { t } = useTranslation();
-  const { privateNote } = usePrivateNote(application);
+  const { privateNote, entry } = usePrivateNote(application);
   const stateClasses = isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-surface';
 
   return (
@@ -58,6 +59,7 @@ export const ApplicantRow = memo(function ApplicantRow({
           </Text>
         </View>
       )}
+      <OutboxLabel status={entry?.status} />
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <ApplicantStatusLine application={application} />

@@ -10,8 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { OutboxStatus } from '@/components/outbox/OutboxStatus';
 import { ListRow } from '@/components/ui/ListRow';
-import { savePrivateNote } from '@/services/applicants/privateNoteService';
+import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 import { useAppDispatch } from '@/store/hooks';
 
 import { usePrivateNote } from './usePrivateNote';
@@ -20,11 +21,10 @@ import { usePrivateNote } from './usePrivateNote';
 export function PrivateNote({ application }: { application: Application }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { privateNote, isQueued } = usePrivateNote(application);
+  const { privateNote, entry } = usePrivateNote(application);
   const [isEditing, setIsEditing] = useState(false);
   const form = useZodForm(privateNoteInputSchema, { defaultValues: { privateNote } });
   const label = t('applicants.privateNote.label');
-  const description = isQueued ? t('applicants.privateNote.queued') : label;
 
   function startEditing() {
     form.reset({ privateNote });
@@ -36,15 +36,22 @@ export function PrivateNote({ application }: { application: Application }) {
       <ListRow
         icon={NotebookPen}
         title={privateNote || t('applicants.privateNote.add')}
-        description={privateNote ? description : undefined}
+        description={privateNote ? label : undefined}
         onPress={startEditing}
+      />
+      <OutboxStatus
+        write={applicantChangeWrite}
+        entry={entry}
+        className="border-b border-border px-4 py-3"
       />
       <FormDialog
         visible={isEditing}
         title={application.player?.displayName ?? label}
         form={form}
         submitLabel={t('common.actions.save')}
-        onSubmit={(input) => dispatch(savePrivateNote(application.id, input.privateNote))}
+        onSubmit={(input) =>
+          dispatch(applicantChangeWrite.enqueue({ id: application.id, ...input }))
+        }
         onClose={() => setIsEditing(false)}
       >
         <FormTextField

@@ -1,13 +1,10 @@
 import type { ApplicationSummary } from '@lucarne/contracts';
 
-import { selectQueuedNote } from '@/services/applicants/privateNoteQueueSlice';
+import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 import { useAppSelector } from '@/store/hooks';
 
-/** The club's note on `application`: the queued text, or else the server's. */
+/** The club's note on `application`: the unsent text, or else the server's. */
 export function usePrivateNote(application: ApplicationSummary) {
-  const queuedNote = useAppSelector((state) => selectQueuedNote(state, application.id));
-  return {
-    privateNote: queuedNote ?? application.privateNote ?? '',
-    isQueued: queuedNote !== undefined,
-  };
+  const entry = useAppSelector((state) => applicantChangeWrite.selectEntry(state, application.id));
+  return { privateNote: entry?.payload.privateNote ?? application.privateNote ?? '', entry };
 }

@@ -1,5 +1,7 @@
 import { Button } from '@/components/ui/Button';
+import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 
+import { createTestStore } from '../../../testing/createTestStore';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderWithStore } from '../../../testing/renderScreen';
 import { useSignOut } from './useSignOut';
@@ -8,9 +10,10 @@ function SignOutButton() {
   return <Button label="Sign out" onPress={useSignOut()} />;
 }
 
-function renderWithUnsentWork() {
-  const privateNoteQueue = [{ applicationId: '1', privateNote: 'Unsent' }];
-  return renderWithStore(<SignOutButton />, { preloadedState: { privateNoteQueue } });
+async function renderWithUnsentWork() {
+  const context = await createTestStore();
+  await context.store.dispatch(applicantChangeWrite.enqueue({ id: '1', privateNote: 'Unsent' }));
+  return renderWithStore(<SignOutButton />, { context });
 }
 
 it('stays signed in when the unsent work warning is cancelled', async () => {

@@ -103,6 +103,5 @@ export const applicants = {
     label: 'Private note',
     add: 'Add a private note',
     hint: 'Only your club can read it.',
-    queued: 'Private note · saved on this phone, waiting to sync',
   },
 };

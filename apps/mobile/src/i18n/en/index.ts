@@ -11,6 +11,7 @@ import { navigation } from './navigation';
 import { network } from './network';
 import { notifications } from './notifications';
 import { opportunities } from './opportunities';
+import { outbox } from './outbox';
 import { profile } from './profile';
 import { requests } from './requests';
 import { safety } from './safety';
@@ -34,6 +35,7 @@ export const en = {
   network,
   notifications,
   opportunities,
+  outbox,
   profile,
   requests,
   safety,

@@ -108,6 +108,5 @@ export const applicants: typeof english = {
     label: 'Note privée',
     add: 'Ajouter une note privée',
     hint: 'Seul votre club peut la lire.',
-    queued: 'Note privée · enregistrée sur ce téléphone, en attente d’envoi',
   },
 };

@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-import type { SearchFilters } from '@/utils/searchFilters';
+import { type SearchFilters, searchFiltersSchema } from '@/utils/searchFilters';
 
-export type SearchName = 'players' | 'opportunities';
+export const savedSearchesSchema = z.object({
+  players: searchFiltersSchema,
+  opportunities: searchFiltersSchema,
+});
+export type SearchName = keyof z.output<typeof savedSearchesSchema>;
 
 const initialState: Record<SearchName, SearchFilters> = { players: {}, opportunities: {} };
 

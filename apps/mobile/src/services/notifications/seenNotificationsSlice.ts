@@ -1,16 +1,18 @@
 import type { InboxNotification } from '@lucarne/contracts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
+import { z } from 'zod';
 
 const MAX_ID_COUNT = 100;
 
-interface SeenNotificationsState {
+export const seenNotificationsSchema = z.object({
   /** False from sign-in until the first successful poll. */
-  hasPolled: boolean;
+  hasPolled: z.boolean(),
   /** Server time. Older notifications are never new, even when `ids` does not have them. */
-  latestTimeMs: number;
-  ids: string[];
-}
+  latestTimeMs: z.number(),
+  ids: z.array(z.string()),
+});
+type SeenNotificationsState = z.output<typeof seenNotificationsSchema>;
 
 const initialState: SeenNotificationsState = { hasPolled: false, latestTimeMs: 0, ids: [] };
 

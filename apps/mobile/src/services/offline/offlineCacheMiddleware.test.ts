@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getStorageKey } from '@/root/persistence';
 import { api } from '@/services/http/api';
 import type { AppStore } from '@/store/AppStore';
 
@@ -14,6 +13,7 @@ import {
 import { createTestPage } from '../../../testing/fixtures/page';
 import { sampleApi } from '../../../testing/sampleApi';
 import { MAX_CACHE_LENGTH, responseCached } from './offlineCacheSlice';
+import { getStorageKey } from './persistence';
 
 const { getOwnSample, getSample, listSamples } = sampleApi.endpoints;
 const sample = { id: '1', name: 'Awa' };

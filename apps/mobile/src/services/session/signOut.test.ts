@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { accountApi } from '@/services/account/accountApi';
-import { privateNoteQueued } from '@/services/applicants/privateNoteQueueSlice';
+import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 import { REFRESH_TOKEN_KEY } from '@/services/http/TokenManager';
 import { selectHasUnsentWork } from '@/services/session/unsentWork';
 import { sessionExpired, sessionStarted } from '@/store/sessionSlice';
@@ -24,7 +24,7 @@ async function createPopulatedStore(): Promise<TestContext> {
     handlers: { 'GET /samples/1': { name: 'Moussa' } },
   });
   await context.store.dispatch(sampleApi.endpoints.getSample.initiate('1'));
-  context.store.dispatch(privateNoteQueued({ applicationId: '1', privateNote: 'Unsent' }));
+  await context.store.dispatch(applicantChangeWrite.enqueue({ id: '1', privateNote: 'Unsent' }));
   return context;
 }
 

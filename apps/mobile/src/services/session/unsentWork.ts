@@ -1,14 +1,13 @@
-import { selectHasQueuedNotes } from '@/services/applicants/privateNoteQueueSlice';
 import { selectHasUnsentMessages } from '@/services/messages/messageOutboxSlice';
 import { selectHasProfileDraft } from '@/services/profile/profileDraftSlice';
 import { selectHasUploads } from '@/services/videos/uploads/uploadQueueSlice';
 import type { RootState } from '@/store/RootState';
 
 export function selectHasUnsentWork(state: RootState): boolean {
-  return [
-    selectHasProfileDraft,
-    selectHasQueuedNotes,
-    selectHasUnsentMessages,
-    selectHasUploads,
-  ].some((selector) => selector(state));
+  return (
+    state.outbox.length > 0 ||
+    [selectHasProfileDraft, selectHasUnsentMessages, selectHasUploads].some((selector) =>
+      selector(state),
+    )
+  );
 }

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { preferencesChanged } from '@/store/preferencesSlice';
 
-import { createTestStore, restartTestStore, saveState } from '../../testing/createTestStore';
-import { createTestAccount } from '../../testing/fixtures/account';
+import { createTestStore, restartTestStore, saveState } from '../../../testing/createTestStore';
+import { createTestAccount } from '../../../testing/fixtures/account';
 import { getStorageKey } from './persistence';
 
 it('restores the preferences after a restart', async () => {

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import type { StoredValues } from '@/services/offline/persistence';
+
+/** Converts each `v1` queue to outbox entries, whose payloads are then validated like any other. */
+const QUEUE_CONVERTERS: Record<string, z.ZodType<{ type: string; payload: unknown }[]>> = {
+  privateNoteQueue: z
+    .array(z.object({ applicationId: z.string(), privateNote: z.string() }))
+    .transform((notes) =>
+      notes.map(({ applicationId: id, privateNote }) => ({
+        type: 'applicantChange',
+        payload: { id, privateNote },
+      })),
+    ),
+};
+
+export function convertV1Queues(v1Values: StoredValues): unknown {
+  return Object.entries(QUEUE_CONVERTERS)
+    .flatMap(([sliceName, converter]) => converter.safeParse(v1Values[sliceName]).data ?? [])
+    .map((entry) => ({ status: 'queued', error: null, wasAttempted: true, ...entry }));
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { savedSearchesSchema } from '@/services/filters/savedSearchesSlice';
+import { seenNotificationsSchema } from '@/services/notifications/seenNotificationsSlice';
+import type { StoredSlices } from '@/services/offline/persistence';
+import { createOutboxSchema } from '@/services/offline/QueuedWrite';
+import { preferencesSchema } from '@/store/preferencesSlice';
+import type { RootState } from '@/store/RootState';
+import { sessionSchema } from '@/store/sessionSlice';
+
+import { convertV1Queues } from './convertV1Queues';
+import { QUEUED_WRITES } from './queuedWrites';
+
+/**
+ * The slices that survive a restart. Each change of such a slice is written to storage, so keep
+ * fast-changing values in another one.
+ */
+export const STORED_SLICES: StoredSlices = {
+  messageOutbox: { schema: z.custom<RootState['messageOutbox']>() },
+  uploadQueue: { schema: z.custom<RootState['uploadQueue']>() },
+
+  offlineCache: { schema: z.custom<RootState['offlineCache']>() },
+  outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
+  preferences: { schema: preferencesSchema },
+  profileDraft: { schema: z.custom<RootState['profileDraft']>() },
+  savedSearches: { schema: savedSearchesSchema },
+  seenNotifications: { schema: seenNotificationsSchema },
+  session: { schema: sessionSchema },
+};
