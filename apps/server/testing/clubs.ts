@@ -21,10 +21,14 @@ export const CLUB_INPUT: ClubInput = {
 /** A club account with a saved profile. */
 export async function createTestClub(
   context: AppContext,
-  { email, ...fields }: Partial<ClubInput> & { email?: string } = {},
+  {
+    email,
+    isVerified,
+    ...fields
+  }: Partial<ClubInput> & { email?: string; isVerified?: boolean } = {},
 ): Promise<TestClub> {
   const input = { ...CLUB_INPUT, ...fields };
-  const account = { displayName: input.name, cityId: input.cityId, email };
+  const account = { displayName: input.name, cityId: input.cityId, email, isVerified };
   const user = await createTestUser(context, { role: 'club', ...account });
   return { ...user, profile: await requireSuccess(user.client.put<Club>('/club', input)) };
 }

@@ -42,10 +42,30 @@ export async function createTestIdentity(
   return { identityId, sessionId, email, client };
 }
 
+/** Writes the state directly, so no notification follows. */
+export async function setTestVerification(
+  context: AppContext,
+  user: TestUser,
+  isVerified: boolean,
+): Promise<TestUser> {
+  await context.database
+    .updateTable('users')
+    .set({ isVerified })
+    .where('id', '=', user.account.id)
+    .execute();
+  return { ...user, account: { ...user.account, isVerified } };
+}
+
+type TestUserOptions = Partial<CreateAccountInput> & {
+  role: Role;
+  email?: string;
+  isVerified?: boolean;
+};
+
 /** A user who has selected a role and whose profile is still empty. */
 export async function createTestUser(
   context: AppContext,
-  { email, ...input }: Partial<CreateAccountInput> & { role: Role; email?: string },
+  { email, isVerified, ...input }: TestUserOptions,
 ): Promise<TestUser> {
   const identity = await createTestIdentity(context, email);
   const account = await requireSuccess(
@@ -56,5 +76,6 @@ export async function createTestUser(
       language: input.language ?? 'en',
     }),
   );
-  return { ...identity, account };
+  const user = { ...identity, account };
+  return isVerified ? setTestVerification(context, user, true) : user;
 }

@@ -24,7 +24,7 @@ export async function authenticateAccessToken(
   language: Language,
 ): Promise<Caller> {
   const sessionId = verifyToken(context, 'access', accessToken);
-  const { identityId, userId, role, cityId, ...row } = await context.database
+  const { identityId, userId, role, cityId, isVerified, ...row } = await context.database
     .selectFrom('sessions')
     .leftJoin('users', 'users.authSubject', 'sessions.identityId')
     .select(['sessions.identityId', ...VIEWER_COLUMNS])
@@ -32,7 +32,9 @@ export async function authenticateAccessToken(
     .where('users.suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new AppError('unauthenticated'));
 
-  const hasUser = userId !== null && role !== null && cityId !== null;
-  const actor = hasUser ? { ...createViewer({ ...row, userId, role, cityId }), language } : null;
-  return { identityId, language, actor };
+  if (userId === null || role === null || cityId === null || isVerified === null) {
+    return { identityId, language, actor: null };
+  }
+  const viewer = createViewer({ ...row, userId, role, cityId, isVerified });
+  return { identityId, language, actor: { ...viewer, language } };
 }

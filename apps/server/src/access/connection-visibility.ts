@@ -3,7 +3,8 @@ import { expressionBuilder } from 'kysely';
 
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
-import { isPlayerVisible, meetsConsentRule } from './player-visibility';
+import { meetsConsentRule } from './age-rules';
+import { isPlayerVisible } from './player-visibility';
 import { isUserVisible } from './user-visibility';
 import type { UserViewer } from './viewer';
 

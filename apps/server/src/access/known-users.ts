@@ -5,8 +5,9 @@ import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
 import { getCurrentDate } from '../infrastructure/clock';
 import type { Actor } from './actor';
+import { meetsConsentRule } from './age-rules';
 import { isConnectionBetween } from './connection-visibility';
-import { isPlayerVisible, meetsConsentRule } from './player-visibility';
+import { isPlayerVisible } from './player-visibility';
 import { selectUsersWithProfiles } from './user-summary';
 import { isUserActive, isUserVisible, selectBlockerUserIds } from './user-visibility';
 

@@ -1,22 +1,14 @@
-import { CONSENT_AGE, getLatestBirthDate } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
+import { meetsConsentRule } from './age-rules';
 import { isUserActive, isUserVisible } from './user-visibility';
 import type { UserViewer, Viewer } from './viewer';
 
 const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
 
 const isPublic = eb('playerProfiles.visibility', '=', 'public');
-
-/** False for an unsaved profile, which has neither a birth date nor a consent. */
-export function meetsConsentRule(currentDate: string): Condition {
-  return eb.or([
-    eb('playerProfiles.birthDate', '<=', getLatestBirthDate(CONSENT_AGE, currentDate)),
-    eb('playerProfiles.guardianConsentedAt', 'is not', null),
-  ]);
-}
 
 function hasApplicationToClub(clubId: string): Condition {
   return eb.exists(

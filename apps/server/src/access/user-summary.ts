@@ -38,6 +38,7 @@ export function selectUserSummary(context: AppContext, actor: Actor): RawBuilder
     id: eb.ref('users.id'),
     role: eb.ref('users.role'),
     displayName: selectPublicName(),
+    isVerified: eb.ref('users.isVerified'),
     country: eb.ref('cities.country'),
     photoId: visiblePlayerCase
       .then(eb.ref('playerProfiles.photoId'))

@@ -8,6 +8,7 @@ import { isUserActive } from './user-visibility';
 interface BaseViewer {
   userId: string;
   cityId: number;
+  isVerified: boolean;
 }
 
 /** What the access rules know about a signed-in user. Only `createViewer` builds one. */
@@ -28,6 +29,7 @@ export const VIEWER_COLUMNS = [
   'users.id as userId',
   'users.role',
   'users.cityId',
+  'users.isVerified',
   eb
     .selectFrom('playerProfiles')
     .select('playerProfiles.id')

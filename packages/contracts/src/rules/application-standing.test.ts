@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { getApplicationStanding } from './application-standing';
 
-const club = { id: 'club', name: 'AS Confluence', logoUrl: null };
+const club = { id: 'club', name: 'AS Confluence', isVerified: false, logoUrl: null };
 const OPPORTUNITIES = {
   open: { status: 'open', isCancelled: false, club },
   closed: { status: 'closed', isCancelled: false, club },

@@ -6,6 +6,9 @@ import { languageSchema, roleSchema } from './enums';
 
 export const MAX_NAME_LENGTH = 80;
 
+/** Whether the operator has verified a club, scout or agent. It is false for a player. */
+export const isVerifiedSchema = z.boolean().default(false);
+
 export const createAccountInputSchema = z.object({
   role: roleSchema,
   displayName: createLineSchema(MAX_NAME_LENGTH),
@@ -27,6 +30,7 @@ export const accountSchema = z.object({
   email: z.string(),
   role: roleSchema,
   displayName: z.string(),
+  isVerified: isVerifiedSchema,
   country: z.string(),
   city: z.string(),
   cityId: z.int(),

@@ -5,7 +5,7 @@ import {
   createLineSchema,
   makeOptional,
 } from '../validation/text-fields';
-import { MAX_NAME_LENGTH } from './account';
+import { isVerifiedSchema, MAX_NAME_LENGTH } from './account';
 import { cityIdSchema, geoSchema, idSchema } from './common';
 import { levelSchema } from './enums';
 
@@ -29,6 +29,7 @@ export type ClubInput = z.output<typeof clubInputSchema>;
 export const clubSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
+  isVerified: isVerifiedSchema,
   logoUrl: z.string().nullable(),
 });
 export type ClubSummary = z.infer<typeof clubSummarySchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isVerifiedSchema } from './account';
 import { roleSchema } from './enums';
 
 /** A user of any role in a list. `id` is the user ID. A club has the club's name and logo. */
@@ -7,6 +8,7 @@ export const userSummarySchema = z.object({
   id: z.string(),
   role: roleSchema,
   displayName: z.string(),
+  isVerified: isVerifiedSchema,
   country: z.string(),
   /** The small variant. Null for a player whose profile is hidden. */
   photoUrl: z.string().nullable(),

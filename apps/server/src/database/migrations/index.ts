@@ -10,6 +10,7 @@ import * as notifications from './0007-notifications';
 import * as safety from './0008-safety';
 import * as notificationMerging from './0010-notification-merging';
 import * as clientIds from './0011-client-ids';
+import * as verification from './0012-verification';
 
 /** Forward-only. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008-safety': safety,
   '0010-notification-merging': notificationMerging,
   '0011-client-ids': clientIds,
+  '0012-verification': verification,
 };

@@ -20,6 +20,7 @@ export async function getAccount(context: AppContext, caller: Caller): Promise<A
       'identities.email',
       'users.role',
       'users.displayName',
+      'users.isVerified',
       'users.country',
       'users.cityId',
       'users.language',

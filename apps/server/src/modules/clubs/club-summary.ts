@@ -10,15 +10,17 @@ import type { DB } from '../../database/schema.generated';
 interface ClubSummaryRow {
   id: string;
   name: string;
+  isVerified: boolean;
   logoId: string | null;
 }
 
 /** One JSON column for `createClubSummary`. The query must apply `isUserVisible` to the owner. */
 export function selectClubSummary(): RawBuilder<ClubSummaryRow> {
-  const eb = expressionBuilder<DB, 'clubs'>();
+  const eb = expressionBuilder<DB, 'clubs' | 'users'>();
   return jsonBuildObject({
     id: eb.ref('clubs.id'),
     name: eb.ref('clubs.name'),
+    isVerified: eb.ref('users.isVerified'),
     logoId: eb.ref('clubs.logoId'),
   });
 }

@@ -19,6 +19,7 @@ export async function getClub(context: AppContext, actor: Actor, clubId: string)
     .selectAll('clubs')
     .select([
       `${getCityNameColumn(actor.language)} as city`,
+      'users.isVerified',
       'cities.country',
       'cities.lat',
       'cities.lng',

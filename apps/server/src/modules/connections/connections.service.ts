@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Actor, PlayerActor } from '../../access/actor';
-import { meetsConsentRule } from '../../access/player-visibility';
+import { meetsConsentRule } from '../../access/age-rules';
 import { runInTransaction, type AppContext } from '../../context';
 import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
