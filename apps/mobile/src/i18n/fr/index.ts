@@ -19,6 +19,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { share } from './share';
 import { shortlists } from './shortlists';
+import { verification } from './verification';
 import { videos } from './videos';
 
 export const fr = {
@@ -43,5 +44,6 @@ export const fr = {
   settings,
   share,
   shortlists,
+  verification,
   videos,
 };

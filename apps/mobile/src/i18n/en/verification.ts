@@ -1,0 +1,3 @@
+export const verification = {
+  label: { verified: 'Verified', unverified: 'Not verified' },
+};
