@@ -26,6 +26,8 @@ await runEntryPoint(async () => {
     // These match the type parsers in database/client.ts.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
     customImports: {
+      CoveredCost: '@lucarne/contracts',
+      OpportunityChange: '@lucarne/contracts',
       Level: '@lucarne/contracts',
       NotificationType: '@lucarne/contracts',
       Position: '@lucarne/contracts',
@@ -38,6 +40,8 @@ await runEntryPoint(async () => {
         'career_entries.positions': 'Position[]',
         'opportunities.positions': 'Position[]',
         'opportunities.levels': 'Level[]',
+        'opportunities.covered_costs': 'Generated<CoveredCost[]>',
+        'application_history_entries.changes': 'OpportunityChange[] | null',
       },
     },
   });

@@ -42,3 +42,18 @@ export function closeTestOpportunity(
   const path = `/opportunities/${opportunityId}/close`;
   return requireSuccess(club.client.post<Opportunity>(path, { cancellationReason }));
 }
+
+export function getTestOpportunity(
+  user: { client: TestClient },
+  opportunityId: string,
+): Promise<Opportunity> {
+  return requireSuccess(user.client.get<Opportunity>(`/opportunities/${opportunityId}`));
+}
+
+export function updateTestOpportunity(
+  club: { client: TestClient },
+  opportunityId: string,
+  changes: OpportunityFields,
+): Promise<Opportunity> {
+  return requireSuccess(club.client.put<Opportunity>(`/opportunities/${opportunityId}`, changes));
+}

@@ -7,3 +7,8 @@ export function createPlayerDeepLink(profileId: string): string {
 export function createSharedProfileDeepLink(shareToken: string): string {
   return `lucarne://p/${shareToken}`;
 }
+
+/** Opens Opportunity Detail, after sign-in or sign-up if necessary. */
+export function createOpportunityDeepLink(opportunityId: string): string {
+  return `lucarne://opportunities/${opportunityId}`;
+}

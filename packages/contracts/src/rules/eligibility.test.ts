@@ -1,25 +1,29 @@
 import { describe, expect, it } from 'vitest';
 
-import { findIneligibilityReason, isAgeInRange } from './eligibility';
+import { findIneligibilityReason, meetsAgeLimits } from './eligibility';
 
-describe('isAgeInRange', () => {
+const NO_LIMITS = { minAge: null, maxAge: null, minBirthYear: null, maxBirthYear: null };
+
+describe('meetsAgeLimits', () => {
   it.each([
     [false, 15],
     [true, 16],
     [true, 18],
     [false, 19],
   ])('is %s for age %i and the range 16 to 18', (expected, age) => {
-    expect(isAgeInRange(age, { minAge: 16, maxAge: 18 })).toBe(expected);
+    const limits = { ...NO_LIMITS, minAge: 16, maxAge: 18 };
+
+    expect(meetsAgeLimits({ age, birthYear: 2010 }, limits)).toBe(expected);
   });
 
-  it.each([13, 99])('accepts age %i when both bounds are null', (age) => {
-    expect(isAgeInRange(age, { minAge: null, maxAge: null })).toBe(true);
+  it.each([13, 99])('accepts age %i when every bound is null', (age) => {
+    expect(meetsAgeLimits({ age, birthYear: 2010 }, NO_LIMITS)).toBe(true);
   });
 });
 
 describe('findIneligibilityReason', () => {
-  const OPPORTUNITY = { status: 'open', isDeadlinePassed: false, minAge: null, maxAge: null };
-  const PLAYER = { age: 20, hasGuardianConsent: false };
+  const OPPORTUNITY = { status: 'open', isDeadlinePassed: false, ...NO_LIMITS };
+  const PLAYER = { age: 20, birthYear: 2010, hasGuardianConsent: false };
 
   it.each([
     ['is an adult', { age: 20 }],
@@ -47,6 +51,7 @@ describe('findIneligibilityReason', () => {
     ['profile_incomplete', 'an unsaved profile', {}, { age: null }],
     ['age_out_of_range', 'an age above maxAge', { maxAge: 19 }, { age: 20 }],
     ['age_out_of_range', 'an age below minAge', { minAge: 16 }, { age: 15 }],
+    ['age_out_of_range', 'a birth year before minBirthYear', { minBirthYear: 2011 }, {}],
     ['guardian_consent_required', 'a player of 15 without consent', {}, { age: 15 }],
   ])('returns %s for %s', (expected, _description, opportunity, player) => {
     const reason = findIneligibilityReason(

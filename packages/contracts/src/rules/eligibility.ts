@@ -1,3 +1,4 @@
+import type { AgeLimits } from '../schemas/opportunity';
 import { CONSENT_AGE } from './age';
 
 /** Each reason is also the error code of a refused application. */
@@ -10,24 +11,30 @@ export const INELIGIBILITY_REASONS = [
 ] as const;
 export type IneligibilityReason = (typeof INELIGIBILITY_REASONS)[number];
 
-interface AgeRange {
-  minAge: number | null;
-  maxAge: number | null;
+function isInRange(value: number, min: number | null, max: number | null): boolean {
+  return value >= (min ?? 0) && value <= (max ?? Infinity);
 }
 
-export function isAgeInRange(age: number, { minAge, maxAge }: AgeRange): boolean {
-  return age >= (minAge ?? 0) && age <= (maxAge ?? Infinity);
+export function meetsAgeLimits(
+  { age, birthYear }: { age: number; birthYear: number },
+  limits: AgeLimits,
+): boolean {
+  return (
+    isInRange(age, limits.minAge, limits.maxAge) &&
+    isInRange(birthYear, limits.minBirthYear, limits.maxBirthYear)
+  );
 }
 
-/** `player.age` is null until the profile is saved. */
+/** `player.age` and `player.birthYear` are null until the profile is saved. */
 export function findIneligibilityReason(
-  opportunity: AgeRange & { status: string; isDeadlinePassed: boolean },
-  player: { age: number | null; hasGuardianConsent: boolean },
+  opportunity: AgeLimits & { status: string; isDeadlinePassed: boolean },
+  player: { age: number | null; birthYear: number | null; hasGuardianConsent: boolean },
 ): IneligibilityReason | null {
   if (opportunity.status !== 'open') return 'opportunity_closed';
   if (opportunity.isDeadlinePassed) return 'deadline_passed';
-  if (player.age === null) return 'profile_incomplete';
-  if (!isAgeInRange(player.age, opportunity)) return 'age_out_of_range';
-  if (player.age < CONSENT_AGE && !player.hasGuardianConsent) return 'guardian_consent_required';
+  const { age, birthYear } = player;
+  if (age === null || birthYear === null) return 'profile_incomplete';
+  if (!meetsAgeLimits({ age, birthYear }, opportunity)) return 'age_out_of_range';
+  if (age < CONSENT_AGE && !player.hasGuardianConsent) return 'guardian_consent_required';
   return null;
 }

@@ -10,12 +10,15 @@ import {
 const UNRESTRICTED: OpportunityCriteria = {
   minAge: null,
   maxAge: null,
+  minBirthYear: null,
+  maxBirthYear: null,
   positions: [],
   levels: [],
   genderCategory: 'mixed',
 };
 const PLAYER: ComparedPlayer = {
   age: 17,
+  birthYear: 2013,
   positions: ['ST'],
   level: 'academy',
   genderCategory: null,

@@ -1,7 +1,7 @@
-import type { OpportunitySummary } from '../schemas/opportunity';
+import type { AgeLimits, OpportunitySummary } from '../schemas/opportunity';
 import type { PlayerProfile } from '../schemas/player-profile';
 import { ADULT_AGE } from './age';
-import { isAgeInRange } from './eligibility';
+import { meetsAgeLimits } from './eligibility';
 
 export const CRITERIA = ['age', 'positions', 'levels', 'genderCategory'] as const;
 export type Criterion = (typeof CRITERIA)[number];
@@ -11,13 +11,19 @@ export type CriterionResult = 'match' | 'mismatch' | 'unknown';
 
 export type OpportunityCriteria = Pick<
   OpportunitySummary,
-  'minAge' | 'maxAge' | 'positions' | 'levels' | 'genderCategory'
+  keyof AgeLimits | 'positions' | 'levels' | 'genderCategory'
 >;
-export type ComparedPlayer = Pick<PlayerProfile, 'age' | 'positions' | 'level' | 'genderCategory'>;
+export type ComparedPlayer = Pick<
+  PlayerProfile,
+  'age' | 'birthYear' | 'positions' | 'level' | 'genderCategory'
+>;
 
-function compareAge(age: number | null, criteria: OpportunityCriteria): CriterionResult {
-  if (age === null) return 'unknown';
-  return isAgeInRange(age, criteria) ? 'match' : 'mismatch';
+function compareAge(
+  { age, birthYear }: ComparedPlayer,
+  criteria: OpportunityCriteria,
+): CriterionResult {
+  if (age === null || birthYear === null) return 'unknown';
+  return meetsAgeLimits({ age, birthYear }, criteria) ? 'match' : 'mismatch';
 }
 
 /** Empty `acceptedValues` accept every player. */
@@ -35,7 +41,7 @@ export function compareCriteria(
   const { genderCategory } = criteria;
   const categories = genderCategory === null || genderCategory === 'mixed' ? [] : [genderCategory];
   return {
-    age: compareAge(player.age, criteria),
+    age: compareAge(player, criteria),
     positions: compareValues(criteria.positions, player.positions),
     levels: compareValues(criteria.levels, [player.level]),
     genderCategory: compareValues(categories, [player.genderCategory]),

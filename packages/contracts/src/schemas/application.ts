@@ -89,7 +89,9 @@ export type ApplicationFilters = z.output<typeof applicationFiltersSchema>;
 
 export const applicationQuerySchema = applicationFiltersSchema.safeExtend({
   ...pageQuerySchema.shape,
-  isCompact: booleanFilterSchema.describe('Sets `message` to null and shortens `privateNote`.'),
+  isCompact: booleanFilterSchema.describe(
+    'Sets `message` and `opportunity.requirements` to null, and shortens `privateNote`.',
+  ),
 });
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
 
@@ -113,6 +115,10 @@ const applicationOpportunitySchema = opportunitySchema
     country: true,
     city: true,
     venueAddress: true,
+    requirements: true,
+    contactName: true,
+    contactPhone: true,
+    isEventPast: true,
     isCancelled: true,
     cancellationReason: true,
   })
@@ -135,15 +141,26 @@ export const applicationSummarySchema = z.object({
 });
 export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 
+/** A value of `geo` has the form `lat, lng`. */
+const opportunityChangeSchema = z.object({
+  field: z.enum(['eventDate', 'startTime', 'city', 'venueAddress', 'geo', 'requirements']),
+  oldValue: z.string().nullable(),
+  newValue: z.string().nullable(),
+});
+export type OpportunityChange = z.infer<typeof opportunityChangeSchema>;
+
+/** `status` is the status that the application had after the entry. */
 const applicationHistoryEntrySchema = z.object({
   status: applicationStatusSchema,
   at: timestampSchema,
   note: z.string().nullable(),
+  /** Null unless the entry records an edit of the opportunity. */
+  changes: z.array(opportunityChangeSchema).nullable(),
 });
 export type ApplicationHistoryEntry = z.infer<typeof applicationHistoryEntrySchema>;
 
 export const applicationSchema = applicationSummarySchema.extend({
-  /** Oldest first. Notes are null while the caller cannot see the other party. */
+  /** Oldest first. Notes are null, and edits left out, while the caller cannot see the other party. */
   history: z.array(applicationHistoryEntrySchema),
 });
 export type Application = z.infer<typeof applicationSchema>;

@@ -5,12 +5,14 @@ import { APPLICATION_STATUSES } from '../rules/application-status';
 import { INELIGIBILITY_REASONS } from '../rules/eligibility';
 import { withMessage } from '../validation/issues';
 import { createIntegerSchema, isOrdered } from '../validation/number-fields';
+import { phoneNumberSchema } from '../validation/phone-number';
 import {
   createLineSchema,
   createTextSchema,
   makeOptional,
   trimmedStringSchema,
 } from '../validation/text-fields';
+import { MAX_NAME_LENGTH } from './account';
 import { clubSummarySchema } from './club';
 import {
   calendarDateSchema,
@@ -44,7 +46,35 @@ export type OpportunityType = z.infer<typeof opportunityTypeSchema>;
 export const opportunityStatusSchema = z.enum(['draft', 'open', 'closed']);
 export type OpportunityStatus = z.infer<typeof opportunityStatusSchema>;
 
+/** What a club provides to the players whom it recruits. */
+export const COVERED_COSTS = ['pay', 'housing', 'travel'] as const;
+const coveredCostSchema = z.enum(COVERED_COSTS);
+export type CoveredCost = z.infer<typeof coveredCostSchema>;
+
+const MIN_BIRTH_YEAR = 1900;
+const birthYearSchema = createIntegerSchema(MIN_BIRTH_YEAR, 2099);
 const ageSchema = makeOptional(createIntegerSchema(MINIMUM_AGE, 99));
+
+/** An opportunity has a range of ages or a range of birth years, or neither. */
+export type AgeLimits = Record<
+  'minAge' | 'maxAge' | 'minBirthYear' | 'maxBirthYear',
+  number | null
+>;
+
+export function hasBirthYearLimit({ minBirthYear, maxBirthYear }: AgeLimits): boolean {
+  return minBirthYear !== null || maxBirthYear !== null;
+}
+
+const AGE_ORDER_CHECKS = [
+  z.refine<Partial<AgeLimits>>(
+    (limits) => isOrdered(limits.minAge, limits.maxAge),
+    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+  ),
+  z.refine<Partial<AgeLimits>>(
+    (limits) => isOrdered(limits.minBirthYear, limits.maxBirthYear),
+    withMessage({ key: 'rangeOrder' }, 'maxBirthYear'),
+  ),
+];
 
 /** A draft needs only a title and a type. */
 export const opportunityInputSchema = z
@@ -59,18 +89,27 @@ export const opportunityInputSchema = z
     genderCategory: makeOptional(genderCategorySchema),
     minAge: ageSchema,
     maxAge: ageSchema,
+    minBirthYear: makeOptional(birthYearSchema),
+    maxBirthYear: makeOptional(birthYearSchema),
     eventDate: makeOptional(calendarDateSchema),
     startTime: makeOptional(trimmedStringSchema.check(z.iso.time({ precision: -1 }))),
     deadline: makeOptional(calendarDateSchema),
+    /** The country of a draft that has no city yet. The country of `cityId` replaces it. */
+    country: makeOptional(countryCodeSchema),
     cityId: makeOptional(cityIdSchema),
     /** The map pin. Without it, the venue has the coordinates of its city. */
     geo: makeOptional(geoSchema),
     venueAddress: makeOptional(createLineSchema(MAX_VENUE_ADDRESS_LENGTH)),
     places: makeOptional(createIntegerSchema(1, 10_000)),
+    coveredCosts: createDefaultedListSchema(createUniqueListSchema(coveredCostSchema)),
+    requiresWorkPermit: z.boolean().nullish().transform(Boolean),
+    contactName: makeOptional(createLineSchema(MAX_NAME_LENGTH)),
+    contactPhone: makeOptional(phoneNumberSchema),
   })
+  .check(...AGE_ORDER_CHECKS)
   .refine(
-    (input) => isOrdered(input.minAge, input.maxAge),
-    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+    (input) => !hasBirthYearLimit(input) || (input.minAge === null && input.maxAge === null),
+    withMessage({ key: 'agesOrBirthYears' }, 'minBirthYear'),
   )
   .refine(
     (input) => isOrdered(input.deadline, input.eventDate),
@@ -90,6 +129,7 @@ export type CreateOpportunityInput = z.output<typeof createOpportunityInputSchem
  */
 export function createPublicationSchema(venueDate: string, publishedDeadline?: string | null) {
   const pastDateMessage = withMessage({ key: 'pastDate' });
+  const latestBirthYear = Number(venueDate.slice(0, 4)) - MINIMUM_AGE;
   return z.object({
     description: z.string().trim().min(1),
     eventDate: z.string().refine((date) => date >= venueDate, pastDateMessage),
@@ -99,6 +139,7 @@ export function createPublicationSchema(venueDate: string, publishedDeadline?: s
     cityId: z.int(),
     levels: z.array(levelSchema).min(1),
     genderCategory: genderCategorySchema,
+    minBirthYear: makeOptional(createIntegerSchema(MIN_BIRTH_YEAR, latestBirthYear)),
   });
 }
 
@@ -120,15 +161,14 @@ export const opportunityQuerySchema = pageQuerySchema
     position: createMultiValueFilterSchema(positionSchema),
     minAge: ageFilterSchema,
     maxAge: ageFilterSchema,
+    minBirthYear: birthYearSchema.optional(),
+    maxBirthYear: birthYearSchema.optional(),
     level: createMultiValueFilterSchema(levelSchema),
     genderCategory: createMultiValueFilterSchema(genderCategorySchema),
     country: createMultiValueFilterSchema(countryCodeSchema),
     clubId: idSchema.optional(),
   })
-  .refine(
-    (query) => isOrdered(query.minAge, query.maxAge),
-    withMessage({ key: 'rangeOrder' }, 'maxAge'),
-  )
+  .check(...AGE_ORDER_CHECKS)
   .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
 export type OpportunityQuery = z.output<typeof opportunityQuerySchema>;
 
@@ -146,10 +186,14 @@ export const opportunitySummarySchema = z.object({
   genderCategory: genderCategorySchema.nullable(),
   minAge: z.int().nullable(),
   maxAge: z.int().nullable(),
+  minBirthYear: z.int().nullable(),
+  maxBirthYear: z.int().nullable(),
   eventDate: z.string().nullable(),
   startTime: z.string().nullable(),
   deadline: z.string().nullable(),
   isDeadlinePassed: z.boolean(),
+  /** The event date has ended at the venue. */
+  isEventPast: z.boolean(),
   places: z.int().nullable(),
   country: z.string().nullable(),
   city: z.string().nullable(),
@@ -167,6 +211,15 @@ export const opportunitySchema = opportunitySummarySchema.extend({
   venueAddress: z.string().nullable(),
   /** False when `geo` holds the coordinates of the city. */
   hasMapPin: z.boolean(),
+  coveredCosts: z.array(coveredCostSchema),
+  requiresWorkPermit: z.boolean(),
+  /** Null, like `contactPhone`, except for the club and the accepted players whom it may contact. */
+  contactName: z.string().nullable(),
+  contactPhone: z.string().nullable(),
+  /** The public page. Null unless the opportunity is open. */
+  shareUrl: z.string().nullable(),
+  /** The club invited the calling player to apply. */
+  isInvited: z.boolean(),
   cancellationReason: z.string().nullable(),
   /** Why the calling player cannot apply. */
   ineligibilityReason: z.enum(INELIGIBILITY_REASONS).nullable(),

@@ -32,6 +32,8 @@ const en = {
   rangeOrder: 'The maximum cannot be below the minimum.',
   deadlineOrder: 'The deadline cannot be after the event date.',
   futureDate: 'This date cannot be in the future.',
+  agesOrBirthYears: 'Give either ages or birth years, not both.',
+  phoneNumber: 'Enter one phone number, for example +33 6 12 34 56 78.',
   pastDate: 'This date has already passed.',
   coordinatePair: 'Latitude and longitude go together.',
 };
@@ -70,6 +72,8 @@ const fr: Record<ValidationMessageKey, string> = {
   rangeOrder: 'Le maximum ne peut pas être inférieur au minimum.',
   deadlineOrder: 'La date limite ne peut pas dépasser la date de l’événement.',
   futureDate: 'Cette date ne peut pas être dans le futur.',
+  agesOrBirthYears: 'Indiquez des âges ou des années de naissance, pas les deux.',
+  phoneNumber: 'Saisissez un seul numéro de téléphone, par exemple +33 6 12 34 56 78.',
   pastDate: 'Cette date est déjà passée.',
   coordinatePair: 'La latitude et la longitude vont ensemble.',
 };

@@ -13,6 +13,7 @@ import { createPage, mapPage, paginateByRecency } from '../../database/paginatio
 import { createNotFoundError } from '../../errors';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 import { createFilterCondition } from './application-filters';
+import { listHistoryEntries, redactHistory } from './application-history';
 import { createApplicationSummary, selectApplicationSummaries } from './application-summary';
 
 const NOTE_PREVIEW_LENGTH = 80;
@@ -35,7 +36,8 @@ export async function listApplicationStates(
 /** Free text is most of a page's size, and a list row shows only one line of the note. */
 function compactSummary({ privateNote, ...application }: ApplicationSummary): ApplicationSummary {
   const notePreview = privateNote && [...privateNote].slice(0, NOTE_PREVIEW_LENGTH).join('');
-  return { ...application, message: null, privateNote: notePreview };
+  const opportunity = { ...application.opportunity, requirements: null };
+  return { ...application, opportunity, message: null, privateNote: notePreview };
 }
 
 /** Newest first. */
@@ -62,17 +64,12 @@ export async function getApplication(
   const row = await selectApplicationSummaries(context, actor)
     .where('applications.id', '=', applicationId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  const history = await context.database
-    .selectFrom('applicationHistoryEntries')
-    .select(['status', 'createdAt as at', 'note'])
-    .where('applicationId', '=', applicationId)
-    .orderBy('id')
-    .execute();
+  const history = await listHistoryEntries(context.database, applicationId, actor.language);
 
   const application = createApplicationSummary(context, actor, row);
   const otherParty = actor.role === 'club' ? application.player : application.opportunity.club;
   return {
     ...application,
-    history: otherParty ? history : history.map((entry) => ({ ...entry, note: null })),
+    history: otherParty ? history : redactHistory(history),
   };
 }

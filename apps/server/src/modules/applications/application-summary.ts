@@ -2,6 +2,7 @@ import type { ApplicationOpportunity, ApplicationSummary } from '@lucarne/contra
 import { expressionBuilder, type InferResult } from 'kysely';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { selectVisibleContact } from '../../access/opportunity-contact';
 import { isPlayerVisible } from '../../access/player-visibility';
 import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
@@ -9,6 +10,7 @@ import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getCityNameColumn } from '../cities/cities.service';
 import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
+import { hasDateEnded } from '../opportunities/venue-date';
 import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 
@@ -20,6 +22,9 @@ const HIDDEN_CLUB_FIELDS = {
   country: null,
   city: null,
   venueAddress: null,
+  requirements: null,
+  contactName: null,
+  contactPhone: null,
   cancellationReason: null,
 };
 
@@ -33,7 +38,7 @@ export function selectVisibleApplicant(actor: ApplicationActor, currentDate: str
 }
 
 /** The fields of the opportunity that `actor` reads only while its club is visible. */
-function selectVisibleClubFields(actor: ApplicationActor) {
+function selectVisibleClubFields(actor: ApplicationActor, currentDate: string) {
   return jsonObjectFrom(
     eb
       .selectFrom('clubs')
@@ -45,7 +50,9 @@ function selectVisibleClubFields(actor: ApplicationActor) {
         'opportunities.startTime',
         'opportunities.country',
         'opportunities.venueAddress',
+        'opportunities.requirements',
         'opportunities.cancellationReason',
+        ...selectVisibleContact(actor, currentDate),
       ])
       .whereRef('clubs.id', '=', 'opportunities.clubId')
       .where(isUserVisible(actor.userId)),
@@ -53,6 +60,7 @@ function selectVisibleClubFields(actor: ApplicationActor) {
 }
 
 export function selectApplicationSummaries(context: AppContext, actor: ApplicationActor) {
+  const currentDate = getCurrentDate(context.clock);
   return selectOwnApplications(context.database, actor)
     .select([
       'applications.id',
@@ -68,14 +76,15 @@ export function selectApplicationSummaries(context: AppContext, actor: Applicati
         type: eb.ref('opportunities.type'),
         status: eb.ref('opportunities.status'),
         eventDate: eb.ref('opportunities.eventDate'),
+        isEventPast: hasDateEnded(context.clock, 'eventDate'),
         isCancelled: eb.ref('opportunities.isCancelled'),
       }).as('opportunity'),
-      selectVisibleClubFields(actor).as('clubFields'),
+      selectVisibleClubFields(actor, currentDate).as('clubFields'),
     ])
     .$if(actor.role === 'club', (query) =>
       query.select([
         'applications.privateNote',
-        selectVisibleApplicant(actor, getCurrentDate(context.clock))
+        selectVisibleApplicant(actor, currentDate)
           .select(selectPlayerSummary(actor.language).as('summary'))
           .as('player'),
       ]),

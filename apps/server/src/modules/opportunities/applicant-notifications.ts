@@ -1,17 +1,21 @@
 import type { Database } from '../../database/client';
 import { notifyApplicants, type NotificationEvent } from '../notifications/notification-creation';
 
-/** Notifies every applicant of the opportunity who is neither rejected nor withdrawn. */
+/** The applications to the opportunity that are neither rejected nor withdrawn. */
+export function selectActiveApplications(database: Database, opportunityId: string) {
+  return database
+    .selectFrom('applications')
+    .where('opportunityId', '=', opportunityId)
+    .where('status', 'not in', ['rejected', 'withdrawn']);
+}
+
 export async function notifyActiveApplicants(
   transaction: Database,
   opportunityId: string,
   event: NotificationEvent<'opportunity_changed' | 'opportunity_cancelled'>,
 ): Promise<void> {
-  const applications = await transaction
-    .selectFrom('applications')
+  const applications = await selectActiveApplications(transaction, opportunityId)
     .select('id')
-    .where('opportunityId', '=', opportunityId)
-    .where('status', 'not in', ['rejected', 'withdrawn'])
     .execute();
   const applicationIds = applications.map((application) => application.id);
   await notifyApplicants(transaction, applicationIds, event);

@@ -5,9 +5,10 @@ import {
   type Opportunity,
   type OpportunitySummary,
 } from '@lucarne/contracts';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Actor } from '../../access/actor';
+import { selectVisibleContact } from '../../access/opportunity-contact';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
@@ -27,8 +28,21 @@ async function getIneligibilityReason(
     .executeTakeFirstOrThrow(createNotFoundError);
   return findIneligibilityReason(opportunity, {
     age: birthDate === null ? null : calculateAge(birthDate, getCurrentDate(context.clock)),
+    birthYear: birthDate === null ? null : Number(birthDate.slice(0, 4)),
     hasGuardianConsent: guardianConsentedAt !== null,
   });
+}
+
+export function getOpportunityPageUrl({ config }: AppContext, opportunityId: string): string {
+  return `${config.publicUrl}/o/${opportunityId}`;
+}
+
+function hasInvitation(actor: Actor): RawBuilder<boolean> {
+  if (actor.role !== 'player') return sql.lit(false);
+  return sql`exists (
+    select from invitations
+    where opportunity_id = opportunities.id and player_profile_id = ${actor.profileId}
+  )`;
 }
 
 /** `distanceKm` is measured from the city of `actor`. */
@@ -47,7 +61,11 @@ export async function getOpportunity(
       'opportunities.requirements',
       'opportunities.venueAddress',
       'opportunities.cancellationReason',
+      'opportunities.coveredCosts',
+      'opportunities.requiresWorkPermit',
       hasMapPin.as('hasMapPin'),
+      hasInvitation(actor).as('isInvited'),
+      ...selectVisibleContact(actor, getCurrentDate(context.clock)),
     ])
     .where('opportunities.id', '=', opportunityId)
     .where((eb) => eb('opportunities.status', '!=', 'draft').or('users.id', '=', actor.userId))
@@ -55,5 +73,6 @@ export async function getOpportunity(
 
   const summary = createOpportunitySummary(context, actor, row);
   const ineligibilityReason = await getIneligibilityReason(context, actor, summary);
-  return { ...row, ...summary, ineligibilityReason };
+  const shareUrl = row.status === 'open' ? getOpportunityPageUrl(context, row.id) : null;
+  return { ...row, ...summary, ineligibilityReason, shareUrl };
 }

@@ -14,21 +14,11 @@ import type { Database } from '../../database/client';
 import { AppError, parseInput } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { getCity } from '../cities/cities.service';
-import { notifyActiveApplicants } from './applicant-notifications';
+import { recordOpportunityChanges } from './opportunity-changes';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
 import { assertPublishable } from './opportunity-publication';
 import { assertEventNotPast } from './venue-date';
-
-/** The date, time and venue. Applicants are notified when one of these changes. */
-const SCHEDULE_COLUMNS = [
-  'eventDate',
-  'startTime',
-  'cityId',
-  'lat',
-  'lng',
-  'venueAddress',
-] as const;
 
 /** To about 1 cm. PostgreSQL raises an underflow error on a distance from a subnormal value. */
 function roundCoordinate(degrees: number): number {
@@ -40,7 +30,7 @@ async function resolveColumns(database: Database, { geo, ...fields }: Opportunit
   const coordinates = geo ?? city;
   return {
     ...fields,
-    country: city?.country ?? null,
+    country: city?.country ?? fields.country,
     timeZone: city?.timeZone ?? null,
     lat: coordinates && roundCoordinate(coordinates.lat),
     lng: coordinates && roundCoordinate(coordinates.lng),
@@ -106,19 +96,13 @@ export async function updateOpportunity(
     if (stored.status !== 'draft') {
       await assertPublishable(transactionContext, columns, stored.deadline);
     }
-    await database
+    const updated = await database
       .updateTable('opportunities')
       .set(columns)
       .where('id', '=', opportunityId)
-      .execute();
-
-    if (SCHEDULE_COLUMNS.some((column) => columns[column] !== stored[column])) {
-      await notifyActiveApplicants(database, opportunityId, {
-        type: 'opportunity_changed',
-        senderUserId: club.userId,
-        createdAt: getTimestamp(context.clock),
-      });
-    }
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recordOpportunityChanges(transactionContext, club, stored, updated);
   });
   return getOpportunity(context, club, opportunityId);
 }

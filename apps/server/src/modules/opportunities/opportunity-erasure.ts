@@ -17,6 +17,8 @@ const ERASED_OPPORTUNITY_FIELDS = {
   genderCategory: null,
   minAge: null,
   maxAge: null,
+  minBirthYear: null,
+  maxBirthYear: null,
   startTime: null,
   deadline: null,
   cityId: null,
@@ -26,6 +28,10 @@ const ERASED_OPPORTUNITY_FIELDS = {
   lng: null,
   venueAddress: null,
   places: null,
+  coveredCosts: [],
+  requiresWorkPermit: false,
+  contactName: null,
+  contactPhone: null,
   cancellationReason: null,
 };
 
@@ -79,6 +85,17 @@ async function eraseOpportunities(transaction: Database, condition: Condition): 
     .set({ note: null })
     .where('applicationId', 'in', applications.select('applications.id'))
     .where('note', 'is not', null)
+    .execute();
+  await transaction
+    .deleteFrom('applicationHistoryEntries')
+    .where('applicationId', 'in', applications.select('applications.id'))
+    .where('changes', 'is not', null)
+    .execute();
+  await transaction
+    .deleteFrom('invitations')
+    .using('opportunities')
+    .whereRef('opportunities.id', '=', 'invitations.opportunityId')
+    .where(condition)
     .execute();
   await transaction
     .deleteFrom('opportunities')

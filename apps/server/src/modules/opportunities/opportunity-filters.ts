@@ -7,20 +7,49 @@ import { isWithinRadius } from '../cities/distance-sql';
 
 const eb = expressionBuilder<DB, 'opportunities'>();
 
-/** An age filter matches when the requested range and the opportunity's range overlap. */
-export function matchesOpportunityFilters(filters: OpportunityQuery, origin: Geo): Condition {
+/** The range of the opportunity overlaps the requested one. An absent bound is no limit. */
+function overlapsRange(
+  unit: 'Age' | 'BirthYear',
+  min: number | undefined,
+  max: number | undefined,
+): Condition {
+  const minColumn = `opportunities.min${unit}` as const;
+  const maxColumn = `opportunities.max${unit}` as const;
+  return combineFilters([
+    applyFilter(min, (value) => eb(maxColumn, '>=', value).or(maxColumn, 'is', null)),
+    applyFilter(max, (value) => eb(minColumn, '<=', value).or(minColumn, 'is', null)),
+  ]);
+}
+
+/**
+ * A filter in one unit also applies to a range in the other. A player's age and birth year add up
+ * to the current year, or to one less before their birthday.
+ */
+function matchesAgeFilters(filters: OpportunityQuery, currentDate: string): Condition {
+  const { minAge, maxAge, minBirthYear, maxBirthYear } = filters;
+  const currentYear = Number(currentDate.slice(0, 4));
+  const convertMax = (max?: number) => (max === undefined ? max : currentYear - max - 1);
+  const convertMin = (min?: number) => (min === undefined ? min : currentYear - min);
+  return eb.and([
+    overlapsRange('Age', minAge, maxAge),
+    overlapsRange('Age', convertMax(maxBirthYear), convertMin(minBirthYear)),
+    overlapsRange('BirthYear', minBirthYear, maxBirthYear),
+    overlapsRange('BirthYear', convertMax(maxAge), convertMin(minAge)),
+  ]);
+}
+
+export function matchesOpportunityFilters(
+  filters: OpportunityQuery,
+  origin: Geo,
+  currentDate: string,
+): Condition {
   const acceptsAnyPosition = sql<boolean>`opportunities.positions = '{}'`;
   return combineFilters([
     applyFilter(filters.type, (types) => eb('opportunities.type', 'in', types)),
     applyFilter(filters.position, (positions) =>
       eb('opportunities.positions', '&&', eb.val(positions)).or(acceptsAnyPosition),
     ),
-    applyFilter(filters.minAge, (age) =>
-      eb('opportunities.maxAge', '>=', age).or('opportunities.maxAge', 'is', null),
-    ),
-    applyFilter(filters.maxAge, (age) =>
-      eb('opportunities.minAge', '<=', age).or('opportunities.minAge', 'is', null),
-    ),
+    matchesAgeFilters(filters, currentDate),
     applyFilter(filters.level, (levels) => eb('opportunities.levels', '&&', eb.val(levels))),
     applyFilter(filters.genderCategory, (categories) =>
       eb('opportunities.genderCategory', 'in', categories),

@@ -58,7 +58,7 @@ function selectPageIds(context: AppContext, actor: Actor, query: OpportunityQuer
     .where('opportunities.status', '=', 'open')
     .where(isClubVisible(context, actor))
     .where(isUpcoming(context.clock))
-    .where(matchesOpportunityFilters(query, origin))
+    .where(matchesOpportunityFilters(query, origin, getCurrentDate(context.clock)))
     .where(isAfterCursor(origin, query.cursor))
     .orderBy('opportunities.eventDate')
     .orderBy(selectVenueDistanceKm(origin))

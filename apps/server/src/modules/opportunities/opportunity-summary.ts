@@ -9,7 +9,7 @@ import type { DB } from '../../database/schema.generated';
 import { getCityNameColumn } from '../cities/cities.service';
 import { selectDistanceKm } from '../cities/distance-sql';
 import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
-import { selectVenueDate } from './venue-date';
+import { hasDateEnded } from './venue-date';
 
 const eb = expressionBuilder<DB, 'opportunities'>();
 
@@ -31,7 +31,6 @@ function selectOwnApplication(actor: Actor): RawBuilder<OpportunitySummary['appl
 
 /** The opportunities of the clubs that `actor` can see. The caller excludes other clubs' drafts. */
 export function selectOpportunitySummaries(context: AppContext, actor: Actor, origin: Geo) {
-  const isDeadlinePassed = eb('opportunities.deadline', '<', selectVenueDate(context.clock));
   return context.database
     .selectFrom('opportunities')
     .innerJoin('clubs', 'clubs.id', 'opportunities.clubId')
@@ -47,6 +46,8 @@ export function selectOpportunitySummaries(context: AppContext, actor: Actor, or
       'opportunities.genderCategory',
       'opportunities.minAge',
       'opportunities.maxAge',
+      'opportunities.minBirthYear',
+      'opportunities.maxBirthYear',
       'opportunities.eventDate',
       'opportunities.startTime',
       'opportunities.deadline',
@@ -56,7 +57,8 @@ export function selectOpportunitySummaries(context: AppContext, actor: Actor, or
       'opportunities.lat',
       'opportunities.lng',
       'opportunities.createdAt',
-      eb.fn.coalesce(isDeadlinePassed, eb.lit(false)).$castTo<boolean>().as('isDeadlinePassed'),
+      hasDateEnded(context.clock, 'deadline').as('isDeadlinePassed'),
+      hasDateEnded(context.clock, 'eventDate').as('isEventPast'),
       eb
         .selectFrom('cities')
         .select(`${getCityNameColumn(actor.language)} as name`)

@@ -15,6 +15,11 @@ export function selectVenueDate(
   return sql`(${getTimestamp(clock)}::timestamptz at time zone coalesce(${timeZone}, 'UTC'))::date`;
 }
 
+/** The date in `column` has ended at the venue. False for a draft without that date. */
+export function hasDateEnded(clock: Clock, column: 'eventDate' | 'deadline'): RawBuilder<boolean> {
+  return sql`coalesce(${sql.ref(`opportunities.${column}`)} < ${selectVenueDate(clock)}, false)`;
+}
+
 export async function getVenueDate(
   { database, clock }: AppContext,
   timeZone: string | null,

@@ -77,6 +77,17 @@ export function createExportQueries(
       .selectFrom('opportunities')
       .selectAll()
       .where('clubId', '=', club.select('id')),
+    invitations: database
+      .selectFrom('invitations')
+      .selectAll()
+      .where('playerProfileId', '=', profile.select('id'))
+      .unionAll(
+        database
+          .selectFrom('invitations')
+          .innerJoin('opportunities', 'opportunities.id', 'invitations.opportunityId')
+          .selectAll('invitations')
+          .where('opportunities.clubId', '=', club.select('id')),
+      ),
     applications: applications.selectAll(),
     applicationHistoryEntries: database
       .selectFrom('applicationHistoryEntries')

@@ -28,13 +28,20 @@ const EMPTY_VALUES: OpportunityInput = {
   genderCategory: null,
   minAge: null,
   maxAge: null,
+  minBirthYear: null,
+  maxBirthYear: null,
   eventDate: null,
   startTime: null,
   deadline: null,
+  country: null,
   cityId: null,
   geo: null,
   venueAddress: null,
   places: null,
+  coveredCosts: [],
+  requiresWorkPermit: false,
+  contactName: null,
+  contactPhone: null,
 };
 
 /** A new opportunity starts in the club's city. */
