@@ -13,7 +13,7 @@ const ENVIRONMENT = {
 it('defaults to loopback, no trusted proxy and only the redirect URI of the app', () => {
   expect(parseConfig(ENVIRONMENT)).toMatchObject({
     host: '127.0.0.1',
-    trustProxy: false,
+    trustProxy: 'loopback',
     oauthRedirectUris: ['lucarne://auth/callback'],
   });
 });

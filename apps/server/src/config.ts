@@ -44,7 +44,7 @@ const environmentSchema = z.object({
     // Fastify supports no hop count, and stringbool would read 1 as "trust every address".
     .regex(/\D/, 'must list proxy addresses, not a number of hops')
     .pipe(z.union([z.stringbool(), z.string()]))
-    .default(false),
+    .default('loopback'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an SMTP URL' }).optional(),
   FFMPEG_PATH: z.string().default('ffmpeg'),
   FFPROBE_PATH: z.string().default('ffprobe'),

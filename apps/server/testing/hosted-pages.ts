@@ -28,6 +28,7 @@ export async function openPage(url: string | URL, headers?: HeadersInit): Promis
 export async function submitForm(
   page: HostedPage,
   fields: Record<string, string>,
+  headers: Record<string, string> = {},
 ): Promise<HostedPage> {
   const form = page.document.querySelector('form');
   if (form === null) throw new Error(`Page ${page.url} (status ${page.status}) has no form`);
@@ -39,7 +40,7 @@ export async function submitForm(
   }
   const response = await fetch(new URL(form.getAttribute('action') ?? '', page.url), {
     method: 'POST',
-    headers: { cookie: page.cookie },
+    headers: { ...headers, cookie: page.cookie },
     body,
     redirect: 'manual',
   });

@@ -1,15 +1,13 @@
-import { runInTransaction, type AppContext } from '../src/context';
-import { consumeRateLimit, type RateLimit } from '../src/infrastructure/rate-limiter';
+import type { AppContext } from '../src/context';
+import { consumeRateLimit, resetRateLimit } from '../src/infrastructure/rate-limiter';
+import { RATE_LIMITS, type RateLimitName } from '../src/infrastructure/rate-limits';
 
-/** Counts every attempt that `limit` allows, without the cost of the requests. */
-export function exhaustRateLimit(
+/** Counts every attempt that the limit allows, without the cost of the requests. */
+export async function exhaustRateLimit(
   context: AppContext,
-  limit: RateLimit,
+  name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  return runInTransaction(context, async (transactionContext) => {
-    for (let count = 0; count < limit.maxCount; count++) {
-      await consumeRateLimit(transactionContext, limit, subject);
-    }
-  });
+  await resetRateLimit(context, name, subject);
+  await consumeRateLimit(context, name, subject, RATE_LIMITS[name].maxCount);
 }

@@ -11,7 +11,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isConnectionError } from '../database/errors';
 import { AppError, createNotFoundError, ValidationError } from '../errors';
-import { ERROR_MESSAGES } from '../locales/errors';
+import { formatErrorMessage } from '../locales/errors';
 import { getRequestLanguage } from './language';
 
 const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
@@ -50,7 +50,7 @@ function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
     title: STATUS_CODES[status] ?? error.code,
     status,
     code: error.code,
-    detail: ERROR_MESSAGES[error.code][language],
+    detail: formatErrorMessage(error, language),
     fieldErrors: error instanceof ValidationError ? formatFieldErrors(error, language) : undefined,
   };
   reply.header('cache-control', 'no-store');

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import { AppError, ValidationError } from '../errors';
-import { LAYOUT_TEXT } from '../locales/layout';
+import { formatErrorMessage } from '../locales/errors';
 import { formatFieldErrors } from './error-handler';
 import { getPageLanguage } from './pages';
 
@@ -26,9 +26,8 @@ export function convertToFormState(reply: FastifyReply, error: unknown): FormSta
     return { ...createFormState(reply.code(400)), fieldErrors: formatFieldErrors(error, language) };
   }
   if (error instanceof AppError && error.code === 'rate_limited') {
-    const retryAfterSec = Number(error.extensions.retryAfterSec);
-    const formError = LAYOUT_TEXT[language].formatRateLimit(Math.ceil(retryAfterSec / 60));
-    return createFormState(reply.code(429).header('retry-after', retryAfterSec), formError);
+    reply.code(429).header('retry-after', error.extensions.retryAfterSec);
+    return createFormState(reply, formatErrorMessage(error, language));
   }
   throw error;
 }

@@ -8,9 +8,9 @@ import { ERROR_STATUSES } from '@lucarne/contracts';
 import type { FastifyError, FastifyReply } from 'fastify';
 
 import type { AppContext } from '../context';
-import { DAY_MS, MINUTE_MS } from '../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../infrastructure/rate-limiter';
-import { ERROR_MESSAGES } from '../locales/errors';
+import { DAY_MS } from '../infrastructure/clock';
+import { consumeRateLimit } from '../infrastructure/rate-limiter';
+import { formatErrorMessage } from '../locales/errors';
 import { LAYOUT_TEXT } from '../locales/layout';
 import { VIEWS_DIRECTORY } from '../view-engine';
 import type { App } from './app-type';
@@ -18,9 +18,6 @@ import { convertToAppError } from './error-handler';
 import { createPageQuery, getPageLanguage, sendMessagePage } from './pages';
 
 const ASSET_MAX_AGE_MS = 30 * DAY_MS;
-
-// A mobile carrier or a club's Wi-Fi puts many users behind one IP address.
-const FORM_IP_LIMIT: RateLimit = { name: 'form-ip', maxCount: 1000, windowMs: 10 * MINUTE_MS };
 
 const FONT_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve(
@@ -36,12 +33,13 @@ function sendErrorPage(context: AppContext, reply: FastifyReply, error: FastifyE
     return sendMessagePage(context, reply.code(403), { ...text.formExpired, link: retryLink });
   }
 
-  const { code, extensions } = convertToAppError(error);
+  const appError = convertToAppError(error);
+  const { code, extensions } = appError;
   const status = ERROR_STATUSES[code];
   if (status >= 500) reply.log.error({ err: error }, 'request failed');
   if (code === 'rate_limited') reply.header('retry-after', extensions.retryAfterSec);
   return sendMessagePage(context, reply.code(status), {
-    title: ERROR_MESSAGES[code][language],
+    title: formatErrorMessage(appError, language),
     link: status === 404 ? undefined : retryLink,
   });
 }
@@ -70,7 +68,7 @@ export async function registerPages(
       else done();
     });
     pages.addHook('preHandler', async (request) => {
-      if (request.method === 'POST') await consumeRateLimit(context, FORM_IP_LIMIT, request.ip);
+      if (request.method === 'POST') await consumeRateLimit(context, 'formPerIp', request.ip);
     });
     pages.setErrorHandler((error: FastifyError, _request, reply) =>
       sendErrorPage(context, reply, error),

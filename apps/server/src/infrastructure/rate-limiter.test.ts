@@ -1,13 +1,20 @@
 import { expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../testing/set-up-test-server';
-import { consumeRateLimit, resetRateLimit, type RateLimit } from './rate-limiter';
+import { DAY_MS } from './clock';
+import { consumeRateLimit, resetRateLimit } from './rate-limiter';
+import type { RateLimitName } from './rate-limits';
 
 const server = await setUpTestServer();
 
-const LIMIT: RateLimit = { name: 'test', maxCount: 3, windowMs: 60_000 };
+// It allows 3 attempts a day.
+const LIMIT: RateLimitName = 'dataExport';
 
-async function countAllowedAttempts(subject: string, attemptCount: number, limit = LIMIT) {
+async function countAllowedAttempts(
+  subject: string,
+  attemptCount: number,
+  limit: RateLimitName = LIMIT,
+) {
   const results = await Promise.allSettled(
     Array.from({ length: attemptCount }, () => consumeRateLimit(server, limit, subject)),
   );
@@ -20,7 +27,7 @@ it('allows exactly maxCount of 20 concurrent attempts', async () => {
 
 it('reports the seconds that remain in the window', async () => {
   await countAllowedAttempts('delay', 3);
-  server.clock.advanceTime(45_000);
+  server.clock.advanceTime(DAY_MS - 15_000);
 
   await expect(consumeRateLimit(server, LIMIT, 'delay')).rejects.toMatchObject({
     code: 'rate_limited',
@@ -30,7 +37,7 @@ it('reports the seconds that remain in the window', async () => {
 
 it('starts a new window after windowMs', async () => {
   await countAllowedAttempts('window', 5);
-  server.clock.advanceTime(60_000);
+  server.clock.advanceTime(DAY_MS);
 
   expect(await countAllowedAttempts('window', 5)).toBe(3);
 });
@@ -44,7 +51,13 @@ it('counts each subject separately', async () => {
 it('counts each limit name separately', async () => {
   await countAllowedAttempts('shared', 5);
 
-  expect(await countAllowedAttempts('shared', 5, { ...LIMIT, name: 'other' })).toBe(3);
+  expect(await countAllowedAttempts('shared', 5, 'report')).toBe(5);
+});
+
+it('counts an amount as that many attempts', async () => {
+  await consumeRateLimit(server, LIMIT, 'amount', 2);
+
+  expect(await countAllowedAttempts('amount', 5)).toBe(1);
 });
 
 it('allows attempts again after resetRateLimit', async () => {

@@ -5,58 +5,60 @@ import { sql } from 'kysely';
 import type { AppContext } from '../context';
 import { AppError } from '../errors';
 import { getTimestamp } from './clock';
-
-/** A fixed window. Counters are in PostgreSQL, so every API process shares them. */
-export interface RateLimit {
-  name: string;
-  maxCount: number;
-  windowMs: number;
-}
+import { RATE_LIMITS, type RateLimitName } from './rate-limits';
 
 // Subjects are emails, user IDs and IP addresses, none of which the table may retain.
-function createCounterKey(context: AppContext, limit: RateLimit, subject: string): string {
+function createCounterKey(context: AppContext, name: RateLimitName, subject: string): string {
   return createHmac('sha256', context.config.secretKey)
-    .update(`rate-limit:${limit.name}:${subject}`)
+    .update(`rate-limit:${name}:${subject}`)
     .digest('base64url');
 }
 
-/** Counts one attempt, and throws `rate_limited` when it exceeds `limit.maxCount`. */
+/**
+ * Adds `amount` to the fixed window of each subject, and throws `rate_limited` when one exceeds the
+ * limit. Counters are in PostgreSQL, so every API process shares them, and a transaction that fails
+ * counts nothing.
+ */
 export async function consumeRateLimit(
   context: AppContext,
-  limit: RateLimit,
-  subject: string,
+  name: RateLimitName,
+  subjects: string | string[],
+  amount = 1,
 ): Promise<void> {
+  const { maxCount, windowMs } = RATE_LIMITS[name];
+  const expiresAt = getTimestamp(context.clock, windowMs);
   const now = getTimestamp(context.clock);
+  const keys = [subjects].flat().map((subject) => createCounterKey(context, name, subject));
+  if (keys.length === 0) return;
+
   const isExpired = sql`rate_limit_counters.expires_at <= ${now}`;
-  const counter = await context.database
+  const counters = await context.database
     .insertInto('rateLimitCounters')
-    .values({
-      key: createCounterKey(context, limit, subject),
-      attemptCount: 1,
-      expiresAt: getTimestamp(context.clock, limit.windowMs),
-    })
+    .columns(['key', 'attemptCount', 'expiresAt'])
+    .expression(sql`select unnest(${keys}::text[]), ${amount}, ${expiresAt}`)
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        attemptCount: sql`case when ${isExpired} then 1 else rate_limit_counters.attempt_count + 1 end`,
+        attemptCount: sql`${amount} + case when ${isExpired} then 0 else rate_limit_counters.attempt_count end`,
         expiresAt: sql`case when ${isExpired} then excluded.expires_at else rate_limit_counters.expires_at end`,
       }),
     )
     .returning(['attemptCount', 'expiresAt'])
-    .executeTakeFirstOrThrow();
+    .execute();
 
-  if (counter.attemptCount > limit.maxCount) {
-    const retryAfterSec = Math.ceil((Date.parse(counter.expiresAt) - Date.parse(now)) / 1000);
-    throw new AppError('rate_limited', { retryAfterSec });
+  const exceededCounter = counters.find((counter) => counter.attemptCount > maxCount);
+  if (exceededCounter !== undefined) {
+    const waitMs = Date.parse(exceededCounter.expiresAt) - Date.parse(now);
+    throw new AppError('rate_limited', { retryAfterSec: Math.ceil(waitMs / 1000) });
   }
 }
 
 export async function resetRateLimit(
   context: AppContext,
-  limit: RateLimit,
+  name: RateLimitName,
   subject: string,
 ): Promise<void> {
   await context.database
     .deleteFrom('rateLimitCounters')
-    .where('key', '=', createCounterKey(context, limit, subject))
+    .where('key', '=', createCounterKey(context, name, subject))
     .execute();
 }

@@ -1,4 +1,6 @@
-import type { ErrorCode, Language } from '@lucarne/contracts';
+import { type ErrorCode, type Language, MAX_OPEN_OPPORTUNITIES } from '@lucarne/contracts';
+
+import type { AppError } from '../errors';
 
 export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
   invalid_input: {
@@ -29,8 +31,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Cette partie du fichier n’existe pas.',
   },
   rate_limited: {
-    en: 'Too many attempts. Try again later.',
-    fr: 'Trop de tentatives. Réessayez plus tard.',
+    en: 'Too many attempts. Try again in {wait}.',
+    fr: 'Trop de tentatives. Réessayez dans {wait}.',
   },
   internal_error: {
     en: 'Something went wrong on our side. Try again.',
@@ -98,6 +100,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     en: 'This opportunity has been cancelled.',
     fr: 'Cette opportunité a été annulée.',
   },
+  opportunity_limit_reached: {
+    en: `A club can have ${MAX_OPEN_OPPORTUNITIES.unverified} open opportunities, or ${MAX_OPEN_OPPORTUNITIES.verified} once verified. Close one to publish this one.`,
+    fr: `Un club peut avoir ${MAX_OPEN_OPPORTUNITIES.unverified} opportunités ouvertes, ou ${MAX_OPEN_OPPORTUNITIES.verified} une fois vérifié. Clôturez-en une pour publier celle-ci.`,
+  },
   opportunity_not_published: {
     en: 'This opportunity is still a draft.',
     fr: 'Cette opportunité est encore un brouillon.',
@@ -156,3 +162,14 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Vous pourrez envoyer des messages une fois la demande acceptée.',
   },
 };
+
+/** Rounds up, so that a retry after the stated time succeeds. Both languages use these symbols. */
+function formatWait(waitSec: number): string {
+  const minuteCount = Math.ceil(waitSec / 60);
+  return minuteCount < 120 ? `${minuteCount} min` : `${Math.ceil(minuteCount / 60)} h`;
+}
+
+export function formatErrorMessage({ code, extensions }: AppError, language: Language): string {
+  const message = ERROR_MESSAGES[code][language];
+  return message.replace('{wait}', () => formatWait(Number(extensions.retryAfterSec)));
+}

@@ -11,7 +11,6 @@ const en = {
   showPassword: 'Show',
   hidePassword: 'Hide',
   retry: 'Try again',
-  formatRateLimit: (minuteCount: number) => `Too many attempts. Try again in ${minuteCount} min.`,
   formExpired: {
     title: 'This page has expired',
     message: 'Open it again to continue. If this keeps happening, allow cookies in your browser.',
@@ -29,7 +28,6 @@ const fr: typeof en = {
   showPassword: 'Afficher',
   hidePassword: 'Masquer',
   retry: 'Réessayer',
-  formatRateLimit: (minuteCount) => `Trop de tentatives. Réessayez dans ${minuteCount} min.`,
   formExpired: {
     title: 'Cette page a expiré',
     message:

@@ -4,6 +4,8 @@ import { applicationStatusSchema } from './application';
 import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
 import { opportunityStatusSchema, opportunitySummarySchema } from './opportunity';
 
+export const MAX_OPEN_OPPORTUNITIES = { unverified: 10, verified: 100 };
+
 const applicantCountsSchema = z.object({
   /** The sum of `statusCounts`, withdrawn applications included. */
   totalCount: z.int(),

@@ -31,6 +31,7 @@ export const ERROR_STATUSES = {
   video_too_large: 413,
   upload_locked: 423,
 
+  opportunity_limit_reached: 409,
   opportunity_not_published: 409,
   opportunity_already_published: 409,
   opportunity_closed: 409,

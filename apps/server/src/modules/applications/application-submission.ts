@@ -8,6 +8,7 @@ import type { Database } from '../../database/client';
 import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getOpportunity } from '../opportunities/opportunity-detail';
 import { getApplication } from './application-queries';
 import { recordStatusChanges } from './status-changes';
@@ -54,6 +55,7 @@ export async function submitApplication(
       throw new AppError('application_already_exists', { applicationId: application.id });
     }
     if (ineligibilityReason) throw new AppError(ineligibilityReason);
+    await consumeRateLimit(transactionContext, 'application', player.userId);
 
     const createdAt = getTimestamp(context.clock);
     await database

@@ -12,6 +12,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { notifyClub } from '../notifications/notification-creation';
 import { selectOwnApplicationsForUpdate, type ApplicationActor } from './application-access';
 import { getApplication } from './application-queries';
@@ -69,7 +70,8 @@ export async function updateApplication(
   // A client can send its unused fields as null, which must not erase the note during a decision.
   const hasPrivateNote = status ? typeof privateNote === 'string' : privateNote !== undefined;
 
-  await runInTransaction(context, async ({ database }) => {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
     const application = await selectOwnApplicationsForUpdate(database, actor)
       .where('applications.id', '=', applicationId)
       .executeTakeFirstOrThrow(createNotFoundError);
@@ -77,9 +79,11 @@ export async function updateApplication(
 
     if (status && status !== application.status) {
       assertTransitionAllowed(actor, application.status, status);
+      await consumeRateLimit(transactionContext, 'decisionPerApplication', application.id);
       await changeStatuses(database, actor, [applicationId], { status, note, createdAt });
     }
     if (attendanceStatus && attendanceStatus !== application.attendanceStatus) {
+      await consumeRateLimit(transactionContext, 'attendancePerApplication', application.id);
       await saveAttendance(database, actor, application, { attendanceStatus, createdAt });
     }
     if (actor.role === 'club' && hasPrivateNote) {

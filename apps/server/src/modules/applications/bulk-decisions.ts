@@ -12,6 +12,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
 import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { lockOwnOpportunity } from '../opportunities/opportunity-lock';
 import { selectOwnApplicationsForUpdate } from './application-access';
 import { changeStatuses } from './status-changes';
@@ -40,16 +41,18 @@ async function listDecidedIds(
 
 /** Decides on those of the locked `applications` that are eligible, once, and returns their IDs. */
 async function applyDecision(
-  { database, clock }: AppContext,
+  context: AppContext,
   club: ClubActor,
   applications: ApplicationState[],
   decision: Decision,
 ): Promise<string[]> {
+  const { database, clock } = context;
   const decidedIds = await listDecidedIds(database, applications, decision);
   if (decidedIds.length > 0) return decidedIds;
 
   const { id: decisionId, status, note, isEligible } = decision;
   const updatedIds = applications.filter(isEligible).map((application) => application.id);
+  await consumeRateLimit(context, 'decisionPerApplication', updatedIds);
   const createdAt = getTimestamp(clock);
   await changeStatuses(database, club, updatedIds, { status, note, createdAt, decisionId });
   return updatedIds;

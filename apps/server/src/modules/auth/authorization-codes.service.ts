@@ -3,6 +3,7 @@ import type { TokenResponse } from '@lucarne/contracts';
 import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import type { Identity } from './credentials.service';
 import { OAuthError } from './oauth-error';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
@@ -15,6 +16,7 @@ export async function createAuthorizationCode(
   { identityId, passwordHash }: Identity,
   request: { codeChallenge: string; redirectUri: string },
 ): Promise<string> {
+  await consumeRateLimit(context, 'signIn', identityId);
   const code = createOpaqueToken();
   await runInTransaction(context, async ({ database }) => {
     // A password reset or a deletion can commit between the verification and this transaction.

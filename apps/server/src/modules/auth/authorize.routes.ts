@@ -86,14 +86,14 @@ export function registerAuthorizeRoutes(app: App, context: AppContext): void {
   }
 
   async function submitForm(reply: FastifyReply, query: AuthorizationQuery) {
-    const { body } = reply.request;
+    const { body, ip } = reply.request;
     const text = AUTH_TEXT[getPageLanguage(reply.request)];
     if (query.prompt === 'create') {
-      const identity = await createIdentity(context, parseInput(signUpSchema, body));
+      const identity = await createIdentity(context, parseInput(signUpSchema, body), ip);
       if (identity !== null) return authorizeIdentity(reply, query, identity);
       return sendForm(reply, query, createFormState(reply.code(409), text.signUp.emailTaken));
     }
-    const identity = await verifyCredentials(context, parseInput(credentialsSchema, body));
+    const identity = await verifyCredentials(context, parseInput(credentialsSchema, body), ip);
     if (identity !== null) return authorizeIdentity(reply, query, identity);
     return sendForm(reply, query, createFormState(reply.code(400), text.signIn.wrongCredentials));
   }

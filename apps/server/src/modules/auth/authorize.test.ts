@@ -10,8 +10,10 @@ import {
   submitSignInForm,
   submitSignUpForm,
 } from '../../../testing/oauth';
+import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { MINUTE_MS } from '../../infrastructure/clock';
+import type { Credentials } from './credentials.service';
 
 const server = await setUpTestServer();
 
@@ -209,6 +211,35 @@ describe('sign-in', () => {
 });
 
 describe('sign-in throttling', () => {
+  /** The test client is on loopback, like a reverse proxy on the same host. */
+  async function signInFromOtherAddress(credentials: Credentials) {
+    const form = await openPage(createAuthorizeUrl(server));
+    return submitForm(form, credentials, { 'x-forwarded-for': '203.0.113.7' });
+  }
+
+  it('admits the owner while another IP address is refused', async () => {
+    const { credentials } = await signUpThroughForm(server);
+    await submitWrongPasswords(credentials.email, 11);
+
+    expect((await signInFromOtherAddress(credentials)).status).toBe(303);
+  });
+
+  it('refuses every IP address after the limit per email', async () => {
+    const { credentials } = await signUpThroughForm(server);
+    await exhaustRateLimit(server, 'passwordFailurePerEmail', credentials.email);
+
+    expect((await signInFromOtherAddress(credentials)).status).toBe(429);
+  });
+
+  it('counts forms by the address that a loopback proxy forwards', async () => {
+    await exhaustRateLimit(server, 'formPerIp', '203.0.113.8');
+    const form = await openPage(createAuthorizeUrl(server));
+
+    const page = await submitForm(form, createCredentials(), { 'x-forwarded-for': '203.0.113.8' });
+
+    expect(getPageText(page, 'h1')).toBe('Too many attempts. Try again in 10 min.');
+  });
+
   it('verifies only 10 of 25 concurrent wrong passwords', async () => {
     const { credentials } = await signUpThroughForm(server);
 

@@ -2,17 +2,11 @@ import { trimmedStringSchema } from '@lucarne/contracts';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
-import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
-import {
-  consumeRateLimit,
-  resetRateLimit,
-  type RateLimit,
-} from '../../infrastructure/rate-limiter';
+import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit, resetRateLimit } from '../../infrastructure/rate-limiter';
 import { hashPassword, verifyPassword } from './passwords';
 
 const MAX_EMAIL_LENGTH = 254;
-
-export const SIGN_IN_LIMIT: RateLimit = { name: 'sign-in', maxCount: 10, windowMs: 15 * MINUTE_MS };
 
 /** Keyboards with smart punctuation turn the apostrophe of n'golo@ into U+2019. */
 export const emailSchema = trimmedStringSchema
@@ -47,6 +41,15 @@ export function findIdentity(context: AppContext, email: string): Promise<Identi
     .executeTakeFirst();
 }
 
+export async function resetPasswordFailures(
+  context: AppContext,
+  email: string,
+  ipAddress: string,
+): Promise<void> {
+  await resetRateLimit(context, 'passwordFailurePerEmailAndIp', `${email} ${ipAddress}`);
+  await resetRateLimit(context, 'passwordFailurePerEmail', email);
+}
+
 /**
  * Returns null for an unknown email or a wrong password, and throws `rate_limited` after too many
  * failures. `credentials` must have been parsed by `credentialsSchema`.
@@ -54,14 +57,16 @@ export function findIdentity(context: AppContext, email: string): Promise<Identi
 export async function verifyCredentials(
   context: AppContext,
   { email, password }: Credentials,
+  ipAddress: string,
 ): Promise<Identity | null> {
   // The attempt is counted before the verification, so concurrent requests share the limit.
-  await consumeRateLimit(context, SIGN_IN_LIMIT, email);
+  await consumeRateLimit(context, 'passwordFailurePerEmailAndIp', `${email} ${ipAddress}`);
+  await consumeRateLimit(context, 'passwordFailurePerEmail', email);
   const identity = await findIdentity(context, email);
   const isPasswordValid = await verifyPassword(identity?.passwordHash, password);
   if (identity === undefined || !isPasswordValid) return null;
 
-  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  await resetPasswordFailures(context, email, ipAddress);
   return identity;
 }
 
@@ -72,6 +77,7 @@ export async function verifyCredentials(
 export async function createIdentity(
   context: AppContext,
   credentials: Credentials,
+  ipAddress: string,
 ): Promise<Identity | null> {
   const passwordHash = await hashPassword(credentials.password);
   const createdRow = await context.database
@@ -80,6 +86,6 @@ export async function createIdentity(
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (createdRow === undefined) return verifyCredentials(context, credentials);
+  if (createdRow === undefined) return verifyCredentials(context, credentials, ipAddress);
   return { identityId: createdRow.id, passwordHash, userId: null, suspendedAt: null };
 }

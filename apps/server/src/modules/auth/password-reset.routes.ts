@@ -95,7 +95,7 @@ export function registerPasswordResetRoutes(app: App, context: AppContext): void
       const { token } = request.query;
       try {
         const { password } = parseInput(z.object({ password: newPasswordSchema }), request.body);
-        const isReset = await resetPassword(context, token, password);
+        const isReset = await resetPassword(context, token, password, request.ip);
         if (!isReset) return sendInvalidLinkPage(context, reply);
       } catch (error) {
         return sendResetPage(context, reply, token, convertToFormState(reply, error));

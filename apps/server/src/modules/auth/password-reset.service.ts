@@ -2,19 +2,14 @@ import type { Language } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp, HOUR_MS } from '../../infrastructure/clock';
-import {
-  consumeRateLimit,
-  resetRateLimit,
-  type RateLimit,
-} from '../../infrastructure/rate-limiter';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { AUTH_TEXT } from '../../locales/auth';
-import { emailSchema, findIdentity, SIGN_IN_LIMIT } from './credentials.service';
+import { emailSchema, findIdentity, resetPasswordFailures } from './credentials.service';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
 import { hashPassword } from './passwords';
 
 const EMAILED_LINK_LIFETIME_MS = HOUR_MS;
 const OPERATOR_LINK_LIFETIME_MS = DAY_MS;
-const RESET_REQUEST_LIMIT: RateLimit = { name: 'password-reset', maxCount: 5, windowMs: HOUR_MS };
 
 async function issueResetLink(
   context: AppContext,
@@ -49,7 +44,7 @@ export async function requestPasswordReset(
   email: string,
   language: Language,
 ): Promise<void> {
-  await consumeRateLimit(context, RESET_REQUEST_LIMIT, email);
+  await consumeRateLimit(context, 'passwordResetPerEmail', email);
   const identity = await findIdentity(context, email);
   if (identity === undefined) return;
   await context.jobQueue.addJob(
@@ -105,6 +100,7 @@ export async function resetPassword(
   context: AppContext,
   token: string,
   password: string,
+  ipAddress: string,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   const email = await runInTransaction(context, async (transactionContext) => {
@@ -124,6 +120,6 @@ export async function resetPassword(
   });
   if (email === null) return false;
 
-  await resetRateLimit(context, SIGN_IN_LIMIT, email);
+  await resetPasswordFailures(context, email, ipAddress);
   return true;
 }

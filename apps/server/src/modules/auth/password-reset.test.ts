@@ -12,7 +12,6 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createApp } from '../../app';
 import { HOUR_MS } from '../../infrastructure/clock';
 import type { Email } from '../../infrastructure/mailer';
-import { SIGN_IN_LIMIT } from './credentials.service';
 import { createPasswordResetLink } from './password-reset.service';
 
 const NEW_PASSWORD = 'volley into the top corner';
@@ -128,7 +127,8 @@ describe('reset link', () => {
 
   it('ends sign-in throttling', async () => {
     const { email } = (await signUpThroughForm(server)).credentials;
-    await exhaustRateLimit(server, SIGN_IN_LIMIT, email);
+    await exhaustRateLimit(server, 'passwordFailurePerEmail', email);
+    await exhaustRateLimit(server, 'passwordFailurePerEmailAndIp', `${email} 127.0.0.1`);
 
     await changePassword(email, NEW_PASSWORD);
 

@@ -6,6 +6,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { verifyToken } from '../../infrastructure/signed-tokens';
 import { OAuthError } from './oauth-error';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
@@ -79,6 +80,7 @@ async function rotateRefreshToken(
     return null;
   }
   await assertNotSuspended(context.database, token.identityId);
+  await consumeRateLimit(context, 'tokenRefresh', token.identityId);
   return issueTokens(context, token.sessionId, token.generation + 1);
 }
 

@@ -33,8 +33,9 @@ function handleOAuthError(error: FastifyError, request: FastifyRequest, reply: F
     return reply.code(400).send({ error: error.code, error_description: error.message });
   }
   const appError = convertToAppError(error);
-  // OAuth clients treat a 400 as final, so a server failure must keep its 5xx status.
-  if (ERROR_STATUSES[appError.code] >= 500) return handleError(error, request, reply);
+  // OAuth clients treat a 400 as final, so a temporary failure must keep its status.
+  const isTemporary = appError.code === 'rate_limited' || ERROR_STATUSES[appError.code] >= 500;
+  if (isTemporary) return handleError(error, request, reply);
 
   const description =
     appError instanceof ValidationError

@@ -15,16 +15,10 @@ import { runInTransaction, type AppContext } from '../../context';
 import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
 import { DAY_MS, getCurrentDate, getTimestamp } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { notifyConnectionUser } from '../notifications/notification-creation';
 import { getConnection, lockConnection } from './connection-queries';
 import { getConnectionState } from './connection-state';
-
-export const CONNECTION_REQUEST_LIMIT: RateLimit = {
-  name: 'connection-request',
-  maxCount: 100,
-  windowMs: DAY_MS,
-};
 
 const PAIR_INDEX = sql`least(from_user_id, to_user_id), greatest(from_user_id, to_user_id)`;
 
@@ -66,7 +60,7 @@ async function recordRequest(
   { id: requestedId, toUserId }: ConnectionInput,
 ): Promise<string> {
   if (requestedId) await assertIdUnused(context, requestedId);
-  await consumeRateLimit(context, CONNECTION_REQUEST_LIMIT, fromUserId);
+  await consumeRateLimit(context, 'connectionRequest', fromUserId);
   const createdAt = getTimestamp(context.clock);
   const request = { fromUserId, toUserId, createdAt, updatedAt: createdAt };
   const { id } = await context.database

@@ -19,7 +19,6 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
 import { createTestUser } from '../../../testing/users';
 import { DAY_MS, MINUTE_MS } from '../../infrastructure/clock';
-import { CONNECTION_REQUEST_LIMIT } from './connections.service';
 
 const server = await setUpTestServer();
 
@@ -60,7 +59,7 @@ describe('POST /connections', () => {
 
   it('returns 429 after the daily limit of the account', async () => {
     const { scout, player } = await createTestPair(server);
-    await exhaustRateLimit(server, CONNECTION_REQUEST_LIMIT, scout.account.id);
+    await exhaustRateLimit(server, 'connectionRequest', scout.account.id);
 
     expect((await postConnection(scout, player)).status).toBe(429);
   });

@@ -10,15 +10,8 @@ import { AppError, ValidationError } from '../../errors';
 import { getActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { sendMediaFile } from '../../http/send-media-file';
-import { HOUR_MS } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { assertImageVisible, createImage, getImageFilePath } from './media.service';
-
-export const IMAGE_UPLOAD_LIMIT: RateLimit = {
-  name: 'image-upload',
-  maxCount: 60,
-  windowMs: HOUR_MS,
-};
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer | undefined> {
   try {
@@ -44,7 +37,7 @@ export async function registerMediaRoutes(app: App, context: AppContext): Promis
     },
     handler: async (request, reply) => {
       const actor = getActor(request);
-      await consumeRateLimit(context, IMAGE_UPLOAD_LIMIT, actor.userId);
+      await consumeRateLimit(context, 'imageUpload', actor.userId);
       const file = await readUploadedFile(request);
       if (file === undefined) throw new ValidationError({ file: { key: 'required' } });
       return reply.code(201).send(await createImage(context, actor, file));

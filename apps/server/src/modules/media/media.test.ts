@@ -5,7 +5,6 @@ import { createImageForm, createSolidImage, uploadTestImage } from '../../../tes
 import { createTestPlayer } from '../../../testing/players';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
-import { IMAGE_UPLOAD_LIMIT } from './media.routes';
 
 const server = await setUpTestServer();
 const { client } = await createTestPlayer(server);
@@ -61,7 +60,7 @@ describe('POST /media', () => {
 
   it('returns 429 only to the account that has reached the upload limit', async () => {
     const uploader = await createTestPlayer(server);
-    await exhaustRateLimit(server, IMAGE_UPLOAD_LIMIT, uploader.account.id);
+    await exhaustRateLimit(server, 'imageUpload', uploader.account.id);
 
     await expect(uploadTestImage(uploader.client)).rejects.toThrow('status 429');
     await expect(uploadTestImage(client)).resolves.toHaveProperty('id');

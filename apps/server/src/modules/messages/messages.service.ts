@@ -12,16 +12,14 @@ import { runInTransaction, type AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { AppError, ValidationError } from '../../errors';
-import { getTimestamp, HOUR_MS } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import {
   getStoredConnection,
   lockConnection,
   type StoredConnection,
 } from '../connections/connection-queries';
 import { notifyConnectionUser } from '../notifications/notification-creation';
-
-export const MESSAGE_LIMIT: RateLimit = { name: 'message', maxCount: 300, windowMs: HOUR_MS };
 
 const sequenceCursorSchema = z.tuple([createIntegerSchema(1, Number.MAX_SAFE_INTEGER)]);
 
@@ -101,7 +99,7 @@ export function sendMessage(
     const sentMessage = await findSentMessage(transactionContext, actor, input);
     if (sentMessage !== undefined) return { message: sentMessage, isNew: false };
 
-    await consumeRateLimit(transactionContext, MESSAGE_LIMIT, actor.userId);
+    await consumeRateLimit(transactionContext, 'message', actor.userId);
     return { message: await recordMessage(transactionContext, connection, input), isNew: true };
   });
 }

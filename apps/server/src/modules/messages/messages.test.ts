@@ -13,7 +13,6 @@ import { listAllItems } from '../../../testing/pages';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestUser } from '../../../testing/users';
-import { MESSAGE_LIMIT } from './messages.service';
 
 const server = await setUpTestServer();
 
@@ -106,7 +105,7 @@ it('shows the last message as unread on the connection of its recipient only', a
 
 it('returns 429 after the hourly limit of the account', async () => {
   const { scout, connectionId } = await createThread();
-  await exhaustRateLimit(server, MESSAGE_LIMIT, scout.account.id);
+  await exhaustRateLimit(server, 'message', scout.account.id);
 
   expect((await scout.client.post('/messages', { connectionId, body: 'Hello' })).status).toBe(429);
 });

@@ -13,6 +13,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, parseInput } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getCity } from '../cities/cities.service';
 import { recordOpportunityChanges } from './opportunity-changes';
 import { getOpportunity } from './opportunity-detail';
@@ -43,6 +44,7 @@ export async function createDraft(
   club: ClubActor,
   { id: requestedId, ...input }: CreateOpportunityInput,
 ): Promise<Opportunity> {
+  await consumeRateLimit(context, 'opportunityCreation', club.userId);
   const id = requestedId ?? randomUUID();
   const columns = await resolveColumns(context.database, input);
   const insertedRow = await context.database
@@ -95,6 +97,7 @@ export async function updateOpportunity(
     const columns = await resolveColumns(database, await mergeChanges(database, stored, changes));
     if (stored.status !== 'draft') {
       await assertPublishable(transactionContext, columns, stored.deadline);
+      await consumeRateLimit(transactionContext, 'editPerPublishedOpportunity', stored.id);
     }
     const updated = await database
       .updateTable('opportunities')

@@ -1,10 +1,15 @@
-import { createPublicationSchema, type Opportunity } from '@lucarne/contracts';
+import {
+  createPublicationSchema,
+  MAX_OPEN_OPPORTUNITIES,
+  type Opportunity,
+} from '@lucarne/contracts';
 
 import type { ClubActor } from '../../access/actor';
 import { isUserActive } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError, parseInput } from '../../errors';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';
 import { getVenueDate } from './venue-date';
@@ -19,15 +24,30 @@ export async function assertPublishable(
   parseInput(createPublicationSchema(venueDate, publishedDeadline), opportunity);
 }
 
-/** The lock delays an account deletion, which must find every open opportunity to cancel it. */
+/**
+ * The lock runs a club's publications one at a time. It also delays an account deletion, which must
+ * find every open opportunity to cancel it.
+ */
 async function lockClubOwner(transaction: Database, club: ClubActor): Promise<void> {
   await transaction
     .selectFrom('users')
     .select('id')
     .where('id', '=', club.userId)
     .where(isUserActive())
-    .forShare()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+async function enforcePublicationLimits(context: AppContext, club: ClubActor): Promise<void> {
+  const maxCount = MAX_OPEN_OPPORTUNITIES.unverified;
+  const { openCount } = await context.database
+    .selectFrom('opportunities')
+    .select(({ fn }) => fn.countAll<number>().as('openCount'))
+    .where('clubId', '=', club.clubId)
+    .where('status', '=', 'open')
+    .executeTakeFirstOrThrow();
+  if (openCount >= maxCount) throw new AppError('opportunity_limit_reached', { maxCount });
+  await consumeRateLimit(context, 'publication', club.userId);
 }
 
 /** Publishing an open opportunity changes nothing, so the request can be retried. */
@@ -44,6 +64,7 @@ export async function publishOpportunity(
     if (stored.status === 'closed') throw new AppError('opportunity_closed');
 
     await assertPublishable(transactionContext, stored);
+    await enforcePublicationLimits(transactionContext, club);
     await database
       .updateTable('opportunities')
       .set({ status: 'open' })

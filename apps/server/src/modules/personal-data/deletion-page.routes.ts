@@ -30,7 +30,7 @@ async function handleDeletionForm(context: AppContext, reply: FastifyReply) {
 
   const { confirmation, ...credentials } = parseInput(deletionFormSchema, reply.request.body);
   if (confirmation === undefined) return sendFormError(text.confirmationRequired);
-  const identity = await verifyCredentials(context, credentials);
+  const identity = await verifyCredentials(context, credentials, reply.request.ip);
   if (identity === null) return sendFormError(text.signIn.wrongCredentials);
 
   // A suspended user keeps the right to erasure.

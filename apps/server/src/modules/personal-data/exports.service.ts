@@ -5,14 +5,12 @@ import { runInTransaction, type AppContext } from '../../context';
 import { createPage, paginateByRecency } from '../../database/pagination';
 import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
-import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { removeOrphanDirectories } from '../media/orphan-directories';
 import { getArchivePath } from './export-archive';
 import { insertRequest } from './request-queue';
 import { selectUserRequests } from './user-files';
-
-export const EXPORT_LIMIT: RateLimit = { name: 'export', maxCount: 3, windowMs: DAY_MS };
 
 /** While an export is pending, a repeated request returns it. */
 export function requestExport(context: AppContext, actor: Actor): Promise<PersonalDataRequest> {
@@ -23,7 +21,7 @@ export function requestExport(context: AppContext, actor: Actor): Promise<Person
       .executeTakeFirst();
     if (pendingRequest !== undefined) return pendingRequest;
 
-    await consumeRateLimit(transactionContext, EXPORT_LIMIT, actor.userId);
+    await consumeRateLimit(transactionContext, 'dataExport', actor.userId);
     return insertRequest(transactionContext, actor.userId, 'export');
   });
 }

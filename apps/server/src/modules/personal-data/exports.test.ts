@@ -8,7 +8,7 @@ import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { type TestUser } from '../../../testing/users';
 import { DAY_MS, MINUTE_MS } from '../../infrastructure/clock';
-import { deleteExpiredExports, EXPORT_LIMIT } from './exports.service';
+import { deleteExpiredExports } from './exports.service';
 
 const server = await setUpTestServer();
 
@@ -84,7 +84,7 @@ describe('/deletion-requests', () => {
 
   it('returns 429 after the daily limit of the account', async () => {
     const { client, account } = await createTestPlayer(server);
-    await exhaustRateLimit(server, EXPORT_LIMIT, account.id);
+    await exhaustRateLimit(server, 'dataExport', account.id);
 
     expect((await client.post('/deletion-requests', { kind: 'export' })).status).toBe(429);
   });

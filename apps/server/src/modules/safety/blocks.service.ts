@@ -10,6 +10,7 @@ import { createPage, paginateByRecency } from '../../database/pagination';
 import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 
 export async function blockUser(
   context: AppContext,
@@ -17,6 +18,7 @@ export async function blockUser(
   blockedUserId: string,
 ): Promise<void> {
   await selectKnownUser(context, actor, blockedUserId).executeTakeFirstOrThrow(createNotFoundError);
+  await consumeRateLimit(context, 'block', actor.userId);
   const createdAt = getTimestamp(context.clock);
   await runInTransaction(context, async ({ database }) => {
     await lockUsers(database, [actor.userId, blockedUserId]);

@@ -8,11 +8,9 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
-import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { REPORT_TARGET_GETTERS } from './report-targets';
-
-export const REPORT_LIMIT: RateLimit = { name: 'report', maxCount: 50, windowMs: DAY_MS };
 
 function selectReceipt(database: Database, actor: Actor, reportId: string) {
   return database
@@ -32,7 +30,7 @@ export async function createReport(
   const receipt = await selectReceipt(context.database, actor, id).executeTakeFirst();
   if (receipt !== undefined) return receipt;
 
-  await consumeRateLimit(context, REPORT_LIMIT, actor.userId);
+  await consumeRateLimit(context, 'report', actor.userId);
   const getTarget = REPORT_TARGET_GETTERS[input.targetType];
   const { authorUserId, texts } = await getTarget(context, actor, input.targetId);
 

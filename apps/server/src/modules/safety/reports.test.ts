@@ -15,7 +15,7 @@ import { insertReadyVideo } from '../../../testing/ready-videos';
 import { postReport } from '../../../testing/reports';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
-import { deleteExpiredReports, REPORT_LIMIT } from './reports.service';
+import { deleteExpiredReports } from './reports.service';
 
 const server = await setUpTestServer();
 
@@ -142,7 +142,7 @@ it.each([
 
 it('returns 429 after the daily limit of the account', async () => {
   const { scout, player } = await createTestPair(server);
-  await exhaustRateLimit(server, REPORT_LIMIT, player.account.id);
+  await exhaustRateLimit(server, 'report', player.account.id);
 
   expect((await postReport(player, 'user', scout.account.id)).status).toBe(429);
 });

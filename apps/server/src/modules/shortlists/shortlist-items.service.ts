@@ -7,6 +7,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import { AppError, createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
 
 interface ItemKey {
@@ -108,6 +109,7 @@ export async function addShortlistItem(
   shortlistId: string,
   input: ShortlistItemInput,
 ): Promise<{ item: ShortlistItem; isNew: boolean }> {
+  await consumeRateLimit(context, 'shortlistItem', actor.userId);
   const isNew = await runInTransaction(context, (transactionContext) =>
     insertShortlistItem(transactionContext, actor, shortlistId, input),
   );

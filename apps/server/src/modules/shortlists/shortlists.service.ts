@@ -8,6 +8,7 @@ import type { Database } from '../../database/client';
 import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { insertShortlistItem } from './shortlist-items.service';
 
 function selectOwnShortlists(database: Database, actor: Actor, playerProfileId?: string) {
@@ -56,6 +57,7 @@ export async function createShortlist(
 ): Promise<Shortlist> {
   const shortlistId = id ?? randomUUID();
   await runInTransaction(context, async (transactionContext) => {
+    await consumeRateLimit(transactionContext, 'shortlistCreation', actor.userId);
     const createdAt = getTimestamp(context.clock);
     const insertedRow = await transactionContext.database
       .insertInto('shortlists')

@@ -16,13 +16,12 @@ import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { AppError, createNotFoundError } from '../../errors';
-import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limiter';
+import { getTimestamp } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { renewUpload } from './upload-access';
 import { getVisibleVideo, listProfileVideos } from './video-queries';
 
 // MAX_VIDEO_COUNT excludes deleted videos, so it does not bound the encoding work.
-const CREATION_RATE_LIMIT: RateLimit = { name: 'video-creation', maxCount: 200, windowMs: DAY_MS };
 
 const indexCursorSchema = z.tuple([createIntegerSchema(0, MAX_VIDEO_COUNT)]);
 
@@ -53,7 +52,7 @@ function insertVideo(
     const videos = await lockVideoList(database, player.profileId);
     if (videos.some((video) => video.id === input.id)) return false;
     if (videos.length >= MAX_VIDEO_COUNT) throw new AppError('video_limit_reached');
-    await consumeRateLimit(transactionContext, CREATION_RATE_LIMIT, player.userId);
+    await consumeRateLimit(transactionContext, 'videoCreation', player.userId);
 
     await database
       .insertInto('videos')
