@@ -1,12 +1,12 @@
-import type { Page } from '@lucarne/contracts';
+import { createPageSchema, type Page } from '@lucarne/contracts';
+import { z } from 'zod';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
 
-export interface Sample {
-  id: string;
-  name: string;
-}
+const sampleSchema = z.object({ id: z.string(), name: z.string() });
+export type Sample = z.output<typeof sampleSchema>;
 
 interface SampleFilters {
   country?: string[];
@@ -17,14 +17,21 @@ export const sampleApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSample: build.query<Sample, string>({
       query: (id) => ({ url: `/samples/${id}` }),
+      extraOptions: storeRecent(sampleSchema),
       providesTags: ['Player'],
     }),
-    getOwnSample: build.query<Sample, void>({
-      query: () => ({ url: '/own-sample' }),
+    listOwnSamples: build.infiniteQuery<Page<Sample>, void, Cursor>({
+      ...createPagedQuery(() => ({ url: '/own-samples' })),
+      extraOptions: storeWhole(createPageSchema(sampleSchema)),
       providesTags: ['OwnProfile'],
+    }),
+    getUnstoredSample: build.query<Sample, void>({
+      query: () => ({ url: '/unstored-sample' }),
+      providesTags: ['Player'],
     }),
     listSamples: build.infiniteQuery<Page<Sample>, SampleFilters, Cursor>({
       ...createPagedQuery((params: SampleFilters) => ({ url: '/samples', params })),
+      extraOptions: storeRecent(createPageSchema(sampleSchema)),
       providesTags: ['Player'],
     }),
     createSample: build.mutation<Sample, void>({

@@ -1,8 +1,8 @@
 import { savedSearchesSlice } from '@/services/filters/savedSearchesSlice';
 import { messageOutboxSlice } from '@/services/messages/messageOutboxSlice';
 import { seenNotificationsSlice } from '@/services/notifications/seenNotificationsSlice';
-import { offlineCacheSlice } from '@/services/offline/offlineCacheSlice';
 import { outboxSlice } from '@/services/offline/outboxSlice';
+import { RESPONSE_SLICES } from '@/services/offline/storedResponseSlices';
 import { profileDraftSlice } from '@/services/profile/profileDraftSlice';
 import { uploadProgressSlice } from '@/services/videos/uploads/uploadProgressSlice';
 import { uploadQueueSlice } from '@/services/videos/uploads/uploadQueueSlice';
@@ -10,11 +10,12 @@ import { uploadQueueSlice } from '@/services/videos/uploads/uploadQueueSlice';
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   messageOutbox: messageOutboxSlice.reducer,
-  offlineCache: offlineCacheSlice.reducer,
   outbox: outboxSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
+  recentResponses: RESPONSE_SLICES.recentResponses.reducer,
   savedSearches: savedSearchesSlice.reducer,
   seenNotifications: seenNotificationsSlice.reducer,
   uploadProgress: uploadProgressSlice.reducer,
   uploadQueue: uploadQueueSlice.reducer,
+  wholeResponses: RESPONSE_SLICES.wholeResponses.reducer,
 };

@@ -4,7 +4,7 @@ import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import { api } from '@/services/http/api';
 import { createHttpClient, type HttpOptions } from '@/services/http/httpClient';
 import { TokenManager } from '@/services/http/TokenManager';
-import { offlineCacheMiddleware } from '@/services/offline/offlineCacheMiddleware';
+import { storedResponseMiddleware } from '@/services/offline/storedResponseMiddleware';
 import { createStateWriter } from '@/services/offline/persistence';
 import { createSessionMiddleware } from '@/services/session/sessionMiddleware';
 import type { AppStore } from '@/store/AppStore';
@@ -44,10 +44,10 @@ export function createAppStore({
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
-        // Both checks would traverse the whole offline cache on every action.
+        // Both checks would traverse all stored responses on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSessionMiddleware(), api.middleware, offlineCacheMiddleware),
+      }).concat(createSessionMiddleware(), api.middleware, storedResponseMiddleware),
     // The default batches by animation frame, and no frame is drawn in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

@@ -4,6 +4,7 @@ import { savedSearchesSchema } from '@/services/filters/savedSearchesSlice';
 import { seenNotificationsSchema } from '@/services/notifications/seenNotificationsSlice';
 import type { StoredSlices } from '@/services/offline/persistence';
 import { createOutboxSchema } from '@/services/offline/QueuedWrite';
+import { describeStoredResponses } from '@/services/offline/storedResponseSlices';
 import { preferencesSchema } from '@/store/preferencesSlice';
 import type { RootState } from '@/store/RootState';
 import { sessionSchema } from '@/store/sessionSlice';
@@ -19,11 +20,12 @@ export const STORED_SLICES: StoredSlices = {
   messageOutbox: { schema: z.custom<RootState['messageOutbox']>() },
   uploadQueue: { schema: z.custom<RootState['uploadQueue']>() },
 
-  offlineCache: { schema: z.custom<RootState['offlineCache']>() },
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
   preferences: { schema: preferencesSchema },
   profileDraft: { schema: z.custom<RootState['profileDraft']>() },
+  recentResponses: describeStoredResponses('recentResponses'),
   savedSearches: { schema: savedSearchesSchema },
   seenNotifications: { schema: seenNotificationsSchema },
   session: { schema: sessionSchema },
+  wholeResponses: describeStoredResponses('wholeResponses'),
 };

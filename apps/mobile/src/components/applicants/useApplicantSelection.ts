@@ -1,17 +1,34 @@
 import { type ApplicationState, MAX_BULK_DECISION_SIZE } from '@lucarne/contracts';
 import { usePreventRemove } from '@react-navigation/native';
+import findLastIndex from 'lodash/findLastIndex';
 import { useCallback, useState } from 'react';
 
 import { useShowError } from '@/components/form/useShowError';
 import { applicantsApi } from '@/services/applicants/applicantsApi';
-import { useAppDispatch } from '@/store/hooks';
+import { getPagedItems, type PagedData } from '@/services/http/pagedQuery';
+import { useAppStore } from '@/store/hooks';
 import type { ApplicantParams } from '@/utils/searchFilters';
 
 export type ApplicantSelection = ReturnType<typeof useApplicantSelection>;
 
+/**
+ * `states` is current, and in the order of `list`. An applicant who belongs among the loaded rows
+ * and is not one of them arrived later, so the club has not been shown them.
+ */
+function omitUnlistedStates(
+  states: ApplicationState[],
+  list: PagedData<ApplicationState> | undefined,
+): ApplicationState[] {
+  const loadedIds = new Set(getPagedItems(list).map(({ id }) => id));
+  const lastLoadedIndex = list?.pages.at(-1)?.nextCursor
+    ? findLastIndex(states, ({ id }) => loadedIds.has(id))
+    : states.length;
+  return states.filter(({ id }, index) => loadedIds.has(id) || index > lastLoadedIndex);
+}
+
 /** The selection mode of the list of `params`. Call `clearSelection` when `params` changes. */
 export function useApplicantSelection(params: ApplicantParams) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const showError = useShowError();
   // Null outside the selection mode.
   const [applications, setApplications] = useState<ApplicationState[] | null>(null);
@@ -33,14 +50,19 @@ export function useApplicantSelection(params: ApplicantParams) {
   /** Includes the applicants on pages that are not loaded. */
   async function selectAll(): Promise<void> {
     setIsSelectingAll(true);
-    const { listApplicantStates } = applicantsApi.endpoints;
-    const result = await dispatch(
+    const { listApplicants, listApplicantStates } = applicantsApi.endpoints;
+    const list = listApplicants.select(params)(store.getState()).data;
+    const result = await store.dispatch(
       listApplicantStates.initiate(params, { subscribe: false, forceRefetch: true }),
     );
     setIsSelectingAll(false);
     if (!result.isSuccess) return showError(result.error);
+    const states = omitUnlistedStates(result.data.items, list);
+    if (states.length < result.data.items.length) {
+      store.dispatch(applicantsApi.util.invalidateTags(['Application']));
+    }
     // The response is obsolete when the selection or the list changed during the request.
-    setApplications((selected) => (selected === applications ? result.data.items : selected));
+    setApplications((selected) => (selected === applications ? states : selected));
   }
 
   return {

@@ -13,7 +13,8 @@ import { useNextPageRequest } from './useNextPageRequest';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 
-const LONG_LIST_REFETCH_AGE_MS = 60 * 60_000;
+const LONG_LIST_PAGE_COUNT = 6;
+const LONG_LIST_REFETCH_AGE_MS = 60_000;
 
 export interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
   hasNextPage: boolean;
@@ -52,8 +53,8 @@ export function PagedRowList<Row>({
   const refreshProps = usePullToRefresh(() => refetchQuery(query));
   const requestNextPage = useNextPageRequest(query);
   const pageCount = query.currentData?.pages.length ?? 0;
-  // A refetch requests every loaded page again, which is too costly for each return to the screen.
-  useRefetchOnScreenFocus(query, pageCount > 1 ? LONG_LIST_REFETCH_AGE_MS : 0);
+  // A refetch requests every loaded page again, which is too costly for each return to a long list.
+  useRefetchOnScreenFocus(query, pageCount >= LONG_LIST_PAGE_COUNT ? LONG_LIST_REFETCH_AGE_MS : 0);
 
   if (isUnavailableError(query.error)) return unavailableState;
 

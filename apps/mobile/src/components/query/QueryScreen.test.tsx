@@ -26,7 +26,9 @@ function SampleScreen() {
 
 /** Renders after a cold start, with the name "Cached" in the offline cache. */
 async function renderWithCache(handler: Handler, isOnline = true) {
-  const context = await createTestStore({ handlers: { 'GET /samples/1': { name: 'Cached' } } });
+  const context = await createTestStore({
+    handlers: { 'GET /samples/1': { id: '1', name: 'Cached' } },
+  });
   await context.store.dispatch(sampleApi.endpoints.getSample.initiate('1'));
   context.server.setHandlers({ 'GET /samples/1': handler });
   context.device.emitConnectivity({ isOnline, isCellular: false });

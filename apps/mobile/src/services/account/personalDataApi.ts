@@ -1,6 +1,7 @@
-import type { PersonalDataRequest, Page } from '@lucarne/contracts';
+import { type Page, type PersonalDataRequest, personalDataRequestSchema } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
+import { storeRecent } from '@/services/offline/cachePolicy';
 
 export const personalDataApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,6 +9,7 @@ export const personalDataApi = api.injectEndpoints({
     getLatestExport: build.query<PersonalDataRequest | null, void>({
       query: () => ({ url: '/deletion-requests', params: { limit: 1 } }),
       transformResponse: (page: Page<PersonalDataRequest>) => page.items[0] ?? null,
+      extraOptions: storeRecent(personalDataRequestSchema.nullable()),
       providesTags: ['PersonalDataRequest'],
     }),
     requestExport: build.mutation<PersonalDataRequest, void>({

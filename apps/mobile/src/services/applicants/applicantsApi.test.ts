@@ -15,6 +15,11 @@ function createApplicantPage({ query }: RecordedRequest) {
   return createTestPage([createTestApplicant(`${pageNumber}`)], `${pageNumber + 1}`);
 }
 
+function createPageWithoutSecondApplicant(request: RecordedRequest) {
+  const page = createApplicantPage(request);
+  return { ...page, items: page.items.filter(({ id }) => id !== '2') };
+}
+
 async function loadThreePages() {
   const { store, server } = await createTestStore({
     handlers: {
@@ -56,21 +61,25 @@ it('keeps a decision made while the next page is loading', async () => {
   expect(await getSettledIds()).toEqual(['1', '3', '4']);
 });
 
-it('keeps the loaded pages when a notification invalidates the applications', async () => {
-  const { store, getSettledIds } = await loadThreePages();
+it('refreshes every loaded page when a notification invalidates the applications', async () => {
+  const { store, server, getSettledIds } = await loadThreePages();
+  server.setHandlers({ 'GET /applications': createPageWithoutSecondApplicant });
 
   store.dispatch(applicantsApi.util.invalidateTags(['Application']));
 
-  expect(await getSettledIds()).toEqual(['1', '2', '3']);
+  expect(await getSettledIds()).toEqual(['1', '3']);
 });
 
-it('reloads the first page when the server skips an applicant', async () => {
+it('refreshes the list when the server skips an applicant', async () => {
   const { store, server, getSettledIds } = await loadThreePages();
-  server.setHandlers({ 'POST /applications/decisions': { updatedCount: 0, skippedIds: ['2'] } });
+  server.setHandlers({
+    'GET /applications': createPageWithoutSecondApplicant,
+    'POST /applications/decisions': { updatedCount: 0, skippedIds: ['2'] },
+  });
 
   await store.dispatch(
     decideApplicants.initiate({ applicationIds: ['2'], status: 'accepted', note: null }),
   );
 
-  expect(await getSettledIds()).toEqual(['1']);
+  expect(await getSettledIds()).toEqual(['1', '3']);
 });

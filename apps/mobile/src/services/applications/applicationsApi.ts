@@ -1,31 +1,58 @@
-import type { Application, ApplicationSummary, AttendanceStatus, Page } from '@lucarne/contracts';
+import {
+  type Application,
+  applicationSchema,
+  type ApplicationSummary,
+  applicationSummarySchema,
+  type AttendanceStatus,
+  createPageSchema,
+  type Page,
+} from '@lucarne/contracts';
+import orderBy from 'lodash/orderBy';
+import unionBy from 'lodash/unionBy';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { redactRowPlayer, storeWhole } from '@/services/offline/cachePolicy';
+import {
+  createResponseHandler,
+  setCachedResponse,
+  updateCachedRows,
+} from '@/services/offline/cacheUpdates';
+import type { AppThunk } from '@/store/AppThunk';
 
 type PlayerUpdate = { id: string } & (
   { status: 'withdrawn' } | { attendanceStatus: AttendanceStatus }
 );
+
+export function cacheOwnApplication(application: Application): AppThunk<void> {
+  const { getApplication, listOwnApplications } = applicationsApi.endpoints;
+  return (dispatch) => {
+    dispatch(setCachedResponse(getApplication, application.id, application));
+    dispatch(
+      updateCachedRows(listOwnApplications, (rows) =>
+        orderBy(unionBy([application], rows, 'id'), 'createdAt', 'desc'),
+      ),
+    );
+  };
+}
 
 /** The player's endpoints, and `getApplication` for both parties. */
 export const applicationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOwnApplications: build.infiniteQuery<Page<ApplicationSummary>, void, Cursor>({
       ...createPagedQuery(() => ({ url: '/applications', params: { isCompact: true } })),
+      extraOptions: storeWhole(createPageSchema(applicationSummarySchema)),
       providesTags: ['Application'],
     }),
     getApplication: build.query<Application, string>({
       query: (id) => ({ url: `/applications/${id}` }),
+      extraOptions: storeWhole(applicationSchema, redactRowPlayer),
       providesTags: ['Application'],
     }),
     updateOwnApplication: build.mutation<Application, PlayerUpdate>({
       query: ({ id, ...body }) => ({ url: `/applications/${id}`, method: 'PATCH', body }),
       invalidatesTags: ['Application', 'Opportunity'],
-      async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result === null) return;
-        dispatch(applicationsApi.util.updateQueryData('getApplication', id, () => result.data));
-      },
+      onQueryStarted: createResponseHandler(cacheOwnApplication),
     }),
   }),
 });

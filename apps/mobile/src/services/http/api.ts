@@ -1,7 +1,6 @@
-import { createAction } from '@reduxjs/toolkit';
-import { type CombinedState, createApi } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
 
-import { sendApiRequest } from './baseQuery';
+import { sendEndpointRequest } from './pagedQuery';
 
 /** Every query provides at least one tag, so that a language change can refetch it. */
 export const TAG_TYPES = [
@@ -24,19 +23,16 @@ export const TAG_TYPES = [
   'Shortlist',
 ] as const;
 
-type ApiState = CombinedState<Record<never, never>, (typeof TAG_TYPES)[number], 'api'>;
-
-export const queriesRehydrated = createAction<ApiState>('offlineCache/queriesRehydrated');
-
-/** Each feature adds its endpoints in its own file, with `api.injectEndpoints`. */
+/**
+ * Each feature adds its endpoints in its own file, with `api.injectEndpoints`. A query is available
+ * offline only if it declares a policy of services/offline/cachePolicy.ts.
+ */
 export const api = createApi({
-  baseQuery: sendApiRequest,
+  baseQuery: sendEndpointRequest,
   tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   // The default delays an invalidation until no request is pending, which is slow on 3G.
   invalidationBehavior: 'immediately',
-  extractRehydrationInfo: (action) =>
-    queriesRehydrated.match(action) ? action.payload : undefined,
   endpoints: () => ({}),
 });

@@ -1,7 +1,9 @@
-import type { Page } from '@lucarne/contracts';
-import type { InfiniteData } from '@reduxjs/toolkit/query';
+import { MAX_PAGE_SIZE, type Page } from '@lucarne/contracts';
+import type { BaseQueryFn, InfiniteData } from '@reduxjs/toolkit/query';
+import has from 'lodash/has';
 
-import type { ApiRequest } from './baseQuery';
+import type { ApiError } from './apiError';
+import { type ApiRequest, sendApiRequest } from './baseQuery';
 
 /** Null requests the first page. */
 export type Cursor = string | null;
@@ -29,6 +31,28 @@ export function createPagedQuery<Argument = void>(
     },
   };
 }
+
+/** The base query. With the option `loadsAllPages`, a paged list arrives as a single page. */
+export const sendEndpointRequest: BaseQueryFn<
+  ApiRequest,
+  unknown,
+  ApiError,
+  { loadsAllPages?: boolean }
+> = async (request, queryApi, options) => {
+  if (!options?.loadsAllPages || !has(request.params, 'cursor')) {
+    return sendApiRequest(request, queryApi, {});
+  }
+  const list: Page<unknown> = { items: [], nextCursor: null };
+  do {
+    const params = { ...request.params, cursor: list.nextCursor, limit: MAX_PAGE_SIZE };
+    const result = await sendApiRequest({ ...request, params }, queryApi, {});
+    if (result.error) return result;
+    const page = result.data as Page<unknown>;
+    list.items.push(...page.items);
+    list.nextCursor = page.nextCursor;
+  } while (list.nextCursor !== null);
+  return { data: list };
+};
 
 export function isPagedData(data: unknown): data is PagedData<object> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;

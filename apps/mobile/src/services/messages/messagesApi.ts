@@ -1,9 +1,16 @@
-import type { Message, MessageInput, Page } from '@lucarne/contracts';
+import {
+  createPageSchema,
+  type Message,
+  type MessageInput,
+  messageSchema,
+  type Page,
+} from '@lucarne/contracts';
 import intersectionBy from 'lodash/intersectionBy';
 import unionBy from 'lodash/unionBy';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor, type PagedData } from '@/services/http/pagedQuery';
+import { storeRecent } from '@/services/offline/cachePolicy';
 
 /**
  * Prepends the new messages of `latestPage`, which keeps every cursor valid. Without an overlap,
@@ -30,6 +37,7 @@ const messagesApi = api.injectEndpoints({
     /** Newest first. */
     listMessages: build.infiniteQuery<Page<Message>, string, Cursor>({
       ...createPagedQuery(createListRequest),
+      extraOptions: storeRecent(createPageSchema(messageSchema)),
       providesTags: ['Message'],
     }),
     /** Updates `listMessages` with one request, where a refetch makes one per loaded page. */

@@ -1,15 +1,19 @@
-import type {
-  Connection,
-  ConnectionAnswerInput,
-  ConnectionInput,
-  ConnectionQuery,
-  ConnectionState,
-  Page,
+import {
+  type Connection,
+  type ConnectionAnswerInput,
+  type ConnectionInput,
+  type ConnectionQuery,
+  connectionSchema,
+  type ConnectionState,
+  connectionStateSchema,
+  createPageSchema,
+  type Page,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { type ApiError, isTransientError } from '@/services/http/apiError';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { storeRecent } from '@/services/offline/cachePolicy';
 
 type ConnectionFilters = Pick<ConnectionQuery, 'status' | 'direction'>;
 
@@ -22,14 +26,17 @@ export const connectionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listConnections: build.infiniteQuery<Page<Connection>, ConnectionFilters, Cursor>({
       ...createPagedQuery((params: ConnectionFilters) => ({ url: '/connections', params })),
+      extraOptions: storeRecent(createPageSchema(connectionSchema)),
       providesTags: ['Connection'],
     }),
     getConnection: build.query<Connection, string>({
       query: (connectionId) => ({ url: `/connections/${connectionId}` }),
+      extraOptions: storeRecent(connectionSchema),
       providesTags: ['Connection'],
     }),
     getConnectionState: build.query<ConnectionState, string>({
       query: (userId) => ({ url: '/connections/state', params: { userId } }),
+      extraOptions: storeRecent(connectionStateSchema),
       providesTags: ['Connection'],
     }),
     requestConnection: build.mutation<Connection, ConnectionInput>({

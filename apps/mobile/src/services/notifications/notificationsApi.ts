@@ -1,12 +1,22 @@
-import type {
-  InboxNotification,
-  MarkNotificationsReadInput,
-  Page,
-  UnreadSummary,
+import {
+  createPageSchema,
+  type InboxNotification,
+  type MarkNotificationsReadInput,
+  notificationSchema,
+  type Page,
+  type UnreadSummary,
+  unreadSummarySchema,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
-import { createPagedQuery, type Cursor, getPagedItems } from '@/services/http/pagedQuery';
+import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { storeRecent } from '@/services/offline/cachePolicy';
+import {
+  createResponseHandler,
+  updateCachedResponses,
+  updateCachedRows,
+} from '@/services/offline/cacheUpdates';
+import type { AppThunk } from '@/store/AppThunk';
 
 type ReadFilter = Partial<MarkNotificationsReadInput>;
 
@@ -20,10 +30,23 @@ function matchesReadFilter(notification: InboxNotification, filter: ReadFilter):
   );
 }
 
+function cacheReadMarks(summary: UnreadSummary, filter: ReadFilter): AppThunk<void> {
+  const { getUnreadSummary, listNotifications } = notificationsApi.endpoints;
+  return (dispatch) => {
+    dispatch(updateCachedResponses(getUnreadSummary, () => summary));
+    dispatch(
+      updateCachedRows(listNotifications, (rows) =>
+        rows.map((row) => (matchesReadFilter(row, filter) ? { ...row, isRead: true } : row)),
+      ),
+    );
+  };
+}
+
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listNotifications: build.infiniteQuery<Page<InboxNotification>, void, Cursor>({
       ...createPagedQuery(() => ({ url: '/notifications' })),
+      extraOptions: storeRecent(createPageSchema(notificationSchema)),
       providesTags: [INBOX_TAG],
     }),
     listUnreadNotifications: build.query<Page<InboxNotification>, void>({
@@ -32,6 +55,7 @@ export const notificationsApi = api.injectEndpoints({
     }),
     getUnreadSummary: build.query<UnreadSummary, void>({
       query: () => ({ url: '/notifications/unread-count' }),
+      extraOptions: storeRecent(unreadSummarySchema),
       providesTags: ['Notification'],
     }),
     /** An empty filter marks every notification. */
@@ -40,18 +64,7 @@ export const notificationsApi = api.injectEndpoints({
       // A connection's `hasUnreadMessages` derives from its notifications.
       invalidatesTags: (summary, _error, { connectionId }) =>
         summary && connectionId ? ['Connection'] : [],
-      async onQueryStarted(filter, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result === null) return;
-        dispatch(
-          notificationsApi.util.updateQueryData('getUnreadSummary', undefined, () => result.data),
-        );
-        dispatch(
-          notificationsApi.util.updateQueryData('listNotifications', undefined, (data) => {
-            for (const item of getPagedItems(data)) item.isRead ||= matchesReadFilter(item, filter);
-          }),
-        );
-      },
+      onQueryStarted: createResponseHandler(cacheReadMarks),
     }),
   }),
 });

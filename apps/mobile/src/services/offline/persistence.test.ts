@@ -27,12 +27,12 @@ it('restores the other slices when one stored value is corrupt', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   const context = await createTestStore({ preferences: { theme: 'dark' } });
   await saveState(context.store);
-  await AsyncStorage.setItem(getStorageKey('offlineCache'), '{"entries":[');
+  await AsyncStorage.setItem(getStorageKey('recentResponses'), '[{"data":');
 
   const { store } = await restartTestStore(context);
 
   expect(store.getState()).toMatchObject({
-    offlineCache: { entries: [] },
+    recentResponses: [],
     preferences: { theme: 'dark' },
   });
 });

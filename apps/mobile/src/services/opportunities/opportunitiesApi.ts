@@ -1,32 +1,78 @@
-import type {
-  Application,
-  CloseOpportunityInput,
-  ClubOpportunity,
-  ClubOpportunityQuery,
-  CreateApplicationInput,
-  Opportunity,
-  OpportunityInput,
-  OpportunityQuery,
-  OpportunitySummary,
-  Page,
+import {
+  type Application,
+  type CloseOpportunityInput,
+  type ClubOpportunity,
+  type ClubOpportunityQuery,
+  clubOpportunitySchema,
+  type CreateApplicationInput,
+  createPageSchema,
+  type Opportunity,
+  type OpportunityInput,
+  type OpportunityQuery,
+  opportunitySchema,
+  type OpportunitySummary,
+  opportunitySummarySchema,
+  type Page,
 } from '@lucarne/contracts';
 
+import { cacheOwnApplication } from '@/services/applications/applicationsApi';
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
+import {
+  createResponseHandler,
+  setCachedResponse,
+  updateCachedResponses,
+  updateCachedRows,
+} from '@/services/offline/cacheUpdates';
+import type { AppThunk } from '@/store/AppThunk';
 
 type OpportunityParams = Omit<OpportunityQuery, 'cursor' | 'limit'>;
 type ClubOpportunityParams = Pick<ClubOpportunityQuery, 'status'>;
 type WithId<Input> = Input & { id: string };
+
+function cacheOpportunity(opportunity: Opportunity): AppThunk<void> {
+  const { getOpportunity, getClubOpportunity, listClubOpportunities } = opportunitiesApi.endpoints;
+  const summary = opportunitySummarySchema.parse(opportunity);
+  const updateRow = (row: ClubOpportunity) =>
+    row.id === summary.id ? { ...row, ...summary } : row;
+  return (dispatch) => {
+    dispatch(setCachedResponse(getOpportunity, opportunity.id, opportunity));
+    dispatch(updateCachedResponses(getClubOpportunity, updateRow));
+    dispatch(updateCachedRows(listClubOpportunities, (rows) => rows.map(updateRow)));
+  };
+}
+
+function removeCachedDraft(_response: void, draftId: string): AppThunk<void> {
+  const { listClubOpportunities } = opportunitiesApi.endpoints;
+  return updateCachedRows(listClubOpportunities, (rows) => rows.filter(({ id }) => id !== draftId));
+}
+
+function cacheSubmission(application: Application): AppThunk<void> {
+  const { id, status, opportunityId } = application;
+  return (dispatch) => {
+    dispatch(cacheOwnApplication(application));
+    dispatch(
+      updateCachedResponses(opportunitiesApi.endpoints.getOpportunity, (opportunity) =>
+        opportunity.id === opportunityId
+          ? { ...opportunity, application: { id, status } }
+          : opportunity,
+      ),
+    );
+  };
+}
 
 /** Mutations also invalidate after an error, because a lost response can hide a success. */
 export const opportunitiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOpportunities: build.infiniteQuery<Page<OpportunitySummary>, OpportunityParams, Cursor>({
       ...createPagedQuery((params: OpportunityParams) => ({ url: '/opportunities', params })),
+      extraOptions: storeRecent(createPageSchema(opportunitySummarySchema)),
       providesTags: ['Opportunity'],
     }),
     getOpportunity: build.query<Opportunity, string>({
       query: (id) => ({ url: `/opportunities/${id}` }),
+      extraOptions: storeRecent(opportunitySchema),
       providesTags: ['Opportunity'],
     }),
     /** The signed-in club's opportunities, newest first, with applicant counts. */
@@ -39,10 +85,12 @@ export const opportunitiesApi = api.injectEndpoints({
         url: '/club/opportunities',
         params,
       })),
+      extraOptions: storeWhole(createPageSchema(clubOpportunitySchema)),
       providesTags: ['Opportunity', 'Application'],
     }),
     getClubOpportunity: build.query<ClubOpportunity, string>({
       query: (id) => ({ url: `/club/opportunities/${id}` }),
+      extraOptions: storeWhole(clubOpportunitySchema),
       providesTags: ['Opportunity', 'Application'],
     }),
     /** The app generates `id`, so a repeated request updates the draft and creates no other. */
@@ -50,45 +98,30 @@ export const opportunitiesApi = api.injectEndpoints({
       query: (body) => ({ url: '/opportunities', method: 'POST', body }),
       invalidatesTags: ['Opportunity'],
     }),
-    updateOpportunity: build.mutation<Opportunity, WithId<OpportunityInput>>({
+    updateOpportunity: build.mutation<Opportunity, WithId<Partial<OpportunityInput>>>({
       query: ({ id, ...body }) => ({ url: `/opportunities/${id}`, method: 'PUT', body }),
+      onQueryStarted: createResponseHandler(cacheOpportunity),
       invalidatesTags: ['Opportunity'],
     }),
     publishOpportunity: build.mutation<Opportunity, string>({
       query: (id) => ({ url: `/opportunities/${id}/publish`, method: 'POST' }),
+      onQueryStarted: createResponseHandler(cacheOpportunity),
       invalidatesTags: ['Opportunity'],
     }),
     closeOpportunity: build.mutation<Opportunity, WithId<Partial<CloseOpportunityInput>>>({
       query: ({ id, ...body }) => ({ url: `/opportunities/${id}/close`, method: 'POST', body }),
+      onQueryStarted: createResponseHandler(cacheOpportunity),
       invalidatesTags: ['Opportunity', 'Application'],
     }),
     deleteDraft: build.mutation<void, string>({
       query: (id) => ({ url: `/opportunities/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Opportunity'],
-      // The editor returns to the list of drafts before its refetch ends.
-      async onQueryStarted(id, { dispatch, queryFulfilled }) {
-        if ((await queryFulfilled.catch(() => null)) === null) return;
-        const params: ClubOpportunityParams = { status: ['draft'] };
-        dispatch(
-          opportunitiesApi.util.updateQueryData('listClubOpportunities', params, ({ pages }) => {
-            for (const page of pages) page.items = page.items.filter((item) => item.id !== id);
-          }),
-        );
-      },
+      onQueryStarted: createResponseHandler(removeCachedDraft),
     }),
     submitApplication: build.mutation<Application, CreateApplicationInput>({
       query: (body) => ({ url: '/applications', method: 'POST', body }),
       invalidatesTags: ['Opportunity', 'Application'],
-      // Replaces Apply with the status at once, without waiting for the refetch.
-      async onQueryStarted({ opportunityId }, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result === null) return;
-        dispatch(
-          opportunitiesApi.util.updateQueryData('getOpportunity', opportunityId, (opportunity) => {
-            opportunity.application = { id: result.data.id, status: result.data.status };
-          }),
-        );
-      },
+      onQueryStarted: createResponseHandler(cacheSubmission),
     }),
   }),
 });

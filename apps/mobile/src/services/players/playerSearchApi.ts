@@ -1,13 +1,23 @@
-import type { Page, PlayerSearchResult } from '@lucarne/contracts';
+import {
+  createPageSchema,
+  type Page,
+  type PlayerSearchResult,
+  playerSearchResultSchema,
+} from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { hasPlayerId, storeRecent } from '@/services/offline/cachePolicy';
 import type { FilterParams } from '@/utils/searchFilters';
 
 export const playerSearchApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchPlayers: build.infiniteQuery<Page<PlayerSearchResult>, FilterParams, Cursor>({
       ...createPagedQuery((params: FilterParams) => ({ url: '/players', params })),
+      extraOptions: storeRecent(createPageSchema(playerSearchResultSchema), (page, id) => ({
+        ...page,
+        items: page.items.filter((player) => !hasPlayerId(player, id)),
+      })),
       providesTags: ['Player'],
     }),
   }),

@@ -1,17 +1,33 @@
-import type {
-  PlayerDetail,
-  PlayerProfile,
-  PlayerProfileInput,
-  ShareLink,
+import {
+  type PlayerDetail,
+  playerDetailSchema,
+  type PlayerProfile,
+  type PlayerProfileInput,
+  playerProfileSchema,
+  type ShareLink,
+  shareLinkSchema,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
+import { hasErrorCode } from '@/services/http/apiError';
+import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
+import {
+  createResponseHandler,
+  redactCachedPlayer,
+  setCachedResponse,
+} from '@/services/offline/cacheUpdates';
+import type { AppThunk } from '@/store/AppThunk';
+
+function cacheShareLink(link: ShareLink): AppThunk<void> {
+  return setCachedResponse(profileApi.endpoints.getShareLink, undefined, link);
+}
 
 export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The signed-in player's profile as the server has it, without the local draft. */
     getOwnProfile: build.query<PlayerProfile, void>({
       query: () => ({ url: '/profile' }),
+      extraOptions: storeWhole(playerProfileSchema),
       providesTags: ['OwnProfile'],
     }),
     /** Screens save through `saveProfileEdit`, which also works offline. */
@@ -22,15 +38,23 @@ export const profileApi = api.injectEndpoints({
     }),
     getPlayer: build.query<PlayerDetail, string>({
       query: (profileId) => ({ url: `/players/${profileId}` }),
+      extraOptions: storeRecent(playerDetailSchema),
       providesTags: ['Player'],
+      async onQueryStarted(profileId, { dispatch, queryFulfilled }) {
+        await queryFulfilled.catch(({ error }: { error: unknown }) => {
+          if (hasErrorCode(error, 'profile_unavailable')) dispatch(redactCachedPlayer(profileId));
+        });
+      },
     }),
     getSharedProfile: build.query<PlayerDetail, string>({
       query: (shareToken) => ({ url: `/shared-profiles/${shareToken}` }),
+      extraOptions: storeRecent(playerDetailSchema),
       providesTags: ['Player'],
     }),
     /** This POST is idempotent. As a query, its result is available offline. */
     getShareLink: build.query<ShareLink, void>({
       query: () => ({ url: '/profile/share-link', method: 'POST', body: {} }),
+      extraOptions: storeWhole(shareLinkSchema),
       providesTags: ['ShareLink'],
     }),
     replaceShareLink: build.mutation<ShareLink, void>({
@@ -41,11 +65,7 @@ export const profileApi = api.injectEndpoints({
       }),
       // After a lost response, the token can have been replaced all the same.
       invalidatesTags: (link) => (link ? [] : ['ShareLink']),
-      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result)
-          dispatch(profileApi.util.updateQueryData('getShareLink', undefined, () => result.data));
-      },
+      onQueryStarted: createResponseHandler(cacheShareLink),
     }),
   }),
 });

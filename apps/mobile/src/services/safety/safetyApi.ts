@@ -1,8 +1,18 @@
-import type { BlockedUser, Page, ReportInput, ReportReceipt } from '@lucarne/contracts';
+import {
+  type BlockedUser,
+  blockedUserSchema,
+  createPageSchema,
+  type Page,
+  type ReportInput,
+  type ReportReceipt,
+} from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
-import { otherUsersEvicted } from '@/services/offline/offlineCacheSlice';
+import { storeRecent } from '@/services/offline/cachePolicy';
+import { createResponseHandler, redactCachedPlayer } from '@/services/offline/cacheUpdates';
+import { RESPONSE_SLICES } from '@/services/offline/storedResponseSlices';
+import type { AppThunk } from '@/store/AppThunk';
 
 /** The tags of every response that can show another user. */
 const OTHER_USER_TAGS = [
@@ -22,19 +32,25 @@ function getChangedTags(_result: unknown, error: unknown) {
   return error ? [] : OTHER_USER_TAGS;
 }
 
+/** Tags reach only the queries in memory; stored responses would still show the user. */
+function eraseBlockedUser(_response: void, userId: string): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(redactCachedPlayer(userId));
+    dispatch(RESPONSE_SLICES.recentResponses.actions.responsesCleared());
+  };
+}
+
 export const safetyApi = api.injectEndpoints({
   endpoints: (build) => ({
     listBlockedUsers: build.infiniteQuery<Page<BlockedUser>, void, Cursor>({
       ...createPagedQuery(() => ({ url: '/blocks' })),
+      extraOptions: storeRecent(createPageSchema(blockedUserSchema)),
       providesTags: ['Block'],
     }),
     blockUser: build.mutation<void, string>({
       query: (userId) => ({ url: '/blocks', method: 'POST', body: { userId } }),
       invalidatesTags: getChangedTags,
-      // Tags reach only the queries in memory; the offline cache would still show the user.
-      async onQueryStarted(_userId, { dispatch, queryFulfilled }) {
-        if (await queryFulfilled.catch(() => null)) dispatch(otherUsersEvicted());
-      },
+      onQueryStarted: createResponseHandler(eraseBlockedUser),
     }),
     unblockUser: build.mutation<void, string>({
       query: (userId) => ({ url: `/blocks/${userId}`, method: 'DELETE' }),

@@ -84,7 +84,7 @@ describe('after a refused refresh and a restart', () => {
   it('has no cached response', async () => {
     const { store } = await createExpiredStore();
 
-    expect(store.getState().offlineCache.entries).toEqual([]);
+    expect(store.getState().recentResponses).toEqual([]);
   });
 
   it('keeps unsent work for the same account', async () => {

@@ -1,5 +1,4 @@
 import { api } from '@/services/http/api';
-import { offlineCacheCleared } from '@/services/offline/offlineCacheSlice';
 import type { AppThunk } from '@/store/AppThunk';
 import { accountSlicesReset, sessionEnded } from '@/store/sessionSlice';
 
@@ -14,7 +13,6 @@ async function awaitCleanupSteps(steps: Promise<void>[]): Promise<void> {
 export function clearSessionData(): AppThunk {
   return async (dispatch, _getState, { device, tokens, saveState }) => {
     const tokenDeletion = tokens.discardTokens();
-    dispatch(offlineCacheCleared());
     dispatch(api.util.resetApiState());
     await awaitCleanupSteps([
       tokenDeletion,

@@ -1,15 +1,19 @@
-import type {
-  CreateShortlistInput,
-  Page,
-  Shortlist,
-  ShortlistInput,
-  ShortlistItem,
-  ShortlistNoteInput,
-  ShortlistQuery,
+import {
+  createPageSchema,
+  type CreateShortlistInput,
+  type Page,
+  type Shortlist,
+  type ShortlistInput,
+  type ShortlistItem,
+  shortlistItemSchema,
+  type ShortlistNoteInput,
+  type ShortlistQuery,
+  shortlistSchema,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
+import { redactListPlayer, storeWhole } from '@/services/offline/cachePolicy';
 
 type ListKey = { shortlistId: string };
 type ItemKey = ListKey & { itemId: string };
@@ -31,15 +35,18 @@ const shortlistsApi = api.injectEndpoints({
         url: '/shortlists',
         params: params ?? {},
       })),
+      extraOptions: storeWhole(createPageSchema(shortlistSchema)),
       providesTags: [INDEX_TAG],
     }),
     getShortlist: build.query<Shortlist, string>({
       query: (shortlistId) => ({ url: `/shortlists/${shortlistId}` }),
+      extraOptions: storeWhole(shortlistSchema),
       providesTags: (_result, _error, shortlistId) => [getListTag(shortlistId)],
     }),
     listShortlistItems: build.infiniteQuery<Page<ShortlistItem>, string, Cursor>({
       ...createPagedQuery((shortlistId: string) => ({ url: `/shortlists/${shortlistId}/items` })),
       // Each item embeds its player, whom a block hides.
+      extraOptions: storeWhole(createPageSchema(shortlistItemSchema), redactListPlayer),
       providesTags: (_result, _error, shortlistId) => [getListTag(shortlistId), 'Player'],
     }),
     createShortlist: build.mutation<Shortlist, CreateShortlistInput>({

@@ -1,13 +1,15 @@
-import type {
-  CreateVideoInput,
-  Page,
-  Video,
-  VideoDetailsInput,
-  VideoUpload,
+import {
+  type CreateVideoInput,
+  type Page,
+  type Video,
+  type VideoDetailsInput,
+  videoSchema,
+  type VideoUpload,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { hasErrorCode } from '@/services/http/apiError';
+import { storeWhole } from '@/services/offline/cachePolicy';
 import type { AppThunk } from '@/store/AppThunk';
 
 /** Screens change videos through `ownVideoActions.ts`, which also covers queued uploads. */
@@ -17,6 +19,7 @@ export const videosApi = api.injectEndpoints({
     listOwnVideos: build.query<Video[], void>({
       query: () => ({ url: '/videos' }),
       transformResponse: (page: Page<Video>) => page.items,
+      extraOptions: storeWhole(videoSchema.array()),
       providesTags: ['OwnVideos'],
     }),
     /** Repeating it for the same `id` returns a new upload token. */
