@@ -73,6 +73,7 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'POST /opportunities/:id/reject-remaining': ['club'],
   'POST /applications': ['player'],
   'GET /applications': ['player', 'club'],
+  'GET /applications/count': ['club'],
   'GET /applications/states': ['club'],
   'GET /applications/:id': ['player', 'club'],
   'PATCH /applications/:id': ['player', 'club'],

@@ -1,5 +1,5 @@
 import { idSchema, type Page, type PageQuery } from '@lucarne/contracts';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 
 import { AppError } from '../errors';
@@ -10,7 +10,7 @@ const CURSOR_SEPARATOR = '|';
 /** PostgreSQL has no year 0000, which ISO 8601 allows. */
 export const cursorTimestampSchema = z.iso.datetime().refine((timestamp) => timestamp >= '0001');
 
-const recencyCursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
+export const recencyCursorSchema = z.tuple([cursorTimestampSchema, idSchema]);
 
 /** `schema` is a tuple that receives the sort key of the previous page's last row, as strings. */
 export function decodeCursor<Schema extends z.ZodType>(
@@ -34,18 +34,42 @@ export function isOlderThanCursor(
   return sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)}) < (${timestamp}, ${id})`;
 }
 
-/** For `$call`: selects the rows that `createPage` needs, newest first. */
-export function paginateByRecency(
-  timestampColumn: string,
+export interface SortOrder<Key = unknown> {
+  /** Never null. The row's ID breaks ties. */
+  key: RawBuilder<Key>;
+  direction: 'asc' | 'desc';
+  /** Parses a cursor into a `key` and an ID. */
+  cursorSchema: z.ZodType<unknown[]>;
+}
+
+/** For `$call`: selects the rows that `createPage` needs. */
+export function paginateByKey(
+  { key, direction, cursorSchema }: SortOrder,
   idColumn: string,
   { cursor, limit }: PageQuery,
 ) {
+  const id = sql.ref(idColumn);
+  const operator = direction === 'asc' ? sql`>` : sql`<`;
+  const isAfterCursor: Condition =
+    cursor === undefined
+      ? sql.lit(true)
+      : sql`(${key}, ${id}) ${operator} (${sql.join(decodeCursor(cursorSchema, cursor))})`;
   return <Tables, Table extends keyof Tables, Row>(query: SelectQueryBuilder<Tables, Table, Row>) =>
     query
-      .where(isOlderThanCursor(timestampColumn, idColumn, cursor))
-      .orderBy(sql.ref(timestampColumn), 'desc')
-      .orderBy(sql.ref(idColumn), 'desc')
+      .where(isAfterCursor)
+      .orderBy(key, direction)
+      .orderBy(id, direction)
       .limit(limit + 1);
+}
+
+/** As `paginateByKey`, newest first. */
+export function paginateByRecency(timestampColumn: string, idColumn: string, query: PageQuery) {
+  const key = sql.ref(timestampColumn);
+  return paginateByKey(
+    { key, direction: 'desc', cursorSchema: recencyCursorSchema },
+    idColumn,
+    query,
+  );
 }
 
 /** `rows` comes from a query limited to `limit + 1`: the extra row signals a next page. */

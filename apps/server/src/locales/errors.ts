@@ -132,6 +132,15 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     en: 'The club has made a decision, so you can no longer withdraw.',
     fr: 'Le club a pris une décision : vous ne pouvez plus retirer votre candidature.',
   },
+  application_hidden: {
+    en: 'The club can no longer see your profile, so you cannot confirm your attendance.',
+    fr: 'Le club n’a plus accès à votre profil\u00a0: vous ne pouvez pas confirmer votre présence.',
+  },
+  places_filled: {
+    en: 'Your place has gone to another player, and no other is free.',
+    fr: 'Votre place a été attribuée à quelqu’un d’autre, et il n’en reste aucune.',
+  },
+  event_over: { en: 'This event is over.', fr: 'Cet événement est terminé.' },
   application_not_accepted: {
     en: 'You can confirm attendance only once you are accepted.',
     fr: 'Vous ne pouvez confirmer votre présence qu’une fois votre candidature acceptée.',

@@ -12,8 +12,12 @@ export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export const DECISION_STATUSES = ['in_review', 'shortlisted', 'accepted', 'rejected'] as const;
 export type DecisionStatus = (typeof DECISION_STATUSES)[number];
 
-/** The statuses that "reject the remaining" applies to. */
 export const UNDECIDED_STATUSES: readonly ApplicationStatus[] = ['submitted', 'in_review'];
+
+/** The statuses that "reject the remaining" applies to. A shortlist ends with the event. */
+export function getRemainingStatuses(isEventPast: boolean): readonly ApplicationStatus[] {
+  return isEventPast ? [...UNDECIDED_STATUSES, 'shortlisted'] : UNDECIDED_STATUSES;
+}
 
 type Transitions = Partial<Record<ApplicationStatus, readonly ApplicationStatus[]>>;
 

@@ -26,7 +26,13 @@ it.each([
   ['reject_remaining', 'an applicant is undecided after closing', 'closed', 20, { submitted: 1 }],
   [null, 'every applicant is shortlisted after closing', 'closed', 20, { shortlisted: 3 }],
 ] as const)('returns %s when %s', (expectedStep, _description, status, places, counts) => {
-  const opportunity = { status, places, isCancelled: false, applicantCounts: createCounts(counts) };
+  const opportunity = {
+    status,
+    places,
+    isCancelled: false,
+    isEventPast: false,
+    applicantCounts: createCounts(counts),
+  };
 
   expect(getClosingStep(opportunity)).toBe(expectedStep);
 });
@@ -35,6 +41,26 @@ it('returns null after a cancellation', () => {
   const applicantCounts = createCounts({ submitted: 5 });
 
   expect(
-    getClosingStep({ status: 'closed', places: 20, isCancelled: true, applicantCounts }),
+    getClosingStep({
+      status: 'closed',
+      places: 20,
+      isCancelled: true,
+      isEventPast: false,
+      applicantCounts,
+    }),
   ).toBeNull();
+});
+
+it('returns reject_remaining for a shortlisted applicant after the event', () => {
+  const applicantCounts = createCounts({ shortlisted: 1 });
+
+  expect(
+    getClosingStep({
+      status: 'closed',
+      places: 20,
+      isCancelled: false,
+      isEventPast: true,
+      applicantCounts,
+    }),
+  ).toBe('reject_remaining');
 });

@@ -1,13 +1,19 @@
 import type { ClubOpportunity } from '../schemas/club-opportunity';
-import { UNDECIDED_STATUSES } from './application-status';
+import { getRemainingStatuses } from './application-status';
 
 type CountedOpportunity = Pick<
   ClubOpportunity,
-  'status' | 'isCancelled' | 'places' | 'applicantCounts'
+  'status' | 'isCancelled' | 'isEventPast' | 'places' | 'applicantCounts'
 >;
 
-export function countUndecidedApplicants({ applicantCounts }: CountedOpportunity): number {
-  return UNDECIDED_STATUSES.reduce((sum, status) => sum + applicantCounts.statusCounts[status], 0);
+export function countUndecidedApplicants({
+  applicantCounts,
+  isEventPast,
+}: CountedOpportunity): number {
+  return getRemainingStatuses(isEventPast).reduce(
+    (sum, status) => sum + applicantCounts.statusCounts[status],
+    0,
+  );
 }
 
 /** Infinite without a limit, and negative when the club accepted more players than `places`. */
@@ -20,6 +26,8 @@ export function getClosingStep(
   opportunity: CountedOpportunity,
 ): 'close' | 'reject_remaining' | null {
   if (opportunity.isCancelled) return null;
-  if (opportunity.status === 'open') return countFreePlaces(opportunity) <= 0 ? 'close' : null;
+  if (opportunity.status === 'open' && !opportunity.isEventPast) {
+    return countFreePlaces(opportunity) <= 0 ? 'close' : null;
+  }
   return countUndecidedApplicants(opportunity) > 0 ? 'reject_remaining' : null;
 }

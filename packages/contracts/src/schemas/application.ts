@@ -68,6 +68,8 @@ export const bulkDecisionInputSchema = decisionNoteInputSchema.extend({
   id: clientIdSchema,
   applicationIds: z.array(idSchema).min(1).max(MAX_BULK_DECISION_SIZE),
   status: z.enum(DECISION_STATUSES),
+  /** Leaves out the applications that are accepted when the request arrives. */
+  shouldSkipAccepted: z.boolean().nullish(),
 });
 export type BulkDecisionInput = z.output<typeof bulkDecisionInputSchema>;
 
@@ -87,13 +89,20 @@ export const applicationFiltersSchema = playerFiltersSchema
   .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
 export type ApplicationFilters = z.output<typeof applicationFiltersSchema>;
 
+export const APPLICATION_SORTS = ['newest', 'oldest', 'name', 'youngest', 'distance'] as const;
+export type ApplicationSort = (typeof APPLICATION_SORTS)[number];
+
 export const applicationQuerySchema = applicationFiltersSchema.safeExtend({
   ...pageQuerySchema.shape,
+  sort: z.enum(APPLICATION_SORTS).optional().describe('The default is `newest`.'),
   isCompact: booleanFilterSchema.describe(
     'Sets `message` and `opportunity.requirements` to null, and shortens `privateNote`.',
   ),
 });
 export type ApplicationQuery = z.output<typeof applicationQuerySchema>;
+
+export const applicationCountSchema = z.object({ count: z.int() });
+export type ApplicationCount = z.infer<typeof applicationCountSchema>;
 
 /** The fields of an application that a bulk decision requires. */
 const applicationStateSchema = z.object({ id: z.string(), status: applicationStatusSchema });
@@ -136,6 +145,8 @@ export const applicationSummarySchema = z.object({
   createdAt: timestampSchema,
   /** Club only. Null, like `message`, when the club can no longer see the player. */
   player: playerSummarySchema.nullable().optional(),
+  /** To the player's city, in a list with `radiusKm` or sorted by distance. */
+  distanceKm: z.number().nullable().optional(),
   /** Club only. */
   privateNote: z.string().nullable().optional(),
 });

@@ -15,7 +15,12 @@ const applicantCountsSchema = z.object({
 });
 export type ApplicantCounts = z.infer<typeof applicantCountsSchema>;
 
+/** A closed opportunity is upcoming until its date ends. A cancelled one is past. */
+export const OPPORTUNITY_GROUPS = ['upcoming', 'draft', 'past'] as const;
+export type OpportunityGroup = (typeof OPPORTUNITY_GROUPS)[number];
+
 export const clubOpportunityQuerySchema = pageQuerySchema.extend({
+  group: z.enum(OPPORTUNITY_GROUPS).optional(),
   status: createMultiValueFilterSchema(opportunityStatusSchema),
 });
 export type ClubOpportunityQuery = z.output<typeof clubOpportunityQuerySchema>;

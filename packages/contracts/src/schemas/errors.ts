@@ -42,6 +42,9 @@ export const ERROR_STATUSES = {
   application_already_exists: 409,
   application_already_decided: 409,
   application_not_accepted: 409,
+  application_hidden: 409,
+  places_filled: 409,
+  event_over: 409,
   status_transition_invalid: 409,
 
   connection_not_allowed: 403,

@@ -36,6 +36,9 @@ const notificationTypeSchema = z.enum([
   ...PLAYER_NOTIFICATION_TYPES,
   ...CLUB_NOTIFICATION_TYPES,
   ...CONNECTION_NOTIFICATION_TYPES,
+  'opportunity_invitation',
+  'opportunity_ended',
+  'place_released',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 

@@ -1,6 +1,8 @@
 import type { NotificationType } from '@lucarne/contracts';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Flag from 'lucide-react-native/icons/flag';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -21,6 +23,9 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   application_status_changed: STATUS_STYLES.submitted,
   opportunity_changed: { tone: 'warning', icon: CalendarClock },
   opportunity_cancelled: { tone: 'error', icon: Ban },
+  opportunity_invitation: { tone: 'success', icon: MailPlus },
+  opportunity_ended: { tone: 'warning', icon: Flag },
+  place_released: ATTENDANCE_STYLES.declined,
   application_submitted: STATUS_STYLES.submitted,
   application_withdrawn: STATUS_STYLES.withdrawn,
   attendance_confirmed: ATTENDANCE_STYLES.confirmed,

@@ -14,6 +14,8 @@ export const notifications = {
     enable: 'Allow alerts',
   },
   summary: { title: 'Several new notifications', message: 'Open Lucarne to read them.' },
+  newApplications_one: '{{count}} new application',
+  newApplications_other: '{{count}} new applications',
   decisions: {
     in_review: '{{name}} is reviewing your application',
     shortlisted: '{{name}} shortlisted you',
@@ -22,8 +24,12 @@ export const notifications = {
   },
   types: {
     application_status_changed: '{{name}} updated your application',
-    opportunity_changed: '{{name}} changed the date, time or venue',
+    opportunity_changed: '{{name}} changed the date, time, venue or requirements',
     opportunity_cancelled: '{{name}} cancelled the event',
+    opportunity_invitation: '{{name}} invites you to apply',
+    opportunity_ended: 'Your event is over, and some applicants are still waiting for an answer',
+    place_released_one: 'A place is free again',
+    place_released_other: '{{count}} places are free again',
     application_submitted: '{{name}} applied',
     application_withdrawn: '{{name}} withdrew their application',
     attendance_confirmed: '{{name}} will attend',

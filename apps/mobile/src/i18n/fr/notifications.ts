@@ -16,6 +16,8 @@ export const notifications: typeof english = {
     enable: 'Autoriser les alertes',
   },
   summary: { title: 'Plusieurs nouvelles notifications', message: 'Ouvrez Lucarne pour les lire.' },
+  newApplications_one: '{{count}} nouvelle candidature',
+  newApplications_other: '{{count}} nouvelles candidatures',
   decisions: {
     in_review: '{{name}} étudie votre candidature',
     shortlisted: '{{name}} a présélectionné votre candidature',
@@ -24,8 +26,12 @@ export const notifications: typeof english = {
   },
   types: {
     application_status_changed: '{{name}} a mis à jour votre candidature',
-    opportunity_changed: '{{name}} a modifié la date, l’heure ou le lieu',
+    opportunity_changed: '{{name}} a modifié la date, l’heure, le lieu ou les conditions',
     opportunity_cancelled: '{{name}} a annulé l’événement',
+    opportunity_invitation: '{{name}} vous invite à postuler',
+    opportunity_ended: 'Votre événement est terminé, et des candidats attendent encore une réponse',
+    place_released_one: 'Une place s’est libérée',
+    place_released_other: '{{count}} places se sont libérées',
     application_submitted: '{{name}} a postulé',
     application_withdrawn: '{{name}} a retiré sa candidature',
     attendance_confirmed: '{{name}} a confirmé sa présence',

@@ -10,5 +10,8 @@ export function formatNotification(
   if (type === 'application_status_changed' && isDecisionStatus(status)) {
     return t(`notifications.decisions.${status}`, { name });
   }
+  if (type === 'application_submitted' && senderName === null) {
+    return t('notifications.newApplications', { count: eventCount });
+  }
   return t(`notifications.types.${type}`, { name, detail, count: eventCount });
 }

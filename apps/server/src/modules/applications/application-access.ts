@@ -1,5 +1,6 @@
 import type { ClubActor, PlayerActor } from '../../access/actor';
 import type { Database } from '../../database/client';
+import { matchesAnyId } from '../../database/filters';
 
 /** One of the two users who can read an application. */
 export type ApplicationActor = PlayerActor | ClubActor;
@@ -21,8 +22,30 @@ export function selectOwnApplicationsForUpdate(transaction: Database, actor: App
       'applications.id',
       'applications.status',
       'applications.attendanceStatus',
+      'applications.opportunityId',
       'opportunities.isCancelled',
     ])
     .orderBy('applications.id')
     .forNoKeyUpdate('applications');
+}
+
+/**
+ * Precedes the lock on the applications, so that a change of status or attendance runs wholly before
+ * or after a cancellation, an edit or another claim on the last place.
+ */
+export async function lockApplicationOpportunities(
+  transaction: Database,
+  actor: ApplicationActor,
+  applicationIds: string[],
+): Promise<void> {
+  const opportunityIds = selectOwnApplications(transaction, actor)
+    .select('applications.opportunityId')
+    .where(matchesAnyId('applications.id', applicationIds));
+  await transaction
+    .selectFrom('opportunities')
+    .select('id')
+    .where('id', 'in', opportunityIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }

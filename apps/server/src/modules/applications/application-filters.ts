@@ -15,7 +15,7 @@ import { selectVisibleApplicant } from './application-summary';
 async function createApplicantCondition(
   context: AppContext,
   actor: ApplicationActor,
-  filters: Omit<ApplicationFilters, 'opportunityId' | 'status'>,
+  { lat, lng, ...filters }: Omit<ApplicationFilters, 'opportunityId' | 'status'>,
 ): Promise<Condition | undefined> {
   if (Object.keys(filters).length === 0) return undefined;
 
@@ -24,7 +24,7 @@ async function createApplicantCondition(
     .select('playerProfiles.id')
     .where(matchesPlayerFilters(filters, currentDate));
   if (filters.radiusKm !== undefined) {
-    const origin = await resolveOrigin(context.database, filters, actor.cityId);
+    const origin = await resolveOrigin(context.database, { lat, lng }, actor.cityId);
     matchingApplicant = matchingApplicant
       .innerJoin('cities', 'cities.id', 'playerProfiles.cityId')
       .where(isWithinRadius('cities', origin, filters.radiusKm));

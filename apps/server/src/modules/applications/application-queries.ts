@@ -1,6 +1,7 @@
 import {
   MAX_BULK_DECISION_SIZE,
   type Application,
+  type ApplicationCount,
   type ApplicationFilters,
   type ApplicationQuery,
   type ApplicationState,
@@ -9,11 +10,14 @@ import {
 } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
-import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
+import { createPage, mapPage, paginateByKey } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
+import { getCurrentDate } from '../../infrastructure/clock';
+import { resolveOrigin } from '../cities/cities.service';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 import { createFilterCondition } from './application-filters';
 import { listHistoryEntries, redactHistory } from './application-history';
+import { createSortOrder, selectApplicantDistanceKm } from './application-sorting';
 import { createApplicationSummary, selectApplicationSummaries } from './application-summary';
 
 const NOTE_PREVIEW_LENGTH = 80;
@@ -40,18 +44,35 @@ function compactSummary({ privateNote, ...application }: ApplicationSummary): Ap
   return { ...application, opportunity, message: null, privateNote: notePreview };
 }
 
-/** Newest first. */
+export async function countApplications(
+  context: AppContext,
+  actor: ApplicationActor,
+  filters: ApplicationFilters,
+): Promise<ApplicationCount> {
+  return selectOwnApplications(context.database, actor)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where(await createFilterCondition(context, actor, filters))
+    .executeTakeFirstOrThrow();
+}
+
 export async function listApplications(
   context: AppContext,
   actor: ApplicationActor,
-  { cursor, limit, isCompact, ...filters }: ApplicationQuery,
+  { cursor, limit, isCompact, sort = 'newest', ...filters }: ApplicationQuery,
 ): Promise<Page<ApplicationSummary>> {
+  const origin = await resolveOrigin(context.database, filters, actor.cityId);
+  const scope = { actor, origin, currentDate: getCurrentDate(context.clock) };
+  const sortOrder = createSortOrder(sort, scope);
   const rows = await selectApplicationSummaries(context, actor)
+    .select(sortOrder.key.as('sortKey'))
+    .$if(sort === 'distance' || filters.radiusKm !== undefined, (query) =>
+      query.select(selectApplicantDistanceKm(scope).as('distanceKm')),
+    )
     .where(await createFilterCondition(context, actor, filters))
-    .$call(paginateByRecency('applications.createdAt', 'applications.id', { cursor, limit }))
+    .$call(paginateByKey(sortOrder, 'applications.id', { cursor, limit }))
     .execute();
 
-  const page = createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  const page = createPage(rows, limit, (row) => [row.sortKey, row.id]);
   const summaries = mapPage(page, (row) => createApplicationSummary(context, actor, row));
   return isCompact ? mapPage(summaries, compactSummary) : summaries;
 }

@@ -35,7 +35,7 @@ describe('attendanceStatus', () => {
     }
 
     const types = (await listTestNotifications(club)).map((notification) => notification.type);
-    expect(types).toEqual(['attendance_declined', 'attendance_confirmed', 'application_submitted']);
+    expect(types).toEqual(['attendance_declined', 'attendance_confirmed']);
   });
 
   it('is refused before acceptance', async () => {

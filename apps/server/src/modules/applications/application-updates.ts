@@ -3,22 +3,21 @@ import {
   isTransitionAllowed,
   type Application,
   type ApplicationStatus,
-  type AttendanceStatus,
   type UpdateApplicationInput,
 } from '@lucarne/contracts';
-import type { InferResult } from 'kysely';
 
 import { runInTransaction, type AppContext } from '../../context';
-import type { Database } from '../../database/client';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
-import { notifyClub } from '../notifications/notification-creation';
-import { selectOwnApplicationsForUpdate, type ApplicationActor } from './application-access';
+import {
+  lockApplicationOpportunities,
+  selectOwnApplicationsForUpdate,
+  type ApplicationActor,
+} from './application-access';
 import { getApplication } from './application-queries';
+import { saveAttendance } from './attendance';
 import { changeStatuses } from './status-changes';
-
-type LockedApplication = InferResult<ReturnType<typeof selectOwnApplicationsForUpdate>>[number];
 
 function assertInputMatchesRole(actor: ApplicationActor, input: UpdateApplicationInput): void {
   const requiresClub = isDecisionStatus(input.status) || Boolean(input.privateNote);
@@ -37,27 +36,6 @@ function assertTransitionAllowed(
   throw new AppError(code, { currentStatus });
 }
 
-async function saveAttendance(
-  transaction: Database,
-  player: ApplicationActor,
-  application: LockedApplication,
-  { attendanceStatus, createdAt }: { attendanceStatus: AttendanceStatus; createdAt: string },
-): Promise<void> {
-  if (application.status !== 'accepted') throw new AppError('application_not_accepted');
-  if (application.isCancelled) throw new AppError('opportunity_cancelled');
-
-  await transaction
-    .updateTable('applications')
-    .set({ attendanceStatus })
-    .where('id', '=', application.id)
-    .execute();
-  await notifyClub(transaction, [application.id], {
-    type: `attendance_${attendanceStatus}`,
-    senderUserId: player.userId,
-    createdAt,
-  });
-}
-
 /** A value equal to the stored one changes nothing, so the request can be retried. */
 export async function updateApplication(
   context: AppContext,
@@ -72,19 +50,23 @@ export async function updateApplication(
 
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
+    if (status || attendanceStatus)
+      await lockApplicationOpportunities(database, actor, [applicationId]);
     const application = await selectOwnApplicationsForUpdate(database, actor)
       .where('applications.id', '=', applicationId)
       .executeTakeFirstOrThrow(createNotFoundError);
     const createdAt = getTimestamp(context.clock);
 
     if (status && status !== application.status) {
+      if (actor.role === 'club' && application.isCancelled)
+        throw new AppError('opportunity_cancelled');
       assertTransitionAllowed(actor, application.status, status);
       await consumeRateLimit(transactionContext, 'decisionPerApplication', application.id);
       await changeStatuses(database, actor, [applicationId], { status, note, createdAt });
     }
     if (attendanceStatus && attendanceStatus !== application.attendanceStatus) {
       await consumeRateLimit(transactionContext, 'attendancePerApplication', application.id);
-      await saveAttendance(database, actor, application, { attendanceStatus, createdAt });
+      await saveAttendance(transactionContext, actor, application, attendanceStatus);
     }
     if (actor.role === 'club' && hasPrivateNote) {
       await database

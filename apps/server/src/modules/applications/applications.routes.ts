@@ -1,4 +1,5 @@
 import {
+  applicationCountSchema,
   applicationFiltersSchema,
   applicationQuerySchema,
   applicationSchema,
@@ -18,7 +19,12 @@ import type { AppContext } from '../../context';
 import { getActor, getClubActor, getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import type { ApplicationActor } from './application-access';
-import { getApplication, listApplications, listApplicationStates } from './application-queries';
+import {
+  countApplications,
+  getApplication,
+  listApplications,
+  listApplicationStates,
+} from './application-queries';
 import { submitApplication } from './application-submission';
 import { updateApplication } from './application-updates';
 import { decideApplications, rejectRemainingApplications } from './bulk-decisions';
@@ -42,11 +48,21 @@ export function registerApplicationRoutes(app: App, context: AppContext): void {
   app.get('/applications', {
     config: { access: ['player', 'club'] },
     schema: {
-      summary: 'List the applications that a player sent or a club received, newest first',
+      summary: 'List the applications that a player sent or a club received',
       querystring: applicationQuerySchema,
       response: { 200: createPageSchema(applicationSummarySchema) },
     },
     handler: (request) => listApplications(context, getApplicationActor(request), request.query),
+  });
+
+  app.get('/applications/count', {
+    config: { access: ['club'] },
+    schema: {
+      summary: 'Count the applications that match the filters of the list',
+      querystring: applicationFiltersSchema,
+      response: { 200: applicationCountSchema },
+    },
+    handler: (request) => countApplications(context, getClubActor(request), request.query),
   });
 
   app.get('/applications/states', {
@@ -96,7 +112,8 @@ export function registerApplicationRoutes(app: App, context: AppContext): void {
   app.post('/opportunities/:id/reject-remaining', {
     config: { access: ['club'] },
     schema: {
-      summary: 'Reject every application that is still submitted or in review',
+      summary:
+        'Reject the applications still submitted or in review, and after the event the shortlisted',
       params: idParamsSchema,
       body: rejectRemainingInputSchema,
       response: { 200: bulkDecisionResultSchema },

@@ -16,7 +16,7 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
 
 const server = await setUpTestServer();
-const club = await createTestClub(server);
+const club = await createTestClub(server, { isVerified: true });
 
 async function createTrial(applicantCount: number) {
   const { id: opportunityId } = await createTestOpportunity(club);
@@ -70,6 +70,22 @@ describe('POST /applications/decisions', () => {
 
     expect(await listLatestNotes(ids)).toEqual(['Bring boots.', 'Bring boots.']);
   });
+
+  it.each([
+    { shouldSkipAccepted: true, updatedCount: 1 },
+    { shouldSkipAccepted: false, updatedCount: 2 },
+  ])(
+    'rejects $updatedCount of a new and an accepted applicant when shouldSkipAccepted is $shouldSkipAccepted',
+    async ({ shouldSkipAccepted, updatedCount }) => {
+      const { ids } = await createTrial(2);
+      await sendDecision(ids.slice(1), 'accepted');
+
+      const input = { applicationIds: ids, status: 'rejected', shouldSkipAccepted };
+      const response = await club.client.post('/applications/decisions', input);
+
+      expect(response.body).toMatchObject({ updatedCount });
+    },
+  );
 
   it('skips unknown IDs and forbidden transitions', async () => {
     const { opportunityId, ids } = await createTrial(2);

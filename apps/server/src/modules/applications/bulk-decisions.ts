@@ -4,17 +4,19 @@ import {
   type BulkDecisionResult,
   isTransitionAllowed,
   type RejectRemainingInput,
-  UNDECIDED_STATUSES,
+  getRemainingStatuses,
 } from '@lucarne/contracts';
 
 import type { ClubActor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
+import { AppError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { lockOwnOpportunity } from '../opportunities/opportunity-lock';
-import { selectOwnApplicationsForUpdate } from './application-access';
+import { isEventPast } from '../opportunities/venue-date';
+import { lockApplicationOpportunities, selectOwnApplicationsForUpdate } from './application-access';
 import { changeStatuses } from './status-changes';
 
 interface Decision extends Omit<BulkDecisionInput, 'applicationIds'> {
@@ -64,12 +66,19 @@ export function decideApplications(
   { applicationIds, ...input }: BulkDecisionInput,
 ): Promise<BulkDecisionResult> {
   return runInTransaction(context, async (transactionContext) => {
-    const applications = await selectOwnApplicationsForUpdate(transactionContext.database, club)
+    const { database } = transactionContext;
+    await lockApplicationOpportunities(database, club, applicationIds);
+    const applications = await selectOwnApplicationsForUpdate(database, club)
       .where('applications.id', 'in', applicationIds)
       .execute();
+    if (applications.some(({ isCancelled }) => isCancelled))
+      throw new AppError('opportunity_cancelled');
+
     const updatedIds = await applyDecision(transactionContext, club, applications, {
       ...input,
-      isEligible: ({ status }) => isTransitionAllowed('club', status, input.status),
+      isEligible: ({ status }) =>
+        isTransitionAllowed('club', status, input.status) &&
+        !(input.shouldSkipAccepted && status === 'accepted'),
     });
 
     const skippedIds = new Set(applicationIds);
@@ -87,14 +96,19 @@ export function rejectRemainingApplications(
 ): Promise<BulkDecisionResult> {
   return runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
-    await lockOwnOpportunity(database, club, opportunityId);
+    const opportunity = await lockOwnOpportunity(database, club, opportunityId);
+    if (opportunity.isCancelled) throw new AppError('opportunity_cancelled');
+    const remainingStatuses = getRemainingStatuses(
+      await isEventPast(transactionContext, opportunity),
+    );
+
     const applications = await selectOwnApplicationsForUpdate(database, club)
       .where('applications.opportunityId', '=', opportunityId)
       .execute();
     const updatedIds = await applyDecision(transactionContext, club, applications, {
       ...input,
       status: 'rejected',
-      isEligible: ({ status }) => UNDECIDED_STATUSES.includes(status),
+      isEligible: ({ status }) => remainingStatuses.includes(status),
     });
     return { updatedCount: updatedIds.length, skippedIds: [] };
   });

@@ -5,6 +5,7 @@ import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
 import { notifyApplicants, notifyClub } from '../notifications/notification-creation';
 import type { ApplicationActor } from './application-access';
+import { clearSubmissionNotifications, notifySubmission } from './submission-notifications';
 
 interface StatusChange {
   status: ApplicationStatus;
@@ -30,13 +31,15 @@ export async function recordStatusChanges(
   if (actor.role === 'club') {
     const type = 'application_status_changed';
     await notifyApplicants(transaction, applicationIds, { ...event, type });
+    await clearSubmissionNotifications(transaction, applicationIds);
+  } else if (status === 'submitted') {
+    for (const id of applicationIds) await notifySubmission(transaction, id, event);
   } else {
-    const type = status === 'submitted' ? 'application_submitted' : 'application_withdrawn';
-    await notifyClub(transaction, applicationIds, { ...event, type });
+    await notifyClub(transaction, applicationIds, { ...event, type: 'application_withdrawn' });
   }
 }
 
-/** Three statements for any number of applications, which the caller has locked and validated. */
+/** The same statements for any number of applications, which the caller has locked and validated. */
 export async function changeStatuses(
   transaction: Database,
   actor: ApplicationActor,

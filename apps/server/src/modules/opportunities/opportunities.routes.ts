@@ -102,7 +102,7 @@ function registerWriteRoutes(app: App, context: AppContext): void {
   app.post('/opportunities/:id/publish', {
     config: { access: ['club'] },
     schema: {
-      summary: 'Publish a draft',
+      summary: 'Publish a draft, or reopen a closed opportunity before its deadline',
       params: idParamsSchema,
       response: { 200: opportunitySchema },
     },

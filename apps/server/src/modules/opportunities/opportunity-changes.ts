@@ -41,11 +41,15 @@ export async function recordOpportunityChanges(
 
   // A declined place stays free: another player may have filled it.
   if (changes.some((change) => CONFIRMED_FIELDS.includes(change.field))) {
+    const confirmedIds = selectActiveApplications(database, current.id)
+      .select('id')
+      .where('attendanceStatus', '=', 'confirmed')
+      .orderBy('id')
+      .forNoKeyUpdate();
     await database
       .updateTable('applications')
       .set({ attendanceStatus: null })
-      .where('opportunityId', '=', current.id)
-      .where('attendanceStatus', '=', 'confirmed')
+      .where('id', 'in', confirmedIds)
       .execute();
   }
 

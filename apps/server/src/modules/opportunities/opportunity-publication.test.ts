@@ -74,9 +74,30 @@ describe('POST /opportunities/:id/publish', () => {
     expect(response.body).toMatchObject({ status: 'open' });
   });
 
-  it('does not reopen a closed opportunity', async () => {
-    const { id } = await createTestOpportunity(club);
+  it('reopens a closed opportunity once its deadline is later', async () => {
+    const { id } = await createTestOpportunity(club, { deadline: '2030-06-16' });
     await closeTestOpportunity(club, id);
+    server.clock.setTime('2030-06-20T12:00:00.000Z');
+    await club.client.put(`/opportunities/${id}`, { deadline: '2030-06-30' });
+
+    const response = await club.client.post(`/opportunities/${id}/publish`);
+
+    expect(response.body).toMatchObject({ status: 'open' });
+  });
+
+  it('does not reopen after the deadline', async () => {
+    const { id } = await createTestOpportunity(club, { deadline: '2030-06-16' });
+    await closeTestOpportunity(club, id);
+    server.clock.setTime('2030-06-20T12:00:00.000Z');
+
+    const response = await club.client.post(`/opportunities/${id}/publish`);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'deadline_passed' });
+  });
+
+  it('does not reopen a cancelled opportunity', async () => {
+    const { id } = await createTestOpportunity(club);
+    await closeTestOpportunity(club, id, 'The pitch is flooded.');
 
     const response = await club.client.post(`/opportunities/${id}/publish`);
 

@@ -1,5 +1,6 @@
 import {
   createPublicationSchema,
+  isOrdered,
   MAX_OPEN_OPPORTUNITIES,
   type Opportunity,
 } from '@lucarne/contracts';
@@ -11,7 +12,7 @@ import type { Database } from '../../database/client';
 import { AppError, createNotFoundError, parseInput } from '../../errors';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getOpportunity } from './opportunity-detail';
-import { lockOwnOpportunity } from './opportunity-lock';
+import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
 import { getVenueDate } from './venue-date';
 
 /** Throws a validation error that names each field of `opportunity` that prevents publication. */
@@ -39,7 +40,7 @@ async function lockClubOwner(transaction: Database, club: ClubActor): Promise<vo
 }
 
 async function enforcePublicationLimits(context: AppContext, club: ClubActor): Promise<void> {
-  const maxCount = MAX_OPEN_OPPORTUNITIES.unverified;
+  const maxCount = MAX_OPEN_OPPORTUNITIES[club.isVerified ? 'verified' : 'unverified'];
   const { openCount } = await context.database
     .selectFrom('opportunities')
     .select(({ fn }) => fn.countAll<number>().as('openCount'))
@@ -50,7 +51,15 @@ async function enforcePublicationLimits(context: AppContext, club: ClubActor): P
   await consumeRateLimit(context, 'publication', club.userId);
 }
 
-/** Publishing an open opportunity changes nothing, so the request can be retried. */
+async function assertReopenable(context: AppContext, stored: StoredOpportunity): Promise<void> {
+  const venueDate = await getVenueDate(context, stored.timeZone);
+  if (stored.isCancelled || !isOrdered(venueDate, stored.eventDate)) {
+    throw new AppError('opportunity_closed');
+  }
+  if (!isOrdered(venueDate, stored.deadline)) throw new AppError('deadline_passed');
+}
+
+/** Also reopens a closed opportunity. An open one is unchanged, so the request can be retried. */
 export async function publishOpportunity(
   context: AppContext,
   club: ClubActor,
@@ -61,13 +70,13 @@ export async function publishOpportunity(
     await lockClubOwner(database, club);
     const stored = await lockOwnOpportunity(database, club, opportunityId);
     if (stored.status === 'open') return;
-    if (stored.status === 'closed') throw new AppError('opportunity_closed');
+    if (stored.status === 'closed') await assertReopenable(transactionContext, stored);
 
     await assertPublishable(transactionContext, stored);
     await enforcePublicationLimits(transactionContext, club);
     await database
       .updateTable('opportunities')
-      .set({ status: 'open' })
+      .set({ closedAt: null, status: 'open' })
       .where('id', '=', opportunityId)
       .execute();
   });

@@ -30,10 +30,16 @@ export async function getVenueDate(
   return venueDate;
 }
 
-export async function assertEventNotPast(
+export async function isEventPast(
   context: AppContext,
   { timeZone, eventDate }: StoredOpportunity,
+): Promise<boolean> {
+  return !isOrdered(await getVenueDate(context, timeZone), eventDate);
+}
+
+export async function assertEventNotPast(
+  context: AppContext,
+  opportunity: StoredOpportunity,
 ): Promise<void> {
-  const venueDate = await getVenueDate(context, timeZone);
-  if (!isOrdered(venueDate, eventDate)) throw new AppError('opportunity_closed');
+  if (await isEventPast(context, opportunity)) throw new AppError('opportunity_closed');
 }

@@ -2,6 +2,7 @@ import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
+import { releasePlaces } from '../applications/attendance';
 import { recordDeletedAccountTokens } from '../auth/sessions.service';
 import {
   cancelClubOpportunities,
@@ -36,7 +37,10 @@ export function deleteAccount(
       .where('authSubject', '=', identityId)
       .returning('id')
       .executeTakeFirst();
-    if (user !== undefined) await cancelClubOpportunities(transactionContext, user.id);
+    if (user !== undefined) {
+      await cancelClubOpportunities(transactionContext, user.id);
+      await releasePlaces(transactionContext, user.id);
+    }
     await recordDeletedAccountTokens(database, identityId);
     // This clears `authSubject`, which blocks new references to the user, so it follows other locks.
     await database.deleteFrom('identities').where('id', '=', identityId).execute();

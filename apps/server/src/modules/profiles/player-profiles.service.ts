@@ -1,4 +1,6 @@
 import {
+  calculateAge,
+  CONSENT_AGE,
   createPlayerProfileInputSchema,
   liftsAgeRestriction,
   type PlayerProfile,
@@ -13,6 +15,7 @@ import type { Database } from '../../database/client';
 import type { PlayerProfiles } from '../../database/schema.generated';
 import { AppError, createNotFoundError, parseInput, ValidationError } from '../../errors';
 import { getCurrentDate, getTimeMs } from '../../infrastructure/clock';
+import { releasePlaces } from '../applications/attendance';
 import { lockOwnImage } from '../media/image-ownership';
 import { listCareerEntries, replaceCareerEntries } from '../players/career-entries';
 import { getAgeFields, selectPlayerSummary } from '../players/player-summary';
@@ -101,13 +104,17 @@ export function savePlayerProfile(
     await lockOwnImage(database, player.userId, fields.photoId, 'photoId');
 
     const updatedAt = getNextUpdatedAt(context, stored);
-    await database
+    const { guardianConsentedAt } = await database
       .updateTable('playerProfiles')
       .set({ ...fields, ...getConsentChanges(stored, guardianConsent, updatedAt), updatedAt })
       .where('id', '=', player.profileId)
-      .execute();
+      .returning('guardianConsentedAt')
+      .executeTakeFirstOrThrow();
     if (changes.careerEntries)
       await replaceCareerEntries(database, player.profileId, careerEntries);
+    if (guardianConsentedAt === null && calculateAge(fields.birthDate, currentDate) < CONSENT_AGE) {
+      await releasePlaces(transactionContext, player.userId);
+    }
 
     // Read under the lock: a later read could return the `updatedAt` of another phone's save.
     return getPlayerProfile(transactionContext, player);

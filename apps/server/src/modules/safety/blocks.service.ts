@@ -11,6 +11,7 @@ import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
+import { releasePlaces } from '../applications/attendance';
 
 export async function blockUser(
   context: AppContext,
@@ -20,7 +21,8 @@ export async function blockUser(
   await selectKnownUser(context, actor, blockedUserId).executeTakeFirstOrThrow(createNotFoundError);
   await consumeRateLimit(context, 'block', actor.userId);
   const createdAt = getTimestamp(context.clock);
-  await runInTransaction(context, async ({ database }) => {
+  await runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
     await lockUsers(database, [actor.userId, blockedUserId]);
     await database
       .insertInto('blocks')
@@ -32,6 +34,9 @@ export async function blockUser(
       .set({ isEnded: true })
       .where(isConnectionBetween(actor.userId, blockedUserId))
       .execute();
+    if (actor.role === 'player')
+      await releasePlaces(transactionContext, actor.userId, blockedUserId);
+    if (actor.role === 'club') await releasePlaces(transactionContext, blockedUserId, actor.userId);
   });
 }
 
