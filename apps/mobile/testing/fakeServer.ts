@@ -61,6 +61,7 @@ function parseBody({ data, headers }: InternalAxiosRequestConfig): unknown {
 export function createFakeServer(initialHandlers: Handlers = {}) {
   const handlers = { ...initialHandlers };
   const requests: RecordedRequest[] = [];
+  let isReachable = true;
 
   const httpAdapter: AxiosAdapter = async (config) => {
     const url = new URL(axios.getUri(config));
@@ -72,6 +73,7 @@ export function createFakeServer(initialHandlers: Handlers = {}) {
     };
     requests.push(request);
 
+    if (!isReachable) failWithNetworkError();
     const handler = handlers[request.route] ?? failWithNetworkError;
     const result: unknown = typeof handler === 'function' ? await handler(request) : handler;
     const { status, body } = result instanceof Reply ? result : new Reply(200, result);
@@ -82,6 +84,8 @@ export function createFakeServer(initialHandlers: Handlers = {}) {
 
   return {
     httpAdapter,
+    /** An unreachable server fails every request, while the phone still reports a connection. */
+    setReachable: (nextIsReachable: boolean) => void (isReachable = nextIsReachable),
     setHandlers: (nextHandlers: Handlers) => void Object.assign(handlers, nextHandlers),
     getRequests: (route: Route) => requests.filter((request) => request.route === route),
   };

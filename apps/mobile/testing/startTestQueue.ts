@@ -1,7 +1,6 @@
+import { outboxService } from '@/root/queuedWrites';
 import { startServices } from '@/root/serviceRunner';
-import { enqueueUpload } from '@/services/videos/uploads/uploadActions';
-import { uploadQueueService } from '@/services/videos/uploads/uploadQueueService';
-import { type QueuedUpload, selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
+import { enqueueUpload, uploadWrite } from '@/services/videos/uploads/uploadWrite';
 
 import { createTestStore, type TestStoreOptions } from './createTestStore';
 import { installFakeUploadServer } from './fakeUploadServer';
@@ -23,9 +22,9 @@ afterEach(() => {
 /** A store connected to a fake upload server, with no service started. */
 export async function createTestQueue(options?: TestStoreOptions) {
   const context = await createTestStore(options);
-  const getUploads = () => selectUploads(context.store.getState());
+  const getUploads = () => uploadWrite.selectEntries(context.store.getState());
 
-  function getUpload(): QueuedUpload {
+  function getUpload() {
     const [upload] = getUploads();
     if (upload === undefined) throw new Error('The upload queue is empty');
     return upload;
@@ -50,11 +49,12 @@ export async function createTestQueue(options?: TestStoreOptions) {
     changeNetwork,
     getUpload,
     getUploads,
+    getVideo: () => ({ ...DETAILS, id: getUpload().payload.id }),
   };
 }
 
 export async function startTestQueue(options?: TestStoreOptions) {
   const queue = await createTestQueue(options);
-  stopServices = startServices(queue.store, queue.device, [uploadQueueService]);
+  stopServices = startServices(queue.store, queue.device, [outboxService]);
   return queue;
 }

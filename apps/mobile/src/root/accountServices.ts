@@ -2,7 +2,6 @@ import { accountSyncService } from '@/services/account/accountSyncService';
 import { messageOutboxService } from '@/services/messages/messageOutboxService';
 import { notificationService } from '@/services/notifications/notificationService';
 import { profileDraftService } from '@/services/profile/profileDraftService';
-import { uploadQueueService } from '@/services/videos/uploads/uploadQueueService';
 import { videoProcessingService } from '@/services/videos/videoProcessingService';
 import type { AccountService } from '@/store/AccountService';
 
@@ -14,6 +13,5 @@ export const ACCOUNT_SERVICES: AccountService[] = [
   notificationService,
   outboxService,
   profileDraftService,
-  uploadQueueService,
   videoProcessingService,
 ];

@@ -5,7 +5,6 @@ import { outboxSlice } from '@/services/offline/outboxSlice';
 import { RESPONSE_SLICES } from '@/services/offline/storedResponseSlices';
 import { profileDraftSlice } from '@/services/profile/profileDraftSlice';
 import { uploadProgressSlice } from '@/services/videos/uploads/uploadProgressSlice';
-import { uploadQueueSlice } from '@/services/videos/uploads/uploadQueueSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
@@ -16,6 +15,5 @@ export const accountReducers = {
   savedSearches: savedSearchesSlice.reducer,
   seenNotifications: seenNotificationsSlice.reducer,
   uploadProgress: uploadProgressSlice.reducer,
-  uploadQueue: uploadQueueSlice.reducer,
   wholeResponses: RESPONSE_SLICES.wholeResponses.reducer,
 };

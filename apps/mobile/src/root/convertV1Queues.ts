@@ -12,6 +12,12 @@ const QUEUE_CONVERTERS: Record<string, z.ZodType<{ type: string; payload: unknow
         payload: { id, privateNote },
       })),
     ),
+  uploadQueue: z
+    .object({ uploads: z.array(z.unknown()), cancelledIds: z.array(z.string()) })
+    .transform(({ uploads, cancelledIds }) => [
+      ...cancelledIds.map((id) => ({ type: 'videoDeletion', payload: { id } })),
+      ...uploads.map((payload) => ({ type: 'upload', payload })),
+    ]),
 };
 
 export function convertV1Queues(v1Values: StoredValues): unknown {

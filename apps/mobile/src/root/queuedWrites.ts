@@ -1,8 +1,20 @@
 import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 import { createOutboxService } from '@/services/offline/outboxRunner';
 import type { QueuedWrite } from '@/services/offline/QueuedWrite';
+import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
+import {
+  videoChangeWrite,
+  videoDeletionWrite,
+  videoOrderWrite,
+} from '@/services/videos/videoWrites';
 
 /** A write must be listed here to be sent, and to be read from storage. */
-export const QUEUED_WRITES: QueuedWrite[] = [applicantChangeWrite];
+export const QUEUED_WRITES: QueuedWrite[] = [
+  applicantChangeWrite,
+  uploadWrite,
+  videoChangeWrite,
+  videoDeletionWrite,
+  videoOrderWrite,
+];
 
 export const outboxService = createOutboxService(QUEUED_WRITES);

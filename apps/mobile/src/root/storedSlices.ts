@@ -18,7 +18,6 @@ import { QUEUED_WRITES } from './queuedWrites';
  */
 export const STORED_SLICES: StoredSlices = {
   messageOutbox: { schema: z.custom<RootState['messageOutbox']>() },
-  uploadQueue: { schema: z.custom<RootState['uploadQueue']>() },
 
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
   preferences: { schema: preferencesSchema },

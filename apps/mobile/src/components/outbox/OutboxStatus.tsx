@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { OutboxEntry } from '@/services/offline/outboxSlice';
+import { hasFailed, type OutboxEntry } from '@/services/offline/outboxSlice';
 import type { QueuedWrite } from '@/services/offline/QueuedWrite';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -91,12 +91,11 @@ interface OutboxStatusProps {
 /** The status of an unsent write and, after a failure, its cause with Retry and Discard. */
 export function OutboxStatus({ write, entry, className = '' }: OutboxStatusProps) {
   if (entry === undefined) return null;
-  const hasFailed = entry.status === 'failed' || entry.status === 'refused';
 
   return (
     <View aria-live="polite" className={`gap-1.5 ${className}`}>
       <OutboxLabel status={entry.status} />
-      {hasFailed && <FailureDetails write={write} entry={entry} />}
+      {hasFailed(entry) && <FailureDetails write={write} entry={entry} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
+import { PendingVideos } from '@/components/videos/PendingVideos';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { selectProfileDraft } from '@/services/profile/profileDraftSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -63,6 +64,7 @@ export function OwnProfileView({ savedProfile }: { savedProfile: PlayerProfile }
           <View className="-mt-3 gap-2">
             <ProfileShortcuts />
             {savedProfile.isSaved && <ProfileStatusNotice profile={savedProfile} />}
+            <PendingVideos serverVideos={savedProfile.videos} />
             <ProfileChecklist player={player} />
           </View>
         </PlayerProfileView>

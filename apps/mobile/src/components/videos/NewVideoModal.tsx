@@ -6,8 +6,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { enqueueUpload, type NewVideo } from '@/services/videos/uploads/uploadActions';
-import { selectPauseReason } from '@/services/videos/uploads/uploadSelectors';
+import {
+  enqueueUpload,
+  type NewVideo,
+  selectPauseReason,
+} from '@/services/videos/uploads/uploadWrite';
 import { selectIsCellular } from '@/store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 

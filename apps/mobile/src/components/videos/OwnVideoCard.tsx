@@ -3,10 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { OutboxStatus } from '@/components/outbox/OutboxStatus';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDevice } from '@/device/DeviceContext';
 import type { OwnVideo } from '@/services/videos/ownVideos';
+import { videoChangeWrite } from '@/services/videos/videoWrites';
+import { useAppSelector } from '@/store/hooks';
 
 import { PendingVideoStatus } from './PendingVideoStatus';
 import { VideoCaption } from './VideoCaption';
@@ -15,7 +18,7 @@ import { VideoThumbnail } from './VideoThumbnail';
 
 function VideoSummary({ video, isFeatured }: { video: OwnVideo; isFeatured: boolean }) {
   const { uploadFiles } = useDevice();
-  const thumbnailPath = video.upload?.thumbnailPath;
+  const thumbnailPath = video.upload?.payload.thumbnailPath;
 
   return (
     <View className="flex-1 flex-row items-start gap-3">
@@ -45,6 +48,7 @@ export const OwnVideoCard = memo(function OwnVideoCard({
   onOpenMenu,
 }: OwnVideoCardProps) {
   const { t } = useTranslation();
+  const change = useAppSelector((state) => videoChangeWrite.selectEntry(state, video.id));
   const isReady = video.status === 'ready';
 
   return (
@@ -70,6 +74,7 @@ export const OwnVideoCard = memo(function OwnVideoCard({
         />
       </View>
       {!isReady && <PendingVideoStatus video={video} />}
+      <OutboxStatus write={videoChangeWrite} entry={change} />
     </Card>
   );
 });

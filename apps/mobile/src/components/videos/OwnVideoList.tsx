@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OutboxEntryList } from '@/components/outbox/OutboxEntryList';
 import { Section } from '@/components/ui/Section';
 import type { OwnVideo } from '@/services/videos/ownVideos';
+import { videoDeletionWrite, videoOrderWrite } from '@/services/videos/videoWrites';
 
 import { OwnVideoCard } from './OwnVideoCard';
 import { listReadyVideos } from './readyVideos';
@@ -24,6 +26,7 @@ export function OwnVideoList({ videos, onOpen }: OwnVideoListProps) {
 
   return (
     <>
+      <OutboxEntryList writes={[videoDeletionWrite, videoOrderWrite]} />
       {pendingVideos.length > 0 && (
         <Section title={t('videos.manager.uploads')}>
           {pendingVideos.map((video) => (

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { retryUpload } from '@/services/videos/ownVideoActions';
 import type { OwnVideo } from '@/services/videos/ownVideos';
+import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 import { useAppDispatch } from '@/store/hooks';
 
 import { UploadProgressBar } from './UploadProgressBar';
@@ -23,7 +23,7 @@ function FailureActions({ video }: { video: OwnVideo }) {
           label={t('common.actions.retry')}
           icon={RotateCw}
           className="grow"
-          onPress={() => dispatch(retryUpload(video.id))}
+          onPress={() => dispatch(uploadWrite.retryEntry(video.id))}
         />
       )}
       <Button
@@ -40,15 +40,18 @@ function FailureActions({ video }: { video: OwnVideo }) {
 export function PendingVideoStatus({ video }: { video: OwnVideo }) {
   const { t } = useTranslation();
 
-  if (video.failureCode !== null) {
+  if (video.status === 'failed') {
     return (
       <>
-        <Text>{t(`videos.failures.${video.failureCode}`)}</Text>
+        <Text>
+          {video.upload?.error?.detail ??
+            t(`videos.failures.${video.failureCode ?? 'retries_exhausted'}`)}
+        </Text>
         <FailureActions video={video} />
       </>
     );
   }
-  if (video.upload) return <UploadProgressBar upload={video.upload} />;
+  if (video.upload) return <UploadProgressBar entry={video.upload} />;
 
   const hintKey = video.status === 'processing' ? 'processingHint' : 'incompleteHint';
   return <Text color="foreground-secondary">{t(`videos.status.${hintKey}`)}</Text>;

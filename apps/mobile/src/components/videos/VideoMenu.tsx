@@ -7,10 +7,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowError } from '@/components/form/useShowError';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
-import { reorderVideos, updateVideoDetails } from '@/services/videos/ownVideoActions';
+import { updateVideoDetails } from '@/services/videos/ownVideoActions';
 import type { OwnVideo } from '@/services/videos/ownVideos';
+import { videoOrderWrite } from '@/services/videos/videoWrites';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useDeleteVideo } from './useDeleteVideo';
@@ -27,7 +27,6 @@ interface VideoMenuProps {
 export function VideoMenu({ visible, video, orderedIds, onClose }: VideoMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showError = useShowError();
   const deleteVideo = useDeleteVideo();
   const [isEditing, setIsEditing] = useState(false);
   const index = orderedIds.indexOf(video.id);
@@ -35,7 +34,7 @@ export function VideoMenu({ visible, video, orderedIds, onClose }: VideoMenuProp
   function moveVideo(targetIndex: number): Promise<void> {
     const videoIds = orderedIds.filter((id) => id !== video.id);
     videoIds.splice(targetIndex, 0, video.id);
-    return dispatch(reorderVideos(videoIds)).catch(showError);
+    return dispatch(videoOrderWrite.enqueue({ videoIds }));
   }
 
   const actions = compact<MenuAction>([
@@ -67,7 +66,7 @@ export function VideoMenu({ visible, video, orderedIds, onClose }: VideoMenuProp
         title={t('videos.manager.edit')}
         details={video}
         submitLabel={t('common.actions.save')}
-        onSubmit={(details) => dispatch(updateVideoDetails(video.id, details))}
+        onSubmit={(details) => dispatch(updateVideoDetails(video, details))}
         onClose={() => setIsEditing(false)}
       />
     </>

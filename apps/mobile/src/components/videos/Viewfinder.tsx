@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device/DeviceContext';
 import type { CameraRecorderHandle } from '@/device/types/camera';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import type { NewVideo } from '@/services/videos/uploads/uploadActions';
+import type { NewVideo } from '@/services/videos/uploads/uploadWrite';
 import { formatDuration } from '@/utils/format';
 
 const TIMER_INTERVAL_MS = 250;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShowError } from '@/components/form/useShowError';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { deleteVideo } from '@/services/videos/ownVideoActions';
 import type { OwnVideo } from '@/services/videos/ownVideos';
@@ -11,15 +10,14 @@ export function useDeleteVideo(): (video: OwnVideo) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const showError = useShowError();
 
-  return async ({ id, title }) => {
+  return async (video) => {
     const isConfirmed = await confirm({
       title: t('videos.manager.deleteTitle'),
-      message: t('videos.manager.deleteMessage', { title }),
+      message: t('videos.manager.deleteMessage', { title: video.title }),
       confirmLabel: t('common.actions.delete'),
       destructive: true,
     });
-    if (isConfirmed) await dispatch(deleteVideo(id)).catch(showError);
+    if (isConfirmed) await dispatch(deleteVideo(video));
   };
 }

@@ -8,7 +8,7 @@ import { useDevice } from '@/device/DeviceContext';
 import type { PermissionState } from '@/device/types/permission';
 import type { LocalVideo } from '@/device/types/videoPicker';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { NewVideo } from '@/services/videos/uploads/uploadActions';
+import type { NewVideo } from '@/services/videos/uploads/uploadWrite';
 import { formatDuration } from '@/utils/format';
 
 type PickerState =

@@ -63,10 +63,9 @@ export const videos = {
     file_corrupted: 'This file is damaged or incomplete. Add the original video again.',
     upload_expired: 'The upload was stopped for 7 days. Delete this video and add it again.',
     processing_failed: 'Lucarne couldn’t prepare this video. Delete it and add it again.',
-    retries_exhausted: 'The upload was interrupted. Retry to continue where it stopped.',
+    retries_exhausted:
+      'The upload was interrupted. It will continue where it stopped in a few minutes, or retry now.',
     file_missing: 'The file is no longer on this phone. Delete this video and add it again.',
-    video_limit_reached: 'You already have 10 videos. Delete one, then retry.',
-    upload_refused: 'Lucarne didn’t accept this upload. Retry, or delete the video.',
   },
   refusal: {
     title: 'Can’t add this video',

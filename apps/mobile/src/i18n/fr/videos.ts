@@ -71,11 +71,10 @@ export const videos: typeof english = {
       'L’envoi est resté à l’arrêt 7\u00a0jours. Supprimez cette vidéo et ajoutez-la de nouveau.',
     processing_failed:
       'Lucarne n’a pas pu préparer cette vidéo. Supprimez-la et ajoutez-la de nouveau.',
-    retries_exhausted: 'L’envoi a été interrompu. Réessayez pour reprendre là où il s’est arrêté.',
+    retries_exhausted:
+      'L’envoi a été interrompu. Il reprendra là où il s’est arrêté dans quelques minutes, ou réessayez maintenant.',
     file_missing:
       'Le fichier n’est plus sur ce téléphone. Supprimez cette vidéo et ajoutez-la de nouveau.',
-    video_limit_reached: 'Vous avez déjà 10 vidéos. Supprimez-en une, puis réessayez.',
-    upload_refused: 'Lucarne n’a pas accepté cet envoi. Réessayez ou supprimez la vidéo.',
   },
   refusal: {
     title: 'Impossible d’ajouter cette vidéo',

@@ -3,14 +3,15 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import * as videoThumbnail from '@/components/videos/VideoThumbnail';
+import { outboxService } from '@/root/queuedWrites';
 import { uploadProgressed } from '@/services/videos/uploads/uploadProgressSlice';
-import { selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
+import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 import {
   PROCESSING_POLL_INTERVAL_MS,
   videoProcessingService,
 } from '@/services/videos/videoProcessingService';
 
-import { Reply } from '../../../testing/fakeServer';
+import { createDeferredHandler, createProblemReply, Reply } from '../../../testing/fakeServer';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { createTestVideo } from '../../../testing/fixtures/player';
 import { pressButtons } from '../../../testing/pressButtons';
@@ -21,7 +22,11 @@ const CLIP = { uri: 'file:///cache/clip.mp4', sizeBytes: 42_000_000, durationSec
 
 async function renderManager(videos: Video[], options: RenderOptions = {}) {
   const handlers = { 'GET /videos': createTestPage(videos), ...options.handlers };
-  const context = await renderScreen(VideoManagerScreen, { ...options, handlers });
+  const context = await renderScreen(VideoManagerScreen, {
+    services: [outboxService],
+    ...options,
+    handlers,
+  });
   await screen.findByText(`${videos.length} of 10 videos`);
   return context;
 }
@@ -46,7 +51,7 @@ it('re-renders no video card when an upload progresses', async () => {
   await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Cup final');
   await pressButtons('Upload later (42 MB)');
   await screen.findByText('2 of 10 videos');
-  const videoId = selectUploads(store.getState())[0]?.id ?? null;
+  const videoId = uploadWrite.selectEntries(store.getState())[0]?.payload.id ?? null;
   expect(renderThumbnail).toHaveBeenCalled();
   renderThumbnail.mockClear();
 
@@ -126,7 +131,9 @@ it('shows an edited title in the list', async () => {
 
 it('sends the featured video first in the order', async () => {
   const videos = ['a', 'b', 'c'].map((id) => createTestVideo({ id, title: id }));
-  const { server } = await renderManager(videos, { handlers: { 'PUT /videos/order': {} } });
+  const { server } = await renderManager(videos, {
+    handlers: { 'PUT /videos/order': createTestPage(videos) },
+  });
 
   await pressButtons('Actions for c', 'Feature on my profile');
 
@@ -143,4 +150,57 @@ it('frees the slot of a deleted video', async () => {
   await pressButtons('Actions for Goals', 'Delete', 'Delete');
 
   expect(await screen.findByText('0 of 10 videos')).toBeOnTheScreen();
+});
+
+it('sends only the edited field', async () => {
+  const video = createTestVideo({ id: 'a', title: 'Goals', shirtNumber: 9 });
+  const { server } = await renderManager([video], { handlers: { 'PATCH /videos/a': video } });
+
+  await pressButtons('Actions for Goals', 'Edit details');
+  await fireEventAsync.changeText(await screen.findByDisplayValue('Goals'), 'Assists');
+  await pressButtons('Save');
+
+  expect(server.getRequests('PATCH /videos/a')[0]?.body).toEqual({ title: 'Assists' });
+});
+
+it('lists a deletion that waits for the network', async () => {
+  await renderManager([createTestVideo({ title: 'Goals' })], { isOnline: false });
+
+  await pressButtons('Actions for Goals', 'Delete', 'Delete');
+
+  expect(await screen.findByText('Deletion of “Goals”')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting to be sent')).toBeOnTheScreen();
+});
+
+describe('after two reorders', () => {
+  const videos = ['a', 'b', 'c'].map((id) => createTestVideo({ id, title: id }));
+
+  async function featureTwoVideos() {
+    await pressButtons('Actions for c', 'Feature on my profile');
+    await pressButtons('Actions for b', 'Feature on my profile');
+  }
+
+  it('shows the order of the server when both are refused', async () => {
+    const { handler, sendResponse } = createDeferredHandler();
+    const { server } = await renderManager(videos, { handlers: { 'PUT /videos/order': handler } });
+    server.setHandlers({ 'GET /videos': undefined });
+    await featureTwoVideos();
+
+    sendResponse(createProblemReply('not_found'));
+    await screen.findByText('Not sent');
+
+    const cards = screen.getAllByRole('button', { name: /^Watch/ });
+    expect(cards[0]).toHaveAccessibleName('Watch a');
+    expect(cards[1]).toHaveAccessibleName('Watch b');
+  });
+
+  it('says that the order is unsent when the network fails', async () => {
+    await renderManager(videos);
+    await featureTwoVideos();
+
+    await act(() => jest.advanceTimersByTimeAsync(41_000));
+
+    expect(screen.getByText('New order of your videos')).toBeOnTheScreen();
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+  });
 });

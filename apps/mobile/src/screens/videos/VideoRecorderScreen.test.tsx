@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { selectUploads } from '@/services/videos/uploads/uploadQueueSlice';
+import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { getScreenOrientation } from '../../../testing/getScreenOrientation';
@@ -25,7 +25,9 @@ it('queues a recording with its title', async () => {
   await fireEventAsync.changeText(await screen.findByLabelText('Title'), 'Free kick');
   await pressButtons('Upload (5 MB)');
 
-  expect(selectUploads(store.getState())).toMatchObject([{ details: { title: 'Free kick' } }]);
+  expect(uploadWrite.selectEntries(store.getState()).map(({ payload }) => payload)).toMatchObject([
+    { details: { title: 'Free kick' } },
+  ]);
 });
 
 it('goes back after a recording is queued', async () => {

@@ -11,7 +11,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { usePermission } from '@/hooks/usePermission';
 import { DEFAULT_ORIENTATION, VIEWFINDER_ORIENTATION } from '@/navigation/orientations';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { NewVideo } from '@/services/videos/uploads/uploadActions';
+import type { NewVideo } from '@/services/videos/uploads/uploadWrite';
 
 export function VideoRecorderScreen() {
   const { t } = useTranslation();

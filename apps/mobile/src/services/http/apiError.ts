@@ -29,6 +29,11 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return isApiError(error) && error.code === code;
 }
 
+/** A `catch` handler for a request that has nothing left to do once its object is deleted. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}
+
 /** The object is missing or no longer visible, so its cached copy must not be shown. */
 export function isUnavailableError(error: unknown): boolean {
   return isApiError(error) && (error.status === 403 || error.status === 404);

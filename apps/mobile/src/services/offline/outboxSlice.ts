@@ -24,6 +24,10 @@ export const READY_TO_SEND = {
   notBeforeMs: 0,
 } as const satisfies Partial<OutboxEntry>;
 
+export function hasFailed({ status }: OutboxEntry): boolean {
+  return status === 'failed' || status === 'refused';
+}
+
 function isAwaitingRetry({ status, failureCount }: OutboxEntry): boolean {
   return status === 'failed' || (status === 'queued' && failureCount > 0);
 }

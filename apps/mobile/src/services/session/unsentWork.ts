@@ -1,13 +1,10 @@
 import { selectHasUnsentMessages } from '@/services/messages/messageOutboxSlice';
 import { selectHasProfileDraft } from '@/services/profile/profileDraftSlice';
-import { selectHasUploads } from '@/services/videos/uploads/uploadQueueSlice';
 import type { RootState } from '@/store/RootState';
 
 export function selectHasUnsentWork(state: RootState): boolean {
   return (
     state.outbox.length > 0 ||
-    [selectHasProfileDraft, selectHasUnsentMessages, selectHasUploads].some((selector) =>
-      selector(state),
-    )
+    [selectHasProfileDraft, selectHasUnsentMessages].some((selector) => selector(state))
   );
 }

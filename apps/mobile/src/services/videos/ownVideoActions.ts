@@ -1,50 +1,36 @@
 import type { VideoDetailsInput } from '@lucarne/contracts';
-import sortBy from 'lodash/sortBy';
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
 
 import type { AppThunk } from '@/store/AppThunk';
 
-import { removeUpload } from './uploads/uploadActions';
-import { selectUpload, uploadUpdated } from './uploads/uploadQueueSlice';
-import { deleteServerVideo, updateServerVideo, videosApi } from './videosApi';
+import { uploadWrite } from './uploads/uploadWrite';
+import { videoChangeWrite, videoDeletionWrite } from './videoWrites';
 
-/** An unfinished upload is edited on the phone, and the queue sends the change at its end. */
-export function updateVideoDetails(videoId: string, details: VideoDetailsInput): AppThunk {
+type DisplayedVideo = VideoDetailsInput & { id: string };
+
+/** Queues the fields of `input` that differ from those of `video`, where the form started. */
+export function updateVideoDetails(video: DisplayedVideo, input: VideoDetailsInput): AppThunk {
   return async (dispatch, getState) => {
-    const upload = selectUpload(getState(), videoId);
-    const isUnfinished = upload !== undefined && upload.offset < upload.sizeBytes;
-    if (!isUnfinished) await dispatch(updateServerVideo(videoId, details));
-    dispatch(uploadUpdated({ id: videoId, details }));
-  };
-}
+    const { id, title } = video;
+    const details = pickBy(input, (value, name) => value !== video[name as keyof typeof input]);
+    if (isEmpty(details)) return;
 
-/** A queued upload can be deleted offline. */
-export function deleteVideo(videoId: string): AppThunk {
-  return (dispatch, getState) => {
-    const upload = selectUpload(getState(), videoId);
-    if (upload === undefined) return dispatch(deleteServerVideo(videoId));
-    return dispatch(removeUpload(upload, { isCancelled: true }));
-  };
-}
-
-export function retryUpload(videoId: string) {
-  return uploadUpdated({ id: videoId, failureCode: null });
-}
-
-/** Shows the order of `videoIds` at once, and restores the previous one when the request fails. */
-export function reorderVideos(videoIds: string[]): AppThunk {
-  return async (dispatch) => {
-    const patch = dispatch(
-      videosApi.util.updateQueryData('listOwnVideos', undefined, (videos) =>
-        sortBy(videos, ({ id }) => videoIds.indexOf(id)),
-      ),
-    );
-    try {
-      await dispatch(
-        videosApi.endpoints.reorderVideos.initiate(videoIds, { track: false }),
-      ).unwrap();
-    } catch (error) {
-      patch.undo();
-      throw error;
+    const upload = uploadWrite.selectEntry(getState(), id)?.payload;
+    if (!upload || upload.isCreated)
+      await dispatch(videoChangeWrite.enqueue({ id, title, details }));
+    if (upload) {
+      await dispatch(uploadWrite.updatePayload(id, { details: { ...upload.details, ...details } }));
     }
+  };
+}
+
+export function deleteVideo({ id, title }: DisplayedVideo): AppThunk {
+  return async (dispatch, getState) => {
+    const canExistOnServer = uploadWrite.selectEntry(getState(), id)?.wasAttempted ?? true;
+    // With no await between them, the three changes are stored in one write.
+    if (canExistOnServer) void dispatch(videoDeletionWrite.enqueue({ id, title }));
+    void dispatch(videoChangeWrite.removeEntry(id));
+    await dispatch(uploadWrite.removeEntry(id));
   };
 }

@@ -1,33 +1,45 @@
-import type { Video, VideoDetailsInput, VideoFailureCode, VideoStatus } from '@lucarne/contracts';
+import type { Video, VideoDetailsInput } from '@lucarne/contracts';
+import { createSelector } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
 
-import type { QueuedUpload, UploadFailureCode } from './uploads/uploadQueueSlice';
+import { hasFailed, type OutboxEntry } from '@/services/offline/outboxSlice';
+import type { RootState } from '@/store/RootState';
 
-/** A video of the signed-in player, in this phone's queue or on the server. */
-export interface OwnVideo extends VideoDetailsInput {
-  id: string;
-  status: VideoStatus;
-  failureCode: VideoFailureCode | UploadFailureCode | null;
-  durationSec: number | null;
-  thumbUrl: string | null;
-  /** Set while the video is in this phone's queue. */
-  upload?: QueuedUpload;
+import { type QueuedUpload, uploadWrite } from './uploads/uploadWrite';
+import { videoChangeWrite, videoDeletionWrite, videoOrderWrite } from './videoWrites';
+
+/** A video of the signed-in player, in this phone's outbox or on the server. */
+export interface OwnVideo
+  extends
+    VideoDetailsInput,
+    Pick<Video, 'id' | 'status' | 'failureCode' | 'durationSec' | 'thumbUrl'> {
+  /** Set while the video is in this phone's outbox. */
+  upload?: OutboxEntry<QueuedUpload>;
 }
 
-function convertUpload(upload: QueuedUpload): OwnVideo {
-  const { id, details, durationSec, failureCode } = upload;
-  const status = failureCode === null ? 'uploading' : 'failed';
-  return { ...details, id, status, failureCode, durationSec, thumbUrl: null, upload };
+function convertUpload(upload: OutboxEntry<QueuedUpload>): OwnVideo {
+  const { id, details, durationSec } = upload.payload;
+  const status = hasFailed(upload) ? 'failed' : 'uploading';
+  return { ...details, id, status, failureCode: null, durationSec, thumbUrl: null, upload };
 }
 
-/** A queued upload replaces the server's video of the same ID. Cancelled uploads are omitted. */
-export function mergeOwnVideos(
-  serverVideos: Video[],
-  uploads: QueuedUpload[],
-  cancelledIds: string[],
-): OwnVideo[] {
-  const localIds = [...uploads.map(({ id }) => id), ...cancelledIds];
-  return [
-    ...uploads.map(convertUpload),
-    ...serverVideos.filter(({ id }) => !localIds.includes(id)),
-  ];
-}
+/** The uploads, then the other `serverVideos` with their unsent edits, deletions and order. */
+export const selectOwnVideos = createSelector(
+  (_state: RootState, serverVideos: Video[] | undefined) => serverVideos,
+  uploadWrite.selectEntries,
+  videoChangeWrite.selectEntries,
+  videoDeletionWrite.selectEntries,
+  videoOrderWrite.selectEntries,
+  (serverVideos, uploads, changes, deletions, [order]): OwnVideo[] => {
+    const omittedIds = [...uploads, ...deletions].map(({ payload }) => payload.id);
+    const videos = (serverVideos ?? [])
+      .filter(({ id }) => !omittedIds.includes(id))
+      .map((video) => {
+        const change = changes.find(({ payload }) => payload.id === video.id);
+        return change ? { ...video, ...change.payload.details } : video;
+      });
+    const requestedIds = order && order.status !== 'refused' ? order.payload.videoIds : [];
+    const orderedIds = [...requestedIds, ...videos.map(({ id }) => id)];
+    return [...uploads.map(convertUpload), ...sortBy(videos, ({ id }) => orderedIds.indexOf(id))];
+  },
+);

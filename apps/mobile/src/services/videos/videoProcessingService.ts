@@ -1,3 +1,4 @@
+import { profileApi } from '@/services/profile/profileApi';
 import type { AccountService } from '@/store/AccountService';
 import { selectIsOnline } from '@/store/connectivitySlice';
 import { observeStore } from '@/store/observeStore';
@@ -7,8 +8,12 @@ import { selectOwnVideosQuery, videosApi } from './videosApi';
 
 export const PROCESSING_POLL_INTERVAL_MS = 3000;
 
+const selectOwnProfileQuery = profileApi.endpoints.getOwnProfile.select();
+
+/** After a launch, only the profile lists the videos. */
 function selectProcessingCount(state: RootState): number {
-  const videos = selectOwnVideosQuery(state).data ?? [];
+  const videos =
+    selectOwnVideosQuery(state).data ?? selectOwnProfileQuery(state).data?.videos ?? [];
   return videos.filter((video) => video.status === 'processing').length;
 }
 

@@ -1,18 +1,17 @@
 import {
   type CreateVideoInput,
   type Page,
+  type UpdateVideoInput,
   type Video,
-  type VideoDetailsInput,
   videoSchema,
   type VideoUpload,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
-import { hasErrorCode } from '@/services/http/apiError';
 import { storeWhole } from '@/services/offline/cachePolicy';
 import type { AppThunk } from '@/store/AppThunk';
 
-/** Screens change videos through `ownVideoActions.ts`, which also covers queued uploads. */
+/** Screens change videos through the outbox. */
 export const videosApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The first page holds every video of a player. */
@@ -26,21 +25,18 @@ export const videosApi = api.injectEndpoints({
     createVideo: build.mutation<VideoUpload, CreateVideoInput>({
       query: (body) => ({ url: '/videos', method: 'POST', body }),
     }),
-    updateVideo: build.mutation<Video, { videoId: string; details: VideoDetailsInput }>({
+    updateVideo: build.mutation<Video, { videoId: string; details: UpdateVideoInput }>({
       query: ({ videoId, details }) => ({
         url: `/videos/${videoId}`,
         method: 'PATCH',
         body: details,
       }),
-      invalidatesTags: ['OwnProfile'],
     }),
     reorderVideos: build.mutation<Page<Video>, string[]>({
       query: (videoIds) => ({ url: '/videos/order', method: 'PUT', body: { videoIds } }),
-      invalidatesTags: ['OwnProfile', 'OwnVideos'],
     }),
     deleteVideo: build.mutation<void, string>({
       query: (videoId) => ({ url: `/videos/${videoId}`, method: 'DELETE' }),
-      invalidatesTags: ['OwnProfile'],
     }),
   }),
 });
@@ -54,34 +50,5 @@ export function refetchOwnVideos(): AppThunk<Promise<Video[]>> {
     await dispatch(videosApi.util.getRunningQueryThunk('listOwnVideos', undefined));
     const options = { subscribe: false, forceRefetch: true };
     return dispatch(videosApi.endpoints.listOwnVideos.initiate(undefined, options)).unwrap();
-  };
-}
-
-/** Also succeeds when the video does not exist. */
-export function deleteServerVideo(videoId: string): AppThunk {
-  return async (dispatch) => {
-    try {
-      await dispatch(videosApi.endpoints.deleteVideo.initiate(videoId, { track: false })).unwrap();
-    } catch (error) {
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    }
-    dispatch(
-      videosApi.util.updateQueryData('listOwnVideos', undefined, (videos) =>
-        videos.filter(({ id }) => id !== videoId),
-      ),
-    );
-  };
-}
-
-export function updateServerVideo(videoId: string, details: VideoDetailsInput): AppThunk {
-  return async (dispatch) => {
-    const updatedVideo = await dispatch(
-      videosApi.endpoints.updateVideo.initiate({ videoId, details }, { track: false }),
-    ).unwrap();
-    dispatch(
-      videosApi.util.updateQueryData('listOwnVideos', undefined, (videos) =>
-        videos.map((video) => (video.id === videoId ? updatedVideo : video)),
-      ),
-    );
   };
 }

@@ -1,9 +1,7 @@
 import { CHUNK_BYTES } from '@/device/mediaSettings';
 
-import { uploadInterrupted, uploadProgressed } from './uploadProgressSlice';
-import { uploadUpdated } from './uploadQueueSlice';
-import { fetchOffset, sendRange, type UploadAccess } from './uploadRequests';
-import type { UploadTask } from './UploadTask';
+import { uploadProgressed } from './uploadProgressSlice';
+import { fetchOffset, sendRange, type UploadTask } from './uploadRequests';
 import { waitForDelay } from './uploadTimers';
 
 const LOCK_POLL_INTERVAL_MS = 3000;
@@ -13,15 +11,15 @@ const LOCK_POLL_INTERVAL_MS = 3000;
  * server's lock and uncommitted bytes, and a phone reads a refusal only after sending the whole
  * body. One-byte ranges are therefore sent until the server accepts one as its next byte.
  */
-export async function findResumeOffset(task: UploadTask, access: UploadAccess): Promise<number> {
-  const { store, upload, signal } = task;
+export async function findResumeOffset(task: UploadTask): Promise<number> {
+  const { store, upload, access, signal } = task;
   let offset = await store.dispatch(fetchOffset(access));
 
   while (offset < upload.sizeBytes) {
-    const result = await sendRange(task, access, { offset, lengthBytes: 1 });
+    const result = await sendRange(task, { offset, lengthBytes: 1 });
     if (result === offset + 1) return result;
     if (result === 'locked') {
-      store.dispatch(uploadInterrupted(upload.id));
+      store.dispatch(uploadProgressed({ videoId: upload.id, uploadedBytes: null }));
       await waitForDelay(LOCK_POLL_INTERVAL_MS, signal);
     } else {
       offset = result;
@@ -36,28 +34,27 @@ function getMaxRangeBytes({ store, device }: UploadTask): number {
   return isUploadWifiOnly ? CHUNK_BYTES : device.uploadFiles.maxRangeBytes;
 }
 
-async function sendNextRange(task: UploadTask, access: UploadAccess, offset: number) {
+async function sendNextRange(task: UploadTask, offset: number) {
   const { store, upload } = task;
   const onProgress = (sentBytes: number) =>
     store.dispatch(uploadProgressed({ videoId: upload.id, uploadedBytes: offset + sentBytes }));
   const lengthBytes = Math.min(getMaxRangeBytes(task), upload.sizeBytes - offset);
 
-  const result = await sendRange(task, access, { offset, lengthBytes, onProgress });
-  return result === 'locked' ? findResumeOffset(task, access) : result;
+  const result = await sendRange(task, { offset, lengthBytes, onProgress });
+  return result === 'locked' ? findResumeOffset(task) : result;
 }
 
 /** Sends the file from `startOffset` to its end. */
 export async function transferFile(
   task: UploadTask,
-  access: UploadAccess,
   startOffset: number,
+  onOffsetConfirmed: (offset: number) => void,
 ): Promise<void> {
-  const { store, upload } = task;
   let offset = startOffset;
-  store.dispatch(uploadUpdated({ id: upload.id, offset }));
+  onOffsetConfirmed(offset);
 
-  while (offset < upload.sizeBytes) {
-    offset = await sendNextRange(task, access, offset);
-    store.dispatch(uploadUpdated({ id: upload.id, offset }));
+  while (offset < task.upload.sizeBytes) {
+    offset = await sendNextRange(task, offset);
+    onOffsetConfirmed(offset);
   }
 }

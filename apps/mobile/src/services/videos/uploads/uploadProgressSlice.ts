@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface UploadProgressState {
   videoId: string | null;
-  /** Includes the bytes of the request in flight. Null between two attempts. */
+  /** Includes the bytes of the request in flight. Null while the server's offset is unknown. */
   uploadedBytes: number | null;
 }
 
@@ -14,10 +14,6 @@ export const uploadProgressSlice = createSlice({
   initialState,
   reducers: {
     uploadProgressed: (_state, { payload }: PayloadAction<UploadProgressState>) => payload,
-    uploadInterrupted: (_state, { payload: videoId }: PayloadAction<string>) => ({
-      videoId,
-      uploadedBytes: null,
-    }),
     uploadStopped: () => initialState,
   },
   selectors: {
@@ -26,5 +22,5 @@ export const uploadProgressSlice = createSlice({
   },
 });
 
-export const { uploadProgressed, uploadInterrupted, uploadStopped } = uploadProgressSlice.actions;
+export const { uploadProgressed, uploadStopped } = uploadProgressSlice.actions;
 export const { selectUploadProgress } = uploadProgressSlice.selectors;

@@ -2,13 +2,31 @@ import { uploadStateSchema, type VideoUpload } from '@lucarne/contracts';
 import { z } from 'zod';
 
 import type { RangeResponse } from '@/device/types/uploadFiles';
+import type { ApiError } from '@/services/http/apiError';
+import type { SendContext } from '@/services/offline/QueuedWrite';
 import type { AppThunk } from '@/store/AppThunk';
 
-import { RangeResponseError } from './uploadErrors';
-import type { UploadTask } from './UploadTask';
 import { startInactivityTimer } from './uploadTimers';
 
-export type UploadAccess = Pick<VideoUpload, 'uploadUrl' | 'uploadToken'>;
+type UploadAccess = Pick<VideoUpload, 'uploadUrl' | 'uploadToken'>;
+
+/** One attempt of an upload. */
+export interface UploadTask extends SendContext {
+  upload: { id: string; filePath: string; sizeBytes: number };
+  access: UploadAccess;
+}
+
+class RangeResponseError extends Error implements ApiError {
+  readonly kind = 'response';
+
+  constructor(
+    readonly status: number,
+    readonly code: string | undefined,
+    readonly detail: string | undefined,
+  ) {
+    super(`PUT of a range returned status ${status} with code ${code}`);
+  }
+}
 
 interface Range {
   offset: number;
@@ -16,8 +34,10 @@ interface Range {
   onProgress?: (sentBytes: number) => void;
 }
 
-/** The fields that the queue reads from an upload state or a problem. */
-const responseBodySchema = z.object({ offset: z.int(), code: z.string() }).partial();
+/** The fields that an upload reads from an upload state or a problem. */
+const responseBodySchema = z
+  .object({ offset: z.int(), code: z.string(), detail: z.string() })
+  .partial();
 
 export function fetchOffset({ uploadUrl, uploadToken }: UploadAccess): AppThunk<Promise<number>> {
   return async (_dispatch, _getState, { http }) => {
@@ -28,8 +48,7 @@ export function fetchOffset({ uploadUrl, uploadToken }: UploadAccess): AppThunk<
 }
 
 async function putRange(
-  { device, upload, signal }: UploadTask,
-  access: UploadAccess,
+  { device, upload, access, signal }: UploadTask,
   { offset, lengthBytes, onProgress }: Range,
 ): Promise<RangeResponse> {
   if (signal.aborted) throw new Error(`Upload ${upload.id} was aborted at offset ${offset}`);
@@ -61,15 +80,11 @@ async function putRange(
 }
 
 /** Returns the server's offset after the request, or `locked` while another request is writing. */
-export async function sendRange(
-  task: UploadTask,
-  access: UploadAccess,
-  range: Range,
-): Promise<number | 'locked'> {
-  const { status, body } = await putRange(task, access, range);
+export async function sendRange(task: UploadTask, range: Range): Promise<number | 'locked'> {
+  const { status, body } = await putRange(task, range);
   // A body that is not JSON comes from a proxy. It throws, and is retried like a network error.
-  const { offset, code } = responseBodySchema.parse(JSON.parse(body));
+  const { offset, code, detail } = responseBodySchema.parse(JSON.parse(body));
   if (code === 'upload_locked') return 'locked';
-  if (offset === undefined) throw new RangeResponseError(status, code);
+  if (offset === undefined) throw new RangeResponseError(status, code, detail);
   return offset;
 }

@@ -1,12 +1,15 @@
 import type { ErrorCode } from '@lucarne/contracts';
 
-import { retryUpload } from '@/services/videos/ownVideoActions';
+import { outboxService } from '@/root/queuedWrites';
+import { deleteVideo, updateVideoDetails } from '@/services/videos/ownVideoActions';
 
+import { restartTestStore } from '../../../../testing/createTestStore';
 import { createProblemReply } from '../../../../testing/fakeServer';
 import { convertToRangeResponse, stallRange } from '../../../../testing/fakeUploadServer';
 import { flushPromises } from '../../../../testing/flushPromises';
-import { MIB, OFFLINE, startTestQueue, WIFI } from '../../../../testing/startTestQueue';
+import { DETAILS, MIB, OFFLINE, startTestQueue, WIFI } from '../../../../testing/startTestQueue';
 import { INACTIVITY_TIMEOUT_MS } from './uploadTimers';
+import { uploadWrite } from './uploadWrite';
 
 const NETWORK_ERROR = new Error('Connection reset');
 const FIVE_MINUTES_MS = 300_000;
@@ -39,7 +42,7 @@ it('fails after the first attempt and 3 retries', async () => {
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
   expect(queue.sendRange).toHaveBeenCalledTimes(4);
-  expect(queue.getUpload().failureCode).toBe('retries_exhausted');
+  expect(queue.getUpload().status).toBe('failed');
 });
 
 it('does not count accepted one-byte ranges as progress', async () => {
@@ -51,7 +54,7 @@ it('does not count accepted one-byte ranges as progress', async () => {
   await queue.addVideo(MIB);
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
-  expect(queue.getUpload().failureCode).toBe('retries_exhausted');
+  expect(queue.getUpload().status).toBe('failed');
 });
 
 it('completes through 20 connection resets when each request stores bytes', async () => {
@@ -75,7 +78,7 @@ it('does not fail while offline', async () => {
   await queue.changeNetwork(OFFLINE);
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
 
-  expect(queue.getUpload().failureCode).toBeNull();
+  expect(queue.getUpload().status).toBe('queued');
 });
 
 it('continues a failed upload from the server offset on Retry', async () => {
@@ -85,7 +88,7 @@ it('continues a failed upload from the server offset on Retry', async () => {
   await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
   queue.sendRange.mockClear().mockImplementation(queue.acceptRange);
 
-  queue.store.dispatch(retryUpload(queue.getUpload().id));
+  await queue.store.dispatch(uploadWrite.retryEntry(queue.getVideo().id));
   await flushPromises();
 
   expect(queue.getSentRanges()).toEqual([
@@ -111,7 +114,7 @@ it('does not fail while the upload is locked', async () => {
   await queue.addVideo(MIB);
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(queue.getUpload().failureCode).toBeNull();
+  expect(queue.getUpload().status).toBe('sending');
 });
 
 it('skips the bytes that a half-open request commits when its lock is released', async () => {
@@ -184,7 +187,10 @@ it('fails without a retry when the server has no free slot', async () => {
   await queue.addVideo(MIB);
 
   expect(queue.server.getRequests('POST /videos')).toHaveLength(1);
-  expect(queue.getUpload().failureCode).toBe('video_limit_reached');
+  expect(queue.getUpload()).toMatchObject({
+    status: 'refused',
+    error: { code: 'video_limit_reached' },
+  });
 });
 
 it('fails an upload whose file is missing', async () => {
@@ -194,7 +200,9 @@ it('fails an upload whose file is missing', async () => {
 
   await queue.changeNetwork(WIFI);
 
-  expect(queue.getUploads()).toMatchObject([{ failureCode: 'file_missing' }]);
+  expect(queue.getUploads()).toMatchObject([
+    { status: 'refused', error: { code: 'file_missing' } },
+  ]);
 });
 
 it('sends the upload that follows a failed one', async () => {
@@ -215,4 +223,81 @@ it('removes an upload whose video is deleted on the server during a request', as
   await queue.addVideo(MIB);
 
   expect(queue.getUploads()).toEqual([]);
+});
+
+describe('after requests have failed for 41 s on a connected phone', () => {
+  async function startFailedUpload() {
+    const queue = await startTestQueue();
+    queue.server.setReachable(false);
+    await queue.addVideo(MIB);
+    await jest.advanceTimersByTimeAsync(41_000);
+    expect(queue.getUpload().status).toBe('failed');
+    queue.server.setReachable(true);
+    return queue;
+  }
+
+  it('resumes after 5 minutes', async () => {
+    const queue = await startFailedUpload();
+
+    await jest.advanceTimersByTimeAsync(FIVE_MINUTES_MS);
+
+    expect([...queue.videosById.values()]).toMatchObject([{ offset: MIB }]);
+  });
+
+  it('resumes on reconnection', async () => {
+    const queue = await startFailedUpload();
+
+    await queue.changeNetwork(OFFLINE);
+    await queue.changeNetwork(WIFI);
+
+    expect([...queue.videosById.values()]).toMatchObject([{ offset: MIB }]);
+  });
+
+  it('resumes at launch', async () => {
+    const queue = await startFailedUpload();
+
+    const { store, device } = await restartTestStore(queue);
+    outboxService.start(store, device);
+    await flushPromises();
+
+    expect([...queue.videosById.values()]).toMatchObject([{ offset: MIB }]);
+  });
+});
+
+describe('after the link is cut at the last byte', () => {
+  async function startUnconfirmedUpload() {
+    const queue = await startTestQueue();
+    queue.sendRange.mockImplementationOnce((request) => {
+      queue.storeRange(request);
+      queue.server.setReachable(false);
+      return Promise.reject(NETWORK_ERROR);
+    });
+    await queue.addVideo(MIB);
+    await jest.advanceTimersByTimeAsync(41_000);
+    return queue;
+  }
+
+  it('sends a deletion when the link returns', async () => {
+    const queue = await startUnconfirmedUpload();
+    await queue.store.dispatch(deleteVideo(queue.getVideo()));
+    await flushPromises();
+
+    queue.server.setReachable(true);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(queue.videosById.size).toBe(0);
+  });
+
+  it('sends a new title when the link returns', async () => {
+    const queue = await startUnconfirmedUpload();
+    await queue.store.dispatch(
+      updateVideoDetails(queue.getVideo(), { ...DETAILS, title: 'Final' }),
+    );
+    await flushPromises();
+
+    queue.server.setReachable(true);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect([...queue.videosById.values()]).toMatchObject([{ title: 'Final' }]);
+  });
 });
