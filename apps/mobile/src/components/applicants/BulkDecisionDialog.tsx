@@ -31,8 +31,8 @@ export function BulkDecisionDialog({
     .map(({ id }) => id);
   const excludedCount = applications.length - applicationIds.length;
 
-  async function submitDecision(note: string | null) {
-    const { updatedCount } = await decideApplicants({ applicationIds, status, note }).unwrap();
+  async function submitDecision(note: string | null, id: string) {
+    const { updatedCount } = await decideApplicants({ id, applicationIds, status, note }).unwrap();
     const outcome = t(`applicants.decisions.${status}.success`, { count: updatedCount });
     const skippedCount = applications.length - updatedCount;
     if (skippedCount === 0) toast.showSuccess(outcome);

@@ -15,7 +15,7 @@ interface DecisionDialogProps {
   title: string;
   status: DecisionStatus;
   applicantCount: number;
-  onSubmit: (note: string | null) => Promise<unknown>;
+  onSubmit: (note: string | null, submissionId: string) => Promise<unknown>;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -37,7 +37,7 @@ export function DecisionDialog({
       form={form}
       submitLabel={t(`applicants.decisions.${status}.confirm`, { count })}
       destructive={status === 'rejected'}
-      onSubmit={({ note }) => onSubmit(note)}
+      onSubmit={({ note }, submissionId) => onSubmit(note, submissionId)}
     >
       {children}
       <FormTextField

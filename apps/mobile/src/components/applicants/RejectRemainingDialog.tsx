@@ -20,8 +20,9 @@ export function RejectRemainingDialog({ opportunity, ...dialogProps }: RejectRem
   const [rejectRemaining] = useRejectRemainingApplicantsMutation();
   const shortlistedCount = opportunity.applicantCounts.statusCounts.shortlisted;
 
-  async function submitRejection(note: string | null) {
+  async function submitRejection(note: string | null, id: string) {
     const { updatedCount } = await rejectRemaining({
+      id,
       opportunityId: opportunity.id,
       note,
     }).unwrap();

@@ -1,10 +1,11 @@
 import {
   type Club,
   CLUB_KINDS,
+  type ClubInput,
   clubInputSchema,
   MAX_CLUB_DESCRIPTION_LENGTH,
 } from '@lucarne/contracts';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/form/EditorScreen';
@@ -12,7 +13,7 @@ import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
 import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormTextField } from '@/components/form/FormTextField';
-import { useZodForm } from '@/components/form/useZodForm';
+import { useEditorForm } from '@/components/form/useEditorForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
 import { useSaveOwnClubMutation } from '@/services/club/clubApi';
 
@@ -23,25 +24,18 @@ function createFormValues({ name, kind, cityId, level, description, logoId }: Cl
   return { name, kind: kind ?? 'club', cityId, level: level ?? undefined, description, logoId };
 }
 
-function useClubForm(club: Club) {
-  const form = useZodForm(clubInputSchema, { defaultValues: createFormValues(club) });
-
-  // A refetch replaces the cached values, except in the fields that the user has edited.
-  const { reset } = form;
-  useEffect(
-    () => reset(createFormValues(club), { keepDirtyValues: true, keepDirty: true }),
-    [club, reset],
-  );
-
-  return form;
-}
-
 export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) {
   const { t } = useTranslation();
   const [saveClub] = useSaveOwnClubMutation();
-  const form = useClubForm(club);
+  const form = useEditorForm(clubInputSchema, createFormValues(club));
   const { control, setValue } = form;
   const logo = useLogoUpload(club.logoUrl, (id) => setValue('logoId', id, { shouldDirty: true }));
+
+  function saveChanges(input: ClubInput) {
+    // Before the first save, the form preselects a kind that the server does not have.
+    const preselection = club.kind === null && { kind: input.kind };
+    return saveClub({ ...preselection, ...form.getChanges(input) }).unwrap();
+  }
 
   return (
     <EditorScreen
@@ -49,7 +43,7 @@ export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) 
       successMessage={t('club.editor.saved')}
       form={form}
       submitDisabled={logo.isUploading}
-      onSubmit={(input) => saveClub(input).unwrap()}
+      onSubmit={saveChanges}
     >
       <FormField control={control} name="logoId">
         {({ error }) => <LogoField clubName={club.name} logo={logo} error={error} />}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
@@ -18,7 +19,8 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   destructive?: boolean;
   /** Replaces the submit button. */
   footer?: ReactNode;
-  onSubmit: (values: Output) => Promise<unknown>;
+  /** `submissionId` is the same for every attempt until the dialog closes. */
+  onSubmit: (values: Output, submissionId: string) => Promise<unknown>;
   onClose: () => void;
   children: ReactNode;
 }
@@ -36,13 +38,14 @@ export function FormDialog<Input extends FieldValues, Output>({
 }: FormDialogProps<Input, Output>) {
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [submissionId, setSubmissionId] = useState(randomUUID);
   const { isSubmitting } = form.formState;
   const closeWhenConfirmed = useGuardedClose(form.formState, onClose);
 
   async function submitValues(values: Output) {
     setErrorMessage(undefined);
     try {
-      await onSubmit(values);
+      await onSubmit(values, submissionId);
       onClose();
     } catch (error) {
       const isFieldError = isApiError(error) && applyFieldErrors(form, error.fieldErrors);
@@ -52,6 +55,7 @@ export function FormDialog<Input extends FieldValues, Output>({
 
   function resetDialog() {
     form.reset();
+    setSubmissionId(randomUUID());
     setErrorMessage(undefined);
   }
 

@@ -37,8 +37,11 @@ export function ReportDialog({ targetType, targetId, ...dialogProps }: ReportDia
       isChildAtRisk && value === 'child_safety' ? t('safety.report.emergency') : undefined,
   }));
 
-  async function sendReport(values: Omit<ReportInput, keyof ReportTarget>): Promise<void> {
-    await createReport({ targetType, targetId, ...values }).unwrap();
+  async function sendReport(
+    values: Omit<ReportInput, keyof ReportTarget>,
+    id: string,
+  ): Promise<void> {
+    await createReport({ ...values, id, targetType, targetId }).unwrap();
     toast.showSuccess(t('safety.report.success'));
   }
 

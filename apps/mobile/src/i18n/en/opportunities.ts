@@ -100,6 +100,7 @@ export const opportunities = {
     changeNotice: 'Applicants are notified if you change the date, time or venue.',
   },
   saveDraft: { action: 'Save draft', success: 'Draft saved' },
+  alreadyPublished: { success: 'This opportunity is already published. Your changes are public.' },
   saveChanges: { success: 'Changes saved' },
   map: {
     label: 'Map of the venue',

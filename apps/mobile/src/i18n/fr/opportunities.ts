@@ -103,6 +103,9 @@ export const opportunities: typeof english = {
     changeNotice: 'Les candidats sont prévenus si vous changez la date, l’heure ou le lieu.',
   },
   saveDraft: { action: 'Garder en brouillon', success: 'Brouillon enregistré' },
+  alreadyPublished: {
+    success: 'Cette opportunité est déjà publiée. Vos modifications sont en ligne.',
+  },
   saveChanges: { success: 'Modifications enregistrées' },
   map: {
     label: 'Carte du lieu',

@@ -3,7 +3,7 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 
 import { readCityAsset } from '../../../testing/cityAssets';
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
-import { createProblemReply, Reply } from '../../../testing/fakeServer';
+import { createProblemReply, failWithTimeout, Reply } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
 import { pressButtons } from '../../../testing/pressButtons';
@@ -121,4 +121,27 @@ it('closes after deleting a draft', async () => {
 
   await screen.findByText('Draft deleted');
   expect(getRoute().name).toBe('Previous');
+});
+
+it('reports a draft as deleted when a retry no longer finds it', async () => {
+  const { server } = await renderEditor({});
+  server.setHandlers({ 'DELETE /opportunities/trial': createProblemReply('not_found') });
+
+  await pressButtons('Delete draft', 'Delete');
+
+  expect(await screen.findByText('Draft deleted')).toBeOnTheScreen();
+});
+
+it('says that the opportunity is public on Save draft after a lost response to Publish', async () => {
+  const { server } = await renderEditor({});
+  server.setHandlers({ 'POST /opportunities/trial/publish': failWithTimeout });
+  await pressButtons('Publish', 'Agree and publish');
+  await screen.findByText(/taking too long/);
+  server.setHandlers({
+    'PUT /opportunities/trial': createTestOpportunity({ id: 'trial', status: 'open' }),
+  });
+
+  await pressButtons('Save draft');
+
+  expect(await screen.findByText(/already published/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormTextField } from '@/components/form/FormTextField';
-import { useZodForm } from '@/components/form/useZodForm';
+import { useEditorForm } from '@/components/form/useEditorForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -18,14 +18,14 @@ export function AccountEditorScreen() {
   const account = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
   const { displayName, cityId, email, role } = account;
-  const form = useZodForm(accountFormSchema, { defaultValues: { displayName, cityId } });
+  const form = useEditorForm(accountFormSchema, { displayName, cityId });
 
   return (
     <EditorScreen
       header={<ScreenHeader title={t('settings.account.title')} />}
       successMessage={t('settings.account.success')}
       form={form}
-      onSubmit={(values) => updateAccount(values).unwrap()}
+      onSubmit={(values) => updateAccount(form.getChanges(values)).unwrap()}
     >
       {role === 'club' && <Notice message={t('settings.account.clubNotice')} />}
       <FormTextField

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
-import { useZodForm } from '@/components/form/useZodForm';
+import { useEditorForm } from '@/components/form/useEditorForm';
 import { CountriesField } from '@/components/geo/CountriesField';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
@@ -25,10 +25,10 @@ function ScoutAgentProfileEditor({
 }) {
   const { t } = useTranslation();
   const [saveProfile] = useSaveOwnScoutAgentProfileMutation();
-  // The first `profile` can come from the cache; a newer one updates the unedited fields.
-  const form = useZodForm(scoutAgentProfileInputSchema, {
-    values: { organisation: organisation ?? '', regions, bio },
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  const form = useEditorForm(scoutAgentProfileInputSchema, {
+    organisation: organisation ?? '',
+    regions,
+    bio,
   });
 
   return (
@@ -36,7 +36,7 @@ function ScoutAgentProfileEditor({
       header={<ScreenHeader title={t('network.editor.title')} />}
       successMessage={t('network.editor.success')}
       form={form}
-      onSubmit={(values) => saveProfile(values).unwrap()}
+      onSubmit={(values) => saveProfile(form.getChanges(values)).unwrap()}
     >
       <Text color="foreground-secondary">{t('network.editor.introduction')}</Text>
       <FormTextField

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IncompleteClubNotice } from '@/components/club/IncompleteClubNotice';
-import { useZodForm } from '@/components/form/useZodForm';
+import { useEditorForm } from '@/components/form/useEditorForm';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -50,11 +50,7 @@ interface OpportunityEditorProps {
 
 export function OpportunityEditor({ title, club, opportunity }: OpportunityEditorProps) {
   const { t } = useTranslation();
-  // A refetch replaces the cached values, except in the fields that the user has edited.
-  const form = useZodForm(opportunityInputSchema, {
-    values: createFormValues(club, opportunity),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
+  const form = useEditorForm(opportunityInputSchema, createFormValues(club, opportunity));
   const submission = useOpportunitySubmission(form, opportunity);
   const isPublished = opportunity !== undefined && opportunity.status !== 'draft';
   const isPending = submission.pendingAction !== null;

@@ -10,11 +10,12 @@ import {
 } from '@lucarne/contracts';
 import dayjs from 'dayjs';
 import pick from 'lodash/pick';
-import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import type { EditorForm } from '@/components/form/useEditorForm';
+
 type OpportunityFormValues = z.input<typeof opportunityInputSchema>;
-export type OpportunityForm = UseFormReturn<OpportunityFormValues, unknown, OpportunityInput>;
+export type OpportunityForm = EditorForm<OpportunityFormValues, OpportunityInput>;
 
 const MAX_HOURS_BEHIND_UTC = 12;
 

@@ -1,4 +1,4 @@
-import type { OpportunityStatus } from '@lucarne/contracts';
+import type { Opportunity, OpportunityStatus } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,11 +10,13 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OpportunityForm } from './opportunityForm';
 
 type EditorAction = 'saveDraft' | 'publish' | 'saveChanges' | 'deleteDraft';
+type EditorOutcome = EditorAction | 'alreadyPublished';
 
 /** The tab of the club's list that shows the result. Without one, the editor goes back. */
-const RESULT_TABS: Partial<Record<EditorAction, OpportunityStatus>> = {
+const RESULT_TABS: Partial<Record<EditorOutcome, OpportunityStatus>> = {
   saveDraft: 'draft',
   publish: 'open',
+  alreadyPublished: 'open',
 };
 
 /** Closes the editor after a successful request, and keeps the input after a failed one. */
@@ -34,12 +36,15 @@ export function useEditorAction(form: OpportunityForm) {
     else navigation.goBack();
   }
 
-  async function runAction(action: EditorAction, sendRequests: () => Promise<unknown>) {
+  async function runAction(action: EditorAction, sendRequests: () => Promise<Opportunity | void>) {
     setPendingAction(action);
     try {
-      await sendRequests();
-      toast.showSuccess(t(`opportunities.${action}.success`));
-      closeEditor(RESULT_TABS[action]);
+      const opportunity = await sendRequests();
+      // A publication can have succeeded although its response was lost.
+      const isPublic = action === 'saveDraft' && opportunity && opportunity.status !== 'draft';
+      const outcome = isPublic ? 'alreadyPublished' : action;
+      toast.showSuccess(t(`opportunities.${outcome}.success`));
+      closeEditor(RESULT_TABS[outcome]);
     } catch (error) {
       showError(error, form);
       setPendingAction(null);

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { applyFieldErrors } from '@/components/form/applyFieldErrors';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useLanguage } from '@/i18n/useLanguage';
+import { hasErrorCode } from '@/services/http/apiError';
 import { requestAlertPermission } from '@/services/notifications/alerts';
 import {
   useCreateOpportunityMutation,
@@ -34,8 +35,10 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
   const [id] = useState(() => opportunity?.id ?? randomUUID());
 
   function saveInput(input: OpportunityInput) {
-    const sendInput = opportunity ? updateOpportunity : createOpportunity;
-    return sendInput({ id, ...input }).unwrap();
+    const request = opportunity
+      ? updateOpportunity({ id, ...form.getChanges(input) })
+      : createOpportunity({ id, ...input });
+    return request.unwrap();
   }
 
   function validatePublication(): boolean {
@@ -66,9 +69,17 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
     if (validatePublication()) await runAction('saveChanges', () => saveInput(input));
   }
 
+  async function sendDeletion() {
+    try {
+      await deleteDraft(id).unwrap();
+    } catch (error) {
+      // A retry after a lost response finds no draft.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    }
+  }
+
   async function requestDeletion() {
-    if (await confirmAction('deleteDraft'))
-      await runAction('deleteDraft', () => deleteDraft(id).unwrap());
+    if (await confirmAction('deleteDraft')) await runAction('deleteDraft', sendDeletion);
   }
 
   // The second argument adds the publication errors to those of the draft schema.
