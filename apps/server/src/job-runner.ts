@@ -12,6 +12,7 @@ import {
   createPersonalDataTasks,
   PERSONAL_DATA_CRONTAB,
 } from './modules/personal-data/personal-data.jobs';
+import { createSupportTasks } from './modules/support/support-emails';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
 import { GRACE_PERIOD_MS } from './shutdown';
 
@@ -29,6 +30,7 @@ export function createTaskList(context: AppContext): TaskList {
     ...createMediaTasks(context),
     ...createOpportunityTasks(context),
     ...createPersonalDataTasks(context),
+    ...createSupportTasks(context),
     ...createVideoTasks(context),
   };
 }

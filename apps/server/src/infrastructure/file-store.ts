@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { appendFile, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  appendFile,
+  copyFile,
+  mkdir,
+  open,
+  readdir,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import type { Writable } from 'node:stream';
 
-export type FileCategory = 'images' | 'videos' | 'exports';
+export type FileCategory = 'images' | 'videos' | 'exports' | 'evidence';
 
 export interface FileWriter {
   stream: Writable;
@@ -36,6 +46,8 @@ export interface FileStore {
     fileName: string,
     content: Buffer | AsyncIterable<Buffer>,
   ): Promise<number>;
+  /** Creates the directory, and copies a file into it with the guarantees of `writeFiles`. */
+  copyFile(category: FileCategory, id: string, fileName: string, sourcePath: string): Promise<void>;
   /** Creates the directory and an empty file where they are missing. Returns the file's size. */
   ensureFile(category: FileCategory, id: string, fileName: string): Promise<number>;
   /** Overwrites an existing file in place, from the byte offset `start`. */
@@ -148,6 +160,13 @@ export function createFileStore(mediaDirectory: string): FileStore {
         await writeFile(outputPath, content);
         return getFileSize(outputPath);
       }),
+
+    async copyFile(category, id, fileName, sourcePath) {
+      await fileStore.createDirectory(category, id);
+      await fileStore.writeFiles(category, id, (outputDirectory) =>
+        copyFile(sourcePath, path.join(outputDirectory, fileName)),
+      );
+    },
 
     async ensureFile(category, id, fileName) {
       const filePath = fileStore.getPath(category, id, fileName);

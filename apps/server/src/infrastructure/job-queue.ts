@@ -13,6 +13,7 @@ declare global {
       delete_expired_auth_rows: object;
       purge_user: { userId: string };
       send_password_reset_email: { identityId: string; language: Language };
+      send_support_email: { subject: string; pagePath: string };
     }
   }
 }

@@ -14,6 +14,7 @@ import {
 } from './lists';
 import { opportunitySchema } from './opportunity';
 import { playerFiltersSchema, playerSummarySchema } from './player';
+import { hasSafetyWarningSchema } from './safety';
 
 export const MAX_APPLICATION_MESSAGE_LENGTH = 500;
 export const MAX_DECISION_NOTE_LENGTH = 1000;
@@ -165,6 +166,7 @@ const applicationHistoryEntrySchema = z.object({
   status: applicationStatusSchema,
   at: timestampSchema,
   note: z.string().nullable(),
+  hasSafetyWarning: hasSafetyWarningSchema,
   /** Null unless the entry records an edit of the opportunity. */
   changes: z.array(opportunityChangeSchema).nullable(),
 });

@@ -8,6 +8,7 @@ import {
 import { isVerifiedSchema, MAX_NAME_LENGTH } from './account';
 import { cityIdSchema, geoSchema, idSchema } from './common';
 import { levelSchema } from './enums';
+import { hasSafetyWarningSchema } from './safety';
 
 export const MAX_CLUB_DESCRIPTION_LENGTH = 2000;
 
@@ -41,6 +42,7 @@ export const clubSchema = clubSummarySchema.extend({
   level: levelSchema.nullable(),
   logoId: z.string().nullable(),
   description: z.string(),
+  hasSafetyWarning: hasSafetyWarningSchema,
   country: z.string(),
   city: z.string(),
   cityId: z.int(),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, makeOptional } from '../validation/text-fields';
 import { idSchema, timestampSchema } from './common';
 import { pageQuerySchema } from './lists';
+import { hasSafetyWarningSchema } from './safety';
 
 export const MAX_MESSAGE_BODY_LENGTH = 2000;
 
@@ -23,6 +24,7 @@ export const messageSchema = z.object({
   connectionId: z.string(),
   senderId: z.string(),
   body: z.string(),
+  hasSafetyWarning: hasSafetyWarningSchema,
   sentAt: timestampSchema,
 });
 export type Message = z.infer<typeof messageSchema>;

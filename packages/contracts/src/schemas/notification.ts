@@ -54,11 +54,11 @@ export const notificationSchema = z.object({
   opportunityId: z.string().nullable(),
   opportunityTitle: z.string().nullable(),
   connectionId: z.string().nullable(),
-  videoId: z.string().nullable(),
+  videoId: z.string().nullable().default(null),
   /** Text whose meaning depends on `type`, such as the operator's reason. */
-  detail: z.string().nullable(),
+  detail: z.string().nullable().default(null),
   /** The number of events merged into it. Each merge changes `id` and `createdAt`. */
-  eventCount: z.int(),
+  eventCount: z.int().default(1),
   isRead: z.boolean(),
   createdAt: timestampSchema,
 });

@@ -33,6 +33,7 @@ import {
   pageQuerySchema,
   radiusFilterShape,
 } from './lists';
+import { hasSafetyWarningSchema } from './safety';
 
 const MAX_OPPORTUNITY_TITLE_LENGTH = 120;
 export const MAX_OPPORTUNITY_TEXT_LENGTH = 4000;
@@ -221,6 +222,7 @@ export const opportunitySchema = opportunitySummarySchema.extend({
   /** The club invited the calling player to apply. */
   isInvited: z.boolean(),
   cancellationReason: z.string().nullable(),
+  hasSafetyWarning: hasSafetyWarningSchema,
   /** Why the calling player cannot apply. */
   ineligibilityReason: z.enum(INELIGIBILITY_REASONS).nullable(),
   createdAt: timestampSchema,

@@ -6,6 +6,9 @@ import { roleSchema } from './enums';
 
 export const MAX_REPORT_DETAILS_LENGTH = 1000;
 
+/** A professional's text asks for money or secrecy, or to move to another app or a phone number. */
+export const hasSafetyWarningSchema = z.boolean().default(false);
+
 /** The body of `POST /blocks` and the parameters of `DELETE /blocks/:userId`. Both give 204. */
 export const blockInputSchema = z.object({ userId: idSchema });
 
@@ -19,7 +22,15 @@ export const blockedUserSchema = z.object({
 });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
 
-const reportTargetTypeSchema = z.enum(['user', 'video', 'opportunity', 'message']);
+/** `application` is what a club wrote to its applicant, and `connection` is a whole thread. */
+const reportTargetTypeSchema = z.enum([
+  'user',
+  'video',
+  'opportunity',
+  'message',
+  'application',
+  'connection',
+]);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 
 export const REPORT_REASONS = [

@@ -52,7 +52,14 @@ export function useMessageOutbox(connectionId: string, loadedMessages: Message[]
 
   function sendText(body: string): void {
     const sentAt = dayjs().toISOString();
-    const message = { id: randomUUID(), connectionId, senderId, body, sentAt };
+    const message = {
+      id: randomUUID(),
+      connectionId,
+      senderId,
+      body,
+      sentAt,
+      hasSafetyWarning: false,
+    };
     void sendMessage(message);
     dispatch(messageQueued(message));
   }

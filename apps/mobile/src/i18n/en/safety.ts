@@ -1,11 +1,19 @@
 export const safety = {
   menu: 'Report or block',
+  warning: {
+    title: 'This could be a scam',
+    message:
+      'Never pay for a trial or a visa. Keep the conversation on Lucarne, and tell someone you trust.',
+  },
   report: {
+    action: 'Report',
     targets: {
       user: 'Report this account',
       video: 'Report this video',
       opportunity: 'Report this opportunity',
       message: 'Report this message',
+      application: 'Report what the club wrote',
+      connection: 'Report this conversation',
     },
     reason: 'What is the problem?',
     details: 'What happened',

@@ -2,12 +2,20 @@ import type { safety as english } from '../en/safety';
 
 export const safety: typeof english = {
   menu: 'Signaler ou bloquer',
+  warning: {
+    title: 'C’est peut-être une arnaque',
+    message:
+      'Ne payez jamais un essai ou un visa. Restez sur Lucarne, et parlez-en à une personne de confiance.',
+  },
   report: {
+    action: 'Signaler',
     targets: {
       user: 'Signaler ce compte',
       video: 'Signaler cette vidéo',
       opportunity: 'Signaler cette opportunité',
       message: 'Signaler ce message',
+      application: 'Signaler le message du club',
+      connection: 'Signaler cette conversation',
     },
     reason: 'Quel est le problème\u00a0?',
     details: 'Ce qui s’est passé',

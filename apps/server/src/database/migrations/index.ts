@@ -11,6 +11,7 @@ import * as safety from './0008-safety';
 import * as notificationMerging from './0010-notification-merging';
 import * as clientIds from './0011-client-ids';
 import * as verification from './0012-verification';
+import * as moderation from './0013-moderation';
 import * as trials from './0015-trials';
 
 /** Forward-only. A released migration is never edited. */
@@ -26,5 +27,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-notification-merging': notificationMerging,
   '0011-client-ids': clientIds,
   '0012-verification': verification,
+  '0013-moderation': moderation,
   '0015-trials': trials,
 };

@@ -2,6 +2,7 @@ import type { ApplicationHistoryEntry, Language, OpportunityChange } from '@luca
 
 import type { Database } from '../../database/client';
 import { getCityNameColumn } from '../cities/cities.service';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 
 /** A stored `city` change holds city IDs, so that each reader gets the names in their language. */
 async function replaceCityIds(
@@ -39,12 +40,17 @@ export async function listHistoryEntries(
     .execute();
   const changes = entries.flatMap((entry) => entry.changes ?? []);
   await replaceCityIds(database, changes, language);
-  return entries;
+  return entries.map((entry) => {
+    const changedTexts = entry.changes?.map((change) => change.newValue) ?? [];
+    // The note of a withdrawal is the player's own.
+    const clubTexts = entry.status === 'withdrawn' ? [] : [entry.note, ...changedTexts];
+    return { ...entry, hasSafetyWarning: hasSafetyWarning(...clubTexts) };
+  });
 }
 
 /** Removes the text that the two parties wrote. */
 export function redactHistory(history: ApplicationHistoryEntry[]): ApplicationHistoryEntry[] {
   return history
     .filter((entry) => entry.changes === null)
-    .map((entry) => ({ ...entry, note: null }));
+    .map((entry) => ({ ...entry, note: null, hasSafetyWarning: false }));
 }

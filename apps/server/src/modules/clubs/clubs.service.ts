@@ -9,6 +9,7 @@ import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError, parseInput } from '../../errors';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
 import { lockOwnImage } from '../media/image-ownership';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 import { getResponseRate } from './response-rate';
 
 export async function getClub(context: AppContext, actor: Actor, clubId: string): Promise<Club> {
@@ -31,6 +32,7 @@ export async function getClub(context: AppContext, actor: Actor, clubId: string)
   return {
     ...club,
     geo: { lat, lng },
+    hasSafetyWarning: hasSafetyWarning(club.name, club.description),
     logoUrl: createImageUrl(context, actor, club.logoId, 'large'),
     responseRate: await getResponseRate(context, clubId),
   };

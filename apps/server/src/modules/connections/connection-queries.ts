@@ -40,6 +40,7 @@ export function selectVisibleConnections(context: AppContext, actor: Actor) {
   return selectUsersWithProfiles(context.database)
     .innerJoin(connections, 'connections.otherUserId', 'users.id')
     .selectAll('connections')
+    .select('users.role as otherUserRole')
     .where('connections.userId', '=', actor.userId)
     .where(isConnectionVisible(actor, getCurrentDate(context.clock)));
 }

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { createPage, decodeCursor, mapPage } from '../../database/pagination';
 import { AppError, ValidationError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
@@ -20,6 +20,8 @@ import {
   type StoredConnection,
 } from '../connections/connection-queries';
 import { notifyConnectionUser } from '../notifications/notification-creation';
+import { reportScamMessage } from '../safety-warnings/automatic-reports';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 
 const sequenceCursorSchema = z.tuple([createIntegerSchema(1, Number.MAX_SAFE_INTEGER)]);
 
@@ -27,12 +29,25 @@ function assertConnectionAccepted(connection: StoredConnection): void {
   if (connection.status !== 'accepted') throw new AppError('connection_not_accepted');
 }
 
+type StoredMessage = Omit<Message, 'hasSafetyWarning'>;
+
+/** Players connect only with professionals, so every message to a player comes from one. */
+function isSentToPlayer(actor: Actor, connection: StoredConnection, senderId: string): boolean {
+  return (senderId === actor.userId ? connection.otherUserRole : actor.role) === 'player';
+}
+
+function createMessage(actor: Actor, connection: StoredConnection, row: StoredMessage): Message {
+  const isScreened = isSentToPlayer(actor, connection, row.senderId);
+  return { ...row, hasSafetyWarning: isScreened && hasSafetyWarning(row.body) };
+}
+
 export async function listMessages(
   context: AppContext,
   actor: Actor,
   { connectionId, cursor, limit }: MessageQuery,
 ): Promise<Page<Message>> {
-  assertConnectionAccepted(await getStoredConnection(context, actor, connectionId));
+  const connection = await getStoredConnection(context, actor, connectionId);
+  assertConnectionAccepted(connection);
   const [cursorNumber] = cursor === undefined ? [] : decodeCursor(sequenceCursorSchema, cursor);
   const rows = await context.database
     .selectFrom('messages')
@@ -44,14 +59,15 @@ export async function listMessages(
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1)
     .execute();
-  return createPage(rows, limit, (row) => [row.sequenceNumber]);
+  const page = createPage(rows, limit, (row) => [row.sequenceNumber]);
+  return mapPage(page, (row) => createMessage(actor, connection, row));
 }
 
 function findSentMessage(
   context: AppContext,
   actor: Actor,
   input: MessageInput,
-): Promise<Message | undefined> {
+): Promise<StoredMessage | undefined> {
   return context.database
     .selectFrom('messages')
     .selectAll()
@@ -65,7 +81,7 @@ async function recordMessage(
   context: AppContext,
   { userId: senderId, otherUserId }: StoredConnection,
   { id, connectionId, body }: MessageInput,
-): Promise<Message> {
+): Promise<StoredMessage> {
   const sentAt = getTimestamp(context.clock);
   const message = await context.database
     .insertInto('messages')
@@ -97,9 +113,18 @@ export function sendMessage(
     const connection = await lockConnection(transactionContext, actor, input.connectionId);
     assertConnectionAccepted(connection);
     const sentMessage = await findSentMessage(transactionContext, actor, input);
-    if (sentMessage !== undefined) return { message: sentMessage, isNew: false };
+    if (sentMessage !== undefined) {
+      return { message: createMessage(actor, connection, sentMessage), isNew: false };
+    }
 
     await consumeRateLimit(transactionContext, 'message', actor.userId);
-    return { message: await recordMessage(transactionContext, connection, input), isNew: true };
+    const row = await recordMessage(transactionContext, connection, input);
+    await reportScamMessage(transactionContext, {
+      messageId: row.id,
+      text: row.body,
+      authorUserId: actor.userId,
+      recipientUserId: connection.otherUserId,
+    });
+    return { message: createMessage(actor, connection, row), isNew: true };
   });
 }

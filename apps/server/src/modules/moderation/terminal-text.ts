@@ -8,7 +8,7 @@ function escapeCharacter(character: string): string {
 }
 
 /** One `name: value` line per non-null field. Values can hold text that users wrote. */
-export function formatRecord(record: Record<string, string | null>): string {
+export function formatRecord(record: Record<string, string | boolean | null>): string {
   return Object.entries(record)
     .filter(([, value]) => value !== null)
     .map(([name, value]) => `${name}: ${value}`.replace(UNSAFE_CHARACTERS, escapeCharacter))

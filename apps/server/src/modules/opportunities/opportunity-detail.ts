@@ -13,7 +13,9 @@ import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getCity } from '../cities/cities.service';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 import { createOpportunitySummary, selectOpportunitySummaries } from './opportunity-summary';
+import { joinOpportunityTexts } from './opportunity-texts';
 
 async function getIneligibilityReason(
   context: AppContext,
@@ -74,5 +76,11 @@ export async function getOpportunity(
   const summary = createOpportunitySummary(context, actor, row);
   const ineligibilityReason = await getIneligibilityReason(context, actor, summary);
   const shareUrl = row.status === 'open' ? getOpportunityPageUrl(context, row.id) : null;
-  return { ...row, ...summary, ineligibilityReason, shareUrl };
+  return {
+    ...row,
+    ...summary,
+    ineligibilityReason,
+    shareUrl,
+    hasSafetyWarning: hasSafetyWarning(joinOpportunityTexts(row)),
+  };
 }

@@ -15,6 +15,11 @@ const ERASURE_EXCEPTIONS = {
   opportunities: 'eraseClubData keeps a title and a date for applicants, and nothing else',
   rate_limit_counters: 'keys are HMACs, and rows expire',
   reports: 'kept for 12 months',
+  report_messages: 'kept while the report is unresolved or upheld',
+  operator_actions: 'kept for 12 months',
+  operator_sessions: 'no data of a user',
+  banned_emails: 'an HMAC of a suspended user’s email, kept for 12 months',
+  form_receipts: 'keys are HMACs, and rows expire',
 };
 
 it('has an erasure rule for every table', async () => {

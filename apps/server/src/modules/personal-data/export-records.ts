@@ -122,6 +122,12 @@ export function createExportQueries(
     refreshTokens: null,
     deletedAccountTokens: null,
     rateLimitCounters: null,
+    formReceipts: null,
+    bannedEmails: null,
+    // The operator's records would reveal who reported the user.
+    reportMessages: null,
+    operatorActions: null,
+    operatorSessions: null,
     cities: null,
     cityImports: null,
   };

@@ -7,19 +7,24 @@ import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 import { getClub } from '../clubs/clubs.service';
 import { getOpportunity } from '../opportunities/opportunity-detail';
+import { joinOpportunityTexts } from '../opportunities/opportunity-texts';
 import { getVisibleVideo } from '../videos/video-queries';
 
 interface ReportTarget {
   authorUserId: string;
   texts: (string | null)[];
+  /** The video or image to keep as evidence. */
+  mediaId?: string;
 }
 
 /** Throws `not_found` unless `actor` can see the target. */
 type GetTarget = (context: AppContext, actor: Actor, targetId: string) => Promise<ReportTarget>;
 
 const getUserTarget: GetTarget = async (context, actor, userId) => {
-  const { id, ...texts } = await selectKnownUser(context, actor, userId)
+  const { id, photoId, logoId, ...texts } = await selectKnownUser(context, actor, userId)
     .select([
+      'playerProfiles.photoId',
+      'clubs.logoId',
       selectPublicName().as('displayName'),
       'playerProfiles.objectives',
       'proProfiles.organisation',
@@ -27,7 +32,17 @@ const getUserTarget: GetTarget = async (context, actor, userId) => {
       'clubs.description',
     ])
     .executeTakeFirstOrThrow(createNotFoundError);
-  return { authorUserId: id, texts: Object.values(texts) };
+  const careerEntries = await context.database
+    .selectFrom('careerEntries')
+    .innerJoin('playerProfiles', 'playerProfiles.id', 'careerEntries.profileId')
+    .select(['careerEntries.clubName', 'careerEntries.notes'])
+    .where('playerProfiles.userId', '=', id)
+    .execute();
+  return {
+    authorUserId: id,
+    texts: [texts, ...careerEntries].flatMap((row) => Object.values(row)),
+    mediaId: photoId ?? logoId ?? undefined,
+  };
 };
 
 const getVideoTarget: GetTarget = async (context, actor, videoId) => {
@@ -37,17 +52,13 @@ const getVideoTarget: GetTarget = async (context, actor, videoId) => {
     .select('userId')
     .where('id', '=', video.profileId)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return { authorUserId: userId, texts: [video.title, video.description] };
+  return { authorUserId: userId, texts: [video.title, video.description], mediaId: video.id };
 };
 
 const getOpportunityTarget: GetTarget = async (context, actor, opportunityId) => {
-  const { club, title, description, requirements, venueAddress, cancellationReason } =
-    await getOpportunity(context, actor, opportunityId);
-  const { ownerUserId } = await getClub(context, actor, club.id);
-  return {
-    authorUserId: ownerUserId,
-    texts: [title, description, requirements, venueAddress, cancellationReason],
-  };
+  const opportunity = await getOpportunity(context, actor, opportunityId);
+  const { ownerUserId } = await getClub(context, actor, opportunity.club.id);
+  return { authorUserId: ownerUserId, texts: [joinOpportunityTexts(opportunity)] };
 };
 
 /** A received message stays reportable after a block, or its sender could prevent the report. */
@@ -62,9 +73,47 @@ const getMessageTarget: GetTarget = async (context, actor, messageId) => {
   return { authorUserId: message.senderId, texts: [message.body] };
 };
 
+/** What the club wrote to the applicant `actor`. It too stays reportable after a block. */
+const getApplicationTarget: GetTarget = async ({ database }, actor, applicationId) => {
+  const opportunity = await database
+    .selectFrom('applications')
+    .innerJoin('playerProfiles', 'playerProfiles.id', 'applications.playerProfileId')
+    .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+    .innerJoin('clubs', 'clubs.id', 'opportunities.clubId')
+    .selectAll('opportunities')
+    .select('clubs.ownerUserId')
+    .where('applications.id', '=', applicationId)
+    .where('playerProfiles.userId', '=', actor.userId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  const entries = await database
+    .selectFrom('applicationHistoryEntries')
+    .select('note')
+    .where('applicationId', '=', applicationId)
+    .where('status', '!=', 'withdrawn')
+    .orderBy('id')
+    .execute();
+  return {
+    authorUserId: opportunity.ownerUserId,
+    texts: [joinOpportunityTexts(opportunity), ...entries.map((entry) => entry.note)],
+  };
+};
+
+/** An ended connection is reportable too. Its thread is the evidence, so it has no text of its own. */
+const getConnectionTarget: GetTarget = async (context, actor, connectionId) => {
+  const { fromUserId, toUserId } = await context.database
+    .selectFrom('connections')
+    .select(['fromUserId', 'toUserId'])
+    .where('id', '=', connectionId)
+    .where((eb) => eb.or({ fromUserId: actor.userId, toUserId: actor.userId }))
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return { authorUserId: fromUserId === actor.userId ? toUserId : fromUserId, texts: [] };
+};
+
 export const REPORT_TARGET_GETTERS: Record<ReportTargetType, GetTarget> = {
   user: getUserTarget,
   video: getVideoTarget,
   opportunity: getOpportunityTarget,
   message: getMessageTarget,
+  application: getApplicationTarget,
+  connection: getConnectionTarget,
 };

@@ -10,6 +10,9 @@ import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
+import { removeUnusedEvidence } from '../reports/report-evidence';
+import { fileReport } from '../reports/report-filing';
+import { copyEvidenceFile } from './evidence-files';
 import { REPORT_TARGET_GETTERS } from './report-targets';
 
 function selectReceipt(database: Database, actor: Actor, reportId: string) {
@@ -32,28 +35,33 @@ export async function createReport(
 
   await consumeRateLimit(context, 'report', actor.userId);
   const getTarget = REPORT_TARGET_GETTERS[input.targetType];
-  const { authorUserId, texts } = await getTarget(context, actor, input.targetId);
+  const { authorUserId, texts, mediaId } = await getTarget(context, actor, input.targetId);
 
-  return runInTransaction(context, async ({ database }) => {
-    await lockUsers(database, [actor.userId, authorUserId]);
-    await database
-      .insertInto('reports')
-      .values({
-        ...input,
-        id,
-        reporterUserId: actor.userId,
-        reportedUserId: authorUserId,
-        reportedText: texts.filter(Boolean).join('\n'),
-        createdAt: getTimestamp(context.clock),
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute();
-    return selectReceipt(database, actor, id).executeTakeFirstOrThrow(createNotFoundError);
+  await runInTransaction(context, async (transactionContext) => {
+    await lockUsers(transactionContext.database, [actor.userId]);
+    await fileReport(transactionContext, {
+      ...input,
+      id,
+      reporterUserId: actor.userId,
+      reportedUserId: authorUserId,
+      reportedText: texts.filter(Boolean).join('\n'),
+      evidenceMediaId: mediaId,
+    });
   });
+  if (mediaId !== undefined) await copyEvidenceFile(context, input.targetType, mediaId);
+  return selectReceipt(context.database, actor, id).executeTakeFirstOrThrow(createNotFoundError);
 }
 
 /** The privacy page states the retention period. */
 export async function deleteExpiredReports(context: AppContext): Promise<void> {
   const cutoff = sql<string>`${getTimestamp(context.clock)}::timestamptz - interval '12 months'`;
-  await context.database.deleteFrom('reports').where('createdAt', '<', cutoff).execute();
+  const reports = await context.database
+    .deleteFrom('reports')
+    .where('createdAt', '<', cutoff)
+    .returning('evidenceMediaId')
+    .execute();
+  await removeUnusedEvidence(
+    context,
+    reports.map((report) => report.evidenceMediaId),
+  );
 }

@@ -113,7 +113,7 @@ it('returns 404 for a message between two other users', async () => {
   );
 });
 
-it('keeps the copy of a message after its sender is purged', async () => {
+it('keeps a message and the identity of its sender after the sender is purged', async () => {
   const { scout, player, message } = await createReceivedMessage();
   const { body } = await postReport(player, 'message', message.id);
 
@@ -121,7 +121,9 @@ it('keeps the copy of a message after its sender is purged', async () => {
   await server.runJobs();
 
   expect(await findReport(body.id)).toMatchObject({
-    reportedUserId: null,
+    reportedUserId: scout.account.id,
+    reportedUserName: scout.account.displayName,
+    reportedUserEmail: scout.email,
     reportedText: 'Send 200 €',
   });
 });
