@@ -74,6 +74,7 @@ export function createCareerEntries(player: DemoPlayer, currentYear: number): Ca
     appearanceCount: 41 - 6 * index,
     goalCount: isForward ? 23 - 4 * index : null,
     assistCount: isForward ? 9 - 2 * index : null,
+    cleanSheetCount: player.positions.includes('GK') ? 16 - 3 * index : null,
     notes: null,
   }));
 }

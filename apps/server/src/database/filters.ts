@@ -21,10 +21,19 @@ export function matchesAnyId(column: string, ids: string[]): Condition {
   return sql`${sql.ref(column)} = any(${ids})`;
 }
 
+/** "St" and "Ste" also match "Saint" and "Sainte", and the reverse. */
+function matchesWord(searchName: Expression<string>, word: string): Condition {
+  const eb = expressionBuilder();
+  const containsWord = eb(searchName, 'like', `%${word}%`);
+  return /^(st|saint)e?$/.test(word)
+    ? containsWord.or(searchName, '~', '(^| )(st|saint)e?( |$)')
+    : containsWord;
+}
+
 /** `searchName` contains every word of `name`, in any order. Normalization removes LIKE wildcards. */
 export function matchesName(searchName: Expression<string>, name: string): Condition {
   const eb = expressionBuilder();
   const searchText = normalizeSearchText(name);
   if (searchText === '') return eb.lit(name === '');
-  return eb.and(searchText.split(' ').map((word) => eb(searchName, 'like', `%${word}%`)));
+  return eb.and(searchText.split(' ').map((word) => matchesWord(searchName, word)));
 }

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type City } from '@lucarne/geo';
+import { EUROPE_COUNTRY_CODES, normalizeSearchText, type City } from '@lucarne/geo';
 import { sql } from 'kysely';
 
 import type { AppContext } from '../../src/context';
@@ -77,7 +77,7 @@ async function insertProfiles(transaction: Database, now: string): Promise<void>
     insert into player_profiles (id, user_id, search_name, city_id, country, photo_id, nationality,
       second_nationality, birth_date, gender_category, positions, strong_foot, height_cm, weight_kg,
       level, objectives, available, visibility, guardian_name, guardian_consented_at, share_token,
-      updated_at)
+      contract_status, contract_end_date, available_from_date, relocation_countries, updated_at)
     select md5('profile' || number)::uuid, user_id, search_name, city_id, country, photo_id,
       nationality,
       case when random() < 0.12 then nullif(origin_country, nationality) end,
@@ -99,8 +99,28 @@ async function insertProfiles(transaction: Database, now: string): Promise<void>
       case when number % 2 = 0 then 'Test guardian' end,
       case when number % 2 = 0 then ${now}::timestamptz end,
       case when number % 5 = 0 then md5('share' || number) end,
+      case when random() < 0.3 then null when random() < 0.6 then 'free_agent'
+        when random() < 0.9 then 'under_contract' else 'on_loan' end::contract_status,
+      case when random() < 0.8 then ${now}::date + (random() * 1100)::integer end,
+      case when random() < 0.3 then ${now}::date + (random() * 365)::integer end,
+      case when random() < 0.5 then '{}' when random() < 0.95 then array[origin_country]
+        else ${[...EUROPE_COUNTRY_CODES]}::text[] end,
       ${now}::timestamptz - random() ^ 2 * interval '2 years'
     from sampled_players
+  `.execute(transaction);
+}
+
+/** Runs `insertRows` without the trigger that fills `player_name_words` one row at a time. */
+async function runWithoutNameTrigger(transaction: Database, insertRows: () => Promise<void>) {
+  await sql`
+    alter table player_profiles disable trigger update_player_name_words
+  `.execute(transaction);
+  await insertRows();
+  await sql`
+    alter table player_profiles enable trigger update_player_name_words;
+    insert into player_name_words
+    select word from sampled_players, list_name_words(search_name) as word
+    except select word from player_name_words
   `.execute(transaction);
 }
 
@@ -132,7 +152,7 @@ export async function seedPlayers(
   await runWithRandomSeed(context, seed, async (transaction) => {
     await samplePlayers(transaction, cities, count);
     await insertUsers(transaction, now);
-    await insertProfiles(transaction, now);
+    await runWithoutNameTrigger(transaction, () => insertProfiles(transaction, now));
     await insertVideos(transaction, now);
   });
 }

@@ -1,4 +1,5 @@
 import {
+  CONTRACT_STATUSES,
   LEVELS,
   PLAYER_GENDER_CATEGORIES,
   POSITIONS,
@@ -49,6 +50,10 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
   const ageRange = fc
     .tuple(fc.integer({ min: 13, max: 26 }), fc.nat(6))
     .map(([minAge, yearCount]) => ({ minAge, maxAge: minAge + yearCount }));
+  const birthYearRange = fc
+    .tuple(fc.integer({ min: 2000, max: 2012 }), fc.nat(2))
+    .map(([minBirthYear, yearCount]) => ({ minBirthYear, maxBirthYear: minBirthYear + yearCount }));
+  const seasonEnd = selectOne(['2027-06-30', '2028-06-30']);
   const heightRange = fc
     .tuple(fc.integer({ min: 160, max: 190 }), fc.integer({ min: 5, max: 25 }))
     .map(([minHeightCm, rangeCm]) => ({ minHeightCm, maxHeightCm: minHeightCm + rangeCm }));
@@ -56,7 +61,7 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
   const filterGroups = [
     includeInPercent(80, createLocationArbitrary(cities, countries)),
     includeInPercent(70, fc.record({ position: selectSome(POSITIONS, 2) })),
-    includeInPercent(60, ageRange),
+    includeInPercent(60, fc.oneof(ageRange, ageRange, birthYearRange)),
     includeInPercent(50, fc.record({ level: selectSome(LEVELS, 3) })),
     includeInPercent(30, fc.record({ strongFoot: selectSome(STRONG_FEET, 2) })),
     includeInPercent(25, fc.record({ genderCategory: selectSome(PLAYER_GENDER_CATEGORIES, 1) })),
@@ -65,6 +70,10 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
     includeInPercent(20, heightRange),
     includeInPercent(20, fc.record({ nationality: selectSome(countries, 3) })),
     includeInPercent(15, fc.record({ displayName: createNameArbitrary(cities) })),
+    includeInPercent(10, fc.record({ contractStatus: selectSome(CONTRACT_STATUSES, 2) })),
+    includeInPercent(10, fc.record({ relocationCountry: selectSome(countries, 1) })),
+    includeInPercent(5, fc.record({ contractEndsByDate: seasonEnd })),
+    includeInPercent(5, fc.record({ availableByDate: seasonEnd })),
   ];
   return sampleFilters<SearchFilters>(filterGroups, count, seed);
 }

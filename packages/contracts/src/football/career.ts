@@ -1,6 +1,11 @@
 import type { CareerEntryInput } from '../schemas/career-entry';
 
-export const CAREER_STATISTICS = ['appearanceCount', 'goalCount', 'assistCount'] as const;
+export const CAREER_STATISTICS = [
+  'appearanceCount',
+  'goalCount',
+  'assistCount',
+  'cleanSheetCount',
+] as const;
 export type CareerStatistics = Pick<CareerEntryInput, (typeof CAREER_STATISTICS)[number]>;
 
 type YearRange = Pick<CareerEntryInput, 'fromYear' | 'toYear'>;
@@ -17,6 +22,17 @@ export function sortCareerEntries<Entry extends YearRange>(entries: readonly Ent
   );
 }
 
+/** An entry with an end year is current until the season ends, on 30 June of that year. */
+export function findCurrentClubName(
+  entries: readonly (YearRange & { clubName: string })[],
+  currentDate: string,
+): string | null {
+  const [latestEntry] = sortCareerEntries(entries);
+  if (latestEntry === undefined) return null;
+  const isCurrent = latestEntry.toYear === null || currentDate <= `${latestEntry.toYear}-06-30`;
+  return isCurrent ? latestEntry.clubName : null;
+}
+
 /** A statistic that no entry reports is null, not zero. */
 export function sumCareerStatistics(entries: readonly CareerStatistics[]): CareerStatistics {
   function sumStatistic(name: keyof CareerStatistics): number | null {
@@ -27,5 +43,6 @@ export function sumCareerStatistics(entries: readonly CareerStatistics[]): Caree
     appearanceCount: sumStatistic('appearanceCount'),
     goalCount: sumStatistic('goalCount'),
     assistCount: sumStatistic('assistCount'),
+    cleanSheetCount: sumStatistic('cleanSheetCount'),
   };
 }

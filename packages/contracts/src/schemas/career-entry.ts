@@ -29,7 +29,7 @@ export function createCareerEntryInputSchema(currentDate: string) {
         (year) => year <= currentYear,
         withMessage({ key: 'futureYear' }),
       ),
-      /** Null marks the current club. */
+      /** Null for a current club with no end date. */
       toYear: makeOptional(yearSchema),
       positions: createDefaultedListSchema(createUniqueListSchema(positionSchema)),
       country: makeOptional(countryCodeSchema),
@@ -37,6 +37,7 @@ export function createCareerEntryInputSchema(currentDate: string) {
       appearanceCount: statisticSchema,
       goalCount: statisticSchema,
       assistCount: statisticSchema,
+      cleanSheetCount: statisticSchema,
       notes: makeOptional(createTextSchema(MAX_CAREER_NOTES_LENGTH)),
     })
     .refine(
@@ -67,6 +68,7 @@ export const careerEntrySchema = z.object({
   appearanceCount: z.int().nullable(),
   goalCount: z.int().nullable(),
   assistCount: z.int().nullable(),
+  cleanSheetCount: z.int().nullable().catch(null),
   notes: z.string().nullable(),
 });
 export type CareerEntry = z.infer<typeof careerEntrySchema>;

@@ -23,6 +23,10 @@ export const STRONG_FEET = ['left', 'right', 'both'] as const;
 export const strongFootSchema = z.enum(STRONG_FEET);
 export type StrongFoot = z.infer<typeof strongFootSchema>;
 
+export const CONTRACT_STATUSES = ['free_agent', 'under_contract', 'on_loan'] as const;
+export const contractStatusSchema = z.enum(CONTRACT_STATUSES);
+export type ContractStatus = z.infer<typeof contractStatusSchema>;
+
 export const PLAYER_GENDER_CATEGORIES = ['men', 'women'] as const;
 export const playerGenderCategorySchema = z.enum(PLAYER_GENDER_CATEGORIES);
 export type PlayerGenderCategory = z.infer<typeof playerGenderCategorySchema>;

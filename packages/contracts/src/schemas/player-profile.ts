@@ -18,7 +18,13 @@ import {
   idSchema,
   timestampSchema,
 } from './common';
-import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
+import {
+  contractStatusSchema,
+  levelSchema,
+  playerGenderCategorySchema,
+  positionSchema,
+  strongFootSchema,
+} from './enums';
 import { type PlayerDetail, playerDetailSchema } from './player';
 
 export const MAX_POSITION_COUNT = 3;
@@ -57,6 +63,10 @@ export function createPlayerProfileInputSchema(currentDate: string) {
     level: levelSchema,
     objectives: createDefaultedTextSchema(MAX_OBJECTIVES_LENGTH),
     available: z.boolean(),
+    availableFromDate: makeOptional(calendarDateSchema),
+    contractStatus: makeOptional(contractStatusSchema),
+    contractEndDate: makeOptional(calendarDateSchema),
+    relocationCountries: createDefaultedListSchema(createUniqueListSchema(countryCodeSchema)),
     visibility: profileVisibilitySchema,
     careerEntries: createDefaultedListSchema(createCareerInputSchema(currentDate)),
     /** Null withdraws the consent. When omitted, the stored consent is unchanged. */

@@ -2,16 +2,23 @@ import { z } from 'zod';
 
 import { heightCmSchema } from '../validation/body-measurements';
 import { withMessage } from '../validation/issues';
-import { createRangeCheck, isOrdered } from '../validation/number-fields';
+import { createIntegerSchema, createRangeCheck, isOrdered } from '../validation/number-fields';
 import { createTextSchema } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { careerEntrySchema } from './career-entry';
-import { cityIdSchema, countryCodeSchema, timestampSchema } from './common';
-import { levelSchema, playerGenderCategorySchema, positionSchema, strongFootSchema } from './enums';
+import { calendarDateSchema, cityIdSchema, countryCodeSchema, timestampSchema } from './common';
+import {
+  contractStatusSchema,
+  levelSchema,
+  playerGenderCategorySchema,
+  positionSchema,
+  strongFootSchema,
+} from './enums';
 import {
   ageFilterSchema,
   booleanFilterSchema,
   createMultiValueFilterSchema,
+  createPageSchema,
   hasCompleteOrigin,
   pageQuerySchema,
   radiusFilterShape,
@@ -33,6 +40,7 @@ export const playerSummarySchema = z.object({
   strongFoot: strongFootSchema,
   heightCm: z.int().nullable(),
   level: levelSchema,
+  currentClubName: z.string().nullable().default(null),
   available: z.boolean(),
   hasVideo: z.boolean(),
   country: z.string(),
@@ -45,6 +53,11 @@ export type PlayerSummary = z.infer<typeof playerSummarySchema>;
 export const playerDetailSchema = playerSummarySchema.extend({
   weightKg: z.int().nullable(),
   objectives: z.string(),
+  contractStatus: contractStatusSchema.nullable().default(null),
+  contractEndDate: z.string().nullable().default(null),
+  availableFromDate: z.string().nullable().default(null),
+  /** The countries where the player would move. */
+  relocationCountries: z.array(z.string()).default([]),
   careerEntries: z.array(careerEntrySchema),
   videos: z.array(videoSchema),
   updatedAt: timestampSchema,
@@ -53,24 +66,24 @@ export type PlayerDetail = z.infer<typeof playerDetailSchema>;
 
 const heightFilterSchema = heightCmSchema.check(createRangeCheck(0, 300)).optional();
 
+const birthYearFilterSchema = createIntegerSchema(1900, 2099).optional();
+
 export const rangeFilterShape = {
   minAge: ageFilterSchema,
   maxAge: ageFilterSchema,
+  minBirthYear: birthYearFilterSchema,
+  maxBirthYear: birthYearFilterSchema,
   minHeightCm: heightFilterSchema,
   maxHeightCm: heightFilterSchema,
 };
 type RangeFilters = Partial<Record<keyof typeof rangeFilterShape, number>>;
 
-export const RANGE_ORDER_CHECKS = [
+export const RANGE_ORDER_CHECKS = (['Age', 'BirthYear', 'HeightCm'] as const).map((range) =>
   z.refine<RangeFilters>(
-    (filters) => isOrdered(filters.minAge, filters.maxAge),
-    withMessage({ key: 'rangeOrder' }, 'maxAge'),
+    (filters) => isOrdered(filters[`min${range}`], filters[`max${range}`]),
+    withMessage({ key: 'rangeOrder' }, `max${range}`),
   ),
-  z.refine<RangeFilters>(
-    (filters) => isOrdered(filters.minHeightCm, filters.maxHeightCm),
-    withMessage({ key: 'rangeOrder' }, 'maxHeightCm'),
-  ),
-];
+);
 
 /** The filters that Player Search and the applicant list have in common. */
 export const playerFiltersSchema = z
@@ -85,6 +98,11 @@ export const playerFiltersSchema = z
     country: createMultiValueFilterSchema(countryCodeSchema),
     cityId: createMultiValueFilterSchema(cityIdSchema),
     available: booleanFilterSchema,
+    availableByDate: calendarDateSchema.optional(),
+    contractStatus: createMultiValueFilterSchema(contractStatusSchema),
+    /** A free agent also matches. */
+    contractEndsByDate: calendarDateSchema.optional(),
+    relocationCountry: createMultiValueFilterSchema(countryCodeSchema),
     hasVideo: booleanFilterSchema,
   })
   .check(...RANGE_ORDER_CHECKS);
@@ -100,3 +118,9 @@ export const playerSearchResultSchema = playerSummarySchema.extend({
   distanceKm: z.number().nullable(),
 });
 export type PlayerSearchResult = z.infer<typeof playerSearchResultSchema>;
+
+export const playerSearchPageSchema = createPageSchema(playerSearchResultSchema).extend({
+  /** True when no name matches `displayName`, and the items are its close spellings, best first. */
+  isCloseMatch: z.boolean(),
+});
+export type PlayerSearchPage = z.infer<typeof playerSearchPageSchema>;

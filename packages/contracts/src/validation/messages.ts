@@ -27,6 +27,9 @@ const en = {
   minimumAge: 'You must be at least {min} years old to use Lucarne.',
   birthDateLocked:
     'This birth date would lift the protections for young players. Contact support to correct it.',
+  maximumAge: 'This date gives an age over {max}. Check the year.',
+  yearBeforeBirth: 'This year is before your birth.',
+  latestYear: 'Enter {max} at the latest.',
   futureYear: 'The first year cannot be in the future.',
   yearOrder: 'The last year cannot be before the first year.',
   rangeOrder: 'The maximum cannot be below the minimum.',
@@ -67,6 +70,9 @@ const fr: Record<ValidationMessageKey, string> = {
   minimumAge: 'Vous devez avoir au moins {min} ans pour utiliser Lucarne.',
   birthDateLocked:
     'Cette date de naissance lèverait les protections des jeunes joueurs. Contactez l’assistance pour la corriger.',
+  maximumAge: 'Cette date donne un âge de plus de {max} ans. Vérifiez l’année.',
+  yearBeforeBirth: 'Cette année précède votre naissance.',
+  latestYear: 'Saisissez {max} au plus tard.',
   futureYear: 'L’année d’arrivée ne peut pas être dans le futur.',
   yearOrder: 'L’année de départ ne peut pas précéder l’année d’arrivée.',
   rangeOrder: 'Le maximum ne peut pas être inférieur au minimum.',

@@ -13,6 +13,8 @@ export const EMPTY_FORM_VALUES: FilterFormValues = {
   position: [],
   minAge: '',
   maxAge: '',
+  minBirthYear: '',
+  maxBirthYear: '',
   minHeightCm: '',
   maxHeightCm: '',
   strongFoot: [],

@@ -13,6 +13,7 @@ import * as clientIds from './0011-client-ids';
 import * as verification from './0012-verification';
 import * as moderation from './0013-moderation';
 import * as trials from './0015-trials';
+import * as playerSearch from './0017-player-search';
 
 /** Forward-only. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-verification': verification,
   '0013-moderation': moderation,
   '0015-trials': trials,
+  '0017-player-search': playerSearch,
 };

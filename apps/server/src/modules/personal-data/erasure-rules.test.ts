@@ -13,6 +13,7 @@ const ERASURE_EXCEPTIONS = {
   kysely_migration: 'no personal data',
   kysely_migration_lock: 'no personal data',
   opportunities: 'eraseClubData keeps a title and a date for applicants, and nothing else',
+  player_name_words: 'a trigger deletes a word with the last player whose name has it',
   rate_limit_counters: 'keys are HMACs, and rows expire',
   reports: 'kept for 12 months',
   report_messages: 'kept while the report is unresolved or upheld',

@@ -128,6 +128,7 @@ export function createExportQueries(
     reportMessages: null,
     operatorActions: null,
     operatorSessions: null,
+    playerNameWords: null,
     cities: null,
     cityImports: null,
   };

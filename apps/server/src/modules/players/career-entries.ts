@@ -19,6 +19,7 @@ export function listCareerEntries(database: Database, profileId: string): Promis
       'appearanceCount',
       'goalCount',
       'assistCount',
+      'cleanSheetCount',
       'notes',
     ])
     .where('profileId', '=', profileId)

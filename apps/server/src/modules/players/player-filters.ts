@@ -13,6 +13,24 @@ function hasNationality(countries: string[]): Condition {
   ]);
 }
 
+function isAvailableBy(date: string): Condition {
+  const startDate = eb.ref('playerProfiles.availableFromDate');
+  return eb.and([
+    eb('playerProfiles.available', '=', true),
+    eb(startDate, 'is', null).or(startDate, '<=', date),
+  ]);
+}
+
+function isOutOfContractBy(date: string): Condition {
+  return eb.or([
+    eb('playerProfiles.contractStatus', '=', 'free_agent'),
+    eb.and([
+      eb('playerProfiles.contractStatus', 'is not', null),
+      eb('playerProfiles.contractEndDate', '<=', date),
+    ]),
+  ]);
+}
+
 function matchesHasVideo(hasVideo: boolean): Condition {
   const hasReadyVideo = eb.exists(
     eb
@@ -24,14 +42,26 @@ function matchesHasVideo(hasVideo: boolean): Condition {
   return hasVideo ? hasReadyVideo : eb.not(hasReadyVideo);
 }
 
+export interface PlayerConditions extends PlayerFilters {
+  /** Omits the players that a `displayName` filter with one of these values would match. */
+  excludedNames?: string[];
+}
+
 /** A condition on `playerProfiles`. Values of one filter combine with OR, and filters with AND. */
-export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string): Condition {
+export function matchesPlayerFilters(filters: PlayerConditions, currentDate: string): Condition {
+  const hasName = (name: string) => matchesName(eb.ref('playerProfiles.searchName'), name);
   return combineFilters([
     applyFilter(filters.minAge, (age) =>
       eb('playerProfiles.birthDate', '<=', getLatestBirthDate(age, currentDate)),
     ),
     applyFilter(filters.maxAge, (age) =>
       eb('playerProfiles.birthDate', '>', getLatestBirthDate(age + 1, currentDate)),
+    ),
+    applyFilter(filters.minBirthYear, (year) =>
+      eb('playerProfiles.birthDate', '>=', `${year}-01-01`),
+    ),
+    applyFilter(filters.maxBirthYear, (year) =>
+      eb('playerProfiles.birthDate', '<=', `${year}-12-31`),
     ),
     applyFilter(filters.minHeightCm, (height) => eb('playerProfiles.heightCm', '>=', height)),
     applyFilter(filters.maxHeightCm, (height) => eb('playerProfiles.heightCm', '<=', height)),
@@ -44,11 +74,18 @@ export function matchesPlayerFilters(filters: PlayerFilters, currentDate: string
     applyFilter(filters.country, (values) => eb('playerProfiles.country', 'in', values)),
     applyFilter(filters.cityId, (values) => eb('playerProfiles.cityId', 'in', values)),
     applyFilter(filters.available, (value) => eb('playerProfiles.available', '=', value)),
-    // The slowest comparisons are last, because PostgreSQL keeps this order.
-    applyFilter(filters.displayName, (name) =>
-      matchesName(eb.ref('playerProfiles.searchName'), name),
+    applyFilter(filters.contractStatus, (values) =>
+      eb('playerProfiles.contractStatus', 'in', values),
     ),
+    applyFilter(filters.availableByDate, isAvailableBy),
+    applyFilter(filters.contractEndsByDate, isOutOfContractBy),
+    // The slowest comparisons are last, because PostgreSQL keeps this order.
+    applyFilter(filters.displayName, hasName),
+    applyFilter(filters.excludedNames, (names) => eb.not(eb.or(names.map(hasName)))),
     applyFilter(filters.position, (values) => eb('playerProfiles.positions', '&&', eb.val(values))),
+    applyFilter(filters.relocationCountry, (values) =>
+      eb('playerProfiles.relocationCountries', '&&', eb.val(values)),
+    ),
     applyFilter(filters.hasVideo, matchesHasVideo),
   ]);
 }

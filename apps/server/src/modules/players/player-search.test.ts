@@ -1,6 +1,11 @@
 import { gzipSync } from 'node:zlib';
 
-import { calculateAge, type Page, type PlayerSearchResult } from '@lucarne/contracts';
+import {
+  calculateAge,
+  type Page,
+  type PlayerSearchPage,
+  type PlayerSearchResult,
+} from '@lucarne/contracts';
 import { calculateDistanceKm, normalizeSearchText } from '@lucarne/geo';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
@@ -49,6 +54,15 @@ function isInRange(value: number | null, min?: number, max?: number): boolean {
   return min === undefined || max === undefined || (value !== null && value >= min && value <= max);
 }
 
+function isAvailableBy({ available, availableFromDate }: Player, date?: string): boolean {
+  return date === undefined || (available && (availableFromDate ?? date) <= date);
+}
+
+function isOutOfContractBy({ contractStatus, contractEndDate }: Player, date?: string): boolean {
+  if (date === undefined || contractStatus === 'free_agent') return true;
+  return contractStatus !== null && contractEndDate !== null && contractEndDate <= date;
+}
+
 function matchesFilters(player: Player, filters: SearchFilters): boolean {
   const age = calculateAge(player.birthDate, getCurrentDate(server.clock));
   const nameWords = filters.displayName ? normalizeSearchText(filters.displayName).split(' ') : [];
@@ -58,6 +72,11 @@ function matchesFilters(player: Player, filters: SearchFilters): boolean {
     (age >= 16 || player.guardianName !== null) &&
     nameWords.every((word) => normalizeSearchText(player.displayName).includes(word)) &&
     isInRange(age, filters.minAge, filters.maxAge) &&
+    isInRange(Number(player.birthDate.slice(0, 4)), filters.minBirthYear, filters.maxBirthYear) &&
+    includesAny(filters.contractStatus, player.contractStatus) &&
+    includesAny(filters.relocationCountry, ...player.relocationCountries) &&
+    isAvailableBy(player, filters.availableByDate) &&
+    isOutOfContractBy(player, filters.contractEndsByDate) &&
     isInRange(player.heightCm, filters.minHeightCm, filters.maxHeightCm) &&
     includesAny(filters.position, ...player.positions) &&
     includesAny(filters.strongFoot, player.strongFoot) &&
@@ -81,8 +100,11 @@ function searchByBruteForce({ lat = 0, lng = 0, radiusKm, ...filters }: SearchFi
     .map(({ id, distanceKm }) => ({ id, distanceKm: expect.closeTo(distanceKm, 3) }));
 }
 
+/** The exact matches. */
 async function searchAllPages(filters: SearchFilters, limit: number) {
   const query = { ...filters, limit };
+  const { body } = await scout.client.get<PlayerSearchPage>('/players', query);
+  if (body.isCloseMatch) return [];
   const players = await listAllItems<PlayerSearchResult>(scout.client, '/players', query);
   return players.map(({ id, distanceKm }) => ({ id, distanceKm }));
 }

@@ -1,6 +1,12 @@
-import { calculateAge, type Language, type PlayerSummary } from '@lucarne/contracts';
+import {
+  calculateAge,
+  findCurrentClubName,
+  type CareerEntry,
+  type Language,
+  type PlayerSummary,
+} from '@lucarne/contracts';
 import { expressionBuilder, sql, type RawBuilder } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 
 import { createImageUrl } from '../../access/image-urls';
 import type { Viewer } from '../../access/viewer';
@@ -9,9 +15,13 @@ import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { getCityNameColumn } from '../cities/cities.service';
 
-export type PlayerSummaryRow = Omit<PlayerSummary, 'photoUrl' | 'age' | 'birthYear'> & {
+export type PlayerSummaryRow = Omit<
+  PlayerSummary,
+  'photoUrl' | 'age' | 'birthYear' | 'currentClubName'
+> & {
   photoId: string | null;
   birthDate: string;
+  clubs: Pick<CareerEntry, 'clubName' | 'fromYear' | 'toYear'>[];
 };
 
 const eb = expressionBuilder<DB, 'playerProfiles' | 'users'>();
@@ -34,6 +44,13 @@ export function selectPlayerSummary(language: Language): RawBuilder<PlayerSummar
     strongFoot: eb.ref('playerProfiles.strongFoot').$notNull(),
     heightCm: eb.ref('playerProfiles.heightCm'),
     level: eb.ref('playerProfiles.level').$notNull(),
+    clubs: jsonArrayFrom(
+      eb
+        .selectFrom('careerEntries')
+        .select(['clubName', 'fromYear', 'toYear'])
+        .whereRef('careerEntries.profileId', '=', 'playerProfiles.id')
+        .orderBy('careerEntries.sortIndex'),
+    ),
     available: eb.ref('playerProfiles.available'),
     // PostgreSQL can plan an EXISTS in a select list as a hash of the whole videos table.
     hasVideo: sql<boolean>`(
@@ -54,11 +71,12 @@ export function selectPlayerSummary(language: Language): RawBuilder<PlayerSummar
 export function createPlayerSummary(
   context: AppContext,
   viewer: Viewer,
-  { photoId, birthDate, ...player }: PlayerSummaryRow,
+  { photoId, birthDate, clubs, ...player }: PlayerSummaryRow,
 ): PlayerSummary {
   return {
     ...player,
     photoUrl: createImageUrl(context, viewer, photoId, 'small'),
+    currentClubName: findCurrentClubName(clubs, getCurrentDate(context.clock)),
     ...getAgeFields(context, birthDate),
   };
 }

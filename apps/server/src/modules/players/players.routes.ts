@@ -1,9 +1,8 @@
 import {
-  createPageSchema,
   idParamsSchema,
   playerDetailSchema,
+  playerSearchPageSchema,
   playerSearchQuerySchema,
-  playerSearchResultSchema,
   PROFESSIONAL_ROLES,
 } from '@lucarne/contracts';
 
@@ -19,7 +18,7 @@ export function registerPlayerRoutes(app: App, context: AppContext): void {
     schema: {
       summary: 'Search players: nearest first with a radius, otherwise most recently updated first',
       querystring: playerSearchQuerySchema,
-      response: { 200: createPageSchema(playerSearchResultSchema) },
+      response: { 200: playerSearchPageSchema },
     },
     handler: (request) => searchPlayers(context, getActor(request), request.query),
   });

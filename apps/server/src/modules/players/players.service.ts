@@ -10,6 +10,17 @@ import { listProfileVideos } from '../videos/video-queries';
 import { listCareerEntries } from './career-entries';
 import { createPlayerSummary, selectPlayerSummary } from './player-summary';
 
+/** What a `PlayerDetail` adds to the summary. */
+export const PLAYER_DETAIL_COLUMNS = [
+  'playerProfiles.weightKg',
+  'playerProfiles.objectives',
+  'playerProfiles.contractStatus',
+  'playerProfiles.contractEndDate',
+  'playerProfiles.availableFromDate',
+  'playerProfiles.relocationCountries',
+  'playerProfiles.updatedAt',
+] as const;
+
 export async function getPlayerDetail(
   context: AppContext,
   viewer: Viewer & { language: Language },
@@ -18,12 +29,7 @@ export async function getPlayerDetail(
   const { summary, ...details } = await context.database
     .selectFrom('playerProfiles')
     .innerJoin('users', 'users.id', 'playerProfiles.userId')
-    .select([
-      selectPlayerSummary(viewer.language).as('summary'),
-      'playerProfiles.weightKg',
-      'playerProfiles.objectives',
-      'playerProfiles.updatedAt',
-    ])
+    .select([selectPlayerSummary(viewer.language).as('summary'), ...PLAYER_DETAIL_COLUMNS])
     .where('playerProfiles.id', '=', profileId)
     .where(isPlayerVisible(viewer, getCurrentDate(context.clock)))
     .executeTakeFirstOrThrow(() => new AppError('profile_unavailable'));

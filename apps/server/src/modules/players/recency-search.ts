@@ -16,7 +16,7 @@ type ProfileSource = RawBuilder<Selectable<PlayerProfiles>>;
 
 const ALL_PROFILES: ProfileSource = sql`player_profiles`;
 
-/** Each branch adds planning time, and a continent soon fills a page from the recency index. */
+/** Each branch adds planning time. With more countries, a scan of the recency index is faster. */
 const MAX_BRANCH_COUNT = 8;
 
 export function selectRecentPlayers(

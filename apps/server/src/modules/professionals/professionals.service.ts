@@ -1,5 +1,5 @@
 import type { Page, Professional, ProfessionalQuery, UserSummary } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
 import type { Actor } from '../../access/actor';
 import {
@@ -29,7 +29,9 @@ export async function listProfessionals(
   actor: Actor,
   query: ProfessionalQuery,
 ): Promise<Page<UserSummary>> {
-  const searchName = eb.fn.coalesce('users.clubSearchName', 'users.searchName');
+  const searchName = sql<string>`coalesce(
+    users.club_search_name, users.search_name || ' ' || users.organisation_search_name
+  )`;
   const country = eb.fn.coalesce('users.clubCountry', 'users.country');
   const rows = await selectProfessionals(context, actor)
     .select('users.createdAt')

@@ -14,6 +14,7 @@ const server = await setUpTestServer();
 const player = await createTestPlayer(server);
 const scout = await createTestUser(server, { role: 'scout', displayName: 'Zoé Martin' });
 await createTestUser(server, { role: 'agent', displayName: 'Ali Keïta', cityId: CITY_IDS.bamako });
+await requireSuccess(scout.client.put('/profile', { organisation: 'AS Saint-Étienne' }));
 const club = await createTestUser(server, { role: 'club', displayName: 'Club secretary' });
 await requireSuccess(
   club.client.put('/club', { ...CLUB_INPUT, name: 'Étoile Sportive', cityId: CITY_IDS.dakar }),
@@ -26,6 +27,7 @@ describe('GET /professionals', () => {
     [{ country: ['SN', 'ML'] }, ['Étoile Sportive', 'Ali Keïta']],
     [{ displayName: 'martin ZOE' }, ['Zoé Martin']],
     [{ displayName: 'etoile' }, ['Étoile Sportive']],
+    [{ displayName: 'st etienne' }, ['Zoé Martin']],
     [{ displayName: 'secretary' }, []],
     [{ displayName: '%' }, []],
   ])('answers the query %j with %j', async (query, expectedNames) => {

@@ -1,7 +1,9 @@
 import {
   calculateAge,
   CONSENT_AGE,
+  createPlausibleDatesCheck,
   createPlayerProfileInputSchema,
+  findCurrentClubName,
   liftsAgeRestriction,
   type PlayerProfile,
   type PlayerProfileInput,
@@ -19,6 +21,7 @@ import { releasePlaces } from '../applications/attendance';
 import { lockOwnImage } from '../media/image-ownership';
 import { listCareerEntries, replaceCareerEntries } from '../players/career-entries';
 import { getAgeFields, selectPlayerSummary } from '../players/player-summary';
+import { PLAYER_DETAIL_COLUMNS } from '../players/players.service';
 import { listProfileVideos } from '../videos/video-queries';
 
 type StoredProfile = Selectable<PlayerProfiles>;
@@ -33,12 +36,10 @@ export async function getPlayerProfile(
     .select([
       selectPlayerSummary(player.language).as('summary'),
       'playerProfiles.birthDate',
-      'playerProfiles.weightKg',
-      'playerProfiles.objectives',
+      ...PLAYER_DETAIL_COLUMNS,
       'playerProfiles.visibility',
       'playerProfiles.guardianName',
       'playerProfiles.guardianConsentedAt as consentedAt',
-      'playerProfiles.updatedAt',
     ])
     .where('playerProfiles.id', '=', player.profileId)
     .executeTakeFirstOrThrow(createNotFoundError);
@@ -49,6 +50,7 @@ export async function getPlayerProfile(
     ...(profile.birthDate === null
       ? { isSaved: false, age: null, birthYear: null }
       : { isSaved: true, ...getAgeFields(context, profile.birthDate) }),
+    currentClubName: findCurrentClubName(summary.clubs, getCurrentDate(context.clock)),
     photoUrl: createImageUrl(context, player, summary.photoId, 'large'),
     guardianConsent: guardianName && consentedAt ? { guardianName, consentedAt } : null,
     careerEntries: await listCareerEntries(context.database, player.profileId),
@@ -91,8 +93,11 @@ export function savePlayerProfile(
     const { database } = transactionContext;
     const stored = await lockProfile(database, player.profileId);
     const currentDate = getCurrentDate(context.clock);
+    const storedEntries = await listCareerEntries(database, player.profileId);
     const { careerEntries, guardianConsent, expectedUpdatedAt, ...fields } = parseInput(
-      createPlayerProfileInputSchema(currentDate),
+      createPlayerProfileInputSchema(currentDate).check(
+        createPlausibleDatesCheck({ ...stored, careerEntries: storedEntries }, currentDate),
+      ),
       { ...stored, ...changes },
     );
     if (expectedUpdatedAt && Date.parse(expectedUpdatedAt) !== Date.parse(stored.updatedAt)) {

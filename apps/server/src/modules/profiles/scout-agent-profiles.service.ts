@@ -1,6 +1,7 @@
 import type { ScoutAgentProfile, ScoutAgentProfileInput } from '@lucarne/contracts';
+import { normalizeSearchText } from '@lucarne/geo';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
 
 export function getScoutAgentProfile(
@@ -20,10 +21,19 @@ export function saveScoutAgentProfile(
   changes: Partial<ScoutAgentProfileInput>,
 ): Promise<ScoutAgentProfile> {
   if (Object.keys(changes).length === 0) return getScoutAgentProfile(context, userId);
-  return context.database
-    .updateTable('proProfiles')
-    .set(changes)
-    .where('userId', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow(createNotFoundError);
+  return runInTransaction(context, async ({ database }) => {
+    if (changes.organisation !== undefined) {
+      await database
+        .updateTable('users')
+        .set({ organisationSearchName: normalizeSearchText(changes.organisation ?? '') })
+        .where('id', '=', userId)
+        .execute();
+    }
+    return database
+      .updateTable('proProfiles')
+      .set(changes)
+      .where('userId', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow(createNotFoundError);
+  });
 }
