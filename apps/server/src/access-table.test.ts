@@ -28,6 +28,8 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /assets/mark.svg': EVERYONE,
   'GET /auth/authorize': EVERYONE,
   'POST /auth/authorize': EVERYONE,
+  'GET /auth/confirm-email': EVERYONE,
+  'POST /auth/confirm-email': EVERYONE,
   'GET /auth/forgot-password': EVERYONE,
   'POST /auth/forgot-password': EVERYONE,
   'GET /auth/reset-password': EVERYONE,
@@ -112,6 +114,9 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /account': SIGNED_IN,
   'POST /account': SIGNED_IN,
   'PATCH /account': ALL_ROLES,
+  'POST /account/email-confirmation': ALL_ROLES,
+  'GET /account/verification': PROFESSIONALS,
+  'POST /account/verification': PROFESSIONALS,
   // Last, because it revokes the caller's token.
   'DELETE /account': SIGNED_IN,
 };

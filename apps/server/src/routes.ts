@@ -20,6 +20,7 @@ import { registerSafetyRoutes } from './modules/safety/safety.routes';
 import { registerSharingRoutes } from './modules/sharing/sharing.routes';
 import { registerShortlistRoutes } from './modules/shortlists/shortlists.routes';
 import { registerUploadRoutes } from './modules/uploads/uploads.routes';
+import { registerVerificationRoutes } from './modules/verification/verification.routes';
 import { registerVideoRoutes } from './modules/videos/videos.routes';
 
 const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[] = [
@@ -43,6 +44,7 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerSharingRoutes,
   registerShortlistRoutes,
   registerUploadRoutes,
+  registerVerificationRoutes,
   registerVideoRoutes,
 ];
 

@@ -14,6 +14,7 @@ import { postReport } from './reports';
 import { addTestShortlistItem, createTestShortlist } from './shortlists';
 import { requireSuccess } from './test-client';
 import { createTestUser, type TestUser } from './users';
+import { requestTestVerification } from './verification';
 
 /** Adds an image and `createText`, which returns a unique text and records it in `texts`. */
 async function trackUser<User extends TestUser>(user: User) {
@@ -98,6 +99,9 @@ export async function createPopulatedAccounts(context: AppContext) {
       player,
       professional.createText('Shortlist note'),
     );
+    await requestTestVerification(context, professional, {
+      confirmationMethod: professional.createText('Evidence'),
+    });
     const connection = await connectTestUsers(professional, player);
     await sendTestMessage(professional, connection.id, professional.createText('Message'));
     await sendTestMessage(player, connection.id, player.createText('Message'));

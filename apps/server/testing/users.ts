@@ -53,6 +53,12 @@ export async function setTestVerification(
     .set({ isVerified })
     .where('id', '=', user.account.id)
     .execute();
+  const status = isVerified ? 'verified' : 'revoked';
+  await context.database
+    .insertInto('verifications')
+    .values({ userId: user.account.id, status, updatedAt: getTimestamp(context.clock) })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ status }))
+    .execute();
   return { ...user, account: { ...user.account, isVerified } };
 }
 

@@ -37,6 +37,7 @@ export * from './schemas/safety';
 export * from './schemas/scout-agent-profile';
 export * from './schemas/shortlist';
 export * from './schemas/user-summary';
+export * from './schemas/verification';
 export * from './schemas/video';
 export * from './validation/body-measurements';
 export * from './validation/issues';

@@ -8,6 +8,10 @@ const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 // node-postgres gives these errors no code.
 const DRIVER_MESSAGE_PATTERN = /Connection terminated|not queryable|when trying to connect/;
 
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
 export function isConnectionError(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   return (

@@ -12,6 +12,7 @@ declare global {
       create_export: { requestId: string };
       delete_expired_auth_rows: object;
       purge_user: { userId: string };
+      send_confirmation_email: { confirmationId: string; language: Language };
       send_password_reset_email: { identityId: string; language: Language };
       send_support_email: { subject: string; pagePath: string };
     }

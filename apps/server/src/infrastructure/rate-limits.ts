@@ -11,6 +11,8 @@ export const RATE_LIMITS = {
   passwordFailurePerEmailAndIp: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   passwordFailurePerEmail: { maxCount: 100, windowMs: HOUR_MS },
   passwordResetPerEmail: { maxCount: 5, windowMs: HOUR_MS },
+  emailConfirmation: { maxCount: 5, windowMs: HOUR_MS },
+  verificationRequest: { maxCount: 5, windowMs: DAY_MS },
   signIn: { maxCount: 100, windowMs: HOUR_MS },
   tokenRefresh: { maxCount: 300, windowMs: HOUR_MS },
 

@@ -47,6 +47,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Lucarne ne peut plus stocker de fichiers pour le moment. Réessayez plus tard.',
   },
 
+  email_not_confirmed: {
+    en: 'Confirm your email address first, with the link that we send you.',
+    fr: 'Confirmez d’abord votre adresse e-mail, avec le lien que nous vous envoyons.',
+  },
   account_already_exists: {
     en: 'You have already chosen your role.',
     fr: 'Vous avez déjà choisi votre rôle.',
@@ -124,6 +128,10 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     en: 'Under 16, you need a parent’s or guardian’s consent.',
     fr: 'Avant 16 ans, l’accord d’un parent ou d’un tuteur est nécessaire.',
   },
+  club_not_verified: {
+    en: 'Under 16, you can apply only to verified clubs. Choose one, or ask this club to get verified.',
+    fr: 'Avant 16 ans, vous ne pouvez postuler qu’auprès de clubs vérifiés. Choisissez-en un, ou demandez à ce club de se faire vérifier.',
+  },
   application_already_exists: {
     en: 'You have already applied to this opportunity.',
     fr: 'Vous avez déjà postulé à cette opportunité.',
@@ -153,6 +161,14 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
   connection_not_allowed: {
     en: 'Agents and players under 18 cannot connect.',
     fr: 'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',
+  },
+  verification_required: {
+    en: 'Only verified clubs and scouts can contact a player under 18. Request verification in Settings.',
+    fr: 'Seuls les clubs et recruteurs vérifiés peuvent contacter les moins de 18 ans. Demandez la vérification dans les réglages.',
+  },
+  professional_not_verified: {
+    en: 'Under 18, you can connect only with verified clubs and scouts. Find them in the directory.',
+    fr: 'Avant 18 ans, vous ne pouvez contacter que des clubs et recruteurs vérifiés. Trouvez-les dans l’annuaire.',
   },
   connection_already_exists: {
     en: 'You are already connected, or your request is pending.',

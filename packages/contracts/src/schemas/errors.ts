@@ -17,6 +17,7 @@ export const ERROR_STATUSES = {
   storage_full: 507,
 
   account_already_exists: 409,
+  email_not_confirmed: 409,
 
   profile_unavailable: 404,
   profile_modified: 409,
@@ -39,6 +40,7 @@ export const ERROR_STATUSES = {
   deadline_passed: 409,
   age_out_of_range: 409,
   guardian_consent_required: 409,
+  club_not_verified: 409,
   application_already_exists: 409,
   application_already_decided: 409,
   application_not_accepted: 409,
@@ -48,6 +50,8 @@ export const ERROR_STATUSES = {
   status_transition_invalid: 409,
 
   connection_not_allowed: 403,
+  verification_required: 403,
+  professional_not_verified: 403,
   connection_already_exists: 409,
   connection_recently_declined: 409,
   connection_not_pending: 409,

@@ -1,4 +1,6 @@
 import type { NotificationType } from '@lucarne/contracts';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BadgeX from 'lucide-react-native/icons/badge-x';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Flag from 'lucide-react-native/icons/flag';
@@ -36,5 +38,8 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
     openScreen: (navigation) => navigation.push('Network', { tab: 'incoming' }),
   },
   connection_accepted: { tone: 'success', icon: UserRoundCheck },
+  verification_approved: { tone: 'success', icon: BadgeCheck },
+  verification_refused: { tone: 'error', icon: BadgeX },
+  verification_revoked: { tone: 'error', icon: BadgeX },
   message_received: { tone: 'info', icon: MessageSquare },
 };

@@ -9,6 +9,7 @@ import type { Users } from '../../database/schema.generated';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
+import { endVerificationAfterRename } from '../verification/verification.service';
 
 export async function getAccount(context: AppContext, caller: Caller): Promise<Account> {
   const { lat, lng, ...user } = await context.database
@@ -89,12 +90,22 @@ export async function updateAccount(
     ...(language && { language }),
   };
 
-  if (Object.keys(changes).length > 0) {
-    await context.database
-      .updateTable('users')
-      .set(changes)
+  if (Object.keys(changes).length === 0) return getAccount(context, caller);
+
+  return runInTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const stored = await database
+      .selectFrom('users')
+      .select(['id', 'role', 'displayName'])
       .where('authSubject', '=', caller.identityId)
-      .execute();
-  }
-  return getAccount(context, caller);
+      // The name and the city are key columns, so their update takes this lock too.
+      .forUpdate()
+      .executeTakeFirstOrThrow(createNotFoundError);
+    await database.updateTable('users').set(changes).where('id', '=', stored.id).execute();
+    // A club is verified under the club's name, not its account holder's.
+    if (stored.role !== 'club' && displayName && displayName !== stored.displayName) {
+      await endVerificationAfterRename(transactionContext, stored.id);
+    }
+    return getAccount(transactionContext, caller);
+  });
 }

@@ -2,12 +2,14 @@ import type { TaskList } from 'graphile-worker';
 
 import type { AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
+import { sendConfirmationEmail } from './email-confirmation.service';
 import { sendPasswordResetEmail } from './password-reset.service';
 import { REFRESH_TOKEN_LIFETIME_MS } from './sessions.service';
 
 const EXPIRING_TABLES = [
   'authorizationCodes',
   'deletedAccountTokens',
+  'emailConfirmations',
   'passwordResetTokens',
   'rateLimitCounters',
   'refreshTokens',
@@ -37,6 +39,8 @@ async function deleteExpiredAuthRows({ database, clock }: AppContext): Promise<v
 
 export function createAuthTasks(context: AppContext): TaskList {
   return {
+    send_confirmation_email: ({ confirmationId, language }) =>
+      sendConfirmationEmail(context, confirmationId, language),
     send_password_reset_email: ({ identityId, language }) =>
       sendPasswordResetEmail(context, identityId, language),
     delete_expired_auth_rows: () => deleteExpiredAuthRows(context),

@@ -11,9 +11,9 @@ import { emailSchema } from './credentials.service';
 import { findResetEmail, requestPasswordReset, resetPassword } from './password-reset.service';
 import { newPasswordSchema } from './passwords';
 
-const APP_URL = 'lucarne://';
+export const APP_URL = 'lucarne://';
 
-const tokenQuerySchema = z.object({ token: z.string().catch('') });
+export const tokenQuerySchema = z.object({ token: z.string().catch('') });
 
 /** The page receives the authorization request's query when it is opened from the sign-in form. */
 function getSignInUrl({ request }: FastifyReply): string {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getPageText, openPage, submitForm } from '../../../testing/hosted-pages';
+import { createTestMailer } from '../../../testing/mailer';
 import {
   exchangeCode,
   refreshTokens,
@@ -11,31 +12,23 @@ import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createApp } from '../../app';
 import { HOUR_MS } from '../../infrastructure/clock';
-import type { Email } from '../../infrastructure/mailer';
 import { createPasswordResetLink } from './password-reset.service';
 
 const NEW_PASSWORD = 'volley into the top corner';
 
-const sentEmails: Email[] = [];
-const server = await setUpTestServer({
-  mailer: {
-    sendEmail(email) {
-      sentEmails.push(email);
-      return Promise.resolve();
-    },
-  },
-});
+const mailer = createTestMailer();
+const server = await setUpTestServer({ mailer });
 
 async function submitResetRequest(email: string, language = 'en') {
   const url = `${server.config.publicUrl}/auth/forgot-password?ui_locales=${language}`;
   const page = await submitForm(await openPage(url), { email });
   await server.runJobs();
-  return { page, emails: sentEmails.filter(({ to }) => to === email) };
+  return { page, emails: mailer.sentEmails.filter(({ to }) => to === email) };
 }
 
 async function requestResetLink(email: string): Promise<string> {
-  const { emails } = await submitResetRequest(email);
-  return emails.at(-1)?.text.match(/^http\S+$/m)?.[0] ?? '';
+  await submitResetRequest(email);
+  return mailer.findLatestLink(email) ?? '';
 }
 
 async function changePassword(email: string, password: string) {

@@ -10,6 +10,7 @@ import { createNotFoundError, parseInput } from '../../errors';
 import { getCity, getCityNameColumn } from '../cities/cities.service';
 import { lockOwnImage } from '../media/image-ownership';
 import { hasSafetyWarning } from '../safety-warnings/scam-signals';
+import { endVerificationAfterRename } from '../verification/verification.service';
 import { getResponseRate } from './response-rate';
 
 export async function getClub(context: AppContext, actor: Actor, clubId: string): Promise<Club> {
@@ -57,6 +58,8 @@ export async function saveClub(
       .set({ clubSearchName: normalizeSearchText(input.name), clubCountry: city.country })
       .where('id', '=', club.userId)
       .execute();
+    if (input.name !== stored.name)
+      await endVerificationAfterRename({ ...context, database }, club.userId);
     await lockOwnImage(database, club.userId, input.logoId, 'logoId');
     await database.updateTable('clubs').set(input).where('id', '=', club.clubId).execute();
   });

@@ -6,7 +6,7 @@ import { emailSchema } from '../auth/credentials.service';
 import { CommandError } from './command-error';
 
 /** A report gives the operator a user ID, and a support request gives an email. */
-async function resolveUserId(context: AppContext, emailOrId: string): Promise<string> {
+export async function resolveUserId(context: AppContext, emailOrId: string): Promise<string> {
   const { data: userId = null } = idSchema.safeParse(emailOrId);
   const { data: email = null } = emailSchema.safeParse(emailOrId);
   const user = await context.database

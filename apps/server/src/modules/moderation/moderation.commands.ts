@@ -9,6 +9,7 @@ import { CommandError } from './command-error';
 import { CONTENT_TYPES, removeContent, type ContentType } from './content-removal';
 import { listReports, resolveReport } from './report-review';
 import { formatRecord } from './terminal-text';
+import { revokeVerification, verifyAccount } from './verification-review';
 
 /** Provides a context to `action` and prints the text that it returns. */
 export type RunAction = (action: (context: AppContext) => Promise<string>) => Promise<void>;
@@ -109,9 +110,35 @@ function addAccountCommands(program: Command, runAction: RunAction): void {
     );
 }
 
+function addVerificationCommands(program: Command, runAction: RunAction): void {
+  program
+    .command('verify-account')
+    .description('mark a club, scout or agent as verified, with or without a request')
+    .argument('<user>', 'email or user ID')
+    .action((emailOrId: string) =>
+      runAction(async (context) => {
+        await verifyAccount(context, emailOrId);
+        return `Verified ${emailOrId}.`;
+      }),
+    );
+
+  program
+    .command('revoke-verification')
+    .description('end a verification, and the access to minors that it gave')
+    .argument('<user>', 'email or user ID')
+    .argument('[reason]', 'shown to the user')
+    .action((emailOrId: string, reason: string | undefined) =>
+      runAction(async (context) => {
+        await revokeVerification(context, emailOrId, reason);
+        return `${emailOrId} is no longer verified.`;
+      }),
+    );
+}
+
 export function createAdminProgram(runAction: RunAction): Command {
   const program = new Command('admin').description('Lucarne operator commands');
   addContentCommands(program, runAction);
   addAccountCommands(program, runAction);
+  addVerificationCommands(program, runAction);
   return program;
 }

@@ -179,3 +179,35 @@ it.each([
 ])('throws CommandError when the target of %s is unknown', async (command, commandArguments) => {
   await expect(runCommand(command, ...commandArguments)).rejects.toThrow(CommandError);
 });
+
+describe('verification', () => {
+  it('verifies an account that has sent no request, and notifies it once', async () => {
+    const { scout } = await createTestPair(server);
+
+    await runCommand('verify-account', scout.email);
+    await runCommand('verify-account', scout.account.id);
+
+    expect((await scout.client.get('/account')).body).toMatchObject({ isVerified: true });
+    expect(await listTestNotifications(scout)).toMatchObject([
+      { type: 'verification_approved', eventCount: 1 },
+    ]);
+  });
+
+  it('revokes a verification, and gives the reason', async () => {
+    const { scout } = await createTestPair(server);
+    await runCommand('verify-account', scout.email);
+
+    await runCommand('revoke-verification', scout.email, 'Licence expired');
+
+    expect((await scout.client.get('/account')).body).toMatchObject({ isVerified: false });
+    expect(await listTestNotifications(scout, 'verification_revoked')).toMatchObject([
+      { detail: 'Licence expired' },
+    ]);
+  });
+
+  it('refuses to verify a player', async () => {
+    const { player } = await createTestPair(server);
+
+    await expect(runCommand('verify-account', player.email)).rejects.toThrow(CommandError);
+  });
+});

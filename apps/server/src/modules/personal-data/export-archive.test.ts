@@ -25,13 +25,13 @@ const COMMON_TABLES = [
   'reports',
   'deletionRequests',
 ];
-const SHORTLIST_TABLES = ['shortlists', 'shortlistItems'];
+const PROFESSIONAL_TABLES = ['shortlists', 'shortlistItems', 'verifications'];
 const APPLICATION_TABLES = ['applications', 'applicationHistoryEntries'];
 const TABLES_BY_ROLE = {
   player: ['playerProfiles', 'careerEntries', 'videos', 'videoRenditions', ...APPLICATION_TABLES],
-  club: ['clubs', 'opportunities', ...APPLICATION_TABLES, ...SHORTLIST_TABLES],
-  scout: ['proProfiles', ...SHORTLIST_TABLES],
-  agent: ['proProfiles', ...SHORTLIST_TABLES],
+  club: ['clubs', 'opportunities', ...APPLICATION_TABLES, ...PROFESSIONAL_TABLES],
+  scout: ['proProfiles', ...PROFESSIONAL_TABLES],
+  agent: ['proProfiles', ...PROFESSIONAL_TABLES],
 };
 
 async function downloadArchive(user: TestUser): Promise<Unzipped> {

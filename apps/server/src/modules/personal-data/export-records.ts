@@ -54,8 +54,9 @@ export function createExportQueries(
     users: user.selectAll(),
     identities: database
       .selectFrom('identities')
-      .select(['id', 'email', 'createdAt'])
+      .select(['id', 'email', 'emailConfirmedAt', 'createdAt'])
       .where('id', '=', user.select('authSubject')),
+    verifications: database.selectFrom('verifications').selectAll().where('userId', '=', userId),
     sessions: database
       .selectFrom('sessions')
       .select('createdAt')
@@ -118,6 +119,7 @@ export function createExportQueries(
       .where('reporterUserId', '=', userId),
     deletionRequests: selectUserRequests(database, userId),
     authorizationCodes: null,
+    emailConfirmations: null,
     passwordResetTokens: null,
     refreshTokens: null,
     deletedAccountTokens: null,
