@@ -1,5 +1,4 @@
 import { accountSyncService } from '@/services/account/accountSyncService';
-import { messageOutboxService } from '@/services/messages/messageOutboxService';
 import { notificationService } from '@/services/notifications/notificationService';
 import { profileDraftService } from '@/services/profile/profileDraftService';
 import { videoProcessingService } from '@/services/videos/videoProcessingService';
@@ -9,7 +8,6 @@ import { outboxService } from './queuedWrites';
 
 export const ACCOUNT_SERVICES: AccountService[] = [
   accountSyncService,
-  messageOutboxService,
   notificationService,
   outboxService,
   profileDraftService,

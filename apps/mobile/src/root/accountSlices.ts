@@ -1,5 +1,4 @@
 import { savedSearchesSlice } from '@/services/filters/savedSearchesSlice';
-import { messageOutboxSlice } from '@/services/messages/messageOutboxSlice';
 import { seenNotificationsSlice } from '@/services/notifications/seenNotificationsSlice';
 import { outboxSlice } from '@/services/offline/outboxSlice';
 import { RESPONSE_SLICES } from '@/services/offline/storedResponseSlices';
@@ -8,7 +7,6 @@ import { uploadProgressSlice } from '@/services/videos/uploads/uploadProgressSli
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
-  messageOutbox: messageOutboxSlice.reducer,
   outbox: outboxSlice.reducer,
   profileDraft: profileDraftSlice.reducer,
   recentResponses: RESPONSE_SLICES.recentResponses.reducer,

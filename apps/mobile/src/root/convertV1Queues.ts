@@ -4,6 +4,12 @@ import type { StoredValues } from '@/services/offline/persistence';
 
 /** Converts each `v1` queue to outbox entries, whose payloads are then validated like any other. */
 const QUEUE_CONVERTERS: Record<string, z.ZodType<{ type: string; payload: unknown }[]>> = {
+  // This queue is newest first.
+  messageOutbox: z
+    .object({ messages: z.array(z.unknown()) })
+    .transform(({ messages }) =>
+      messages.map((payload) => ({ type: 'message', payload })).reverse(),
+    ),
   privateNoteQueue: z
     .array(z.object({ applicationId: z.string(), privateNote: z.string() }))
     .transform((notes) =>

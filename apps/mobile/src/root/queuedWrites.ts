@@ -1,6 +1,8 @@
 import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
+import { messageWrite } from '@/services/messages/messageWrite';
 import { createOutboxService } from '@/services/offline/outboxRunner';
 import type { QueuedWrite } from '@/services/offline/QueuedWrite';
+import { shortlistItemWrite, shortlistWrite } from '@/services/shortlists/shortlistWrites';
 import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 import {
   videoChangeWrite,
@@ -11,6 +13,9 @@ import {
 /** A write must be listed here to be sent, and to be read from storage. */
 export const QUEUED_WRITES: QueuedWrite[] = [
   applicantChangeWrite,
+  messageWrite,
+  shortlistItemWrite,
+  shortlistWrite,
   uploadWrite,
   videoChangeWrite,
   videoDeletionWrite,

@@ -17,8 +17,6 @@ import { QUEUED_WRITES } from './queuedWrites';
  * fast-changing values in another one.
  */
 export const STORED_SLICES: StoredSlices = {
-  messageOutbox: { schema: z.custom<RootState['messageOutbox']>() },
-
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
   preferences: { schema: preferencesSchema },
   profileDraft: { schema: z.custom<RootState['profileDraft']>() },

@@ -1,60 +1,19 @@
 import type { Message } from '@lucarne/contracts';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { OutboxStatus, useDiscardEntry } from '@/components/outbox/OutboxStatus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useConfirm } from '@/components/ui/useConfirm';
 import { useAccount } from '@/context/AccountContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { messageDequeued } from '@/services/messages/messageOutboxSlice';
-import { useAppDispatch } from '@/store/hooks';
+import { messageWrite } from '@/services/messages/messageWrite';
+import { useAppSelector } from '@/store/hooks';
 
-import type { ThreadMessage } from './useMessageOutbox';
-
-interface FailureActionsProps {
-  message: ThreadMessage;
-  onRetry: (message: Message) => unknown;
-}
-
-function FailureActions({ message, onRetry }: FailureActionsProps) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-
-  async function deleteWhenConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('network.thread.deleteTitle'),
-      message: t('network.thread.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) dispatch(messageDequeued(message.id));
-  }
-
-  return (
-    <View className="flex-row items-center self-end">
-      <IconButton
-        icon={Trash}
-        color="foreground-secondary"
-        label={t('network.thread.delete')}
-        onPress={deleteWhenConfirmed}
-      />
-      <Button
-        variant="tertiary"
-        icon={RotateCw}
-        label={t('common.actions.retry')}
-        onPress={() => onRetry(message)}
-      />
-    </View>
-  );
-}
-
-interface MessageBubbleProps extends FailureActionsProps {
+interface MessageBubbleProps {
+  message: Message;
   /** Called for a received message only. */
   onOpenMenu: (messageId: string) => void;
 }
@@ -62,23 +21,24 @@ interface MessageBubbleProps extends FailureActionsProps {
 const BUBBLE_CLASSES = 'min-w-16 max-w-[85%] gap-0.5 border px-3 py-2';
 
 export const MessageBubble = memo(function MessageBubble(props: MessageBubbleProps) {
-  const { message, onRetry, onOpenMenu } = props;
+  const { message, onOpenMenu } = props;
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const account = useAccount();
-  const { id, senderId, body, sentAt, sendStatus } = message;
-  const hasFailed = sendStatus === 'failed';
+  const discardEntry = useDiscardEntry(messageWrite);
+  const { id, senderId, body, sentAt } = message;
+  const entry = useAppSelector((state) => messageWrite.selectEntry(state, id));
+  // After a lost response, the thread can have the server's copy of a message that is still queued.
+  const unsentEntry = entry?.payload === message ? entry : undefined;
 
   const content = (
     <>
       <Text>{body}</Text>
-      <Text
-        variant="caption"
-        color={hasFailed ? 'error' : 'foreground-secondary'}
-        className="self-end"
-      >
-        {sendStatus ? t(`network.thread.${sendStatus}`) : formatTime(sentAt)}
-      </Text>
+      {!unsentEntry && (
+        <Text variant="caption" color="foreground-secondary" className="self-end">
+          {formatTime(sentAt)}
+        </Text>
+      )}
     </>
   );
 
@@ -96,13 +56,30 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
     );
   }
 
-  const toneClasses = hasFailed ? 'border-error bg-error-tint' : 'border-primary bg-primary-tint';
+  const toneClasses =
+    unsentEntry?.status === 'refused'
+      ? 'border-error bg-error-tint'
+      : 'border-primary bg-primary-tint';
   return (
     <>
-      <View accessible className={`${BUBBLE_CLASSES} self-end ${toneClasses}`}>
-        {content}
+      <View className="flex-row items-center justify-end">
+        {unsentEntry?.wasAttempted === false && (
+          <IconButton
+            icon={Trash}
+            color="foreground-secondary"
+            label={t('network.thread.delete')}
+            onPress={() => discardEntry(id)}
+          />
+        )}
+        <View accessible className={`${BUBBLE_CLASSES} shrink ${toneClasses}`}>
+          {content}
+        </View>
       </View>
-      {hasFailed && <FailureActions message={message} onRetry={onRetry} />}
+      <OutboxStatus
+        write={messageWrite}
+        entry={unsentEntry}
+        className="mt-1 max-w-[85%] items-end self-end"
+      />
     </>
   );
 });

@@ -8,25 +8,24 @@ import { FlatList, Keyboard, type ListRenderItemInfo, View } from 'react-native'
 import type { PagedQueryResult } from '@/components/query/PagedList';
 import { useNextPageRequest } from '@/components/query/useNextPageRequest';
 import { ReportDialog } from '@/components/safety/ReportDialog';
+import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { MessageBubble } from './MessageBubble';
-import type { ThreadMessage } from './useMessageOutbox';
 
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingVertical: 12 };
 
 interface MessageListProps {
-  ref: Ref<FlatList<ThreadMessage>>;
+  ref: Ref<FlatList<Message>>;
   /** Newest first. */
-  messages: ThreadMessage[];
+  messages: Message[];
   query: PagedQueryResult<Message>;
-  onRetry: (message: Message) => unknown;
 }
 
-export function MessageList({ ref, messages, query, onRetry }: MessageListProps) {
+export function MessageList({ ref, messages, query }: MessageListProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const requestNextPage = useNextPageRequest(query);
@@ -39,7 +38,7 @@ export function MessageList({ ref, messages, query, onRetry }: MessageListProps)
     setOpenModal('menu');
   }, []);
 
-  function renderMessage({ item, index }: ListRenderItemInfo<ThreadMessage>) {
+  function renderMessage({ item, index }: ListRenderItemInfo<Message>) {
     const isFirstOfDay = !dayjs(item.sentAt).isSame(messages[index + 1]?.sentAt ?? 0, 'day');
     return (
       <View className="py-1">
@@ -48,7 +47,12 @@ export function MessageList({ ref, messages, query, onRetry }: MessageListProps)
             {formatDate(item.sentAt, 'long')}
           </Text>
         )}
-        <MessageBubble message={item} onRetry={onRetry} onOpenMenu={openMenu} />
+        <MessageBubble message={item} onOpenMenu={openMenu} />
+        {item.hasSafetyWarning && (
+          <View className="mt-1">
+            <SafetyWarning targetType="message" targetId={item.id} />
+          </View>
+        )}
       </View>
     );
   }

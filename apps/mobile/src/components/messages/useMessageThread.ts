@@ -31,7 +31,8 @@ export function useMessageThread(connectionId: string) {
   const { currentData: connection, fulfilledTimeStamp: pollTime } = connectionQuery;
   const { currentData: history } = historyQuery;
   const messages = useMemo(() => getPagedItems(history), [history]);
-  const isOutdated = dayjs(connection?.lastMessage?.sentAt ?? 0).isAfter(messages[0]?.sentAt ?? 0);
+  const listedUntil = messages.find(({ isUnlisted }) => !isUnlisted)?.sentAt ?? 0;
+  const isOutdated = dayjs(connection?.lastMessage?.sentAt ?? 0).isAfter(listedUntil);
 
   const fetchMissingMessages = useEffectEvent(() => {
     if (historyQuery.isFetching || isFetchingNew) return;

@@ -12,6 +12,9 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useAccount } from '@/context/AccountContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { messageWrite } from '@/services/messages/messageWrite';
+import { shortlistItemWrite, shortlistWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppSelector } from '@/store/hooks';
 
 /** The bell, and a club's links to the two screens that it has no tab for. */
 function TabActions() {
@@ -19,6 +22,11 @@ function TabActions() {
   const navigation = useAppNavigation();
   const { name: routeName } = useRoute();
   const { role } = useAccount();
+  const unsentMessageCount = useAppSelector((state) => messageWrite.selectEntries(state).length);
+  const unsentShortlistCount = useAppSelector(
+    (state) =>
+      shortlistWrite.selectEntries(state).length + shortlistItemWrite.selectEntries(state).length,
+  );
 
   return (
     <>
@@ -26,6 +34,7 @@ function TabActions() {
         <IconButton
           icon={Bookmark}
           label={t('navigation.tabs.Shortlists')}
+          count={unsentShortlistCount}
           onPress={() => navigation.navigate('Shortlists')}
         />
       )}
@@ -33,6 +42,7 @@ function TabActions() {
         <IconButton
           icon={UsersRound}
           label={t('navigation.tabs.Network')}
+          count={unsentMessageCount}
           onPress={() => navigation.navigate('Network')}
         />
       )}

@@ -3,11 +3,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OutboxLabel } from '@/components/outbox/OutboxStatus';
 import { Card } from '@/components/ui/Card';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { messageWrite } from '@/services/messages/messageWrite';
+import { useAppSelector } from '@/store/hooks';
 
 import { UserOverview } from './UserOverview';
 
@@ -16,6 +19,11 @@ export const ContactRow = memo(function ContactRow({ connection }: { connection:
   const { formatRelativeTime } = useFormatters();
   const navigation = useAppNavigation();
   const { id: connectionId, otherUser, lastMessage, hasUnreadMessages } = connection;
+  const unsentStatus = useAppSelector(
+    (state) =>
+      messageWrite.selectEntries(state).find(({ payload }) => payload.connectionId === connectionId)
+        ?.status,
+  );
 
   function formatPreview(): string {
     if (lastMessage === null) return t('network.thread.emptyTitle');
@@ -43,6 +51,7 @@ export const ContactRow = memo(function ContactRow({ connection }: { connection:
           </Text>
           {hasUnreadMessages && <StatusChip tone="success" label={t('network.contact.unread')} />}
         </View>
+        <OutboxLabel status={unsentStatus} />
       </UserOverview>
     </Card>
   );

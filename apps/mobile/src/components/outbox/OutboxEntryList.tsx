@@ -1,30 +1,37 @@
+import { shallowEqual } from 'react-redux';
+
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { type OutboxEntry, selectOutbox } from '@/services/offline/outboxSlice';
-import type { QueuedWrite } from '@/services/offline/QueuedWrite';
+import type { OutboxEntry } from '@/services/offline/outboxSlice';
+import { type QueuedWrite, selectAllEntries } from '@/services/offline/QueuedWrite';
 import { useAppSelector } from '@/store/hooks';
 
 import { OutboxStatus } from './OutboxStatus';
 
-interface OutboxEntryListProps {
-  writes: QueuedWrite[];
-  isListed?: (entry: OutboxEntry) => boolean;
+interface OutboxEntryListProps<Payload extends object> {
+  writes: QueuedWrite<Payload>[];
+  isListed?: (entry: OutboxEntry<Payload>) => boolean;
+  cardClassName?: string;
 }
 
 /** A card for each entry of `writes`, for unsent work that has no row, such as a deletion. */
-export function OutboxEntryList({ writes, isListed = () => true }: OutboxEntryListProps) {
-  const entries = useAppSelector(selectOutbox);
+export function OutboxEntryList<Payload extends object>({
+  writes,
+  isListed = () => true,
+  cardClassName = '',
+}: OutboxEntryListProps<Payload>) {
+  const entries = useAppSelector((state) => selectAllEntries(state, writes), shallowEqual);
 
-  return entries.filter(isListed).map((entry) => {
-    const write = writes.find(({ definition }) => definition.type === entry.type);
-    if (write === undefined) return null;
-    return (
-      <Card key={entry.id} className="gap-1.5 p-3">
-        <Text variant="strong" selectable>
-          {write.definition.getLabel(entry.payload)}
-        </Text>
-        <OutboxStatus write={write} entry={entry} />
-      </Card>
-    );
-  });
+  return writes.flatMap((write) =>
+    entries
+      .filter((entry) => entry.type === write.definition.type && isListed(entry))
+      .map((entry) => (
+        <Card key={entry.id} className={`gap-1.5 p-3 ${cardClassName}`}>
+          <Text variant="strong" selectable>
+            {write.definition.getLabel(entry.payload)}
+          </Text>
+          <OutboxStatus write={write} entry={entry} />
+        </Card>
+      )),
+  );
 }

@@ -39,6 +39,23 @@ export function OutboxLabel({ status }: { status: OutboxEntry['status'] | undefi
   );
 }
 
+/** Returns a function that removes an entry after a confirmation. */
+export function useDiscardEntry(write: QueuedWrite): (key: string) => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+
+  return async (key) => {
+    const isConfirmed = await confirm({
+      title: t('outbox.discardTitle'),
+      message: t('outbox.discardMessage'),
+      confirmLabel: t('outbox.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) await dispatch(write.removeEntry(key));
+  };
+}
+
 interface FailureDetailsProps {
   write: QueuedWrite;
   entry: OutboxEntry;
@@ -47,19 +64,9 @@ interface FailureDetailsProps {
 function FailureDetails({ write, entry }: FailureDetailsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const confirm = useConfirm();
+  const discardEntry = useDiscardEntry(write);
   const getErrorMessage = useErrorMessage();
   const key = write.definition.getKey(entry.payload);
-
-  async function discardWhenConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('outbox.discardTitle'),
-      message: t('outbox.discardMessage'),
-      confirmLabel: t('outbox.discard'),
-      destructive: true,
-    });
-    if (isConfirmed) await dispatch(write.removeEntry(key));
-  }
 
   return (
     <>
@@ -76,7 +83,7 @@ function FailureDetails({ write, entry }: FailureDetailsProps) {
           className="min-h-11"
           onPress={() => dispatch(write.retryEntry(key))}
         />
-        <Button variant="tertiary" label={t('outbox.discard')} onPress={discardWhenConfirmed} />
+        <Button variant="tertiary" label={t('outbox.discard')} onPress={() => discardEntry(key)} />
       </View>
     </>
   );
@@ -91,11 +98,13 @@ interface OutboxStatusProps {
 /** The status of an unsent write and, after a failure, its cause with Retry and Discard. */
 export function OutboxStatus({ write, entry, className = '' }: OutboxStatusProps) {
   if (entry === undefined) return null;
+  // The first retry is immediate. From the second, the user would wait with no explanation.
+  const isInBackoff = entry.status === 'queued' && entry.failureCount > 1;
 
   return (
     <View aria-live="polite" className={`gap-1.5 ${className}`}>
-      <OutboxLabel status={entry.status} />
-      {hasFailed(entry) && <FailureDetails write={write} entry={entry} />}
+      <OutboxLabel status={isInBackoff ? 'failed' : entry.status} />
+      {(isInBackoff || hasFailed(entry)) && <FailureDetails write={write} entry={entry} />}
     </View>
   );
 }

@@ -26,7 +26,7 @@ function ProfessionalActions({ player }: { player: PlayerDetail }) {
   return (
     <View className="flex-row gap-2">
       <View className="flex-1">
-        <SaveToShortlistButton profileId={player.id} />
+        <SaveToShortlistButton player={player} />
       </View>
       <Button
         variant="secondary"

@@ -1,23 +1,23 @@
-import { MAX_PAGE_SIZE } from '@lucarne/contracts';
+import type { PlayerSummary } from '@lucarne/contracts';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { getPagedItems } from '@/services/http/pagedQuery';
-import { useListShortlistsInfiniteQuery } from '@/services/shortlists/shortlistsApi';
+import { selectShortlists } from '@/services/shortlists/ownShortlists';
+import { useListPlayerShortlistsInfiniteQuery } from '@/services/shortlists/shortlistsApi';
+import { useAppSelector } from '@/store/hooks';
 
 import { SaveToShortlistDialog } from './SaveToShortlistDialog';
 
-export function SaveToShortlistButton({ profileId }: { profileId: string }) {
+export function SaveToShortlistButton({ player }: { player: PlayerSummary }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const query = useListShortlistsInfiniteQuery({
-    playerProfileId: profileId,
-    limit: MAX_PAGE_SIZE,
-  });
-  const shortlists = getPagedItems(query.currentData);
+  const query = useListPlayerShortlistsInfiniteQuery(player.id);
+  const shortlists = useAppSelector((state) =>
+    selectShortlists(state, query.currentData, player.id),
+  );
   const savedCount = shortlists.filter(({ playerItemId }) => playerItemId !== null).length;
 
   return (
@@ -33,7 +33,8 @@ export function SaveToShortlistButton({ profileId }: { profileId: string }) {
       />
       <SaveToShortlistDialog
         visible={isOpen}
-        profileId={profileId}
+        player={player}
+        shortlists={shortlists}
         query={query}
         onClose={() => setIsOpen(false)}
       />

@@ -1,4 +1,9 @@
-import { type Shortlist, type ShortlistInput, shortlistInputSchema } from '@lucarne/contracts';
+import {
+  type PlayerSummary,
+  type Shortlist,
+  type ShortlistInput,
+  shortlistInputSchema,
+} from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,39 +17,34 @@ import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
 import { useToast } from '@/components/ui/useToast';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { getPagedItems } from '@/services/http/pagedQuery';
-import { useCreateShortlistMutation } from '@/services/shortlists/shortlistsApi';
+import { createShortlist } from '@/services/shortlists/ownShortlists';
+import { useAppDispatch } from '@/store/hooks';
 
 import { ShortlistCheckbox } from './ShortlistCheckbox';
 
 interface ShortlistOptionsProps {
-  profileId: string;
-  /** The account's shortlists, requested with `profileId` as `playerProfileId`. */
+  player: PlayerSummary;
+  /** The rows of `query`, with the unsent changes. */
+  shortlists: Shortlist[];
   query: PagedQueryResult<Shortlist>;
 }
 
-function ShortlistOptions({ profileId, query }: ShortlistOptionsProps) {
+function ShortlistOptions({ player, shortlists, query }: ShortlistOptionsProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const shortlists = getPagedItems(query.currentData);
   const error = getSettledError(query);
 
-  if (error !== undefined) {
+  if (query.currentData === undefined) {
+    if (error === undefined) return <Spinner />;
     const retryAction = { label: t('common.actions.retry'), onPress: () => query.refetch() };
     return <Notice tone="error" message={getErrorMessage(error)} action={retryAction} />;
   }
-  if (query.currentData === undefined) return <Spinner />;
   if (shortlists.length === 0) return null;
 
   return (
     <View className="-mt-2 border-b border-border pb-2">
       {shortlists.map((shortlist) => (
-        <ShortlistCheckbox
-          key={shortlist.id}
-          shortlist={shortlist}
-          profileId={profileId}
-          isStale={query.isFetching}
-        />
+        <ShortlistCheckbox key={shortlist.id} shortlist={shortlist} player={player} />
       ))}
       {query.hasNextPage && (
         <Button
@@ -65,18 +65,19 @@ interface SaveToShortlistDialogProps extends ShortlistOptionsProps {
 
 export function SaveToShortlistDialog({
   visible,
-  profileId,
+  player,
+  shortlists,
   query,
   onClose,
 }: SaveToShortlistDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const [createShortlist] = useCreateShortlistMutation();
+  const dispatch = useAppDispatch();
   const form = useZodForm(shortlistInputSchema, { defaultValues: { name: '' } });
-  const isCreating = form.formState.isDirty || getPagedItems(query.currentData).length === 0;
+  const isCreating = form.formState.isDirty || shortlists.length === 0;
 
   async function saveToNewShortlist({ name }: ShortlistInput) {
-    await createShortlist({ name, playerProfileId: profileId }).unwrap();
+    await dispatch(createShortlist(name, player));
     toast.showSuccess(t('shortlists.save.success', { name }));
   }
 
@@ -92,7 +93,7 @@ export function SaveToShortlistDialog({
       onSubmit={saveToNewShortlist}
       onClose={onClose}
     >
-      <ShortlistOptions profileId={profileId} query={query} />
+      <ShortlistOptions player={player} shortlists={shortlists} query={query} />
       <FormTextField
         control={form.control}
         name="name"

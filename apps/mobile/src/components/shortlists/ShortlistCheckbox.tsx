@@ -1,51 +1,38 @@
-import type { Shortlist } from '@lucarne/contracts';
-import { useState } from 'react';
+import type { PlayerSummary, Shortlist } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { Checkbox } from '@/components/ui/Checkbox';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import {
-  useAddShortlistItemMutation,
-  useRemoveShortlistItemMutation,
-} from '@/services/shortlists/shortlistsApi';
+import { setPlayerSaved } from '@/services/shortlists/ownShortlists';
+import { getItemKey, shortlistItemWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { useConfirmRemoval } from './useConfirmRemoval';
 
 interface ShortlistCheckboxProps {
   shortlist: Shortlist;
-  profileId: string;
-  /** `shortlist` is being refetched, so it may not reflect the last change yet. */
-  isStale: boolean;
+  player: PlayerSummary;
 }
 
 /** Adds the player to `shortlist` or removes them, as soon as it is toggled. */
-export function ShortlistCheckbox({ shortlist, profileId, isStale }: ShortlistCheckboxProps) {
+export function ShortlistCheckbox({ shortlist, player }: ShortlistCheckboxProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const dispatch = useAppDispatch();
   const confirmRemoval = useConfirmRemoval();
-  const [addItem, addition] = useAddShortlistItemMutation();
-  const [removeItem, removal] = useRemoveShortlistItemMutation();
-  const [requestedValue, setRequestedValue] = useState<boolean>();
-  const { id: shortlistId, playerItemId: itemId } = shortlist;
-  const isSaved = itemId !== null;
-  const request = requestedValue ? addition : removal;
-  const isPending =
-    requestedValue === !isSaved && (request.isLoading || (request.isSuccess && isStale));
+  const itemKey = getItemKey({ shortlistId: shortlist.id, id: player.id });
+  const entry = useAppSelector((state) => shortlistItemWrite.selectEntry(state, itemKey));
+  const playerCount = t('shortlists.playerCount', { count: shortlist.itemCount });
 
-  async function toggleItem() {
-    if (isSaved && !(await confirmRemoval())) return;
-    setRequestedValue(!isSaved);
-    if (isSaved) await removeItem({ shortlistId, itemId });
-    else await addItem({ shortlistId, playerProfileId: profileId });
+  async function toggleItem(isSaved: boolean) {
+    if (isSaved || (await confirmRemoval()))
+      await dispatch(setPlayerSaved(shortlist.id, player, isSaved));
   }
 
   return (
     <Checkbox
       label={shortlist.name}
-      description={t('shortlists.playerCount', { count: shortlist.itemCount })}
-      error={request.error && getErrorMessage(request.error)}
-      value={isPending ? !isSaved : isSaved}
-      disabled={isPending}
+      description={entry ? `${playerCount} · ${t(`outbox.status.${entry.status}`)}` : playerCount}
+      error={entry?.status === 'refused' ? entry.error?.detail : undefined}
+      value={shortlist.playerItemId !== null}
       onChange={toggleItem}
     />
   );

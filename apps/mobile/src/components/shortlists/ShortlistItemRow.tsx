@@ -6,14 +6,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useShowError } from '@/components/form/useShowError';
+import { OutboxStatus } from '@/components/outbox/OutboxStatus';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { useOpenPlayer } from '@/components/players/useOpenPlayer';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowText } from '@/components/ui/RowText';
 import { Text } from '@/components/ui/Text';
-import { useRemoveShortlistItemMutation } from '@/services/shortlists/shortlistsApi';
+import { getItemKey, shortlistItemWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { useConfirmRemoval } from './useConfirmRemoval';
 
@@ -25,13 +26,12 @@ interface ShortlistItemRowProps {
 function RemoveButton({ item }: { item: ShortlistItem }) {
   const { t } = useTranslation();
   const confirmRemoval = useConfirmRemoval();
-  const showError = useShowError();
-  const [removeItem, { isLoading }] = useRemoveShortlistItemMutation();
+  const dispatch = useAppDispatch();
   const label = item.player?.displayName ?? t('shortlists.unavailable.title');
 
   async function removeWhenConfirmed() {
     if (!(await confirmRemoval())) return;
-    await removeItem({ shortlistId: item.shortlistId, itemId: item.id }).unwrap().catch(showError);
+    await dispatch(shortlistItemWrite.enqueue({ item, isSaved: false }));
   }
 
   return (
@@ -39,7 +39,6 @@ function RemoveButton({ item }: { item: ShortlistItem }) {
       icon={BookmarkX}
       label={t('common.actions.removeItem', { label })}
       color="foreground-secondary"
-      disabled={isLoading}
       onPress={removeWhenConfirmed}
     />
   );
@@ -73,7 +72,19 @@ export const ShortlistItemRow = memo(function ShortlistItemRow(props: ShortlistI
   const { t } = useTranslation();
   const openPlayer = useOpenPlayer();
   const { player } = props.item;
-  const footer = <ItemFooter {...props} />;
+  const entry = useAppSelector((state) =>
+    shortlistItemWrite.selectEntry(state, getItemKey(props.item)),
+  );
+  const footer = (
+    <>
+      <ItemFooter {...props} />
+      <OutboxStatus
+        write={shortlistItemWrite}
+        entry={entry}
+        className="bg-surface-inset px-3 pb-3"
+      />
+    </>
+  );
 
   if (player !== null) return <PlayerRow player={player} footer={footer} onPress={openPlayer} />;
   return (

@@ -5,15 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowError } from '@/components/form/useShowError';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import {
-  useDeleteShortlistMutation,
-  useRenameShortlistMutation,
-} from '@/services/shortlists/shortlistsApi';
+import { deleteShortlist } from '@/services/shortlists/ownShortlists';
+import { shortlistWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppDispatch } from '@/store/hooks';
 
 import { ShortlistNameDialog } from './ShortlistNameDialog';
 
@@ -22,9 +20,7 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const showError = useShowError();
-  const [renameShortlist] = useRenameShortlistMutation();
-  const [deleteShortlist, { isLoading: isDeleting }] = useDeleteShortlistMutation();
+  const dispatch = useAppDispatch();
   const [openModal, setOpenModal] = useState<'menu' | 'rename' | null>(null);
 
   async function deleteWhenConfirmed() {
@@ -35,9 +31,8 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
       destructive: true,
     });
     if (!isConfirmed) return;
-    const { error } = await deleteShortlist(shortlist.id);
-    if (error) showError(error);
-    else if (navigation.isFocused()) navigation.goBack();
+    await dispatch(deleteShortlist(shortlist));
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -45,7 +40,6 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
       <IconButton
         icon={EllipsisVertical}
         label={t('common.actions.more')}
-        disabled={isDeleting}
         onPress={() => setOpenModal('menu')}
       />
       <ActionMenu
@@ -67,7 +61,9 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
         title={t('shortlists.rename')}
         submitLabel={t('common.actions.save')}
         name={shortlist.name}
-        onSubmit={({ name }) => renameShortlist({ shortlistId: shortlist.id, name }).unwrap()}
+        onSubmit={({ name }) =>
+          dispatch(shortlistWrite.enqueue({ shortlist: { ...shortlist, name } }))
+        }
         onClose={() => setOpenModal(null)}
       />
     </>

@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { useSaveShortlistNoteMutation } from '@/services/shortlists/shortlistsApi';
+import { shortlistItemWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppDispatch } from '@/store/hooks';
 
 interface ShortlistNoteDialogProps {
   visible: boolean;
@@ -18,9 +19,8 @@ interface ShortlistNoteDialogProps {
 
 export function ShortlistNoteDialog({ item, ...dialogProps }: ShortlistNoteDialogProps) {
   const { t } = useTranslation();
-  const [saveNote] = useSaveShortlistNoteMutation();
+  const dispatch = useAppDispatch();
   const form = useZodForm(shortlistNoteInputSchema, { values: { note: item.note ?? '' } });
-  const { id: itemId, shortlistId } = item;
 
   return (
     <FormDialog
@@ -28,7 +28,7 @@ export function ShortlistNoteDialog({ item, ...dialogProps }: ShortlistNoteDialo
       title={item.player?.displayName ?? t('shortlists.unavailable.title')}
       form={form}
       submitLabel={t('common.actions.save')}
-      onSubmit={({ note }) => saveNote({ shortlistId, itemId, note }).unwrap()}
+      onSubmit={({ note }) => dispatch(shortlistItemWrite.enqueue({ item, note }))}
     >
       <FormTextField
         autoFocus

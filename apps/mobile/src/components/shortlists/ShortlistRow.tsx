@@ -5,14 +5,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OutboxLabel } from '@/components/outbox/OutboxStatus';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { selectShortlistStatus } from '@/services/shortlists/ownShortlists';
+import { useAppSelector } from '@/store/hooks';
 
 export const ShortlistRow = memo(function ShortlistRow({ shortlist }: { shortlist: Shortlist }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const unsentStatus = useAppSelector((state) => selectShortlistStatus(state, shortlist.id));
 
   return (
     <Card
@@ -27,6 +31,7 @@ export const ShortlistRow = memo(function ShortlistRow({ shortlist }: { shortlis
         <Text color="foreground-secondary">
           {t('shortlists.playerCount', { count: shortlist.itemCount })}
         </Text>
+        <OutboxLabel status={unsentStatus} />
       </View>
       <Icon icon={ChevronRight} size={18} />
     </Card>

@@ -26,7 +26,7 @@ export function OwnVideoList({ videos, onOpen }: OwnVideoListProps) {
 
   return (
     <>
-      <OutboxEntryList writes={[videoDeletionWrite, videoOrderWrite]} />
+      <OutboxEntryList<object> writes={[videoDeletionWrite, videoOrderWrite]} />
       {pendingVideos.length > 0 && (
         <Section title={t('videos.manager.uploads')}>
           {pendingVideos.map((video) => (

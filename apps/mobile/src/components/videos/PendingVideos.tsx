@@ -34,7 +34,7 @@ export function PendingVideos({ serverVideos }: { serverVideos: Video[] }) {
             <PendingVideoStatus video={video} />
           </Card>
         ))}
-      <OutboxEntryList writes={[videoChangeWrite, videoDeletionWrite, videoOrderWrite]} />
+      <OutboxEntryList<object> writes={[videoChangeWrite, videoDeletionWrite, videoOrderWrite]} />
     </>
   );
 }

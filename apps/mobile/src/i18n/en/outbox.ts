@@ -12,6 +12,7 @@ export const outbox = {
   discardMessage: 'Lucarne will stop trying to send it, and remove it from this phone.',
   unsentCount_one: '{{count}} item not sent',
   unsentCount_other: '{{count}} items not sent',
+  refusedTitle: 'Couldn’t be sent',
   review: 'Review',
   labels: {
     message: 'Message: “{{text}}”',

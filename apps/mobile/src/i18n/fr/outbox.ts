@@ -14,6 +14,7 @@ export const outbox: typeof english = {
   discardMessage: 'Lucarne n’essaiera plus de l’envoyer et le retirera de ce téléphone.',
   unsentCount_one: '{{count}} élément non envoyé',
   unsentCount_other: '{{count}} éléments non envoyés',
+  refusedTitle: 'Envois refusés',
   review: 'Voir',
   labels: {
     message: 'Message\u00a0: «\u00a0{{text}}\u00a0»',

@@ -11,10 +11,16 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { RefusalBanner } from '@/components/outbox/RefusalBanner';
+import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { TabParamList } from '@/navigation/paramLists';
+import { QUEUED_WRITES } from '@/root/queuedWrites';
+import { hasFailed } from '@/services/offline/outboxSlice';
+import { type QueuedWrite, selectAllEntries } from '@/services/offline/QueuedWrite';
+import { useAppSelector } from '@/store/hooks';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Profile: UserRound,
@@ -29,23 +35,45 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Settings,
 };
 
+/** A club opens these two screens from the header of another tab. */
+const PARENT_TABS: Partial<Record<keyof TabParamList, keyof TabParamList>> = {
+  Shortlists: 'PlayerSearch',
+  Network: 'Club',
+};
+
+function listTabWrites(tabNames: string[], tabName: string | undefined): QueuedWrite[] {
+  return QUEUED_WRITES.filter(
+    ({ definition: { tab } }) => (tabNames.includes(tab) ? tab : PARENT_TABS[tab]) === tabName,
+  );
+}
+
 interface TabButtonProps {
   name: keyof TabParamList;
+  writes: QueuedWrite[];
   selected: boolean;
   onPress: () => void;
 }
 
 /** A tab is as wide as its label needs: five equal cells would cut French labels at 320 points. */
-function TabButton({ name, selected, onPress }: TabButtonProps) {
+function TabButton({ name, writes, selected, onPress }: TabButtonProps) {
   const { t } = useTranslation();
   const label = t(`navigation.tabs.${name}`);
   const color = selected ? 'primary' : 'foreground-secondary';
+  const unsentCount = useAppSelector((state) => selectAllEntries(state, writes).length);
+  const needsAttention = useAppSelector((state) =>
+    selectAllEntries(state, writes).some(
+      (entry) => hasFailed(entry) || entry.status === 'conflict',
+    ),
+  );
 
   return (
     <Pressable
       role="tab"
       aria-label={label}
       aria-selected={selected}
+      accessibilityHint={
+        unsentCount > 0 ? t('outbox.unsentCount', { count: unsentCount }) : undefined
+      }
       // The label cannot grow with the system text size, so iOS enlarges it on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -53,7 +81,12 @@ function TabButton({ name, selected, onPress }: TabButtonProps) {
       style={{ height: TAB_BAR_HEIGHT }}
       onPress={onPress}
     >
-      <Icon icon={TAB_ICONS[name]} color={color} size={22} />
+      <View>
+        <Icon icon={TAB_ICONS[name]} color={color} size={22} />
+        <View className="absolute -top-1 left-4">
+          <CountBadge count={unsentCount} isError={needsAttention} />
+        </View>
+      </View>
       <Text
         variant="label"
         color={color}
@@ -69,19 +102,23 @@ function TabButton({ name, selected, onPress }: TabButtonProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View
-      role="tablist"
-      className="flex-row border-t border-border bg-header px-1"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          selected={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
-    </View>
+    <>
+      <RefusalBanner writes={listTabWrites(state.routeNames, state.routes[state.index]?.name)} />
+      <View
+        role="tablist"
+        className="flex-row border-t border-border bg-header px-1"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            writes={listTabWrites(state.routeNames, route.name)}
+            selected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

@@ -2,12 +2,15 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
 import { NewAccountForm } from '@/components/auth/NewAccountForm';
+import { OtherAccountWork } from '@/components/auth/OtherAccountWork';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useGetAccountQuery } from '@/services/account/accountApi';
 import { hasErrorCode } from '@/services/http/apiError';
+import { selectHasUnsentWork } from '@/services/session/unsentWork';
+import { useAppSelector } from '@/store/hooks';
 
 /** Follows every sign-in. The navigator replaces it as soon as an account is loaded or created. */
 export function RolePickerScreen() {
@@ -15,6 +18,12 @@ export function RolePickerScreen() {
   const signOut = useSignOut();
   // A failed refetch would replace the form and lose its input.
   const accountQuery = useGetAccountQuery(undefined, { refetchOnReconnect: false });
+  const unsentWorkOwnerId = useAppSelector((state) =>
+    selectHasUnsentWork(state) ? state.session.dataOwnerId : null,
+  );
+  const account = accountQuery.currentData;
+  const isNewUser = hasErrorCode(accountQuery.error, 'not_found');
+  const isOtherAccount = isNewUser || (account !== undefined && account.id !== unsentWorkOwnerId);
   const header = (
     <Header
       title={t('auth.rolePicker.title')}
@@ -22,6 +31,7 @@ export function RolePickerScreen() {
     />
   );
 
-  if (hasErrorCode(accountQuery.error, 'not_found')) return <NewAccountForm header={header} />;
+  if (unsentWorkOwnerId !== null && isOtherAccount) return <OtherAccountWork account={account} />;
+  if (isNewUser) return <NewAccountForm header={header} />;
   return <QueryScreen header={header} query={accountQuery} />;
 }

@@ -2,6 +2,7 @@ import type { Message } from '@lucarne/contracts';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { THREAD_POLL_INTERVAL_MS } from '@/components/messages/useMessageThread';
+import { outboxService } from '@/root/queuedWrites';
 
 import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
 import { createTestConnection, createTestMessage } from '../../../testing/fixtures/network';
@@ -14,6 +15,7 @@ import { MessageThreadScreen } from './MessageThreadScreen';
 function renderThread(latestMessages: Message[], olderMessages?: Message[]) {
   return renderScreen(MessageThreadScreen, {
     params: { connectionId: 'connection-1' },
+    services: [outboxService],
     handlers: {
       'GET /connections/connection-1': () =>
         createTestConnection({ lastMessage: latestMessages[0] ?? null }),
@@ -53,6 +55,23 @@ it('shows a new message without requesting the older pages again', async () => {
   expect(screen.getByText('First')).toBeOnTheScreen();
   const cursors = server.getRequests('GET /messages').map(({ query }) => query.get('cursor'));
   expect(cursors).toEqual([null, 'older', null]);
+});
+
+it('shows a reply that arrived just before a sent message', async () => {
+  const latestMessages = [createTestMessage({ id: '1', body: 'Hello', sentAt: '2026-02-01' })];
+  const { server } = await renderThread(latestMessages);
+  await screen.findByText('Hello');
+  const sentMessage = createTestMessage({ id: '3', body: 'Hi', sentAt: '2026-02-03' });
+  latestMessages.unshift(
+    sentMessage,
+    createTestMessage({ id: '2', body: 'Reply', sentAt: '2026-02-02' }),
+  );
+  server.setHandlers({ 'POST /messages': sentMessage });
+
+  await fireEventAsync.changeText(screen.getByLabelText('Message'), 'Hi');
+  await pressButtons('Send');
+
+  expect(await screen.findByText('Reply')).toBeOnTheScreen();
 });
 
 it('marks the notifications of the thread as read', async () => {

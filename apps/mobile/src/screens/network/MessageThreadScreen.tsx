@@ -1,3 +1,4 @@
+import type { Message } from '@lucarne/contracts';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageComposer } from '@/components/messages/MessageComposer';
 import { MessageList } from '@/components/messages/MessageList';
 import { ThreadHeader } from '@/components/messages/ThreadHeader';
-import { type ThreadMessage, useMessageOutbox } from '@/components/messages/useMessageOutbox';
+import { useMessageOutbox } from '@/components/messages/useMessageOutbox';
 import { useMessageThread } from '@/components/messages/useMessageThread';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryErrorState } from '@/components/query/QueryErrorState';
@@ -24,9 +25,9 @@ import { isUnavailableError } from '@/services/http/apiError';
 function MessageThread({ connectionId }: { connectionId: string }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlatList<ThreadMessage>>(null);
+  const listRef = useRef<FlatList<Message>>(null);
   const { connectionQuery, historyQuery, messages: history } = useMessageThread(connectionId);
-  const { messages, sendText, retryMessage } = useMessageOutbox(connectionId, history);
+  const { messages, sendText } = useMessageOutbox(connectionId, history);
   const otherUser = connectionQuery.currentData?.otherUser;
   const defaultHeader = <ScreenHeader title={t('network.thread.title')} />;
 
@@ -72,12 +73,7 @@ function MessageThread({ connectionId }: { connectionId: string }) {
         {messages.length === 0 ? (
           renderPlaceholder()
         ) : (
-          <MessageList
-            ref={listRef}
-            messages={messages}
-            query={historyQuery}
-            onRetry={retryMessage}
-          />
+          <MessageList ref={listRef} messages={messages} query={historyQuery} />
         )}
       </Screen>
     </KeyboardAvoidingView>

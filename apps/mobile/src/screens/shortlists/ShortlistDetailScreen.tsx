@@ -4,22 +4,21 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { PagedList } from '@/components/query/PagedList';
+import { OutboxEntryList } from '@/components/outbox/OutboxEntryList';
+import { PagedRowList } from '@/components/query/PagedList';
 import { ShortlistItemRow } from '@/components/shortlists/ShortlistItemRow';
 import { ShortlistMenu } from '@/components/shortlists/ShortlistMenu';
 import { ShortlistNoteDialog } from '@/components/shortlists/ShortlistNoteDialog';
+import { useShortlist } from '@/components/shortlists/useShortlist';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { StackScreenProps } from '@/navigation/routes';
-import {
-  useGetShortlistQuery,
-  useListShortlistItemsInfiniteQuery,
-} from '@/services/shortlists/shortlistsApi';
+import { shortlistItemWrite, shortlistWrite } from '@/services/shortlists/shortlistWrites';
 
 export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'ShortlistDetail'>) {
   const { t } = useTranslation();
-  const { currentData: shortlist } = useGetShortlistQuery(route.params.shortlistId);
-  const itemsQuery = useListShortlistItemsInfiniteQuery(route.params.shortlistId);
+  const { shortlistId } = route.params;
+  const { shortlist, items, itemsQuery } = useShortlist(shortlistId);
   const [noteDialog, setNoteDialog] = useState<{ item: ShortlistItem; visible: boolean }>();
   const editNote = useCallback((item: ShortlistItem) => setNoteDialog({ item, visible: true }), []);
 
@@ -31,10 +30,30 @@ export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'S
     />
   );
 
+  const unsentChanges = (
+    <>
+      <OutboxEntryList
+        writes={[shortlistWrite]}
+        isListed={({ payload }) => payload.shortlist.id === shortlistId}
+        cardClassName="mb-3"
+      />
+      <OutboxEntryList
+        writes={[shortlistItemWrite]}
+        isListed={({ payload }) =>
+          payload.item.shortlistId === shortlistId && payload.isSaved === false
+        }
+        cardClassName="mb-3"
+      />
+    </>
+  );
+
   return (
     <Screen header={header}>
-      <PagedList
+      <PagedRowList
         query={itemsQuery}
+        rows={items}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={unsentChanges}
         renderItem={({ item }) => <ShortlistItemRow item={item} onEditNote={editNote} />}
         emptyState={
           <EmptyState

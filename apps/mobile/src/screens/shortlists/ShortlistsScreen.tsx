@@ -4,21 +4,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { PagedList } from '@/components/query/PagedList';
+import { OutboxEntryList } from '@/components/outbox/OutboxEntryList';
+import { PagedRowList } from '@/components/query/PagedList';
 import { ShortlistNameDialog } from '@/components/shortlists/ShortlistNameDialog';
 import { ShortlistRow } from '@/components/shortlists/ShortlistRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import {
-  useCreateShortlistMutation,
-  useListShortlistsInfiniteQuery,
-} from '@/services/shortlists/shortlistsApi';
+import { createShortlist, selectShortlists } from '@/services/shortlists/ownShortlists';
+import { useListShortlistsInfiniteQuery } from '@/services/shortlists/shortlistsApi';
+import { shortlistWrite } from '@/services/shortlists/shortlistWrites';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 export function ShortlistsScreen() {
   const { t } = useTranslation();
   const query = useListShortlistsInfiniteQuery();
-  const [createShortlist] = useCreateShortlistMutation();
+  const dispatch = useAppDispatch();
+  const shortlists = useAppSelector((state) => selectShortlists(state, query.currentData));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const openDialog = () => setIsDialogOpen(true);
 
@@ -31,8 +33,17 @@ export function ShortlistsScreen() {
 
   return (
     <Screen header={header}>
-      <PagedList
+      <PagedRowList
         query={query}
+        rows={shortlists}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <OutboxEntryList
+            writes={[shortlistWrite]}
+            isListed={({ payload }) => payload.isDeleted === true}
+            cardClassName="mb-3"
+          />
+        }
         renderItem={({ item }) => <ShortlistRow shortlist={item} />}
         emptyState={
           <EmptyState
@@ -47,7 +58,7 @@ export function ShortlistsScreen() {
         visible={isDialogOpen}
         title={t('shortlists.new')}
         submitLabel={t('shortlists.create')}
-        onSubmit={({ name }) => createShortlist({ name, playerProfileId: null }).unwrap()}
+        onSubmit={({ name }) => dispatch(createShortlist(name))}
         onClose={() => setIsDialogOpen(false)}
       />
     </Screen>

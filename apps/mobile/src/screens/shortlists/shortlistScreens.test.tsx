@@ -1,11 +1,15 @@
 import type { Shortlist, ShortlistItem } from '@lucarne/contracts';
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { SaveToShortlistButton } from '@/components/shortlists/SaveToShortlistButton';
+import { outboxService } from '@/root/queuedWrites';
+import { api } from '@/services/http/api';
 
-import { createProblemReply, Reply } from '../../../testing/fakeServer';
+import { restartTestStore, type TestContext } from '../../../testing/createTestStore';
+import { createDeferredHandler, createProblemReply, Reply } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestPage } from '../../../testing/fixtures/page';
+import { createTestPlayer } from '../../../testing/fixtures/player';
 import { createTestShortlist, createTestShortlistItem } from '../../../testing/fixtures/shortlist';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -13,23 +17,53 @@ import { ShortlistDetailScreen } from './ShortlistDetailScreen';
 import { ShortlistsScreen } from './ShortlistsScreen';
 
 const account = createTestAccount({ role: 'scout' });
+const services = [outboxService];
+const player = createTestPlayer();
+const ITEM_PATH = `/shortlists/list-1/items/${player.id}` as const;
+
+async function restartOffline(context: TestContext): Promise<TestContext> {
+  await screen.unmountAsync();
+  context.server.setReachable(false);
+  context.device.emitConnectivity({ isOnline: false, isCellular: false });
+  return restartTestStore(context);
+}
 
 async function fillField(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
 describe('ShortlistsScreen', () => {
-  it('lists a shortlist created from the empty state', async () => {
-    const shortlist = createTestShortlist({ name: 'Keepers', itemCount: 0 });
-    const handlers = { 'GET /shortlists': createTestPage([]), 'POST /shortlists': shortlist };
-    const { server } = await renderScreen(ShortlistsScreen, { account, handlers });
+  async function createKeepersList({ isOnline }: { isOnline: boolean }) {
+    const context = await renderScreen(ShortlistsScreen, {
+      account,
+      services,
+      isOnline,
+      handlers: {
+        'GET /shortlists': createTestPage([]),
+        'POST /shortlists': ({ body }) =>
+          createTestShortlist({ ...(body as object), itemCount: 0 }),
+      },
+    });
     await pressButtons('Create a shortlist');
-    server.setHandlers({ 'GET /shortlists': createTestPage([shortlist]) });
-
     await fillField('Shortlist name', 'Keepers');
     await pressButtons('Create');
+    return context;
+  }
 
-    expect(await screen.findByRole('button', { name: /Keepers/ })).toBeVisible();
+  it('lists a shortlist created offline as unsent', async () => {
+    await createKeepersList({ isOnline: false });
+
+    expect(await screen.findByRole('button', { name: /Keepers/ })).toHaveTextContent(
+      /Waiting to be sent/,
+    );
+  });
+
+  it('lists a shortlist just created after an offline restart', async () => {
+    const context = await restartOffline(await createKeepersList({ isOnline: true }));
+
+    await renderScreen(ShortlistsScreen, { context });
+
+    expect(await screen.findByRole('button', { name: /Keepers/ })).not.toHaveTextContent(/sent/);
   });
 });
 
@@ -37,9 +71,10 @@ describe('ShortlistDetailScreen', () => {
   function renderDetail(item: Partial<ShortlistItem> = {}) {
     return renderScreen(ShortlistDetailScreen, {
       account,
+      services,
       params: { shortlistId: 'list-1' },
       handlers: {
-        'GET /shortlists/list-1': createTestShortlist(),
+        'GET /shortlists': createTestPage([createTestShortlist()]),
         'GET /shortlists/list-1/items': createTestPage([createTestShortlistItem(item)]),
       },
     });
@@ -52,39 +87,60 @@ describe('ShortlistDetailScreen', () => {
     expect(screen.getByText('Seen in Thiès')).toBeOnTheScreen();
   });
 
-  it('shows a note after it is saved', async () => {
-    const { server } = await renderDetail();
+  async function saveNote(note: string) {
     await pressButtons('Add a note');
-    const savedItem = createTestShortlistItem({ note: 'Strong in the air' });
-    server.setHandlers({
-      'PATCH /shortlists/list-1/items/item-1': savedItem,
-      'GET /shortlists/list-1/items': createTestPage([savedItem]),
-    });
-
-    await fillField('Note', 'Strong in the air');
+    await fillField('Note', note);
     await pressButtons('Save');
+  }
 
-    expect(await screen.findByText('Strong in the air')).toBeOnTheScreen();
+  it('reopens a saved note after a delayed response with the previous text', async () => {
+    const { server, store } = await renderDetail({ note: null });
+    await screen.findByText('Add a note');
+    const delayedList = createDeferredHandler();
+    server.setHandlers({
+      [`PATCH ${ITEM_PATH}`]: createTestShortlistItem({ note: 'Strong in the air' }),
+      'GET /shortlists/list-1/items': delayedList.handler,
+    });
+    act(() => void store.dispatch(api.util.invalidateTags(['Shortlist'])));
+
+    await saveNote('Strong in the air');
+    delayedList.sendResponse(createTestPage([createTestShortlistItem({ note: null })]));
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+    await pressButtons('Strong in the air');
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Strong in the air');
   });
 
-  it('keeps a typed note when saving fails', async () => {
+  it('sends a note written offline at reconnection', async () => {
+    const { device, server } = await renderDetail();
+    server.setHandlers({ [`PATCH ${ITEM_PATH}`]: createTestShortlistItem({ note: 'Quick' }) });
+    await screen.findByText('Add a note');
+    act(() => device.emitConnectivity({ isOnline: false, isCellular: false }));
+    await saveNote('Quick');
+    await screen.findByText('Waiting to be sent');
+
+    act(() => device.emitConnectivity({ isOnline: true, isCellular: false }));
+    await act(() => jest.advanceTimersByTimeAsync(0));
+
+    expect(server.getRequests(`PATCH ${ITEM_PATH}`)).toMatchObject([{ body: { note: 'Quick' } }]);
+  });
+
+  it('keeps a refused note on its row, with the reason', async () => {
     const { server } = await renderDetail();
-    const failure = createProblemReply('service_unavailable', { detail: 'Try again later.' });
-    server.setHandlers({ 'PATCH /shortlists/list-1/items/item-1': failure });
-    await pressButtons('Add a note');
+    const refusal = createProblemReply('not_found', { detail: 'No longer in this list.' });
+    server.setHandlers({ [`PATCH ${ITEM_PATH}`]: refusal });
 
-    await fillField('Note', 'Strong in the air');
-    await pressButtons('Save');
+    await saveNote('Strong in the air');
 
-    expect(await screen.findByText('Try again later.')).toBeVisible();
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Strong in the air');
+    expect(await screen.findByText('No longer in this list.')).toBeOnTheScreen();
+    expect(screen.getByText('Strong in the air')).toBeOnTheScreen();
   });
 
   it('removes a player after confirmation', async () => {
     const { server } = await renderDetail();
     fireEvent.press(await screen.findByRole('button', { name: /^Remove / }));
     server.setHandlers({
-      'DELETE /shortlists/list-1/items/item-1': new Reply(204),
+      [`DELETE ${ITEM_PATH}`]: new Reply(204),
       'GET /shortlists/list-1/items': createTestPage([]),
     });
 
@@ -117,8 +173,9 @@ describe('ShortlistDetailScreen', () => {
 
 describe('SaveToShortlistButton', () => {
   async function openDialog(shortlist: Shortlist) {
-    const context = await renderScreen(() => <SaveToShortlistButton profileId="profile-1" />, {
+    const context = await renderScreen(() => <SaveToShortlistButton player={player} />, {
       account,
+      services,
       handlers: { 'GET /shortlists': createTestPage([shortlist]) },
     });
     await pressButtons('Save to shortlist');
@@ -129,12 +186,25 @@ describe('SaveToShortlistButton', () => {
     const { server, checkbox } = await openDialog(createTestShortlist({ playerItemId: null }));
     server.setHandlers({
       'POST /shortlists/list-1/items': createTestShortlistItem(),
-      'GET /shortlists': createTestPage([createTestShortlist({ playerItemId: 'item-1' })]),
     });
 
     await fireEventAsync.press(checkbox);
 
     expect(await screen.findByText('In 1 shortlist')).toBeOnTheScreen();
+  });
+
+  it('shows a player just saved in a list that was never opened, after an offline restart', async () => {
+    const { checkbox, ...onlineContext } = await openDialog(createTestShortlist());
+    onlineContext.server.setHandlers({
+      'POST /shortlists/list-1/items': createTestShortlistItem(),
+      'GET /shortlists/list-1/items': createTestPage([createTestShortlistItem()]),
+    });
+    await fireEventAsync.press(checkbox);
+
+    const context = await restartOffline(onlineContext);
+    await renderScreen(ShortlistDetailScreen, { context, params: { shortlistId: 'list-1' } });
+
+    expect(await screen.findByText(player.displayName)).toBeOnTheScreen();
   });
 
   it('leaves the list unchecked, with the reason, when adding fails', async () => {

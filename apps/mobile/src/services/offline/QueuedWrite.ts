@@ -149,6 +149,13 @@ export class QueuedWrite<Payload extends object = object> {
   }
 }
 
+export function selectAllEntries<Payload extends object>(
+  state: RootState,
+  writes: QueuedWrite<Payload>[],
+): OutboxEntry<Payload>[] {
+  return writes.flatMap((write) => write.selectEntries(state));
+}
+
 /** Reads the stored outbox. Entries restart their retries, and an invalid one costs no other. */
 export function createOutboxSchema(writes: QueuedWrite[]): z.ZodType<OutboxEntry[]> {
   const entrySchema = z.union(

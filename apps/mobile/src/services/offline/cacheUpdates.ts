@@ -62,11 +62,14 @@ function updateQueries(endpointName: string, updateData: UpdateData): AppThunk<v
   };
 }
 
-function updateEndpoint(endpointName: string, updateResponse: UpdateData): AppThunk<void> {
+function updateEndpoint(
+  endpointName: string,
+  updateResponse: (response: unknown, args: unknown, pageIndex: number) => unknown,
+): AppThunk<void> {
   const updateData: UpdateData = (data, args) =>
     isPagedData(data)
-      ? { ...data, pages: data.pages.map((page) => updateResponse(page, args)) }
-      : updateResponse(data, args);
+      ? { ...data, pages: data.pages.map((page, index) => updateResponse(page, args, index)) }
+      : updateResponse(data, args, 0);
 
   return (dispatch) => {
     dispatch(updateStoredData(endpointName, updateData));
@@ -89,7 +92,11 @@ export function applyPendingUpdates(action: unknown): unknown {
  */
 export function updateCachedResponses<Args, Response>(
   endpoint: Endpoint<Args, Response>,
-  update: (response: NoInfer<Response>, args: NoInfer<Args>) => NoInfer<Response>,
+  update: (
+    response: NoInfer<Response>,
+    args: NoInfer<Args>,
+    pageIndex: number,
+  ) => NoInfer<Response>,
 ): AppThunk<void> {
   return updateEndpoint(endpoint.name, update as UpdateData);
 }

@@ -8,6 +8,7 @@ import type { RootState } from '@/store/RootState';
 import { accountLoaded } from '@/store/sessionSlice';
 
 import { clearAccountData, clearSessionData } from './signOut';
+import { selectHasUnsentWork } from './unsentWork';
 
 const isAccountResponse = isAnyOf(
   accountApi.endpoints.getAccount.matchFulfilled,
@@ -20,6 +21,8 @@ function storeAccount(account: Account): AppThunk {
     const { session } = getState();
     if (isEqual(session.account, account)) return;
     if (session.dataOwnerId !== null && session.dataOwnerId !== account.id) {
+      // RolePickerScreen asks the user first.
+      if (selectHasUnsentWork(getState())) return;
       await dispatch(clearAccountData());
     }
     dispatch(accountLoaded(account));

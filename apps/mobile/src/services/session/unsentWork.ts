@@ -1,10 +1,6 @@
-import { selectHasUnsentMessages } from '@/services/messages/messageOutboxSlice';
 import { selectHasProfileDraft } from '@/services/profile/profileDraftSlice';
 import type { RootState } from '@/store/RootState';
 
 export function selectHasUnsentWork(state: RootState): boolean {
-  return (
-    state.outbox.length > 0 ||
-    [selectHasProfileDraft, selectHasUnsentMessages].some((selector) => selector(state))
-  );
+  return state.outbox.length > 0 || [selectHasProfileDraft].some((selector) => selector(state));
 }

@@ -1,105 +1,80 @@
 import {
   createPageSchema,
-  type CreateShortlistInput,
+  MAX_PAGE_SIZE,
   type Page,
   type Shortlist,
-  type ShortlistInput,
   type ShortlistItem,
   shortlistItemSchema,
-  type ShortlistNoteInput,
-  type ShortlistQuery,
   shortlistSchema,
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
-import { redactListPlayer, storeWhole } from '@/services/offline/cachePolicy';
+import { redactListPlayer, storeRecent, storeWhole } from '@/services/offline/cachePolicy';
 
-type ListKey = { shortlistId: string };
-type ItemKey = ListKey & { itemId: string };
+type NamedList = Pick<Shortlist, 'id' | 'name'>;
 
-const INDEX_TAG = { type: 'Shortlist', id: 'index' } as const;
-
-function getListTag(shortlistId: string) {
-  return { type: 'Shortlist', id: shortlistId } as const;
-}
-
-function getChangedTags(_result: unknown, _error: unknown, { shortlistId }: ListKey) {
-  return [INDEX_TAG, getListTag(shortlistId)];
-}
-
-const shortlistsApi = api.injectEndpoints({
+/** Screens change shortlists through the outbox. */
+export const shortlistsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listShortlists: build.infiniteQuery<Page<Shortlist>, Partial<ShortlistQuery> | void, Cursor>({
-      ...createPagedQuery((params: Partial<ShortlistQuery> | void) => ({
-        url: '/shortlists',
-        params: params ?? {},
-      })),
+    listShortlists: build.infiniteQuery<Page<Shortlist>, void, Cursor>({
+      ...createPagedQuery(() => ({ url: '/shortlists' })),
       extraOptions: storeWhole(createPageSchema(shortlistSchema)),
-      providesTags: [INDEX_TAG],
+      providesTags: ['Shortlist'],
     }),
-    getShortlist: build.query<Shortlist, string>({
-      query: (shortlistId) => ({ url: `/shortlists/${shortlistId}` }),
-      extraOptions: storeWhole(shortlistSchema),
-      providesTags: (_result, _error, shortlistId) => [getListTag(shortlistId)],
+    /** The same lists, each with the `playerItemId` of one player. */
+    listPlayerShortlists: build.infiniteQuery<Page<Shortlist>, string, Cursor>({
+      ...createPagedQuery((playerProfileId: string) => ({
+        url: '/shortlists',
+        params: { playerProfileId, limit: MAX_PAGE_SIZE },
+      })),
+      extraOptions: storeRecent(createPageSchema(shortlistSchema)),
+      providesTags: ['Shortlist'],
     }),
     listShortlistItems: build.infiniteQuery<Page<ShortlistItem>, string, Cursor>({
       ...createPagedQuery((shortlistId: string) => ({ url: `/shortlists/${shortlistId}/items` })),
       // Each item embeds its player, whom a block hides.
       extraOptions: storeWhole(createPageSchema(shortlistItemSchema), redactListPlayer),
-      providesTags: (_result, _error, shortlistId) => [getListTag(shortlistId), 'Player'],
+      providesTags: ['Shortlist', 'Player'],
     }),
-    createShortlist: build.mutation<Shortlist, CreateShortlistInput>({
+    /** A mutation, because a query could reuse a request that predates the last change. */
+    fetchShortlist: build.mutation<Shortlist, string>({
+      query: (shortlistId) => ({ url: `/shortlists/${shortlistId}` }),
+    }),
+    createShortlist: build.mutation<Shortlist, NamedList>({
       query: (body) => ({ url: '/shortlists', method: 'POST', body }),
-      invalidatesTags: [INDEX_TAG],
     }),
-    renameShortlist: build.mutation<Shortlist, ListKey & ShortlistInput>({
-      query: ({ shortlistId, ...body }) => ({
-        url: `/shortlists/${shortlistId}`,
-        method: 'PATCH',
-        body,
-      }),
-      invalidatesTags: getChangedTags,
+    renameShortlist: build.mutation<Shortlist, NamedList>({
+      query: ({ id, name }) => ({ url: `/shortlists/${id}`, method: 'PATCH', body: { name } }),
     }),
     deleteShortlist: build.mutation<void, string>({
       query: (shortlistId) => ({ url: `/shortlists/${shortlistId}`, method: 'DELETE' }),
-      // Refetching the deleted list would show a 404 on its closing screen.
-      invalidatesTags: [INDEX_TAG],
     }),
-    addShortlistItem: build.mutation<ShortlistItem, ListKey & { playerProfileId: string }>({
-      query: ({ shortlistId, ...body }) => ({
+    addShortlistItem: build.mutation<ShortlistItem, ShortlistItem>({
+      query: ({ shortlistId, playerProfileId }) => ({
         url: `/shortlists/${shortlistId}/items`,
         method: 'POST',
-        body,
+        body: { playerProfileId },
       }),
-      invalidatesTags: getChangedTags,
     }),
-    saveShortlistNote: build.mutation<ShortlistItem, ItemKey & ShortlistNoteInput>({
-      query: ({ shortlistId, itemId, ...body }) => ({
-        url: `/shortlists/${shortlistId}/items/${itemId}`,
+    saveShortlistNote: build.mutation<ShortlistItem, ShortlistItem>({
+      query: ({ shortlistId, id, note }) => ({
+        url: `/shortlists/${shortlistId}/items/${id}`,
         method: 'PATCH',
-        body,
+        body: { note },
       }),
-      invalidatesTags: (_result, _error, { shortlistId }) => [getListTag(shortlistId)],
     }),
-    removeShortlistItem: build.mutation<void, ItemKey>({
-      query: ({ shortlistId, itemId }) => ({
-        url: `/shortlists/${shortlistId}/items/${itemId}`,
+    removeShortlistItem: build.mutation<void, ShortlistItem>({
+      query: ({ shortlistId, id }) => ({
+        url: `/shortlists/${shortlistId}/items/${id}`,
         method: 'DELETE',
       }),
-      invalidatesTags: getChangedTags,
     }),
   }),
 });
 
 export const {
   useListShortlistsInfiniteQuery,
-  useGetShortlistQuery,
+  useListPlayerShortlistsInfiniteQuery,
   useListShortlistItemsInfiniteQuery,
-  useCreateShortlistMutation,
-  useRenameShortlistMutation,
-  useDeleteShortlistMutation,
-  useAddShortlistItemMutation,
-  useSaveShortlistNoteMutation,
-  useRemoveShortlistItemMutation,
 } = shortlistsApi;
