@@ -7,11 +7,13 @@ import { registerAuthRoutes } from './modules/auth/auth.routes';
 import { registerClubRoutes } from './modules/clubs/clubs.routes';
 import { registerConnectionRoutes } from './modules/connections/connections.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
+import { registerInvitationRoutes } from './modules/invitations/invitations.routes';
 import { registerLegalRoutes } from './modules/legal/legal.routes';
 import { registerMediaRoutes } from './modules/media/media.routes';
 import { registerMessageRoutes } from './modules/messages/messages.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
 import { registerOpportunityRoutes } from './modules/opportunities/opportunities.routes';
+import { registerOpportunityPageRoutes } from './modules/opportunities/opportunity-page.routes';
 import { registerPersonalDataRoutes } from './modules/personal-data/personal-data.routes';
 import { registerPlayerRoutes } from './modules/players/players.routes';
 import { registerProfessionalRoutes } from './modules/professionals/professionals.routes';
@@ -30,10 +32,12 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerClubRoutes,
   registerConnectionRoutes,
   registerHealthRoutes,
+  registerInvitationRoutes,
   registerLegalRoutes,
   registerMediaRoutes,
   registerMessageRoutes,
   registerNotificationRoutes,
+  registerOpportunityPageRoutes,
   registerOpportunityRoutes,
   registerPageAssetRoutes,
   registerPersonalDataRoutes,

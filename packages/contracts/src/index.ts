@@ -1,4 +1,5 @@
 export * from './football/career';
+export * from './football/opportunity-text';
 export * from './football/pitch';
 export * from './football/terms';
 export * from './rules/age';
@@ -23,6 +24,7 @@ export * from './schemas/common';
 export * from './schemas/connection';
 export * from './schemas/enums';
 export * from './schemas/errors';
+export * from './schemas/invitation';
 export * from './schemas/lists';
 export * from './schemas/media';
 export * from './schemas/message';

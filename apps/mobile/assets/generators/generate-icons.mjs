@@ -1,4 +1,4 @@
-// Renders the launcher, splash and notification images from mark.svg.
+// Renders the launcher, splash, notification and link preview images from mark.svg.
 import { Buffer } from 'node:buffer';
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
@@ -21,6 +21,13 @@ const IMAGES = [
   { name: 'splash-icon', size: 1024, markSize: 640, color: LIGHT_PRIMARY },
   { name: 'splash-icon-dark', size: 1024, markSize: 640, color: DARK_PRIMARY },
   { name: 'notification-icon', size: 96, markSize: 80, color: MASK_COLOR },
+  {
+    name: '../../server/src/views/assets/link-preview',
+    size: 400,
+    markSize: 238,
+    color: DARK_PRIMARY,
+    background: DARK_BACKGROUND,
+  },
 ];
 
 const markSvg = await readFile(new URL('mark.svg', OUTPUT_DIRECTORY), 'utf8');

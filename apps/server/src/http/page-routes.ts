@@ -82,6 +82,7 @@ export function registerPageAssetRoutes(app: App): void {
     'inter-latin-wght-normal.woff2': FONT_DIRECTORY,
     'inter-latin-ext-wght-normal.woff2': FONT_DIRECTORY,
     'mark.svg': path.join(VIEWS_DIRECTORY, 'assets'),
+    'link-preview.png': path.join(VIEWS_DIRECTORY, 'assets'),
   };
   for (const [fileName, directory] of Object.entries(assetDirectories)) {
     app.get(`/assets/${fileName}`, {

@@ -23,6 +23,7 @@ export const RATE_LIMITS = {
   opportunityCreation: { maxCount: 200, windowMs: DAY_MS },
   publication: { maxCount: 150, windowMs: DAY_MS },
   editPerPublishedOpportunity: { maxCount: 50, windowMs: DAY_MS },
+  invitation: { maxCount: 50, windowMs: DAY_MS },
   application: { maxCount: 100, windowMs: DAY_MS },
   decisionPerApplication: { maxCount: 20, windowMs: DAY_MS },
   attendancePerApplication: { maxCount: 20, windowMs: DAY_MS },

@@ -149,6 +149,18 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Votre place a été attribuée à quelqu’un d’autre, et il n’en reste aucune.',
   },
   event_over: { en: 'This event is over.', fr: 'Cet événement est terminé.' },
+  invitation_not_allowed: {
+    en: 'Only a verified club can invite a player under 18. Request verification in Settings.',
+    fr: 'Seul un club vérifié peut inviter un joueur de moins de 18\u00a0ans. Demandez la vérification dans les réglages.',
+  },
+  invitee_already_applied: {
+    en: 'This player has already applied to this opportunity.',
+    fr: 'Ce joueur a déjà postulé à cette opportunité.',
+  },
+  invitee_age_out_of_range: {
+    en: 'This player is outside the age range of this opportunity.',
+    fr: 'Ce joueur est hors de la tranche d’âge de cette opportunité.',
+  },
   application_not_accepted: {
     en: 'You can confirm attendance only once you are accepted.',
     fr: 'Vous ne pouvez confirmer votre présence qu’une fois votre candidature acceptée.',

@@ -168,7 +168,7 @@ const applicationHistoryEntrySchema = z.object({
   note: z.string().nullable(),
   hasSafetyWarning: hasSafetyWarningSchema,
   /** Null unless the entry records an edit of the opportunity. */
-  changes: z.array(opportunityChangeSchema).nullable(),
+  changes: z.array(opportunityChangeSchema).nullable().default(null),
 });
 export type ApplicationHistoryEntry = z.infer<typeof applicationHistoryEntrySchema>;
 

@@ -47,6 +47,9 @@ export const ERROR_STATUSES = {
   application_hidden: 409,
   places_filled: 409,
   event_over: 409,
+  invitation_not_allowed: 403,
+  invitee_already_applied: 409,
+  invitee_age_out_of_range: 409,
   status_transition_invalid: 409,
 
   connection_not_allowed: 403,

@@ -187,14 +187,14 @@ export const opportunitySummarySchema = z.object({
   genderCategory: genderCategorySchema.nullable(),
   minAge: z.int().nullable(),
   maxAge: z.int().nullable(),
-  minBirthYear: z.int().nullable(),
-  maxBirthYear: z.int().nullable(),
+  minBirthYear: z.int().nullable().default(null),
+  maxBirthYear: z.int().nullable().default(null),
   eventDate: z.string().nullable(),
   startTime: z.string().nullable(),
   deadline: z.string().nullable(),
   isDeadlinePassed: z.boolean(),
   /** The event date has ended at the venue. */
-  isEventPast: z.boolean(),
+  isEventPast: z.boolean().default(false),
   places: z.int().nullable(),
   country: z.string().nullable(),
   city: z.string().nullable(),
@@ -212,15 +212,15 @@ export const opportunitySchema = opportunitySummarySchema.extend({
   venueAddress: z.string().nullable(),
   /** False when `geo` holds the coordinates of the city. */
   hasMapPin: z.boolean(),
-  coveredCosts: z.array(coveredCostSchema),
-  requiresWorkPermit: z.boolean(),
+  coveredCosts: z.array(coveredCostSchema).default([]),
+  requiresWorkPermit: z.boolean().default(false),
   /** Null, like `contactPhone`, except for the club and the accepted players whom it may contact. */
-  contactName: z.string().nullable(),
-  contactPhone: z.string().nullable(),
+  contactName: z.string().nullable().default(null),
+  contactPhone: z.string().nullable().default(null),
   /** The public page. Null unless the opportunity is open. */
-  shareUrl: z.string().nullable(),
+  shareUrl: z.string().nullable().default(null),
   /** The club invited the calling player to apply. */
-  isInvited: z.boolean(),
+  isInvited: z.boolean().default(false),
   cancellationReason: z.string().nullable(),
   hasSafetyWarning: hasSafetyWarningSchema,
   /** Why the calling player cannot apply. */

@@ -1,8 +1,11 @@
 import type { ClubOpportunity } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import type { TestApplication } from '../../../testing/applications';
-import { submitTestApplication, updateTestApplication } from '../../../testing/applications';
+import {
+  submitTestApplication,
+  updateTestApplication,
+  type TestApplication,
+} from '../../../testing/applications';
 import { createTestClub } from '../../../testing/clubs';
 import { blockTestUser } from '../../../testing/connections';
 import { listTestNotifications } from '../../../testing/notifications';
