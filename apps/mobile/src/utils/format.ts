@@ -1,36 +1,21 @@
 import 'dayjs/locale/fr';
 
-import type { Language } from '@lucarne/contracts';
+import { type DateStyle, formatLocalizedDate, type Language } from '@lucarne/contracts';
 import dayjs from 'dayjs';
-import advancedFormat from 'dayjs/plugin/advancedFormat';
 import relativeTime from 'dayjs/plugin/relativeTime';
 
 import { i18n } from '@/i18n';
 
-dayjs.extend(advancedFormat);
 dayjs.extend(relativeTime);
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-
-// In French, `Do` is "1er" on the first day of a month and the plain number on the others.
-const DATE_PATTERNS = {
-  day: { en: 'D', fr: 'D' },
-  month: { en: 'MMM', fr: 'MMM' },
-  short: { en: 'D MMM', fr: 'Do MMM' },
-  medium: { en: 'D MMM YYYY', fr: 'Do MMM YYYY' },
-  long: { en: 'D MMMM YYYY', fr: 'Do MMMM YYYY' },
-  full: { en: 'dddd D MMMM YYYY', fr: 'dddd Do MMMM YYYY' },
-};
-
-type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Returns the formatting functions for `language`. Components get them from `useFormatters`. */
 export function createFormatters(language: Language) {
   const t = i18n.getFixedT(language);
 
-  /** `date` is a calendar date (`YYYY-MM-DD`), shown unshifted, or an instant, shown in local time. */
-  function formatDate(date: string, style: DateStyle = 'medium'): string {
-    return dayjs(date).locale(language).format(DATE_PATTERNS[style][language]);
+  function formatDate(date: string, style?: DateStyle): string {
+    return formatLocalizedDate(date, language, style);
   }
 
   function formatTime(instant: string): string {

@@ -1,30 +1,22 @@
 import {
   type ApplicationStatus,
   genderCategorySchema,
-  levelSchema,
   opportunityTypeSchema,
-  positionSchema,
+  playerFiltersSchema,
   RADIUS_OPTIONS_KM,
   RANGE_ORDER_CHECKS,
-  rangeFilterShape,
-  strongFootSchema,
 } from '@lucarne/contracts';
 import type { Coordinates } from '@lucarne/geo';
+import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
 /** The filters of every list of players or opportunities. Each list offers a subset. */
 export const searchFiltersSchema = z
   .object({
-    ...rangeFilterShape,
-    displayName: z.string(),
+    ...omit(playerFiltersSchema.shape, 'cityId'),
     type: z.array(opportunityTypeSchema),
-    position: z.array(positionSchema),
-    strongFoot: z.array(strongFootSchema),
-    level: z.array(levelSchema),
     genderCategory: z.array(genderCategorySchema),
-    country: z.array(z.string()),
-    nationality: z.array(z.string()),
     city: z.array(z.object({ id: z.int(), name: z.string() })),
     radiusKm: z.number(),
     available: z.boolean(),

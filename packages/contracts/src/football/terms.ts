@@ -1,4 +1,12 @@
-import type { GenderCategory, Language, Level, Position, StrongFoot } from '../schemas/enums';
+import type {
+  ContractStatus,
+  GenderCategory,
+  Language,
+  Level,
+  Position,
+  StrongFoot,
+} from '../schemas/enums';
+import type { CareerStatistics } from './career';
 
 type FootballTerms = {
   positions: Record<Position, string>;
@@ -6,6 +14,8 @@ type FootballTerms = {
   levels: Record<Level, string>;
   feet: Record<StrongFoot, string>;
   genderCategories: Record<GenderCategory, string>;
+  contractStatuses: Record<ContractStatus, string>;
+  statistics: Record<keyof CareerStatistics, string>;
 };
 
 /** The labels that the app, the CV and the share page have in common. */
@@ -34,6 +44,17 @@ export const FOOTBALL_TERMS: Record<Language, FootballTerms> = {
     levels: { amateur: 'Amateur', academy: 'Academy', 'semi-pro': 'Semi-pro', pro: 'Pro' },
     feet: { left: 'Left', right: 'Right', both: 'Both' },
     genderCategories: { men: 'Men', women: 'Women', mixed: 'Mixed' },
+    contractStatuses: {
+      free_agent: 'Free agent',
+      under_contract: 'Under contract',
+      on_loan: 'On loan',
+    },
+    statistics: {
+      appearanceCount: 'Matches',
+      goalCount: 'Goals',
+      assistCount: 'Assists',
+      cleanSheetCount: 'Clean sheets',
+    },
   },
   fr: {
     positions: {
@@ -64,5 +85,12 @@ export const FOOTBALL_TERMS: Record<Language, FootballTerms> = {
     },
     feet: { left: 'Gauche', right: 'Droit', both: 'Les deux' },
     genderCategories: { men: 'Masculin', women: 'Féminin', mixed: 'Mixte' },
+    contractStatuses: { free_agent: 'Libre', under_contract: 'Sous contrat', on_loan: 'En prêt' },
+    statistics: {
+      appearanceCount: 'Matchs',
+      goalCount: 'Buts',
+      assistCount: 'Passes\u00a0déc.',
+      cleanSheetCount: 'Clean sheets',
+    },
   },
 };

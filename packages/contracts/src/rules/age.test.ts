@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
-import { calculateAge, getLatestBirthDate, getUtcDate, liftsAgeRestriction } from './age';
+import {
+  calculateAge,
+  getEarliestBirthYear,
+  getLatestBirthDate,
+  getUtcDate,
+  liftsAgeRestriction,
+} from './age';
 
 const DAY_MS = 86_400_000;
 
@@ -80,5 +86,15 @@ describe('liftsAgeRestriction', () => {
 
   it('is false for an unchanged date on the day before the 16th birthday', () => {
     expect(liftsAgeRestriction('2014-06-16', '2014-06-16', '2030-06-15')).toBe(false);
+  });
+});
+
+describe('getEarliestBirthYear', () => {
+  it.each([
+    ['2026-07-01', 2010],
+    ['2027-06-30', 2010],
+    ['2027-07-01', 2011],
+  ])('starts the U17 group on %s at the birth year %i', (currentDate, expected) => {
+    expect(getEarliestBirthYear(17, currentDate)).toBe(expected);
   });
 });

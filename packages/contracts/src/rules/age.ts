@@ -19,6 +19,12 @@ export function calculateAge(birthDate: string, currentDate: string): number {
   return isBeforeBirthday ? yearDifference - 1 : yearDifference;
 }
 
+/** A season starts on 1 July. In 2026–27, the U17 `ageGroup` is born in 2010 or later. */
+export function getEarliestBirthYear(ageGroup: number, currentDate: string): number {
+  const seasonEndYear = Number(currentDate.slice(0, 4)) + (currentDate.slice(5) >= '07' ? 1 : 0);
+  return seasonEndYear - ageGroup;
+}
+
 /** The latest birth date of a person who is at least `age` years old on `currentDate`. */
 export function getLatestBirthDate(age: number, currentDate: string): string {
   return dayjs(currentDate).subtract(age, 'year').format('YYYY-MM-DD');

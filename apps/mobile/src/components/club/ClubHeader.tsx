@@ -1,4 +1,4 @@
-import type { Club } from '@lucarne/contracts';
+import { type Club, formatLocation } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatResidence } from '@/utils/playerFacts';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -49,7 +48,7 @@ export function ClubHeader({ club }: { club: Club }) {
           <View className="flex-row items-center gap-2">
             <Flag decorative country={club.country} />
             <Text color="foreground-secondary" className="shrink">
-              {formatResidence(club, language)}
+              {formatLocation(club, language)}
             </Text>
           </View>
         </View>

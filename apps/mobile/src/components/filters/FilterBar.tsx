@@ -7,38 +7,42 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { useLanguage } from '@/i18n/useLanguage';
 import { removeEmptyFilters, type SearchFilters, type UpdateFilters } from '@/utils/searchFilters';
 
 import { DebouncedSearchField } from './DebouncedSearchField';
+import { type FilterLayout, listFilterNames } from './filterKinds';
 import { FilterModal } from './FilterModal';
 import { RemovableChip } from './RemovableChip';
-import { useFilterChips } from './useFilterChips';
 import type { SearchOrigin } from './useSearchOrigin';
 
 interface FilterBarProps {
+  layout: FilterLayout;
   filters: SearchFilters;
   /** Required with a radius filter. */
   origin?: SearchOrigin;
   /** Adds a search field for `displayName`. */
   searchLabel?: string;
-  /** A chip that sets several filters at once, shown while none is active. */
-  preset?: ReactNode;
   onChange: UpdateFilters;
-  /** The fields of the filter modal. */
-  children: ReactNode;
+  /** Other chips, shown before those of the filters. */
+  children?: ReactNode;
 }
 
 /** The active filters as removable chips, and the button that opens the filter modal. */
 export function FilterBar({
+  layout,
   filters,
   origin,
   searchLabel,
-  preset,
   onChange,
   children,
 }: FilterBarProps) {
   const { t } = useTranslation();
-  const chips = useFilterChips(filters, origin);
+  const context = { t, language: useLanguage(), origin };
+  const chips = [...layout.main, ...layout.more].flatMap((definition) => {
+    const label = definition.formatChip(filters, context);
+    return label ? { label, names: listFilterNames(definition) } : [];
+  });
   const [isModalOpen, setIsModalOpen] = useState(false);
   const hasSearchField = searchLabel !== undefined;
 
@@ -85,7 +89,7 @@ export function FilterBar({
           {!hasSearchField && (
             <Chip icon={SlidersHorizontal} label={t('filters.title')} onPress={openModal} />
           )}
-          {chips.length === 0 && preset}
+          {children}
           {chips.map(({ label, names }) => (
             <RemovableChip
               key={names.join()}
@@ -105,12 +109,12 @@ export function FilterBar({
       )}
       <FilterModal
         visible={isModalOpen}
+        layout={layout}
+        context={context}
         filters={omit(filters, 'displayName')}
         onApply={applyFilters}
         onClose={() => setIsModalOpen(false)}
-      >
-        {children}
-      </FilterModal>
+      />
     </View>
   );
 }

@@ -1,42 +1,67 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Fragment, useEffect, useEffectEvent } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGuardedClose } from '@/components/form/useGuardedClose';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import type { SearchFilters } from '@/utils/searchFilters';
 
-import { EMPTY_FORM_VALUES, filterFormSchema } from './filterForm';
+import { filterFormSchema } from './filterForm';
+import {
+  type FilterContext,
+  type FilterDefinition,
+  type FilterLayout,
+  listFilterNames,
+} from './filterKinds';
+import { MoreFilters } from './MoreFilters';
 
 interface FilterModalProps {
   visible: boolean;
+  layout: FilterLayout;
+  context: FilterContext;
   filters: SearchFilters;
   onApply: (filters: SearchFilters) => void;
   onClose: () => void;
-  children: ReactNode;
 }
 
 /** Edits a copy of `filters`, so that a whole set of changes costs one request. */
-export function FilterModal({ visible, filters, onApply, onClose, children }: FilterModalProps) {
+export function FilterModal({
+  visible,
+  layout,
+  context,
+  filters,
+  onApply,
+  onClose,
+}: FilterModalProps) {
   const { t } = useTranslation();
-  const form = useZodForm(filterFormSchema, { defaultValues: EMPTY_FORM_VALUES });
-  const closeWhenConfirmed = useGuardedClose(form.formState, onClose);
+  // react-hook-form reads undefined as "use the default", so every field has an empty value.
+  const emptyValues = Object.fromEntries(
+    [...layout.main, ...layout.more].flatMap((filter) => Object.entries(filter.emptyValues)),
+  );
+  const form = useZodForm(filterFormSchema, { defaultValues: emptyValues });
 
-  const resetForm = useEffectEvent(() => form.reset({ ...EMPTY_FORM_VALUES, ...filters }));
+  const resetForm = useEffectEvent(() => form.reset({ ...emptyValues, ...filters }));
   useEffect(() => {
     if (visible) resetForm();
   }, [visible]);
+
+  function renderFields(definitions: FilterDefinition[]) {
+    return definitions.map((definition) => (
+      <Fragment key={listFilterNames(definition).join()}>
+        {definition.renderField({ ...context, control: form.control })}
+      </Fragment>
+    ));
+  }
 
   const footer = (
     <View className="flex-row gap-2">
       <Button
         variant="secondary"
         label={t('filters.reset')}
-        onPress={() => form.reset(EMPTY_FORM_VALUES, { keepDefaultValues: true })}
+        onPress={() => form.reset(emptyValues, { keepDefaultValues: true })}
       />
       <Button
         label={t('filters.apply')}
@@ -47,9 +72,16 @@ export function FilterModal({ visible, filters, onApply, onClose, children }: Fi
   );
 
   return (
-    <FullScreenModal visible={visible} title={t('filters.title')} onClose={closeWhenConfirmed}>
+    <FullScreenModal visible={visible} title={t('filters.title')} onClose={onClose}>
       <FormProvider {...form}>
-        <FormScreen footer={footer}>{children}</FormScreen>
+        <FormScreen footer={footer}>
+          {renderFields(layout.main)}
+          {layout.more.length > 0 && (
+            <MoreFilters fieldGroups={layout.more.map(listFilterNames)}>
+              {renderFields(layout.more)}
+            </MoreFilters>
+          )}
+        </FormScreen>
       </FormProvider>
     </FullScreenModal>
   );

@@ -9,13 +9,13 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { useScrollToView } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { isEmptyFilter } from '@/utils/searchFilters';
+import { type FilterName, isEmptyFilter } from '@/utils/searchFilters';
 
-import { type FilterFormValues, useFilterForm } from './filterForm';
+import { useFilterForm } from './filterForm';
 
 interface MoreFiltersProps {
   /** The fields of each filter in `children`. A range has two. */
-  fieldGroups: (keyof FilterFormValues)[][];
+  fieldGroups: FilterName[][];
   children: ReactNode;
 }
 

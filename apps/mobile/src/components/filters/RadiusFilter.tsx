@@ -42,7 +42,7 @@ export function RadiusFilter({ origin }: { origin: SearchOrigin }) {
           value,
           label: t('common.units.kilometres', { value }),
         }))}
-        value={field.value}
+        value={Number(field.value)}
         disabled={origin.isDenied}
         onChange={selectRadius}
         onClear={() => field.onChange(null)}

@@ -1,31 +1,18 @@
 import { useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 
-import { removeEmptyFilters, searchFiltersSchema } from '@/utils/searchFilters';
+import {
+  type FilterName,
+  removeEmptyFilters,
+  type SearchFilters,
+  searchFiltersSchema,
+} from '@/utils/searchFilters';
 
-/** react-hook-form reads undefined as "use the default", so every field has an empty value. */
-export type FilterFormValues = Required<
-  Omit<z.input<typeof searchFiltersSchema>, 'displayName' | 'radiusKm'>
-> & { radiusKm: number | null };
+/** A number field holds the text as typed, and an empty field is null unless it holds a list. */
+type FormValue<Value> = Value extends unknown[] ? Value : Value | string | null;
 
-export const EMPTY_FORM_VALUES: FilterFormValues = {
-  type: [],
-  position: [],
-  minAge: '',
-  maxAge: '',
-  minBirthYear: '',
-  maxBirthYear: '',
-  minHeightCm: '',
-  maxHeightCm: '',
-  strongFoot: [],
-  level: [],
-  genderCategory: [],
-  country: [],
-  nationality: [],
-  city: [],
-  radiusKm: null,
-  available: false,
-  hasVideo: false,
+export type FilterFormValues = {
+  [Name in FilterName]: FormValue<NonNullable<SearchFilters[Name]>>;
 };
 
 export const filterFormSchema = z.preprocess(

@@ -1,13 +1,14 @@
+import { formatCountries } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FieldProps } from '@/components/ui/Field';
 import { SelectField } from '@/components/ui/SelectField';
+import { useLanguage } from '@/i18n/useLanguage';
 
 import { CountriesPicker } from './CountriesPicker';
 import { Flag } from './Flag';
-import { useCountrySummary } from './useCountrySummary';
 
 const MAX_FLAG_COUNT = 3;
 
@@ -25,7 +26,7 @@ export function CountriesField({
   ...fieldProps
 }: CountriesFieldProps) {
   const { t } = useTranslation();
-  const summarizeCountries = useCountrySummary();
+  const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
 
   const flags = value.length > 0 && value.length <= MAX_FLAG_COUNT && (
@@ -40,7 +41,7 @@ export function CountriesField({
     <>
       <SelectField
         {...fieldProps}
-        value={summarizeCountries(value)}
+        value={formatCountries(value, language)}
         placeholder={placeholder ?? t('geo.allCountries')}
         leading={flags}
         onPress={() => setIsOpen(true)}

@@ -1,3 +1,6 @@
+import { type Continent, CONTINENTS, includesContinent } from '@lucarne/contracts';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,9 +8,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
+import { useLanguage } from '@/i18n/useLanguage';
 
 import { CountryList } from './CountryList';
-import { COUNTRY_PRESETS, isPresetSelected, togglePreset } from './countryPresets';
 
 interface CountriesPickerProps {
   visible: boolean;
@@ -27,18 +30,24 @@ export function CountriesPicker({
   onClose,
 }: CountriesPickerProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const selectedCount = value.length;
+
+  function toggleContinent(continent: Continent) {
+    const isSelected = includesContinent(value, continent);
+    onChange(isSelected ? difference(value, continent.codes) : union(value, continent.codes));
+  }
 
   const presetChips = (
     <View className="flex-row gap-2">
-      {COUNTRY_PRESETS.map((preset) => (
+      {CONTINENTS.map((continent) => (
         <Chip
-          key={preset.name}
+          key={continent.names.en}
           role="checkbox"
-          label={t(`geo.presets.${preset.name}`)}
-          selected={isPresetSelected(preset, value)}
+          label={continent.names[language]}
+          selected={includesContinent(value, continent)}
           className="flex-1"
-          onPress={() => onChange(togglePreset(preset, value))}
+          onPress={() => toggleContinent(continent)}
         />
       ))}
     </View>

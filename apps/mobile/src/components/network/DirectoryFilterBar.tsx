@@ -1,4 +1,4 @@
-import { PROFESSIONAL_ROLES } from '@lucarne/contracts';
+import { formatCountries, PROFESSIONAL_ROLES } from '@lucarne/contracts';
 import xor from 'lodash/xor';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -8,8 +8,8 @@ import { ScrollView, View } from 'react-native';
 
 import { DebouncedSearchField } from '@/components/filters/DebouncedSearchField';
 import { CountriesPicker } from '@/components/geo/CountriesPicker';
-import { useCountrySummary } from '@/components/geo/useCountrySummary';
 import { Chip } from '@/components/ui/Chip';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { DirectoryFilters } from '@/services/network/professionalsApi';
 
 interface DirectoryFilterBarProps {
@@ -19,7 +19,7 @@ interface DirectoryFilterBarProps {
 
 export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProps) {
   const { t } = useTranslation();
-  const summarizeCountries = useCountrySummary();
+  const language = useLanguage();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -37,7 +37,7 @@ export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProp
         contentContainerClassName="gap-2 px-4"
       >
         <Chip
-          label={summarizeCountries(filters.country) || t('geo.allCountries')}
+          label={formatCountries(filters.country, language) || t('geo.allCountries')}
           selected={filters.country.length > 0}
           trailingIcon={ChevronDown}
           onPress={() => setIsPickerOpen(true)}

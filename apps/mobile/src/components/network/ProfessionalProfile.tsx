@@ -1,9 +1,8 @@
-import type { Professional } from '@lucarne/contracts';
+import { formatCountries, formatLocation, type Professional } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Flag } from '@/components/geo/Flag';
-import { useCountrySummary } from '@/components/geo/useCountrySummary';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatResidence } from '@/utils/playerFacts';
 
 import { ConnectButton } from './ConnectButton';
 
@@ -19,7 +17,6 @@ export function ProfessionalProfile({ professional }: { professional: Profession
   const { t } = useTranslation();
   const language = useLanguage();
   const account = useAccount();
-  const summarizeCountries = useCountrySummary();
   const { id, displayName, role, organisation, country, regions, bio } = professional;
 
   return (
@@ -36,7 +33,7 @@ export function ProfessionalProfile({ professional }: { professional: Profession
           <View className="flex-row items-center gap-1.5">
             <Flag decorative country={country} size={16} />
             <Text color="foreground-secondary" className="shrink">
-              {formatResidence(professional, language)}
+              {formatLocation(professional, language)}
             </Text>
           </View>
         </View>
@@ -45,7 +42,7 @@ export function ProfessionalProfile({ professional }: { professional: Profession
       <TextSection title={t('network.professional.bio')} text={bio} />
       <TextSection
         title={t('network.professional.regions')}
-        text={summarizeCountries(regions, regions.length)}
+        text={formatCountries(regions, language, regions.length)}
       />
       {account.role === 'player' && <Notice message={t('network.professional.neverPay')} />}
     </>

@@ -1,6 +1,11 @@
-import type { PlayerSummary, Position } from '@lucarne/contracts';
+import {
+  formatLocation,
+  getPositionName,
+  listNationalities,
+  type PlayerSummary,
+} from '@lucarne/contracts';
 import compact from 'lodash/compact';
-import SquarePlay from 'lucide-react-native/icons/square-play';
+import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,24 +13,46 @@ import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { TONES } from '@/components/ui/tones';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatResidence, listNationalities } from '@/utils/playerFacts';
+
+/** Youth football goes by birth year, up to U21. */
+const MAX_YOUTH_AGE = 20;
 
 export type ListedPlayer = PlayerSummary & { distanceKm?: number | null };
 
-function PositionTag({ position, isMain }: { position: Position; isMain: boolean }) {
+function PositionTags({ player }: { player: PlayerSummary }) {
   const { t } = useTranslation();
-  const { color, boxClasses } = TONES[isMain ? 'success' : 'neutral'];
+  const language = useLanguage();
+  return player.positions.map((position, index) => (
+    <View
+      key={position}
+      role="img"
+      aria-label={getPositionName(position, player.genderCategory, language)}
+      className={`border px-1 ${index === 0 ? 'border-foreground bg-foreground' : 'border-border-input'}`}
+    >
+      <Text
+        variant="label"
+        color={index === 0 ? 'background' : 'foreground'}
+        className="font-semibold"
+      >
+        {t(`football.positionAbbreviations.${position}`)}
+      </Text>
+    </View>
+  ));
+}
+
+function VideoBadge() {
+  const { t } = useTranslation();
   return (
     <View
       role="img"
-      aria-label={t(`football.positions.${position}`)}
-      className={`border px-1.5 ${boxClasses}`}
+      aria-label={t('filters.hasVideo')}
+      className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-0.5 bg-pitch"
     >
-      <Text variant="label" color={color} className="font-semibold">
-        {t(`football.positionAbbreviations.${position}`)}
+      <Icon icon={Play} color="pitch-foreground" size={11} />
+      <Text variant="label" color="pitch-foreground" allowFontScaling={false}>
+        {t('search.videoBadge')}
       </Text>
     </View>
   );
@@ -36,48 +63,44 @@ export function PlayerOverview({ player }: { player: ListedPlayer }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDistance } = useFormatters();
-  const nationalities = listNationalities(player);
+  const age = t('common.units.years', { count: player.age });
   const attributes = compact([
-    t('common.units.years', { count: player.age }),
+    player.age <= MAX_YOUTH_AGE ? `${age} (${player.birthYear})` : age,
     player.heightCm !== null && t('common.units.centimetres', { value: player.heightCm }),
-    t(`filters.footedness.${player.strongFoot}`),
   ]);
+  const club = compact([player.currentClubName, t(`football.levels.${player.level}`)]);
   const location = compact([
-    formatResidence(player, language),
     typeof player.distanceKm === 'number' && formatDistance(player.distanceKm),
+    formatLocation(player, language),
   ]);
 
   return (
-    <View className="flex-1 flex-row gap-3">
-      <Avatar variant="portrait" size={68} name={player.displayName} uri={player.photoUrl} />
-      <View className="flex-1 justify-between gap-0.5">
-        <View className="flex-row gap-2">
-          <Text variant="heading" numberOfLines={3} className="flex-1 text-left">
+    <View className="flex-1 flex-row items-center gap-3">
+      <View>
+        <Avatar variant="portrait" size={60} name={player.displayName} uri={player.photoUrl} />
+        {player.hasVideo && <VideoBadge />}
+      </View>
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="heading" numberOfLines={2} className="shrink text-left">
             {player.displayName}
           </Text>
-          <View className="flex-row gap-1 pt-0.5">
-            {nationalities.map((country) => (
-              <Flag key={country} country={country} />
-            ))}
-          </View>
-        </View>
-        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
-          {player.positions.map((position, index) => (
-            <PositionTag key={position} position={position} isMain={index === 0} />
+          {listNationalities(player).map((country) => (
+            <Flag key={country} country={country} size={16} />
           ))}
-          <Text variant="label">{t(`football.levels.${player.level}`)}</Text>
         </View>
-        <Text variant="label">{attributes.join(' · ')}</Text>
-        <View className="flex-row items-end gap-2">
-          <Text variant="caption" color="foreground-secondary" className="flex-1">
-            {location.join(' · ')}
+        <View className="flex-row flex-wrap items-center gap-x-1 py-0.5">
+          <PositionTags player={player} />
+          <Text variant="label" className="pl-0.5">
+            {attributes.join(' · ')}
           </Text>
-          {player.hasVideo && (
-            <View role="img" aria-label={t('filters.hasVideo')}>
-              <Icon icon={SquarePlay} color="primary" size={18} />
-            </View>
-          )}
         </View>
+        <Text variant="label" numberOfLines={1}>
+          {club.join(' · ')}
+        </Text>
+        <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+          {location.join(' · ')}
+        </Text>
       </View>
     </View>
   );

@@ -1,10 +1,10 @@
+import type { LabelledValue } from '@lucarne/contracts';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { PlayerFact } from '@/utils/playerFacts';
 
 /** Values above their labels, side by side. They wrap under large system text. */
-export function FigureRow({ figures }: { figures: PlayerFact[] }) {
+export function FigureRow({ figures }: { figures: LabelledValue[] }) {
   return (
     <View className="flex-row flex-wrap gap-y-2 px-1 py-3">
       {figures.map(({ label, value }, index) => (

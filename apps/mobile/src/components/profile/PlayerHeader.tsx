@@ -1,6 +1,5 @@
-import type { PlayerDetail } from '@lucarne/contracts';
+import { listNationalities, type PlayerDetail } from '@lucarne/contracts';
 import type { LucideIcon } from 'lucide-react-native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
@@ -9,29 +8,21 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import { StatusChip } from '@/components/ui/StatusChip';
+import { StatisticsRow, StripedHeader } from '@/components/ui/StripedHeader';
 import { Text } from '@/components/ui/Text';
-import { useLanguage } from '@/i18n/useLanguage';
-import {
-  findCurrentClubName,
-  formatResidence,
-  hasLongName,
-  listKeyFigures,
-  listNationalities,
-} from '@/utils/playerFacts';
 
-import { FigureRow } from './FigureRow';
+import { useFormattedPlayer } from './useFormattedPlayer';
 
-const PORTRAIT_WIDTH_RATIO = 0.29;
+const PORTRAIT_WIDTH_RATIO = 0.25;
 const MAX_PORTRAIT_WIDTH = 128;
 
 function DetailLine({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <View className="flex-row gap-1.5">
       <View className="pt-[3px]">
-        <Icon icon={icon} size={15} />
+        <Icon icon={icon} size={15} color="pitch-accent" />
       </View>
-      <Text color="foreground-secondary" className="shrink">
+      <Text color="pitch-foreground" className="shrink">
         {text}
       </Text>
     </View>
@@ -75,43 +66,33 @@ interface PlayerHeaderProps {
   onPressPhoto?: () => void;
 }
 
-/** The portrait, the identity and the figures that a professional compares first. */
+/** The portrait, the identity and the numbers that a professional compares first. */
 export function PlayerHeader({ player, onPressPhoto }: PlayerHeaderProps) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const [mainPosition] = player.positions;
-  const clubName = findCurrentClubName(player);
+  const { hasLongName, subtitle, clubName, location, headerStatistics } =
+    useFormattedPlayer(player);
 
   return (
-    <View className="border border-t-[3px] border-border border-t-primary bg-surface">
-      <View className="flex-row gap-3.5 border-b border-border p-3.5">
+    <StripedHeader>
+      <View className="flex-row items-center gap-4 p-4">
         <Portrait player={player} onPress={onPressPhoto} />
         <View className="flex-1 gap-1">
           <Text
             role="heading"
-            variant={hasLongName(player) ? 'subtitle' : 'name'}
+            variant={hasLongName ? 'subtitle' : 'title'}
+            color="pitch-foreground"
             className="text-left font-bold"
             maxFontSizeMultiplier={1.3}
           >
             {player.displayName}
           </Text>
-          {mainPosition && (
-            <Text variant="button" color="primary">
-              {t(`football.positions.${mainPosition}`)}
-            </Text>
-          )}
-          {clubName !== undefined && <DetailLine icon={Shield} text={clubName} />}
-          <DetailLine icon={MapPin} text={formatResidence(player, language)} />
-          <View className="mt-auto pt-1.5">
-            {player.available ? (
-              <StatusChip tone="success" icon={CircleCheck} label={t('profile.available')} />
-            ) : (
-              <StatusChip label={t('profile.notAvailable')} />
-            )}
-          </View>
+          <Text variant="button" color="pitch-accent" className="mb-1">
+            {subtitle}
+          </Text>
+          {clubName !== null && <DetailLine icon={Shield} text={clubName} />}
+          <DetailLine icon={MapPin} text={location} />
         </View>
       </View>
-      <FigureRow figures={listKeyFigures(player, language)} />
-    </View>
+      <StatisticsRow statistics={headerStatistics} />
+    </StripedHeader>
   );
 }

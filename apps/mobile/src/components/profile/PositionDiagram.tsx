@@ -1,5 +1,4 @@
 import { createPitchSvg, PITCH_SIZE, type Position } from '@lucarne/contracts';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -9,8 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { useThemeColors } from '@/theme/ThemeProvider';
 
 /** The pitch is decorative for screen readers: the legend names the same positions. */
-export function PositionDiagram({ positions }: { positions: Position[] }) {
-  const { t } = useTranslation();
+export function PositionDiagram({ positions, names }: { positions: Position[]; names: string[] }) {
   const language = useLanguage();
   const colors = useThemeColors();
   const pitchSvg = createPitchSvg(positions, language, {
@@ -25,11 +23,11 @@ export function PositionDiagram({ positions }: { positions: Position[] }) {
         <SvgXml xml={pitchSvg} width="100%" height="100%" fontFamily="Inter-Medium" />
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-        {positions.map((position, index) => (
-          <View key={position} accessible className="max-w-full flex-row items-center gap-2">
+        {names.map((name, index) => (
+          <View key={name} accessible className="max-w-full flex-row items-center gap-2">
             <CountBadge count={index + 1} />
             <Text variant={index === 0 ? 'strong' : 'body'} className="shrink">
-              {t(`football.positions.${position}`)}
+              {name}
             </Text>
           </View>
         ))}

@@ -1,3 +1,4 @@
+import { formatLocation } from '@lucarne/contracts';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/context/AccountContext';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { formatResidence } from '@/utils/playerFacts';
 
 export function AccountSection() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function AccountSection() {
       <ListRow
         icon={UserRoundPen}
         title={t('settings.account.title')}
-        description={`${t(`football.roles.${role}`)} · ${formatResidence(account, language)}`}
+        description={`${t(`football.roles.${role}`)} · ${formatLocation(account, language)}`}
         onPress={() => navigation.navigate('AccountEditor')}
       />
       {(role === 'scout' || role === 'agent') && (

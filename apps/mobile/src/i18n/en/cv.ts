@@ -8,7 +8,6 @@ export const cv = {
   years: 'Years',
   club: 'Club',
   total: 'Total',
-  availability: 'Availability',
   updatedOn: 'Updated on {{date}}',
   notVisible: 'The QR code and the links of this CV will not open until your profile is visible.',
   photoError: 'The photo could not be loaded. Check your connection and try again.',

@@ -6,7 +6,6 @@ export const geo = {
   countryFirst: 'Select a country first',
   searchCountry: 'Search for a country',
   searchCity: 'Search for a city or town',
-  presets: { europe: 'Europe', africa: 'Africa' },
   doneWithCount: 'Done ({{selectedCount}})',
   moreCities: 'Not in this list? Type the name of your town, or of the nearest one.',
   noCountry: {

@@ -30,14 +30,7 @@ export const profile = {
     rank: 'Choice {{rank}}',
   },
   career: {
-    present: 'present',
     selfReported: 'Statistics reported by the player.',
-    statistics: {
-      appearanceCount: 'Matches',
-      goalCount: 'Goals',
-      assistCount: 'Assists',
-      cleanSheetCount: 'Clean sheets',
-    },
     add: 'Add a club',
     addDescription: 'Your current club and the ones before it, youth teams included.',
     edit: 'Edit club',

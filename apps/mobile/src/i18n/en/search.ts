@@ -1,4 +1,6 @@
 export const search = {
+  videoBadge: 'Video',
+  closeMatches: 'No exact match for “{{name}}”. These names are close.',
   noMatch: {
     title: 'No players match',
     message: 'Remove a filter to see more players.',

@@ -10,7 +10,6 @@ export const cv: typeof english = {
   years: 'Années',
   club: 'Club',
   total: 'Total',
-  availability: 'Disponibilité',
   updatedOn: 'Mis à jour le {{date}}',
   notVisible:
     'Le QR code et les liens de ce CV ne s’ouvriront pas tant que votre profil ne sera pas visible.',

@@ -8,7 +8,6 @@ export const geo: typeof english = {
   countryFirst: 'Choisissez d’abord un pays',
   searchCountry: 'Rechercher un pays',
   searchCity: 'Rechercher une ville',
-  presets: { europe: 'Europe', africa: 'Afrique' },
   doneWithCount: 'Terminé ({{selectedCount}})',
   moreCities: 'Votre ville n’apparaît pas\u00a0? Saisissez son nom ou celui de la plus proche.',
   noCountry: {

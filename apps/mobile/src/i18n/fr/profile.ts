@@ -32,14 +32,7 @@ export const profile: typeof english = {
     rank: 'Choix {{rank}}',
   },
   career: {
-    present: 'aujourd’hui',
     selfReported: 'Statistiques déclarées par le joueur ou la joueuse.',
-    statistics: {
-      appearanceCount: 'Matchs',
-      goalCount: 'Buts',
-      assistCount: 'Passes\u00a0déc.',
-      cleanSheetCount: 'Clean sheets',
-    },
     add: 'Ajouter un club',
     addDescription: 'Votre club actuel et les précédents, équipes de jeunes comprises.',
     edit: 'Modifier le club',

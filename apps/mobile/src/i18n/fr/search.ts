@@ -1,6 +1,8 @@
 import type { search as english } from '../en/search';
 
 export const search: typeof english = {
+  videoBadge: 'Vidéo',
+  closeMatches: 'Aucun résultat exact pour «\u00a0{{name}}\u00a0». Voici des noms proches.',
   noMatch: {
     title: 'Aucun joueur ne correspond',
     message: 'Retirez un filtre pour voir plus de joueurs.',

@@ -12,7 +12,7 @@ import { SelectionHeader } from '@/components/applicants/SelectionHeader';
 import { useApplicantSelection } from '@/components/applicants/useApplicantSelection';
 import { useDecisionDialog } from '@/components/applicants/useDecisionDialog';
 import { FilterBar } from '@/components/filters/FilterBar';
-import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
+import { PLAYER_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMenu';
 import { IconButton } from '@/components/ui/IconButton';
@@ -87,9 +87,12 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
         counts={opportunity?.applicantCounts}
         onChange={changeStatus}
       />
-      <FilterBar filters={filters} searchLabel={t('filters.searchByName')} onChange={changeFilters}>
-        <PlayerFilterFields />
-      </FilterBar>
+      <FilterBar
+        layout={PLAYER_FILTER_LAYOUT}
+        filters={filters}
+        searchLabel={t('filters.searchByName')}
+        onChange={changeFilters}
+      />
       <ApplicantList
         // A new tab or filter starts at the top of the list.
         key={JSON.stringify(params)}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/filters/FilterBar';
+import { OPPORTUNITY_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
 import { useSavedSearch } from '@/components/filters/useSavedSearch';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NoOpportunitiesState } from '@/components/opportunities/list/NoOpportunitiesState';
-import { OpportunityFilterFields } from '@/components/opportunities/list/OpportunityFilterFields';
 import { OpportunityList } from '@/components/opportunities/list/OpportunityList';
 import { ProfileFilterChip } from '@/components/opportunities/list/ProfileFilterChip';
 import { Screen } from '@/components/ui/Screen';
@@ -20,10 +20,10 @@ export function OpportunitiesScreen() {
       <FilterBar
         filters={filters}
         origin={origin}
-        preset={<ProfileFilterChip onChange={updateFilters} />}
+        layout={OPPORTUNITY_FILTER_LAYOUT}
         onChange={updateFilters}
       >
-        <OpportunityFilterFields origin={origin} />
+        <ProfileFilterChip onChange={updateFilters} />
       </FilterBar>
       <OpportunityList
         // A new search starts at the top of the list.

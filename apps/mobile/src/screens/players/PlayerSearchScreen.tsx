@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/filters/FilterBar';
-import { PlayerFilterFields } from '@/components/filters/PlayerFilterFields';
+import { PLAYER_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
 import { useSavedSearch } from '@/components/filters/useSavedSearch';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NoPlayersState } from '@/components/players/NoPlayersState';
@@ -20,13 +20,12 @@ export function PlayerSearchScreen() {
   return (
     <Screen header={<ScreenHeader title={t('navigation.tabs.PlayerSearch')} />}>
       <FilterBar
+        layout={PLAYER_FILTER_LAYOUT}
         filters={filters}
         origin={origin}
         searchLabel={t('filters.searchByName')}
         onChange={updateFilters}
-      >
-        <PlayerFilterFields origin={origin} />
-      </FilterBar>
+      />
       <PagedList
         // A new search starts at the top of the list.
         key={JSON.stringify(params)}

@@ -2,7 +2,7 @@ import {
   CAREER_STATISTICS,
   type CareerEntry,
   type CareerStatistics,
-  formatCareerYears,
+  formatCareerEntry,
   type Language,
   sortCareerEntries,
   sumCareerStatistics,
@@ -10,7 +10,6 @@ import {
 
 import { i18n } from '@/i18n';
 import { html, type Markup } from '@/services/documents/html';
-import { formatCareerRole } from '@/utils/playerFacts';
 
 import type { Cv } from './cvContent';
 import { renderFlag } from './cvFlag';
@@ -22,12 +21,12 @@ function renderCounts(statistics: CareerStatistics, columns: StatisticName[]): M
 }
 
 function renderEntry(entry: CareerEntry, columns: StatisticName[], language: Language): Markup {
-  const t = i18n.getFixedT(language);
+  const { years, role } = formatCareerEntry(entry, language);
   return html`<tr>
-    <td class="years">${formatCareerYears(entry, t('profile.career.present'))}</td>
+    <td class="years">${years}</td>
     <td>
       ${entry.country && renderFlag(entry.country, language)}<b><bdi>${entry.clubName}</bdi></b>
-      <p class="secondary">${formatCareerRole(entry, language)}</p>
+      <p class="secondary">${role}</p>
       <p class="secondary multiline">${entry.notes}</p>
     </td>
     ${renderCounts(entry, columns)}
@@ -54,7 +53,7 @@ export function renderCareer({ player: { careerEntries }, language }: Cv): Marku
         <tr>
           <th class="years">${t('cv.years')}</th>
           <th>${t('cv.club')}</th>
-          ${columns.map((name) => html`<th class="count">${t(`profile.career.statistics.${name}`)}</th>`)}
+          ${columns.map((name) => html`<th class="count">${t(`football.statistics.${name}`)}</th>`)}
         </tr>
       </thead>
       <tbody>

@@ -1,5 +1,7 @@
 import {
   createPlayerDeepLink,
+  formatPlayer,
+  getUtcDate,
   type Language,
   type PlayerDetail,
   type Video,
@@ -15,6 +17,10 @@ export interface Cv {
   language: Language;
   /** The player's share link. It is null in a professional's CV, whose links open the app. */
   shareUrl: string | null;
+}
+
+export function formatCvPlayer({ player, language }: Cv) {
+  return formatPlayer(player, language, getUtcDate(new Date()));
 }
 
 export function getProfileUrl({ player, shareUrl }: Cv): string {

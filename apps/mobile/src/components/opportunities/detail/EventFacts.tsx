@@ -1,4 +1,4 @@
-import type { Opportunity } from '@lucarne/contracts';
+import { formatLocation, type Opportunity } from '@lucarne/contracts';
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import type { LucideIcon } from 'lucide-react-native';
@@ -15,7 +15,6 @@ import { RowText } from '@/components/ui/RowText';
 import { useAccount } from '@/context/AccountContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatResidence } from '@/utils/playerFacts';
 
 import { VenueMapButton } from './VenueMapButton';
 
@@ -62,7 +61,7 @@ export function EventFacts({ opportunity }: { opportunity: Opportunity }) {
       {city !== null && country !== null && (
         <FactRow
           icon={MapPin}
-          title={formatResidence({ city, country }, language)}
+          title={formatLocation({ city, country }, language)}
           description={compact([opportunity.venueAddress, distanceText]).join('\n')}
           trailing={<VenueMapButton opportunity={opportunity} />}
         />

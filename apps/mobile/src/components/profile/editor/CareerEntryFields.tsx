@@ -72,7 +72,7 @@ export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
               key={name}
               control={control}
               name={name}
-              label={t(`profile.career.statistics.${name}`)}
+              label={t(`football.statistics.${name}`)}
               className="flex-1"
             />
           ))}

@@ -1,6 +1,6 @@
 import {
   type CareerEntryInput,
-  formatCareerYears,
+  formatCareerEntry,
   MAX_CAREER_ENTRY_COUNT,
   sortCareerEntries,
 } from '@lucarne/contracts';
@@ -13,7 +13,6 @@ import { Field } from '@/components/ui/Field';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLanguage } from '@/i18n/useLanguage';
-import { formatCareerRole } from '@/utils/playerFacts';
 
 import { CareerEntryModal } from './CareerEntryModal';
 
@@ -46,8 +45,8 @@ export function CareerField({ value: entries, error, onChange }: CareerFieldProp
   }
 
   function describeEntry(entry: CareerEntryInput): string {
-    const years = formatCareerYears(entry, t('profile.career.present'));
-    return compact([years, formatCareerRole(entry, language)]).join(' · ');
+    const { years, role } = formatCareerEntry(entry, language);
+    return compact([years, role]).join(' · ');
   }
 
   return (

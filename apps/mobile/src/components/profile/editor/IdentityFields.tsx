@@ -1,5 +1,6 @@
 import {
   ADULT_AGE,
+  formatLocation,
   getLatestBirthDate,
   getUtcDate,
   PLAYER_GENDER_CATEGORIES,
@@ -14,7 +15,6 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { formatResidence } from '@/utils/playerFacts';
 
 import { GuardianConsentField } from './GuardianConsentField';
 import type { ProfileFieldsProps } from './useProfileForm';
@@ -33,7 +33,7 @@ export function IdentityFields({
       <ListGroup>
         <ListRow
           title={profile.displayName}
-          description={formatResidence(profile, language)}
+          description={formatLocation(profile, language)}
           value={t('common.actions.edit')}
           onPress={() => navigation.navigate('AccountEditor')}
         />
