@@ -9,9 +9,9 @@ describe('checkFfmpeg', () => {
     await expect(check).rejects.toThrow('Cannot run /missing/ffmpeg');
   });
 
-  it('names libzimg when the filter list has no zscale', async () => {
+  it('names libx264 when the encoder list lacks it', async () => {
     const check = checkFfmpeg({ ffmpegPath: 'echo', ffprobePath: 'ffprobe' });
 
-    await expect(check).rejects.toThrow('libzimg');
+    await expect(check).rejects.toThrow('libx264');
   });
 });

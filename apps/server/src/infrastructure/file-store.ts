@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import {
   appendFile,
   copyFile,
@@ -13,6 +13,7 @@ import {
 } from 'node:fs/promises';
 import path from 'node:path';
 import type { Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
 export type FileCategory = 'images' | 'videos' | 'exports' | 'evidence';
 
@@ -91,6 +92,11 @@ export async function isFilePresent(filePath: string): Promise<boolean> {
   }
 }
 
+/** Returns fewer than `maxBytes` when the file is shorter. */
+export function readFileStart(filePath: string, maxBytes: number): Promise<Buffer> {
+  return buffer(createReadStream(filePath, { end: maxBytes - 1 }));
+}
+
 /** Makes the content of a file, or the entries of a directory, survive a power failure. */
 async function flushToDisk(entryPath: string): Promise<void> {
   const handle = await open(entryPath);
@@ -101,7 +107,7 @@ async function flushToDisk(entryPath: string): Promise<void> {
   }
 }
 
-function removeEntry(entryPath: string): Promise<void> {
+export function removeEntry(entryPath: string): Promise<void> {
   // A retry handles ENOTEMPTY, raised when an encoder adds a file during the removal.
   return rm(entryPath, { recursive: true, force: true, maxRetries: 3 });
 }

@@ -20,7 +20,7 @@ declare global {
 }
 
 interface JobOptions {
-  /** A pending job with the same key is replaced. */
+  /** A pending job with the same key is replaced, and keeps its position in the queue. */
   jobKey?: string;
   /** Lower values run first. The default is 0. */
   priority?: number;
@@ -44,6 +44,7 @@ export const graphileJobQueue: JobQueue = {
         identifier => ${name},
         payload => ${JSON.stringify(payload)}::json,
         job_key => ${options.jobKey ?? null},
+        job_key_mode => 'preserve_run_at',
         priority => ${options.priority ?? null},
         max_attempts => ${options.maxAttempts ?? null}
       )

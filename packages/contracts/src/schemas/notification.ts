@@ -42,6 +42,7 @@ const notificationTypeSchema = z.enum([
   'opportunity_invitation',
   'opportunity_ended',
   'place_released',
+  'video_failed',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 

@@ -21,6 +21,7 @@ const videoFailureCodeSchema = z.enum([
   'file_corrupted',
   'upload_expired',
   'processing_failed',
+  'segments_invalid',
 ]);
 export type VideoFailureCode = z.infer<typeof videoFailureCodeSchema>;
 

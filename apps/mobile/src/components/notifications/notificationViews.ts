@@ -8,6 +8,7 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import VideoOff from 'lucide-react-native/icons/video-off';
 
 import {
   ATTENDANCE_STYLES,
@@ -28,6 +29,7 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   opportunity_invitation: { tone: 'success', icon: MailPlus },
   opportunity_ended: { tone: 'warning', icon: Flag },
   place_released: ATTENDANCE_STYLES.declined,
+  video_failed: { tone: 'error', icon: VideoOff },
   application_submitted: STATUS_STYLES.submitted,
   application_withdrawn: STATUS_STYLES.withdrawn,
   attendance_confirmed: ATTENDANCE_STYLES.confirmed,

@@ -30,6 +30,7 @@ export const notifications = {
     opportunity_ended: 'Your event is over, and some applicants are still waiting for an answer',
     place_released_one: 'A place is free again',
     place_released_other: '{{count}} places are free again',
+    video_failed: 'Your video “{{detail}}” couldn’t be published',
     application_submitted: '{{name}} applied',
     application_withdrawn: '{{name}} withdrew their application',
     attendance_confirmed: '{{name}} will attend',

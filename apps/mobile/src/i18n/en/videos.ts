@@ -61,6 +61,8 @@ export const videos = {
     duration_exceeded: 'This video is longer than 3 minutes. Trim it, then add it again.',
     format_unsupported: 'This file isn’t a video that Lucarne can read. Use an MP4 or MOV file.',
     file_corrupted: 'This file is damaged or incomplete. Add the original video again.',
+    segments_invalid:
+      'A chosen moment isn’t in this video. Delete it and choose the moments again.',
     upload_expired: 'The upload was stopped for 7 days. Delete this video and add it again.',
     processing_failed: 'Lucarne couldn’t prepare this video. Delete it and add it again.',
     retries_exhausted:

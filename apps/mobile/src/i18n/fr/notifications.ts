@@ -32,6 +32,7 @@ export const notifications: typeof english = {
     opportunity_ended: 'Votre événement est terminé, et des candidats attendent encore une réponse',
     place_released_one: 'Une place s’est libérée',
     place_released_other: '{{count}} places se sont libérées',
+    video_failed: 'Votre vidéo «\u00a0{{detail}}\u00a0» n’a pas pu être publiée',
     application_submitted: '{{name}} a postulé',
     application_withdrawn: '{{name}} a retiré sa candidature',
     attendance_confirmed: '{{name}} a confirmé sa présence',

@@ -67,6 +67,8 @@ export const videos: typeof english = {
     format_unsupported:
       'Ce fichier n’est pas une vidéo lisible par Lucarne. Utilisez un fichier MP4 ou MOV.',
     file_corrupted: 'Ce fichier est abîmé ou incomplet. Ajoutez de nouveau la vidéo d’origine.',
+    segments_invalid:
+      'Une action choisie n’est pas dans cette vidéo. Supprimez-la et refaites votre sélection.',
     upload_expired:
       'L’envoi est resté à l’arrêt 7\u00a0jours. Supprimez cette vidéo et ajoutez-la de nouveau.',
     processing_failed:

@@ -12,6 +12,7 @@ import * as notificationMerging from './0010-notification-merging';
 import * as clientIds from './0011-client-ids';
 import * as verification from './0012-verification';
 import * as moderation from './0013-moderation';
+import * as reels from './0014-reels';
 import * as trials from './0015-trials';
 import * as playerSearch from './0017-player-search';
 
@@ -29,6 +30,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0011-client-ids': clientIds,
   '0012-verification': verification,
   '0013-moderation': moderation,
+  '0014-reels': reels,
   '0015-trials': trials,
   '0017-player-search': playerSearch,
 };

@@ -74,7 +74,7 @@ async function commitOffset(context: AppContext, lease: VideoLease, offset: numb
       status: 'processing',
       pendingResolution: '720p',
     });
-    await addRenditionJob(transactionContext, lease.video.id, '720p');
+    await addRenditionJob(transactionContext, lease.video.profileId, '720p');
   });
 }
 

@@ -6,7 +6,8 @@ import type { VideoFile } from './video-probe';
 function createInput(height: number, megabitsPerSec: number): VideoFile {
   return {
     path: 'original',
-    isMp4: true,
+    container: 'mp4',
+    startTimeSec: 0,
     sizeBytes: (megabitsPerSec * 1e6 * 10) / 8,
     durationSec: 10,
     audio: undefined,

@@ -2,9 +2,13 @@ import { MAX_VIDEO_DURATION_SEC, type Resolution } from '@lucarne/contracts';
 
 import { createInputArguments } from '../../infrastructure/ffmpeg';
 import {
+  createToneMappingFilters,
+  isHdrTransfer,
+  LOOKUP_TABLE_INPUT_ARGUMENTS,
+} from './tone-mapping';
+import {
   getDisplaySize,
   getRotationDegrees,
-  isHdr,
   type VideoFile,
   type VideoStream,
 } from './video-probe';
@@ -16,11 +20,11 @@ const ENCODER_SETTINGS = {
 };
 
 const THUMBNAIL_SHORT_SIDE = 360;
-const THUMBNAIL_TIME_SEC = 1;
 const MAX_ASPECT_RATIO = 2.5;
 const TARGET_FRAME_RATE = 30;
+export const AUDIO_SAMPLE_RATE = 48_000;
 
-// A header can understate the duration. The output is cut here, then measured and refused.
+// The sound can outlast the frames. The output is cut here, then measured and refused.
 const MAX_OUTPUT_DURATION_SEC = MAX_VIDEO_DURATION_SEC + 5;
 
 // The app records at 4 Mbit/s. The margin covers audio and the overshoot of hardware encoders.
@@ -34,15 +38,9 @@ const THREAD_ARGUMENTS = ['-threads', '8'];
 // About 9 Mbit/s at 1080p and 30 frames per second. Phone cameras record above it.
 const MIN_CAMERA_BITS_PER_PIXEL = 0.15;
 
-// The tonemap filter needs linear light in floating point, which is slow, so scaling comes first.
-const TONE_MAPPING_FILTERS = [
-  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
-  'zscale=transfer=linear:npl=100',
-  'format=gbrpf32le',
-  'zscale=primaries=bt709',
-  'tonemap=hable',
-  'zscale=transfer=bt709:matrix=bt709:range=limited',
-];
+// GPS positions are in the metadata, and in the data streams, which no command maps.
+const NO_METADATA_ARGUMENTS = ['-map_metadata', '-1', '-map_chapters', '-1'];
+const MP4_ARGUMENTS = ['-t', String(MAX_OUTPUT_DURATION_SEC), '-movflags', '+faststart'];
 
 function getScaleFactor(video: VideoStream, maxShortSide: number): number {
   const { width, height } = getDisplaySize(video);
@@ -60,24 +58,27 @@ function formatScaledSize(video: VideoStream, maxShortSide: number): string {
 }
 
 /** Dividing by an integer keeps motion even: 50 frames per second become 25, and 60 become 30. */
-function getOutputFrameRate(video: VideoStream): number {
+export function getOutputFrameRate(video: VideoStream): number {
+  const { r_frame_rate: baseRate, avg_frame_rate: averageRate } = video;
   // Without an average rate, as in a recorded WebM, ffprobe's base rate is only a guess.
-  if (video.avg_frame_rate === null || video.r_frame_rate === null) return TARGET_FRAME_RATE;
-  return video.r_frame_rate / Math.max(1, Math.round(video.r_frame_rate / TARGET_FRAME_RATE));
+  if (averageRate === null || baseRate === null) return TARGET_FRAME_RATE;
+  // For a variable rate, the guess can be just under the real one, which would drop frames.
+  const inputRate = Math.abs(baseRate - averageRate) > 0.1 ? Math.ceil(baseRate) : baseRate;
+  return inputRate / Math.max(1, Math.round(inputRate / TARGET_FRAME_RATE));
 }
 
 /**
  * True when every phone can play the video stream as it is. Phones record portrait as landscape
  * frames with a rotation matrix, which a remux keeps and every player applies.
  */
-export function isRemuxable({ isMp4, sizeBytes, durationSec, video }: VideoFile): boolean {
+export function isRemuxable({ container, sizeBytes, durationSec, video }: VideoFile): boolean {
   return (
-    isMp4 &&
+    container === 'mp4' &&
     video.codec_name === 'h264' &&
     ['Constrained Baseline', 'Baseline', 'Main', 'High'].includes(video.profile) &&
     video.level <= MAX_REMUX_H264_LEVEL &&
     ['yuv420p', 'yuvj420p'].includes(video.pix_fmt) &&
-    !isHdr(video) &&
+    !isHdrTransfer(video.color_transfer) &&
     video.field_order === 'progressive' &&
     video.sample_aspect_ratio === 1 &&
     getRotationDegrees(video) % 90 === 0 &&
@@ -98,54 +99,77 @@ function needsDeblocking(input: VideoFile, shortSide: number): boolean {
   return bitsPerPixel < MIN_CAMERA_BITS_PER_PIXEL || getScaleFactor(input.video, shortSide) === 1;
 }
 
-function createMp4Arguments(input: VideoFile, codecArguments: string[][]): string[] {
-  return [
-    // Without -xerror, a truncated input produces a shorter video and exit code 0.
-    ['-xerror', ...createInputArguments(input.path)],
-    // GPS positions are in the metadata and the data streams.
-    ['-map', `0:${input.video.index}`, '-map_metadata', '-1', '-map_chapters', '-1'],
-    input.audio ? ['-map', `0:${input.audio.index}`] : [],
-    ...codecArguments,
-    ['-t', String(MAX_OUTPUT_DURATION_SEC), '-movflags', '+faststart'],
-  ].flat();
+function createDeinterlacingFilters({ container, video }: VideoFile): string[] {
+  if (video.field_order !== 'progressive') return ['yadif'];
+  // In these containers, only the frames themselves may say that they are interlaced.
+  return container === 'avi' || container === 'mpeg' ? ['yadif=deint=interlaced'] : [];
 }
 
-function createAudioEncoderArguments(resolution: Resolution): string[] {
+function createAudioMapArguments({ audio }: VideoFile): string[] {
+  return audio ? ['-map', `0:${audio.index}`] : [];
+}
+
+export function createAacArguments(resolution: Resolution): string[] {
   const bitRate = `${ENCODER_SETTINGS[resolution].audioKbps}k`;
-  // The resampler corrects the timestamp jitter of recorded audio, on which -xerror would stop.
-  const filterArguments = ['-af', 'aresample=48000:async=1', '-ac', '2'];
-  return [...filterArguments, '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', bitRate];
+  // The resampler corrects timestamp jitter, and replaces a damaged packet with silence.
+  const filter = `aresample=${AUDIO_SAMPLE_RATE}:async=1:min_hard_comp=0.04`;
+  return ['-af', filter, '-ac', '2', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', bitRate];
 }
 
 export function createRemuxArguments(input: VideoFile): string[] {
   const isAudioPlayable = input.audio?.codec_name === 'aac' && input.audio.channels <= 2;
-  return createMp4Arguments(input, [
+  return [
+    ['-xerror', ...createInputArguments(input.path)],
+    // Browsers stop at a damaged audio packet. Decoding the sound finds one, and costs little.
+    isAudioPlayable ? [...createAudioMapArguments(input), '-f', 'null', '-'] : [],
+    ['-map', `0:${input.video.index}`, ...createAudioMapArguments(input), ...NO_METADATA_ARGUMENTS],
     // NAL unit type 6 is SEI, in which some cameras store a GPS position.
     ['-c:v', 'copy', '-bsf:v', 'filter_units=remove_types=6'],
-    isAudioPlayable ? ['-c:a', 'copy'] : createAudioEncoderArguments('720p'),
-  ]);
+    isAudioPlayable ? ['-c:a', 'copy'] : createAacArguments('720p'),
+    MP4_ARGUMENTS,
+  ].flat();
 }
 
-export function createEncodeArguments(input: VideoFile, resolution: Resolution): string[] {
+interface EncodeEdits {
+  inputArguments?: string[];
+  /** Applied to the decoded frames. */
+  inputFilters?: string[];
+  /** Applied to frames of the output's size and rate. */
+  outputFilters?: string[];
+}
+
+/** The inputs, the stream selection and the H.264 encode. The caller adds the audio codec. */
+export function createVideoEncodeArguments(
+  input: VideoFile,
+  resolution: Resolution,
+  { inputArguments = [], inputFilters = [], outputFilters = [] }: EncodeEdits = {},
+): string[] {
   const { shortSide, preset, crf, videoKbps } = ENCODER_SETTINGS[resolution];
+  const isHdr = isHdrTransfer(input.video.color_transfer);
+  const frameRate = getOutputFrameRate(input.video);
+  const scaledSize = formatScaledSize(input.video, shortSide);
   const filters = [
-    `fps=${getOutputFrameRate(input.video)}:eof_action=pass`,
-    `scale=${formatScaledSize(input.video, shortSide)}:out_range=limited`,
+    ...inputFilters,
+    ...createDeinterlacingFilters(input),
+    `fps=${frameRate}:eof_action=pass`,
+    ...(isHdr ? createToneMappingFilters(scaledSize) : [`scale=${scaledSize}:out_range=limited`]),
     'setsar=1',
-    ...(isHdr(input.video) ? TONE_MAPPING_FILTERS : []),
     'format=yuv420p',
+    ...outputFilters,
   ];
   // A file can exceed the rate limit by one buffer, so a short video needs a small buffer.
-  const bufferDurationSec = Math.min(2, (input.durationSec ?? Infinity) / 6);
-  const decoderArguments = [
+  const bufferDurationSec = Math.min(2, (input.durationSec || Infinity) / 6);
+  return [
+    // Only tone mapping is slow enough to gain from dividing each frame among threads.
+    isHdr ? [] : ['-filter_complex_threads', '1'],
     THREAD_ARGUMENTS,
     needsDeblocking(input, shortSide) ? [] : ['-skip_loop_filter', 'all'],
-    // Only tone mapping is slow enough to gain from dividing each frame among threads.
-    isHdr(input.video) ? [] : ['-filter_threads', '1'],
-  ];
-  const mp4Arguments = createMp4Arguments(input, [
+    [...inputArguments, ...createInputArguments(input.path)],
+    isHdr ? LOOKUP_TABLE_INPUT_ARGUMENTS : [],
+    ['-filter_complex', `[0:${input.video.index}]${filters.join(',')}[video]`],
+    ['-map', '[video]', ...createAudioMapArguments(input), ...NO_METADATA_ARGUMENTS],
     THREAD_ARGUMENTS,
-    ['-vf', filters.join(','), '-c:v', 'libx264', '-preset', preset, '-crf', String(crf)],
+    ['-r', String(frameRate), '-c:v', 'libx264', '-preset', preset, '-crf', String(crf)],
     ['-maxrate', `${videoKbps}k`, '-bufsize', `${Math.ceil(videoKbps * bufferDurationSec)}k`],
     // The superfast preset turns off macroblock-tree rate control, which saves a quarter of the size.
     ['-mbtree', '1', '-rc-lookahead', '10'],
@@ -153,21 +177,27 @@ export function createEncodeArguments(input: VideoFile, resolution: Resolution):
     ['-b_strategy', '0', '-weightp', '0'],
     // Seeking on a slow network downloads from the previous keyframe.
     ['-g', String(3 * TARGET_FRAME_RATE)],
-    createAudioEncoderArguments(resolution),
-  ]);
-  return [...decoderArguments.flat(), ...mp4Arguments];
+  ].flat();
 }
 
-export function createThumbnailArguments(input: VideoFile): string[] {
+export function createEncodeArguments(input: VideoFile, resolution: Resolution): string[] {
+  return [
+    ...createVideoEncodeArguments(input, resolution),
+    ...createAacArguments(resolution),
+    ...MP4_ARGUMENTS,
+  ];
+}
+
+export function createThumbnailArguments(input: VideoFile, timeSec: number): string[] {
   const filters = [
-    // Repeating the last frame gives a result for a video that ends before THUMBNAIL_TIME_SEC.
-    `tpad=stop_mode=clone:stop_duration=${2 * THUMBNAIL_TIME_SEC}`,
-    `trim=start=${THUMBNAIL_TIME_SEC}`,
+    // Repeating the last frame gives a result when it starts before timeSec, which is now time 0.
+    `tpad=stop_mode=clone:stop_duration=${Math.ceil(timeSec) + 1}`,
+    'trim=start=0',
     // JPEG viewers assume the BT.601 matrix.
     `scale=${formatScaledSize(input.video, THUMBNAIL_SHORT_SIDE)}:out_color_matrix=bt601`,
   ];
   return [
-    createInputArguments(input.path),
+    ['-noaccurate_seek', '-ss', timeSec.toFixed(3), ...createInputArguments(input.path)],
     ['-vf', filters.join(','), '-frames:v', '1', '-q:v', '6', '-update', '1'],
   ].flat();
 }

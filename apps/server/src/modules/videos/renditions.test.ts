@@ -247,6 +247,16 @@ describe('an invalid file', () => {
     },
   );
 
+  it('is reported to its player in a notification', async () => {
+    const { client } = await createTestUser(server, { role: 'player' });
+
+    const video = await createProcessedVideo(server, client, Buffer.from('not a video'));
+
+    expect((await client.get('/notifications')).body).toMatchObject({
+      items: [{ type: 'video_failed', videoId: video.id, detail: video.title }],
+    });
+  });
+
   it('is removed from storage', async () => {
     const video = await processFile(Buffer.from('not a video'));
 

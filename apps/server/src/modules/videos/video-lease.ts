@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expressionBuilder, type Selectable, type Updateable } from 'kysely';
+import pg from 'pg';
 
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -12,7 +13,7 @@ import { getTimestamp, type Clock } from '../../infrastructure/clock';
 export const LEASE_DURATION_MS = 10_000;
 const RENEWAL_INTERVAL_MS = 2000;
 
-/** The video has another lease holder, or no longer exists. */
+/** The video has another lease holder, waits for its player's other encode, or no longer exists. */
 export class LeaseUnavailableError extends Error {
   constructor(videoId: string) {
     super(`The lease on video ${videoId} is unavailable`);
@@ -50,7 +51,12 @@ async function acquireLease(context: AppContext, videoId: string): Promise<Video
     .where('id', '=', videoId)
     .where(isLeaseAvailable(context.clock))
     .returningAll()
-    .executeTakeFirstOrThrow(() => new LeaseUnavailableError(videoId));
+    .executeTakeFirstOrThrow(() => new LeaseUnavailableError(videoId))
+    .catch((error: unknown) => {
+      const isPlayerEncoding =
+        error instanceof pg.DatabaseError && error.constraint === 'videos_one_encode_per_player';
+      throw isPlayerEncoding ? new LeaseUnavailableError(videoId) : error;
+    });
 
   const controller = new AbortController();
   async function applyChanges(database: Database, changes: Updateable<Videos>): Promise<void> {

@@ -8,16 +8,17 @@ import { isLeaseAvailable } from './video-lease';
 
 /** graphile-worker keeps the job of a killed worker locked for 4 hours, so this adds a new one. */
 export async function recoverRenditionJobs(context: AppContext): Promise<void> {
-  const videos = await context.database
+  const queues = await context.database
     .selectFrom('videos')
-    .select(['id', 'pendingResolution'])
+    .select(['profileId', 'pendingResolution'])
     .where('pendingResolution', 'is not', null)
-    .where(isLeaseAvailable(context.clock))
-    .orderBy('createdAt')
+    .groupBy(['profileId', 'pendingResolution'])
+    .having((eb) => eb.fn<boolean>('bool_and', [isLeaseAvailable(context.clock)]))
+    .orderBy((eb) => eb.fn.min('createdAt'))
     .$narrowType<{ pendingResolution: NotNull }>()
     .execute();
-  for (const video of videos) {
-    await addRenditionJob(context, video.id, video.pendingResolution);
+  for (const { profileId, pendingResolution } of queues) {
+    await addRenditionJob(context, profileId, pendingResolution);
   }
 }
 
@@ -40,6 +41,7 @@ async function removeUnusedFiles(context: AppContext): Promise<void> {
     .selectFrom('videos')
     .select('id')
     .where('status', '=', 'failed')
+    .where('failureCode', '!=', 'processing_failed')
     .execute();
   for (const { id } of failedVideos) {
     if (directoryIds.has(id)) await context.fileStore.removeDirectory('videos', id);

@@ -30,6 +30,8 @@ const videoStreamSchema = z.object({
   field_order: z.string().default('progressive'),
   r_frame_rate: ratioSchema,
   avg_frame_rate: ratioSchema,
+  time_base: ratioSchema,
+  nb_frames: z.coerce.number().default(0),
   side_data_list: z.array(z.object({ rotation: z.number().optional() })).default([]),
   // The cover image of an audio file is also a video stream.
   disposition: z.object({ attached_pic: z.literal(0) }),
@@ -48,17 +50,22 @@ const probeOutputSchema = z.object({
   streams: z.array(z.unknown()),
   format: z.object({
     format_name: z.string(),
+    start_time: z.coerce.number().default(0),
     size: z.coerce.number(),
     duration: z.coerce.number().optional(),
   }),
 });
 
+/** Families: MP4, MOV and 3GP; MKV and WebM; AVI; MPEG transport and program streams. */
+const CONTAINERS = ['mp4', 'matroska', 'avi', 'mpeg'] as const;
+
 export interface VideoFile {
   path: string;
-  /** True for the whole family: MP4, MOV and 3GP. */
-  isMp4: boolean;
+  container: (typeof CONTAINERS)[number];
   sizeBytes: number;
-  /** The duration in the container's header, which a recorded WebM does not have. */
+  /** The timestamp that a player shows as 0:00. */
+  startTimeSec: number;
+  /** The duration in the container's header, which can be wrong. A recorded WebM has none. */
   durationSec: number | null;
   video: VideoStream;
   audio: AudioStream | undefined;
@@ -81,11 +88,13 @@ export async function probeVideoFile(
   );
   const { format, streams } = probeOutputSchema.parse(JSON.parse(output));
   const video = findStream(streams, videoStreamSchema);
-  if (video === undefined) return null;
+  const container = CONTAINERS.find((name) => format.format_name.includes(name));
+  if (video === undefined || container === undefined) return null;
   return {
     path: filePath,
-    isMp4: format.format_name.includes('mp4'),
+    container,
     sizeBytes: format.size,
+    startTimeSec: format.start_time,
     durationSec: format.duration ?? null,
     video,
     audio: findStream(streams, audioStreamSchema),
@@ -101,9 +110,4 @@ export function getDisplaySize(video: VideoStream): { width: number; height: num
   const width = video.width * video.sample_aspect_ratio;
   const isTransposed = Math.abs(getRotationDegrees(video)) % 180 === 90;
   return isTransposed ? { width: video.height, height: width } : { width, height: video.height };
-}
-
-/** PQ or HLG. Dolby Vision from a phone has an HLG base layer. */
-export function isHdr(video: VideoStream): boolean {
-  return ['smpte2084', 'arib-std-b67'].includes(video.color_transfer);
 }

@@ -1,13 +1,16 @@
-import type { Resolution, VideoFailureCode } from '@lucarne/contracts';
+import { segmentSchema, type Resolution, type VideoFailureCode } from '@lucarne/contracts';
 
 import { runInTransaction, type AppContext } from '../../context';
-import { FfmpegError } from '../../infrastructure/ffmpeg';
+import type { Database } from '../../database/client';
+import { getTimestamp } from '../../infrastructure/clock';
+import { hasFailureReason } from '../../infrastructure/ffmpeg';
 import {
   getFileSize,
   isFilePresent,
-  isStorageFullError,
+  isStorageError,
   type FileStore,
 } from '../../infrastructure/file-store';
+import { notifyUsers } from '../notifications/notification-creation';
 import { addRenditionJob } from './rendition-queue';
 import { InvalidVideoError, writeRendition } from './renditions';
 import { getRenditionFileName, ORIGINAL_FILE_NAME, THUMBNAIL_FILE_NAME } from './video-files';
@@ -17,9 +20,12 @@ import type { VideoFile } from './video-probe';
 /**
  * Bounds the retries of a file that gets the worker killed, by exhausting its memory for example.
  * A restart also counts, so the limit is far above any realistic number of restarts. An attempt
- * that fails with ENOSPC is not counted.
+ * that fails with a storage error is not counted.
  */
 export const MAX_ATTEMPT_COUNT = 100;
+
+/** A crash or a timeout usually repeats, and can take an encoder for 20 minutes each time. */
+const MAX_CRASHED_ATTEMPT_COUNT = 3;
 
 /** A backup copies the files after the database, so a rendition can have replaced the original. */
 async function selectInputFileName(
@@ -40,10 +46,12 @@ async function writeFiles(
 ): Promise<VideoFile> {
   const videoId = lease.video.id;
   const inputFileName = await selectInputFileName(fileStore, videoId, resolution);
+  const segments = segmentSchema.array().nullable().parse(lease.video.segments);
   const request = {
     config,
     resolution,
     inputPath: fileStore.getPath('videos', videoId, inputFileName),
+    segments: inputFileName === ORIGINAL_FILE_NAME ? segments : null,
     signal: AbortSignal.any([lease.signal, shutdownSignal]),
     isLowPriority: resolution === '360p',
   };
@@ -55,18 +63,31 @@ async function writeFiles(
   );
 }
 
+/** A video that becomes ready follows those that already are, so it never replaces the featured one. */
+async function getReadySortIndex(database: Database, { video }: VideoLease): Promise<number> {
+  if (video.status === 'ready') return video.sortIndex;
+  const readyVideos = await database
+    .selectFrom('videos')
+    .select('sortIndex')
+    .where('profileId', '=', video.profileId)
+    .where('status', '=', 'ready')
+    .execute();
+  return Math.max(video.sortIndex, ...readyVideos.map(({ sortIndex }) => sortIndex + 1));
+}
+
 async function recordRendition(
   context: AppContext,
   lease: VideoLease,
   resolution: Resolution,
   { sizeBytes, durationSec }: VideoFile,
 ): Promise<void> {
-  const videoId = lease.video.id;
+  const { id: videoId, profileId } = lease.video;
   const pendingResolution = resolution === '720p' ? '360p' : null;
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     await lease.updateVideoAndRelease(database, {
       status: 'ready',
+      sortIndex: await getReadySortIndex(database, lease),
       durationSec: lease.video.durationSec ?? durationSec,
       pendingResolution,
       attemptCount: 0,
@@ -75,20 +96,36 @@ async function recordRendition(
       .insertInto('videoRenditions')
       .values({ videoId, resolution, sizeBytes })
       .execute();
-    if (pendingResolution) await addRenditionJob(transactionContext, videoId, pendingResolution);
+    if (pendingResolution) await addRenditionJob(transactionContext, profileId, pendingResolution);
   });
   await context.fileStore.removeFile('videos', videoId, ORIGINAL_FILE_NAME);
 }
 
-/** Returns null when the cause is not the video, so that a later attempt can succeed. */
-function getFailureCode(error: unknown): VideoFailureCode | null {
+/** Returns null when a later attempt can succeed. */
+function getFailureCode(error: unknown, attemptCount: number): VideoFailureCode | null {
   if (error instanceof InvalidVideoError) return error.failureCode;
-  if (!(error instanceof FfmpegError)) return null;
-  if (error.reason === 'rejected') return 'file_corrupted';
-  return error.reason === 'crashed' ? 'processing_failed' : null;
+  if (hasFailureReason(error, 'rejected')) return 'file_corrupted';
+  const isLastCrash =
+    hasFailureReason(error, 'crashed') && attemptCount >= MAX_CRASHED_ATTEMPT_COUNT;
+  return isLastCrash ? 'processing_failed' : null;
 }
 
-/** A video that is already ready keeps its 720p rendition. */
+async function notifyPlayerOfFailure(context: AppContext, { video }: VideoLease): Promise<void> {
+  const { userId } = await context.database
+    .selectFrom('playerProfiles')
+    .select('userId')
+    .where('id', '=', video.profileId)
+    .executeTakeFirstOrThrow();
+  await notifyUsers(context.database, [userId], {
+    type: 'video_failed',
+    senderUserId: null,
+    videoId: video.id,
+    detail: video.title,
+    createdAt: getTimestamp(context.clock),
+  });
+}
+
+/** A ready video keeps its 720p rendition. The original is kept unless it is the cause. */
 async function recordFailure(
   context: AppContext,
   lease: VideoLease,
@@ -97,17 +134,17 @@ async function recordFailure(
   if (lease.video.status === 'ready') {
     return lease.updateVideoAndRelease(context.database, { pendingResolution: null });
   }
-  await lease.updateVideoAndRelease(context.database, {
-    status: 'failed',
-    failureCode,
-    pendingResolution: null,
+  await runInTransaction(context, async (transactionContext) => {
+    await notifyPlayerOfFailure(transactionContext, lease);
+    await lease.updateVideoAndRelease(transactionContext.database, {
+      status: 'failed',
+      failureCode,
+      pendingResolution: null,
+    });
   });
-  await context.fileStore.removeDirectory('videos', lease.video.id);
-}
-
-function isStorageFull(error: unknown): boolean {
-  if (error instanceof FfmpegError) return error.reason === 'storage_full';
-  return isStorageFullError(error);
+  if (failureCode !== 'processing_failed') {
+    await context.fileStore.removeDirectory('videos', lease.video.id);
+  }
 }
 
 async function attemptRendition(
@@ -125,15 +162,19 @@ async function attemptRendition(
     const rendition = await writeFiles(context, lease, resolution, shutdownSignal);
     await recordRendition(context, lease, resolution, rendition);
   } catch (error) {
-    if (isStorageFull(error)) await lease.updateVideo({ attemptCount });
-    const failureCode = getFailureCode(error);
-    if (failureCode === null) throw error;
+    if (isStorageError(error) || hasFailureReason(error, 'storage')) {
+      await lease.updateVideo({ attemptCount });
+    }
+    const failureCode = getFailureCode(error, attemptCount + 1);
+    // The job queue retries a thrown error after a delay, in which the system can recover.
+    if (failureCode === null && !hasFailureReason(error, 'crashed')) throw error;
     context.logger.warn({ err: error, videoId, resolution, failureCode }, 'rendition failed');
+    if (failureCode === null) return lease.updateVideoAndRelease(context.database, {});
     await recordFailure(context, lease, failureCode);
   }
 }
 
-/** Does nothing when the rendition exists, another worker is producing it, or the video is deleted. */
+/** Does nothing when the rendition exists, the player has an encode running, or the video is deleted. */
 export async function createRendition(
   context: AppContext,
   videoId: string,
@@ -141,9 +182,10 @@ export async function createRendition(
   shutdownSignal: AbortSignal,
 ): Promise<void> {
   try {
-    await runWithVideoLease(context, videoId, (lease) =>
-      attemptRendition(context, lease, resolution, shutdownSignal),
-    );
+    await runWithVideoLease(context, videoId, async (lease) => {
+      await attemptRendition(context, lease, resolution, shutdownSignal);
+      await addRenditionJob(context, lease.video.profileId, resolution);
+    });
   } catch (error) {
     if (!(error instanceof LeaseUnavailableError)) throw error;
   }

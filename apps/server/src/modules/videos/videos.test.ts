@@ -44,6 +44,7 @@ describe('POST /videos', () => {
     [{ sizeBytes: 300_000_001 }, 413, 'video_too_large'],
     [{ sizeBytes: 2 ** 40 }, 413, 'video_too_large'],
     [{ durationSec: 181.5 }, 400, 'video_too_long'],
+    [{ matchDate: '2031-01-01' }, 400, 'invalid_input'],
   ])('refuses %o before any byte is sent', async (input, status, code) => {
     const response = await postVideo(await createPlayerClient(), input);
 
