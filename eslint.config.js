@@ -52,6 +52,7 @@ const SERVER_ZONES = [
     'shortlists',
     'profiles',
     'applications',
+    'trial-day',
     'opportunities',
     'clubs',
     'players',

@@ -41,6 +41,7 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
 
   // The URL carries the credential.
   'GET /p/:token': EVERYONE,
+  'GET /pass/:token': EVERYONE,
   'GET /shared-profiles/:token': EVERYONE,
   'GET /media/images/:id/:variant.webp': EVERYONE,
   'GET /media/videos/:id/:fileName': EVERYONE,
@@ -84,6 +85,13 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'GET /applications/:id': ['player', 'club'],
   'PATCH /applications/:id': ['player', 'club'],
   'POST /applications/decisions': ['club'],
+
+  'GET /opportunities/:id/roster': ['club'],
+  'GET /opportunities/:id/roster.csv': ['club'],
+  'POST /opportunities/:id/arrival-times': ['club'],
+  'POST /opportunities/:id/outcomes': ['club'],
+  'GET /opportunities/:id/announcements': ['club'],
+  'POST /opportunities/:id/announcements': ['club'],
 
   'GET /shortlists': PROFESSIONALS,
   'POST /shortlists': PROFESSIONALS,

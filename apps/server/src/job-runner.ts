@@ -13,6 +13,7 @@ import {
   PERSONAL_DATA_CRONTAB,
 } from './modules/personal-data/personal-data.jobs';
 import { createSupportTasks } from './modules/support/support-emails';
+import { createTrialDayTasks, TRIAL_DAY_CRONTAB } from './modules/trial-day/trial-day.jobs';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
 import { GRACE_PERIOD_MS } from './shutdown';
 
@@ -21,6 +22,7 @@ const CRONTAB = [
   ...MEDIA_CRONTAB,
   ...OPPORTUNITY_CRONTAB,
   ...PERSONAL_DATA_CRONTAB,
+  ...TRIAL_DAY_CRONTAB,
   ...VIDEO_CRONTAB,
 ];
 
@@ -31,6 +33,7 @@ export function createTaskList(context: AppContext): TaskList {
     ...createOpportunityTasks(context),
     ...createPersonalDataTasks(context),
     ...createSupportTasks(context),
+    ...createTrialDayTasks(context),
     ...createVideoTasks(context),
   };
 }

@@ -21,6 +21,7 @@ import { registerProfileRoutes } from './modules/profiles/profiles.routes';
 import { registerSafetyRoutes } from './modules/safety/safety.routes';
 import { registerSharingRoutes } from './modules/sharing/sharing.routes';
 import { registerShortlistRoutes } from './modules/shortlists/shortlists.routes';
+import { registerTrialDayRoutes } from './modules/trial-day/trial-day.routes';
 import { registerUploadRoutes } from './modules/uploads/uploads.routes';
 import { registerVerificationRoutes } from './modules/verification/verification.routes';
 import { registerVideoRoutes } from './modules/videos/videos.routes';
@@ -47,6 +48,7 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerSafetyRoutes,
   registerSharingRoutes,
   registerShortlistRoutes,
+  registerTrialDayRoutes,
   registerUploadRoutes,
   registerVerificationRoutes,
   registerVideoRoutes,

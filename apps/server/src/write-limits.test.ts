@@ -11,6 +11,7 @@ import {
 import { exhaustRateLimit } from '../testing/rate-limits';
 import { setUpTestServer } from '../testing/set-up-test-server';
 import { requireSuccess, type TestResponse } from '../testing/test-client';
+import { postAnnouncement, postArrivalTime } from '../testing/trial-day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './infrastructure/clock';
 import type { RateLimitName } from './infrastructure/rate-limits';
 import { findIdentity } from './modules/auth/credentials.service';
@@ -77,6 +78,18 @@ const LIMITED_WRITES: LimitedWrite[] = [
     subject: 'application',
     sendRequest: ({ player, application }) =>
       player.client.patch(`/applications/${application.id}`, { attendanceStatus: 'confirmed' }),
+  },
+  {
+    route: 'POST /opportunities/:id/announcements',
+    limitName: 'announcementPerOpportunity',
+    subject: 'opportunity',
+    sendRequest: (trial) => postAnnouncement(trial),
+  },
+  {
+    route: 'POST /opportunities/:id/arrival-times',
+    limitName: 'rosterUpdatePerApplication',
+    subject: 'application',
+    sendRequest: (trial) => postArrivalTime(trial, [trial.application.id], '09:15'),
   },
   {
     route: 'POST /shortlists',

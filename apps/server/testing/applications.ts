@@ -21,6 +21,7 @@ export interface TestApplication {
 interface TestApplicationOptions {
   status?: ApplicationStatus;
   message?: string;
+  club?: Parameters<typeof createTestClub>[1];
   player?: TestPlayerOptions;
   opportunity?: OpportunityFields;
 }
@@ -54,7 +55,7 @@ export async function createTestApplication(
   context: AppContext,
   { status = 'submitted', ...options }: TestApplicationOptions = {},
 ): Promise<TestApplication> {
-  const club = await createTestClub(context);
+  const club = await createTestClub(context, options.club);
   const player = await createTestPlayer(context, options.player);
   const opportunity = await createTestOpportunity(club, options.opportunity);
   const { id } = await submitTestApplication(player, opportunity.id, options.message);

@@ -27,6 +27,8 @@ export const RATE_LIMITS = {
   application: { maxCount: 100, windowMs: DAY_MS },
   decisionPerApplication: { maxCount: 20, windowMs: DAY_MS },
   attendancePerApplication: { maxCount: 20, windowMs: DAY_MS },
+  announcementPerOpportunity: { maxCount: 100, windowMs: DAY_MS },
+  rosterUpdatePerApplication: { maxCount: 20, windowMs: DAY_MS },
 
   shortlistCreation: { maxCount: 100, windowMs: DAY_MS },
   shortlistItem: { maxCount: 2000, windowMs: DAY_MS },

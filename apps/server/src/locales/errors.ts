@@ -170,6 +170,23 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
     fr: 'Cette candidature ne peut plus recevoir ce statut.',
   },
 
+  announcement_selects_minor: {
+    en: 'Your selection includes a player under 18. Until your club is verified, write to everyone instead.',
+    fr: 'Votre sélection comprend un joueur de moins de 18\u00a0ans. Tant que votre club n’est pas vérifié, écrivez plutôt à tous.',
+  },
+  announcement_has_no_recipient: {
+    en: 'None of the selected players is still on the roster.',
+    fr: 'Aucun des joueurs sélectionnés ne figure encore sur la feuille de présence.',
+  },
+  player_not_on_roster: {
+    en: 'Only an accepted player can be checked in or rated.',
+    fr: 'Seul un joueur accepté peut être pointé ou évalué.',
+  },
+  event_not_started: {
+    en: 'You can send results from the day of the event.',
+    fr: 'Vous pourrez envoyer les résultats à partir du jour de l’événement.',
+  },
+
   connection_not_allowed: {
     en: 'Agents and players under 18 cannot connect.',
     fr: 'Les agents et les joueurs de moins de 18 ans ne peuvent pas entrer en contact.',

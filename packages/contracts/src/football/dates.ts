@@ -10,6 +10,7 @@ dayjs.extend(advancedFormat);
 // In French, `Do` is "1er" on the first day of a month and the plain number on the others.
 const DATE_PATTERNS = {
   day: { en: 'D', fr: 'D' },
+  weekday: { en: 'dddd', fr: 'dddd' },
   month: { en: 'MMM', fr: 'MMM' },
   short: { en: 'D MMM', fr: 'Do MMM' },
   medium: { en: 'D MMM YYYY', fr: 'Do MMM YYYY' },

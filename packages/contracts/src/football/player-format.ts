@@ -14,7 +14,7 @@ import {
 import { formatLocalizedDate } from './dates';
 import { formatCountries, formatLocation } from './locations';
 import { PROFILE_TEXT } from './profile-text';
-import { FOOTBALL_TERMS } from './terms';
+import { FOOTBALL_TERMS, formatPositions } from './terms';
 
 const LONG_NAME_LENGTH = 28;
 const MAX_COUNTRY_NAME_COUNT = 8;
@@ -51,13 +51,11 @@ function listStatistics(statistics: CareerStatistics, language: Language): Label
 
 export function formatCareerEntry(entry: CareerEntryInput, language: Language) {
   const terms = FOOTBALL_TERMS[language];
-  const positions = entry.positions.map((position) => terms.positionAbbreviations[position]);
+  const positions = formatPositions(entry.positions, language);
   return {
     years: formatCareerYears(entry, PROFILE_TEXT[language].present),
     /** The level and positions, such as "Academy · ST, W", or '' when there are none. */
-    role: [entry.level && terms.levels[entry.level], positions.join(', ')]
-      .filter(Boolean)
-      .join(' · '),
+    role: [entry.level && terms.levels[entry.level], positions].filter(Boolean).join(' · '),
     statistics: listStatistics(entry, language),
   };
 }

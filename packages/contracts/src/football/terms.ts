@@ -94,3 +94,10 @@ export const FOOTBALL_TERMS: Record<Language, FootballTerms> = {
     },
   },
 };
+
+/** Returns the abbreviations, such as "ST, W". */
+export function formatPositions(positions: Position[], language: Language): string {
+  return positions
+    .map((position) => FOOTBALL_TERMS[language].positionAbbreviations[position])
+    .join(', ');
+}

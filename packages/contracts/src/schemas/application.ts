@@ -15,6 +15,7 @@ import {
 import { opportunitySchema } from './opportunity';
 import { playerFiltersSchema, playerSummarySchema } from './player';
 import { hasSafetyWarningSchema } from './safety';
+import { rosterChangesSchema, trialDayFieldsSchema, trialOutcomeSchema } from './trial-day';
 
 export const MAX_APPLICATION_MESSAGE_LENGTH = 500;
 export const MAX_DECISION_NOTE_LENGTH = 1000;
@@ -52,10 +53,12 @@ export const updateApplicationInputSchema = decisionNoteInputSchema
     privateNote: privateNoteInputSchema.shape.privateNote.nullish(),
     /** Player only. */
     attendanceStatus: attendanceStatusSchema.nullish(),
+    ...rosterChangesSchema.shape,
   })
   .refine(
-    ({ status, note, privateNote, attendanceStatus }) => {
-      const hasOtherChange = privateNote !== undefined || Boolean(attendanceStatus);
+    ({ status, note, attendanceStatus, ...clubFields }) => {
+      const hasOtherChange =
+        Boolean(attendanceStatus) || Object.values(clubFields).some((value) => value !== undefined);
       return Boolean(status) || (hasOtherChange && note === null);
     },
     withMessage({ key: 'required' }, 'status'),
@@ -143,6 +146,8 @@ export const applicationSummarySchema = z.object({
   message: z.string().nullable(),
   status: applicationStatusSchema,
   attendanceStatus: attendanceStatusSchema.nullable(),
+  /** The club's answer after the event. Only an accepted application has one. */
+  outcome: trialOutcomeSchema.nullable().default(null),
   createdAt: timestampSchema,
   /** Club only. Null, like `message`, when the club can no longer see the player. */
   player: playerSummarySchema.nullable().optional(),
@@ -169,11 +174,14 @@ const applicationHistoryEntrySchema = z.object({
   hasSafetyWarning: hasSafetyWarningSchema,
   /** Null unless the entry records an edit of the opportunity. */
   changes: z.array(opportunityChangeSchema).nullable().default(null),
+  /** Null unless the entry records the club's answer after the event. */
+  outcome: trialOutcomeSchema.nullable().default(null),
 });
 export type ApplicationHistoryEntry = z.infer<typeof applicationHistoryEntrySchema>;
 
 export const applicationSchema = applicationSummarySchema.extend({
   /** Oldest first. Notes are null, and edits left out, while the caller cannot see the other party. */
   history: z.array(applicationHistoryEntrySchema),
+  ...trialDayFieldsSchema.shape,
 });
 export type Application = z.infer<typeof applicationSchema>;

@@ -22,6 +22,9 @@ export const calendarDateSchema = trimmedStringSchema
   .check(z.iso.date())
   .refine((date) => date >= '1900' && date < '2100', withMessage({ key: 'date' }));
 
+/** `HH:mm`, with no time zone. */
+export const timeOfDaySchema = trimmedStringSchema.check(z.iso.time({ precision: -1 }));
+
 /** An ISO 8601 instant in a response. */
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 

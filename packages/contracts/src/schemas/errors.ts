@@ -52,6 +52,11 @@ export const ERROR_STATUSES = {
   invitee_age_out_of_range: 409,
   status_transition_invalid: 409,
 
+  announcement_selects_minor: 403,
+  announcement_has_no_recipient: 409,
+  player_not_on_roster: 409,
+  event_not_started: 409,
+
   connection_not_allowed: 403,
   verification_required: 403,
   professional_not_verified: 403,

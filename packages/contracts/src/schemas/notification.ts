@@ -10,6 +10,10 @@ export const MAX_UNREAD_COUNT = 100;
 /** From a club to an applicant. */
 const PLAYER_NOTIFICATION_TYPES = [
   'application_status_changed',
+  'announcement_received',
+  'arrival_time_changed',
+  'trial_reminder',
+  'outcome_received',
   'opportunity_changed',
   'opportunity_cancelled',
 ] as const;

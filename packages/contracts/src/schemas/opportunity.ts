@@ -6,12 +6,7 @@ import { INELIGIBILITY_REASONS } from '../rules/eligibility';
 import { withMessage } from '../validation/issues';
 import { createIntegerSchema, isOrdered } from '../validation/number-fields';
 import { phoneNumberSchema } from '../validation/phone-number';
-import {
-  createLineSchema,
-  createTextSchema,
-  makeOptional,
-  trimmedStringSchema,
-} from '../validation/text-fields';
+import { createLineSchema, createTextSchema, makeOptional } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { clubSummarySchema } from './club';
 import {
@@ -23,6 +18,7 @@ import {
   createUniqueListSchema,
   geoSchema,
   idSchema,
+  timeOfDaySchema,
   timestampSchema,
 } from './common';
 import { genderCategorySchema, levelSchema, positionSchema } from './enums';
@@ -93,7 +89,7 @@ export const opportunityInputSchema = z
     minBirthYear: makeOptional(birthYearSchema),
     maxBirthYear: makeOptional(birthYearSchema),
     eventDate: makeOptional(calendarDateSchema),
-    startTime: makeOptional(trimmedStringSchema.check(z.iso.time({ precision: -1 }))),
+    startTime: makeOptional(timeOfDaySchema),
     deadline: makeOptional(calendarDateSchema),
     /** The country of a draft that has no city yet. The country of `cityId` replaces it. */
     country: makeOptional(countryCodeSchema),

@@ -3,9 +3,13 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import VideoOff from 'lucide-react-native/icons/video-off';
@@ -24,6 +28,10 @@ export interface NotificationView extends StatusStyle {
 
 export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   application_status_changed: STATUS_STYLES.submitted,
+  announcement_received: { tone: 'info', icon: Megaphone },
+  arrival_time_changed: { tone: 'warning', icon: Clock },
+  trial_reminder: { tone: 'success', icon: Ticket },
+  outcome_received: { tone: 'info', icon: ClipboardCheck },
   opportunity_changed: { tone: 'warning', icon: CalendarClock },
   opportunity_cancelled: { tone: 'error', icon: Ban },
   opportunity_invitation: { tone: 'success', icon: MailPlus },

@@ -24,6 +24,10 @@ export const notifications = {
   },
   types: {
     application_status_changed: '{{name}} updated your application',
+    announcement_received: '{{name}} sent a message about your trial',
+    arrival_time_changed: '{{name}} set your arrival time',
+    trial_reminder: 'Reminder: {{name}} expects you. Check your trial pass',
+    outcome_received: '{{name}} sent the result of your trial',
     opportunity_changed: '{{name}} changed the date, time, venue or requirements',
     opportunity_cancelled: '{{name}} cancelled the event',
     opportunity_invitation: '{{name}} invites you to apply',

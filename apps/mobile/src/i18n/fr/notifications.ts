@@ -26,6 +26,10 @@ export const notifications: typeof english = {
   },
   types: {
     application_status_changed: '{{name}} a mis à jour votre candidature',
+    announcement_received: '{{name}} a envoyé un message sur votre détection',
+    arrival_time_changed: '{{name}} a fixé votre heure de rendez-vous',
+    trial_reminder: 'Rappel\u00a0: {{name}} vous attend. Vérifiez votre convocation',
+    outcome_received: '{{name}} a envoyé le résultat de votre détection',
     opportunity_changed: '{{name}} a modifié la date, l’heure, le lieu ou les conditions',
     opportunity_cancelled: '{{name}} a annulé l’événement',
     opportunity_invitation: '{{name}} vous invite à postuler',

@@ -14,6 +14,7 @@ import * as verification from './0012-verification';
 import * as moderation from './0013-moderation';
 import * as reels from './0014-reels';
 import * as trials from './0015-trials';
+import * as trialDay from './0016-trial-day';
 import * as playerSearch from './0017-player-search';
 
 /** Forward-only. A released migration is never edited. */
@@ -32,5 +33,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013-moderation': moderation,
   '0014-reels': reels,
   '0015-trials': trials,
+  '0016-trial-day': trialDay,
   '0017-player-search': playerSearch,
 };

@@ -34,7 +34,7 @@ export async function listHistoryEntries(
 ): Promise<ApplicationHistoryEntry[]> {
   const entries = await database
     .selectFrom('applicationHistoryEntries')
-    .select(['status', 'createdAt as at', 'note', 'changes'])
+    .select(['status', 'createdAt as at', 'note', 'changes', 'outcome'])
     .where('applicationId', '=', applicationId)
     .orderBy('id')
     .execute();

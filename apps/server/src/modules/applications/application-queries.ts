@@ -14,6 +14,7 @@ import { createPage, mapPage, paginateByKey } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { resolveOrigin } from '../cities/cities.service';
+import { getTrialDayFields, HIDDEN_TRIAL_DAY_FIELDS } from '../trial-day/application-fields';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 import { createFilterCondition } from './application-filters';
 import { listHistoryEntries, redactHistory } from './application-history';
@@ -89,8 +90,7 @@ export async function getApplication(
 
   const application = createApplicationSummary(context, actor, row);
   const otherParty = actor.role === 'club' ? application.player : application.opportunity.club;
-  return {
-    ...application,
-    history: otherParty ? history : redactHistory(history),
-  };
+  if (!otherParty)
+    return { ...application, ...HIDDEN_TRIAL_DAY_FIELDS, history: redactHistory(history) };
+  return { ...application, ...(await getTrialDayFields(context, actor, applicationId)), history };
 }

@@ -69,6 +69,7 @@ export function selectApplicationSummaries(context: AppContext, actor: Applicati
       'applications.message',
       'applications.status',
       'applications.attendanceStatus',
+      'applications.outcome',
       'applications.createdAt',
       jsonBuildObject({
         id: eb.ref('opportunities.id'),

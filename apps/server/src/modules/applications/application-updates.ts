@@ -10,6 +10,7 @@ import { runInTransaction, type AppContext } from '../../context';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
+import { saveRosterChanges } from '../trial-day/application-fields';
 import {
   lockApplicationOpportunities,
   selectOwnApplicationsForUpdate,
@@ -20,7 +21,9 @@ import { saveAttendance } from './attendance';
 import { changeStatuses } from './status-changes';
 
 function assertInputMatchesRole(actor: ApplicationActor, input: UpdateApplicationInput): void {
-  const requiresClub = isDecisionStatus(input.status) || Boolean(input.privateNote);
+  const hasRosterChange = (input.isCheckedIn ?? input.bibNumber ?? input.rating) != null;
+  const requiresClub =
+    isDecisionStatus(input.status) || Boolean(input.privateNote) || hasRosterChange;
   const requiresPlayer = input.status === 'withdrawn' || Boolean(input.attendanceStatus);
   if (actor.role === 'club' ? requiresPlayer : requiresClub) throw new AppError('role_forbidden');
 }
@@ -68,6 +71,7 @@ export async function updateApplication(
       await consumeRateLimit(transactionContext, 'attendancePerApplication', application.id);
       await saveAttendance(transactionContext, actor, application, attendanceStatus);
     }
+    if (actor.role === 'club') await saveRosterChanges(database, application, input);
     if (actor.role === 'club' && hasPrivateNote) {
       await database
         .updateTable('applications')

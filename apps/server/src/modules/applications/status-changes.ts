@@ -48,7 +48,7 @@ export async function changeStatuses(
 ): Promise<void> {
   await transaction
     .updateTable('applications')
-    .set({ status: change.status, attendanceStatus: null })
+    .set({ status: change.status, attendanceStatus: null, outcome: null })
     .where(matchesAnyId('id', applicationIds))
     .execute();
   await recordStatusChanges(transaction, actor, applicationIds, change);

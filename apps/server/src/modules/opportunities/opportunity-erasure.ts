@@ -76,9 +76,22 @@ async function eraseOpportunities(transaction: Database, condition: Condition): 
 
   await transaction
     .updateTable('applications')
-    .set({ privateNote: null })
+    .set({
+      privateNote: null,
+      rating: null,
+      isCheckedIn: false,
+      bibNumber: null,
+      arrivalTime: null,
+    })
     .where('id', 'in', applications.select('applications.id'))
-    .where('privateNote', 'is not', null)
+    .execute();
+  await transaction
+    .deleteFrom('announcements')
+    .where(
+      'opportunityId',
+      'in',
+      transaction.selectFrom('opportunities').select('id').where(condition),
+    )
     .execute();
   await transaction
     .updateTable('applicationHistoryEntries')

@@ -1,3 +1,4 @@
+import { isUserVisible } from '../../access/user-visibility';
 import type { Database } from '../../database/client';
 import type { DB } from '../../database/schema.generated';
 import { selectUserImages, selectUserRequests, selectUserVideos } from './user-files';
@@ -5,7 +6,7 @@ import { selectUserImages, selectUserRequests, selectUserVideos } from './user-f
 /** Null for a table that holds no personal data, or only credentials. */
 type ExportQuery = { execute(): Promise<object[]> } | null;
 
-/** The player's `message` and the club's `privateNote` each go to their author alone. */
+/** The player's `message`, and the club's `privateNote` and `rating`, go to their author alone. */
 function selectApplications(database: Database, userId: string) {
   const applications = database
     .selectFrom('applications')
@@ -19,6 +20,10 @@ function selectApplications(database: Database, userId: string) {
       'applications.playerProfileId',
       'applications.status',
       'applications.attendanceStatus',
+      'applications.arrivalTime',
+      'applications.isCheckedIn',
+      'applications.bibNumber',
+      'applications.outcome',
       'applications.createdAt',
       eb.case().when('userId', '=', userId).then(eb.ref('message')).end().as('message'),
       eb
@@ -27,6 +32,7 @@ function selectApplications(database: Database, userId: string) {
         .then(eb.ref('privateNote'))
         .end()
         .as('privateNote'),
+      eb.case().when('ownerUserId', '=', userId).then(eb.ref('rating')).end().as('rating'),
     ]);
   return database.selectFrom(
     applications
@@ -34,6 +40,26 @@ function selectApplications(database: Database, userId: string) {
       .unionAll(applications.where('clubs.ownerUserId', '=', userId))
       .as('applications'),
   );
+}
+
+/** Those that the user wrote, or received from a club that they can still see. */
+function selectAnnouncements(database: Database, userId: string) {
+  const receivedIds = database
+    .selectFrom('announcementRecipients')
+    .innerJoin('applications', 'applications.id', 'announcementRecipients.applicationId')
+    .innerJoin('playerProfiles', 'playerProfiles.id', 'applications.playerProfileId')
+    .select('announcementId as id')
+    .where('playerProfiles.userId', '=', userId);
+  const writtenIds = database
+    .selectFrom('announcements')
+    .select('id')
+    .where('authorUserId', '=', userId);
+  return database
+    .selectFrom('announcements')
+    .innerJoin('users', 'users.id', 'announcements.authorUserId')
+    .selectAll('announcements')
+    .where('announcements.id', 'in', receivedIds.unionAll(writtenIds))
+    .where(isUserVisible(userId));
 }
 
 /** The export rule of every table. A new table does not compile until it has one. */
@@ -92,6 +118,11 @@ export function createExportQueries(
     applications: applications.selectAll(),
     applicationHistoryEntries: database
       .selectFrom('applicationHistoryEntries')
+      .selectAll()
+      .where('applicationId', 'in', applications.select('id')),
+    announcements: selectAnnouncements(database, userId),
+    announcementRecipients: database
+      .selectFrom('announcementRecipients')
       .selectAll()
       .where('applicationId', 'in', applications.select('id')),
     notifications: database.selectFrom('notifications').selectAll().where('userId', '=', userId),
