@@ -8,17 +8,16 @@ import { useToast } from '@/components/ui/useToast';
 import { useDevice } from '@/device/DeviceContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
-import { downloadExport } from '@/services/account/downloadExport';
+import { downloadApiFile } from '@/services/account/downloadApiFile';
 import { isApiError } from '@/services/http/apiError';
-import { useAppStore } from '@/store/hooks';
-import { selectAccount } from '@/store/sessionSlice';
+import { useAppDispatch } from '@/store/hooks';
 
 /** Downloads a finished export and opens the share sheet, from which the user saves it. */
 export function ExportDownloadButton({ request }: { request: PersonalDataRequest }) {
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
   const { share } = useDevice();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
   const [isDownloading, setIsDownloading] = useState(false);
@@ -26,9 +25,9 @@ export function ExportDownloadButton({ request }: { request: PersonalDataRequest
   async function downloadAndShare(): Promise<void> {
     setIsDownloading(true);
     try {
-      const uri = await store.dispatch(downloadExport(request.id, t('settings.export.fileName')));
-      // A long download can outlast the session, and must not reach the phone's next user.
-      if (selectAccount(store.getState())?.id !== request.userId) return;
+      const path = `/deletion-requests/${request.id}/archive`;
+      const uri = await dispatch(downloadApiFile(path, t('settings.export.fileName')));
+      if (uri === null) return;
       const dialogTitle = t('settings.export.title');
       await share.shareFile({ uri, mimeType: 'application/zip', dialogTitle });
     } catch (error) {

@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { club } from './club';
 import { common } from './common';
 import { cv } from './cv';
+import { documents } from './documents';
 import { filters } from './filters';
 import { football } from './football';
 import { geo } from './geo';
@@ -14,11 +15,13 @@ import { opportunities } from './opportunities';
 import { outbox } from './outbox';
 import { profile } from './profile';
 import { requests } from './requests';
+import { roster } from './roster';
 import { safety } from './safety';
 import { search } from './search';
 import { settings } from './settings';
 import { share } from './share';
 import { shortlists } from './shortlists';
+import { trialPass } from './trialPass';
 import { verification } from './verification';
 import { videos } from './videos';
 
@@ -29,6 +32,7 @@ export const fr = {
   club,
   common,
   cv,
+  documents,
   filters,
   football,
   geo,
@@ -39,11 +43,13 @@ export const fr = {
   outbox,
   profile,
   requests,
+  roster,
   safety,
   search,
   settings,
   share,
   shortlists,
+  trialPass,
   verification,
   videos,
 };

@@ -109,7 +109,7 @@ describe('Your data', () => {
     await waitFor(() =>
       expect(device.share.downloadFile).toHaveBeenCalledWith({
         url: expect.stringContaining('/deletion-requests/export-1/archive'),
-        headers: { Authorization: 'Bearer access-token' },
+        headers: { Authorization: 'Bearer access-token', 'Accept-Language': 'en' },
         fileName: 'lucarne-my-data.zip',
       }),
     );

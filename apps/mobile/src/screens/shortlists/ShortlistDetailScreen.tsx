@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OutboxEntryList } from '@/components/outbox/OutboxEntryList';
 import { PagedRowList } from '@/components/query/PagedList';
+import { ShortlistExportButton } from '@/components/shortlists/ShortlistExportButton';
 import { ShortlistItemRow } from '@/components/shortlists/ShortlistItemRow';
 import { ShortlistMenu } from '@/components/shortlists/ShortlistMenu';
 import { ShortlistNoteDialog } from '@/components/shortlists/ShortlistNoteDialog';
@@ -26,7 +27,14 @@ export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'S
     <ScreenHeader
       title={shortlist?.name ?? t('shortlists.fallbackTitle')}
       subtitle={shortlist && t('shortlists.playerCount', { count: shortlist.itemCount })}
-      actions={shortlist && <ShortlistMenu shortlist={shortlist} />}
+      actions={
+        shortlist && (
+          <>
+            <ShortlistExportButton name={shortlist.name} items={items} />
+            <ShortlistMenu shortlist={shortlist} />
+          </>
+        )
+      }
     />
   );
 
