@@ -1,6 +1,7 @@
 export const roster = {
   title: 'Roster',
   open: 'Roster and check-in',
+  openPast: 'Roster and results',
   tabs: { invite: 'Invite', checkIn: 'Check-in', results: 'Results' },
   search: 'Name, bib or pass code',
   playerCount_one: '{{count}} player',

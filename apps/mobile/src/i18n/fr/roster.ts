@@ -3,6 +3,7 @@ import type { roster as english } from '../en/roster';
 export const roster: typeof english = {
   title: 'Feuille de présence',
   open: 'Convocations et pointage',
+  openPast: 'Présences et résultats',
   tabs: { invite: 'Convoquer', checkIn: 'Pointer', results: 'Résultats' },
   search: 'Nom, dossard ou code',
   playerCount_one: '{{count}} joueur',
