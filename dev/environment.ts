@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 import getPort, { portNumbers } from 'get-port';
 
-const DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
+export const DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
 
 // Container, virtual machine and VPN interfaces, which a phone cannot reach.
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|u?tun|tailscale|wg)/i;
@@ -59,7 +59,6 @@ export async function createServerEnvironment(
     PUBLIC_URL: apiUrl,
     PREVIEW_ORIGINS: `http://localhost:${ports.preview},http://127.0.0.1:${ports.preview}`,
     SECRET_KEY: process.env.SECRET_KEY || (await loadSecretKey()),
-    MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY || path.join(DATA_DIRECTORY, 'media'),
     SUPPORT_EMAIL: process.env.SUPPORT_EMAIL || 'support@lucarne.example',
   };
 }

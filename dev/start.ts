@@ -11,6 +11,7 @@ import {
   getNetworkAddress,
   selectPorts,
 } from './environment';
+import { selectMediaDirectory } from './media-directory';
 import { checkFfmpegInstallation, checkPostgres } from './prerequisites';
 
 const POLL_INTERVAL_MS = 250;
@@ -35,6 +36,7 @@ await runEntryPoint(async () => {
   const networkAddress = getNetworkAddress();
   const apiUrl = `http://${networkAddress}:${ports.api}`;
   const serverEnvironment = await createServerEnvironment(apiUrl, ports);
+  serverEnvironment.MEDIA_DIRECTORY = await selectMediaDirectory(serverEnvironment);
   await loadDemoData(serverEnvironment);
 
   const { result } = concurrently(

@@ -1,4 +1,4 @@
-import { migrateDatabase } from '@lucarne/server/database/migrate';
+import { openInstallation } from '@lucarne/server/modules/storage/open-installation';
 import { runEntryPoint, waitForShutdownSignal } from '@lucarne/server/startup';
 
 import { createDevelopmentContext } from './context';
@@ -6,7 +6,7 @@ import { createPreviewApp } from './preview-app';
 
 await runEntryPoint(async () => {
   const context = createDevelopmentContext(process.env);
-  await migrateDatabase(context.config.databaseUrl, context.logger);
+  await openInstallation(context);
 
   const app = await createPreviewApp(context);
   await app.listen({ host: context.config.host, port: context.config.port });

@@ -6,6 +6,7 @@ import { parseConfig } from '@lucarne/server/config';
 import { type AppContext, createContext } from '@lucarne/server/context';
 import { createLogger } from '@lucarne/server/infrastructure/logger';
 import { startJobRunner } from '@lucarne/server/job-runner';
+import { openMediaDirectory } from '@lucarne/server/modules/storage/open-installation';
 import { createTemporaryDatabase } from '@lucarne/server/testing/databases';
 import { createTestEnvironment } from '@lucarne/server/testing/test-environment';
 
@@ -23,6 +24,7 @@ export async function startBackend(): Promise<Backend> {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'lucarne-e2e-'));
   const config = parseConfig(createTestEnvironment(database.url, mediaDirectory));
   const context = createContext(config, createLogger().child({}, { level: 'error' }));
+  await openMediaDirectory(context);
 
   const app = await createPreviewApp(context);
   config.publicUrl = await app.listen({ host: config.host, port: config.port });

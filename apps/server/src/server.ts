@@ -1,13 +1,13 @@
 import { createApp } from './app';
 import { parseConfig } from './config';
 import { createContext } from './context';
-import { migrateDatabase } from './database/migrate';
+import { openInstallation } from './modules/storage/open-installation';
 import { closeApp, scheduleForcedExit } from './shutdown';
 import { runEntryPoint, waitForShutdownSignal } from './startup';
 
 await runEntryPoint(async () => {
   const context = createContext(parseConfig(process.env));
-  await migrateDatabase(context.config.databaseUrl, context.logger);
+  await openInstallation(context);
 
   const app = await createApp(context);
   await app.listen({ host: context.config.host, port: context.config.port });

@@ -1,16 +1,16 @@
 import { parseConfig } from './config';
 import { createContext } from './context';
 import { isConnectionError } from './database/errors';
-import { migrateDatabase } from './database/migrate';
 import { checkFfmpeg } from './infrastructure/ffmpeg';
 import { startJobRunner } from './job-runner';
+import { openInstallation } from './modules/storage/open-installation';
 import { scheduleForcedExit } from './shutdown';
 import { runEntryPoint, waitForShutdownSignal } from './startup';
 
 await runEntryPoint(async () => {
   const context = createContext(parseConfig(process.env));
   await checkFfmpeg(context.config);
-  await migrateDatabase(context.config.databaseUrl, context.logger);
+  await openInstallation(context);
 
   // graphile-worker does not await the query that records a job's result. When it fails, the job
   // stays locked like that of a killed worker, and the same recovery applies.

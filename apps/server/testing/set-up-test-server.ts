@@ -6,10 +6,12 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 
 import { createApp } from '../src/app';
-import { parseConfig } from '../src/config';
+import { parseConfig, type Config } from '../src/config';
 import { createContext, type AppContext } from '../src/context';
+import { migrateDatabase } from '../src/database/migrate';
 import { createLogger, createWorkerLogger } from '../src/infrastructure/logger';
 import { createTaskList } from '../src/job-runner';
+import { openMediaDirectory } from '../src/modules/storage/open-installation';
 import { createTemporaryDatabase } from './databases';
 import { createTestClient, type TestClient } from './test-client';
 import { createTestClock, TEST_START_TIME, type TestClock } from './test-clock';
@@ -22,15 +24,26 @@ export interface TestServer extends AppContext {
   runJobs(): Promise<void>;
 }
 
+interface TestServerOptions extends Partial<Pick<AppContext, 'mailer' | 'logger'>> {
+  /** Fills the empty database and media directory, which are then migrated. */
+  restoreBackup?: (config: Config) => Promise<void>;
+}
+
 /** Starts the API for one test file, with its own database and media directory. */
 export async function setUpTestServer(
-  overrides: Partial<Pick<AppContext, 'mailer' | 'logger'>> = {},
+  { restoreBackup, ...overrides }: TestServerOptions = {},
 ): Promise<TestServer> {
-  const database = await createTemporaryDatabase(inject('templateDatabaseName'));
+  const templateName = restoreBackup ? 'template0' : inject('templateDatabaseName');
+  const database = await createTemporaryDatabase(templateName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'lucarne-test-'));
   const config = parseConfig(createTestEnvironment(database.url, mediaDirectory));
   const logger = createLogger().child({}, { level: 'error' });
   const context = { ...createContext(config, logger), clock: createTestClock(), ...overrides };
+  if (restoreBackup) {
+    await restoreBackup(config);
+    await migrateDatabase(config.databaseUrl, logger);
+  }
+  await openMediaDirectory(context);
 
   const app = await createApp(context);
   config.publicUrl = await app.listen({ host: config.host, port: config.port });

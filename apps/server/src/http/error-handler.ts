@@ -12,6 +12,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isConnectionError } from '../database/errors';
 import { AppError, createNotFoundError, ValidationError } from '../errors';
 import { formatErrorMessage } from '../locales/errors';
+import { isStorageError, isStorageFullError } from '../infrastructure/file-store';
 import { getRequestLanguage } from './language';
 
 const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
@@ -26,8 +27,9 @@ export function convertToAppError(error: FastifyError | AppError): AppError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new AppError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_input');
   }
-  if (error.code === 'ENOSPC') return new AppError('storage_full');
-  return new AppError(isConnectionError(error) ? 'service_unavailable' : 'internal_error');
+  if (isStorageFullError(error)) return new AppError('storage_full');
+  const isUnavailable = isConnectionError(error) || isStorageError(error);
+  return new AppError(isUnavailable ? 'service_unavailable' : 'internal_error');
 }
 
 export function formatFieldErrors(

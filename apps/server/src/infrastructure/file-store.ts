@@ -9,6 +9,7 @@ import {
   rename,
   rm,
   stat,
+  statfs,
   writeFile,
 } from 'node:fs/promises';
 import path from 'node:path';
@@ -23,9 +24,13 @@ export interface FileWriter {
   flush(): Promise<number>;
 }
 
-/** Each record owns one directory, `<MEDIA_DIRECTORY>/<category>/<record ID>`. */
+/**
+ * Each record owns one directory, `<MEDIA_DIRECTORY>/<category>/<record ID>`. Creating or removing
+ * one throws while the media directory is not mounted.
+ */
 export interface FileStore {
   getPath(category: FileCategory, id: string, fileName: string): string;
+  getFreeBytes(): Promise<number>;
   listIds(category: FileCategory): Promise<string[]>;
   createDirectory(category: FileCategory, id: string): Promise<void>;
   removeDirectory(category: FileCategory, id: string): Promise<void>;
@@ -55,6 +60,11 @@ export interface FileStore {
   openWriter(category: FileCategory, id: string, fileName: string, start: number): FileWriter;
 }
 
+/** The media directory is not the one that belongs to the database. */
+export class StorageError extends Error {}
+
+export const INSTALLATION_FILE_NAME = 'installation-id';
+
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 const STORAGE_FULL_ERROR_CODES = ['ENOSPC', 'EDQUOT'];
@@ -72,8 +82,14 @@ export function isStorageFullError(error: unknown): boolean {
 }
 
 /** The media directory is the cause, not the content of a file. */
-export function isStorageError(error: unknown): boolean {
-  return hasErrorCode(error, STORAGE_ERROR_CODES);
+export function isStorageError(error: unknown): error is Error {
+  return error instanceof StorageError || hasErrorCode(error, STORAGE_ERROR_CODES);
+}
+
+/** A rejection handler that turns ENOENT into null. */
+export function ignoreMissingEntry(error: unknown): null {
+  if (hasErrorCode(error, ['ENOENT'])) return null;
+  throw error;
 }
 
 /** Throws ENOENT for a missing file. */
@@ -83,13 +99,7 @@ export async function getFileSize(filePath: string): Promise<number> {
 
 /** Unlike `existsSync`, it throws when the storage cannot answer. */
 export async function isFilePresent(filePath: string): Promise<boolean> {
-  try {
-    await stat(filePath);
-    return true;
-  } catch (error) {
-    if (hasErrorCode(error, ['ENOENT'])) return false;
-    throw error;
-  }
+  return (await stat(filePath).catch(ignoreMissingEntry)) !== null;
 }
 
 /** Returns fewer than `maxBytes` when the file is shorter. */
@@ -98,7 +108,7 @@ export function readFileStart(filePath: string, maxBytes: number): Promise<Buffe
 }
 
 /** Makes the content of a file, or the entries of a directory, survive a power failure. */
-async function flushToDisk(entryPath: string): Promise<void> {
+export async function flushToDisk(entryPath: string): Promise<void> {
   const handle = await open(entryPath);
   try {
     await handle.datasync();
@@ -123,21 +133,29 @@ async function moveFiles(sourceDirectory: string, targetDirectory: string): Prom
 export function createFileStore(mediaDirectory: string): FileStore {
   const getDirectory = (category: FileCategory, id: string) =>
     path.join(mediaDirectory, category, id);
+  const assertMounted = () => stat(path.join(mediaDirectory, INSTALLATION_FILE_NAME));
 
   const fileStore: FileStore = {
     getPath: (category, id, fileName) => path.join(getDirectory(category, id), fileName),
 
+    async getFreeBytes() {
+      const { bavail, bsize } = await statfs(mediaDirectory);
+      return bavail * bsize;
+    },
+
     async listIds(category) {
-      const categoryDirectory = path.join(mediaDirectory, category);
-      await mkdir(categoryDirectory, { recursive: true });
-      return readdir(categoryDirectory);
+      return (await readdir(path.join(mediaDirectory, category)).catch(ignoreMissingEntry)) ?? [];
     },
 
     async createDirectory(category, id) {
+      await assertMounted();
       await mkdir(getDirectory(category, id), { recursive: true });
     },
 
-    removeDirectory: (category, id) => removeEntry(getDirectory(category, id)),
+    async removeDirectory(category, id) {
+      await assertMounted();
+      await removeEntry(getDirectory(category, id));
+    },
 
     removeFile: (category, id, fileName) => removeEntry(fileStore.getPath(category, id, fileName)),
 

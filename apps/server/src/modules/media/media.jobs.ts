@@ -4,7 +4,7 @@ import { sql, type SqlBool } from 'kysely';
 import { runInTransaction, type AppContext } from '../../context';
 import { matchesAnyId } from '../../database/filters';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { removeOrphanDirectories } from './orphan-directories';
+import { quarantineOrphanDirectories } from '../storage/quarantine';
 
 export const MEDIA_CRONTAB = ['20 3 * * * remove_unused_images ?fill=1d'];
 
@@ -16,8 +16,8 @@ const isUnattached = sql<SqlBool>`(
   and not exists (select from clubs where logo_id = images.id)
 )`;
 
-async function deleteUnattachedImages(context: AppContext): Promise<void> {
-  await runInTransaction(context, async ({ database }) => {
+function deleteUnattachedImages(context: AppContext): Promise<{ id: string }[]> {
+  return runInTransaction(context, async ({ database }) => {
     const images = await database
       .selectFrom('images')
       .select('id')
@@ -28,17 +28,20 @@ async function deleteUnattachedImages(context: AppContext): Promise<void> {
       .execute();
     const imageIds = images.map((image) => image.id);
     // A second statement sees a save that committed while the first was acquiring its locks.
-    await database
+    return database
       .deleteFrom('images')
       .where(matchesAnyId('id', imageIds))
       .where(isUnattached)
+      .returning('id')
       .execute();
   });
 }
 
 export async function removeUnusedImages(context: AppContext): Promise<void> {
-  await deleteUnattachedImages(context);
-  await removeOrphanDirectories(context, 'images', 'images');
+  await quarantineOrphanDirectories(context, 'images');
+  for (const { id } of await deleteUnattachedImages(context)) {
+    await context.fileStore.removeDirectory('images', id);
+  }
 }
 
 export function createMediaTasks(context: AppContext): TaskList {

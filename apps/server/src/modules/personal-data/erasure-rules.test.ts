@@ -10,6 +10,7 @@ const ERASURE_EXCEPTIONS = {
   cities: 'no personal data',
   city_imports: 'no personal data',
   deleted_account_tokens: 'hashes of random tokens with no owner, and rows expire',
+  installation: 'no personal data',
   kysely_migration: 'no personal data',
   kysely_migration_lock: 'no personal data',
   opportunities: 'eraseClubData keeps a title and a date for applicants, and nothing else',

@@ -164,5 +164,6 @@ export function createExportQueries(
     playerNameWords: null,
     cities: null,
     cityImports: null,
+    installation: null,
   };
 }

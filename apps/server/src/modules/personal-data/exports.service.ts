@@ -7,7 +7,7 @@ import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
-import { removeOrphanDirectories } from '../media/orphan-directories';
+import { quarantineOrphanDirectories } from '../storage/quarantine';
 import { getArchivePath } from './export-archive';
 import { insertRequest } from './request-queue';
 import { selectUserRequests } from './user-files';
@@ -51,9 +51,11 @@ export async function getOwnArchivePath(
 }
 
 export async function deleteExpiredExports(context: AppContext): Promise<void> {
-  await context.database
+  await quarantineOrphanDirectories(context, 'exports');
+  const requests = await context.database
     .deleteFrom('deletionRequests')
     .where('expiresAt', '<=', getTimestamp(context.clock))
+    .returning('id')
     .execute();
-  await removeOrphanDirectories(context, 'exports', 'deletionRequests');
+  for (const { id } of requests) await context.fileStore.removeDirectory('exports', id);
 }
