@@ -1,6 +1,10 @@
-import { run, type Runner, type TaskList } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+
+import { run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
 
 import type { AppContext } from './context';
+import { createPool, sendHeartbeats } from './database/pool';
+import { EMAIL_CRONTAB, isEmailTask, recoverEmailJobs } from './infrastructure/email-jobs';
 import { createWorkerLogger } from './infrastructure/logger';
 import { AUTH_CRONTAB, createAuthTasks } from './modules/auth/auth.jobs';
 import { createMediaTasks, MEDIA_CRONTAB } from './modules/media/media.jobs';
@@ -19,6 +23,7 @@ import { GRACE_PERIOD_MS } from './shutdown';
 
 const CRONTAB = [
   ...AUTH_CRONTAB,
+  ...EMAIL_CRONTAB,
   ...MEDIA_CRONTAB,
   ...OPPORTUNITY_CRONTAB,
   ...PERSONAL_DATA_CRONTAB,
@@ -28,6 +33,7 @@ const CRONTAB = [
 
 export function createTaskList(context: AppContext): TaskList {
   return {
+    recover_email_jobs: () => recoverEmailJobs(context.database),
     ...createAuthTasks(context),
     ...createMediaTasks(context),
     ...createOpportunityTasks(context),
@@ -38,24 +44,35 @@ export function createTaskList(context: AppContext): TaskList {
   };
 }
 
+function filterTasks(tasks: TaskList, isIncluded: (taskName: string) => boolean): TaskList {
+  return Object.fromEntries(Object.entries(tasks).filter(([taskName]) => isIncluded(taskName)));
+}
+
 /**
  * Encoding takes minutes, so each resolution has its own job slots. A 360p encode then never delays
- * a video from becoming ready, and no encode delays the other jobs.
+ * a video from becoming ready, and no encode delays the other jobs. Emails have their own slots
+ * too, because an SMTP server can hang.
  */
 export async function startJobRunner(
   context: AppContext,
 ): Promise<Pick<Runner, 'promise' | 'stop'>> {
-  const { create_720p_rendition, create_360p_rendition, ...otherTasks } = createTaskList(context);
+  const { create_720p_rendition, create_360p_rendition, ...tasks } = createTaskList(context);
+  const otherTasks = filterTasks(tasks, (taskName) => !isEmailTask(taskName));
   const runnerOptions = [
     { taskList: otherTasks, concurrency: 2, crontab: CRONTAB.join('\n') },
+    { taskList: filterTasks(tasks, isEmailTask), concurrency: 4, parsedCronItems: [] },
     { taskList: { create_720p_rendition }, concurrency: 2, parsedCronItems: [] },
     { taskList: { create_360p_rendition }, concurrency: 1, parsedCronItems: [] },
   ];
+  const pgPool = createPool(context.config.databaseUrl, context.logger);
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:listen:success', ({ client }) => void sendHeartbeats(client));
   const runners = await Promise.all(
     runnerOptions.map((options) =>
       run({
         ...options,
-        connectionString: context.config.databaseUrl,
+        pgPool,
+        events,
         logger: createWorkerLogger(context.logger),
         noHandleSignals: true,
         gracefulShutdownAbortTimeout: GRACE_PERIOD_MS,
@@ -66,6 +83,7 @@ export async function startJobRunner(
     promise: Promise.race(runners.map((runner) => runner.promise)),
     async stop() {
       await Promise.all(runners.map((runner) => runner.stop()));
+      await pgPool.end();
     },
   };
 }

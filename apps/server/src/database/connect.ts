@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 import { StartupError } from '../startup';
-import { CONNECTION_TIMEOUT_MS } from './client';
+import { CONNECTION_TIMEOUT_MS } from './pool';
 
 /** Runs a start-up or administrative operation on its own connection, outside the pool. */
 export async function runWithConnection<Result>(

@@ -2,8 +2,8 @@ import pg from 'pg';
 
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+// Connection exception, insufficient resources, operator intervention, idle transaction timeout.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25P03)/;
 
 // node-postgres gives these errors no code.
 const DRIVER_MESSAGE_PATTERN = /Connection terminated|not queryable|when trying to connect/;

@@ -1,7 +1,8 @@
 import { pino } from 'pino';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, inject, it, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase, getSiblingDatabaseUrl } from '../../testing/databases';
+import { StartupError } from '../startup';
 import { runWithConnection } from './connect';
 import { migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -18,6 +19,19 @@ it('applies each migration once when three callers start together', async () => 
     client.query<{ name: string }>('select name from kysely_migration order by name'),
   );
   expect(rows.map((row) => row.name)).toEqual(Object.keys(MIGRATIONS));
+});
+
+it('refuses a database that a newer build has migrated, and names the migration', async () => {
+  const { url, drop } = await createTemporaryDatabase(inject('templateDatabaseName'));
+  onTestFinished(drop);
+  await runWithConnection(url, (client) =>
+    client.query("insert into kysely_migration values ('9999-future', '2099-01-01T00:00:00Z')"),
+  );
+
+  const migration = migrateDatabase(url, logger);
+
+  await expect(migration).rejects.toThrow(StartupError);
+  await expect(migration).rejects.toThrow(/newer than this build.*9999-future/);
 });
 
 it('names DATABASE_URL and the cause when it cannot connect', async () => {

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { inspect } from 'node:util';
 
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
@@ -45,12 +46,22 @@ it('delivers an email over SMTP from the sender address', async () => {
   );
 });
 
-it('rejects when the SMTP server refuses the recipient', async () => {
+it('reports a refused recipient by its reply code, without the address', async () => {
   const smtpUrl = await startSmtpServer({
-    onRcptTo: (_address, _session, callback) => callback(new Error('Mailbox unavailable')),
+    onRcptTo: ({ address }, _session, callback) => callback(new Error(`<${address}> is unknown`)),
   });
 
   const delivery = createSmtpMailer(smtpUrl, 'support@lucarne.example').sendEmail(EMAIL);
+  const errorText = await delivery.catch((error: unknown) => inspect(error));
 
-  await expect(delivery).rejects.toThrow('Mailbox unavailable');
+  expect(errorText).toContain('"responseCode":550');
+  expect(errorText).not.toContain(EMAIL.to);
+});
+
+it('rejects when the SMTP server greets and then hangs', async () => {
+  const smtpUrl = await startSmtpServer({ onMailFrom: () => undefined, closeTimeout: 1 });
+
+  const delivery = createSmtpMailer(smtpUrl, 'support@lucarne.example', 500).sendEmail(EMAIL);
+
+  await expect(delivery).rejects.toThrow('ETIMEDOUT');
 });
