@@ -7,6 +7,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import type { AppContext } from './context';
 import { enforceAccessPolicies } from './http/access-policy';
 import type { App } from './http/app-type';
+import { createBodyTimeoutHook } from './http/body-timeout';
 import { removeEmptyBodyContentType } from './http/empty-body';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { keepOversizedBodyConnection } from './http/oversized-body';
@@ -34,6 +35,7 @@ export async function createApp(
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onRequest', createBodyTimeoutHook());
   app.addHook('onRequest', removeEmptyBodyContentType);
   app.addHook('onError', keepOversizedBodyConnection);
 

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config';
 import { createDatabase, type Database } from './database/client';
+import { isDeadlockError } from './database/errors';
 import { systemClock, type Clock } from './infrastructure/clock';
 import { createFileStore, type FileStore } from './infrastructure/file-store';
 import { graphileJobQueue, type JobQueue } from './infrastructure/job-queue';
@@ -31,10 +32,24 @@ export function createContext(config: Config, logger: Logger = createLogger()): 
   };
 }
 
-/** Passes `operation` a context whose `database` is a new transaction. */
-export function runInTransaction<Result>(
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
+
+/**
+ * Passes `operation` a context whose `database` is a new transaction. A purge locks rows in the
+ * order of its cascade, so a deadlock is possible: `operation` then runs again.
+ */
+export async function runInTransaction<Result>(
   context: AppContext,
   operation: (transactionContext: AppContext) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction().execute((database) => operation({ ...context, database }));
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await context.database
+        .transaction()
+        .execute((database) => operation({ ...context, database }));
+    } catch (error) {
+      if (!isDeadlockError(error) || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) throw error;
+      context.logger.warn({ err: error, attemptCount }, 'transaction repeated after a deadlock');
+    }
+  }
 }

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { pino } from 'pino';
-import { inject, onTestFinished, vi } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 
 import { parseConfig } from '../src/config';
 import { createContext, type AppContext } from '../src/context';
@@ -47,8 +47,4 @@ export async function runWhileUnmounted<Result>(
     await rm(config.mediaDirectory, { recursive: true, force: true });
     await rename(volumePath, config.mediaDirectory);
   }
-}
-
-export function setFreeBytes(context: AppContext, freeBytes: number): void {
-  vi.spyOn(context.fileStore, 'getFreeBytes').mockResolvedValue(freeBytes);
 }

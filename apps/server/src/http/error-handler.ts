@@ -9,7 +9,7 @@ import {
 } from '@lucarne/contracts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isConnectionError } from '../database/errors';
+import { isConnectionError, isMissingRowError } from '../database/errors';
 import { AppError, createNotFoundError, ValidationError } from '../errors';
 import { formatErrorMessage } from '../locales/errors';
 import { isStorageError, isStorageFullError } from '../infrastructure/file-store';
@@ -27,6 +27,7 @@ export function convertToAppError(error: FastifyError | AppError): AppError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new AppError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_input');
   }
+  if (isMissingRowError(error)) return createNotFoundError();
   if (isStorageFullError(error)) return new AppError('storage_full');
   const isUnavailable = isConnectionError(error) || isStorageError(error);
   return new AppError(isUnavailable ? 'service_unavailable' : 'internal_error');

@@ -14,25 +14,22 @@ import { getApplication } from './application-queries';
 import { recordStatusChanges } from './status-changes';
 
 /**
- * The user lock runs one player's submissions one at a time. The shared lock lets other players
- * apply concurrently, and delays an edit or a closing until this application is committed.
+ * The user locks run one player's submissions one at a time, and precede the opportunity's lock as
+ * in an account deletion. That lock delays an edit or a closing until the application is committed.
  */
 async function lockSubmission(
   transaction: Database,
   userId: string,
   opportunityId: string,
 ): Promise<void> {
-  await lockUsers(transaction, [userId]);
-  await transaction
+  const opportunity = transaction
     .selectFrom('opportunities')
     .innerJoin('clubs', 'clubs.id', 'opportunities.clubId')
-    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
-    .select('opportunities.id')
-    .where('opportunities.id', '=', opportunityId)
-    // The notification refers to the owner, whom an account deletion locks before the opportunity.
-    .forKeyShare('users')
-    .forShare('opportunities')
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .select('clubs.ownerUserId')
+    .where('opportunities.id', '=', opportunityId);
+  const { ownerUserId } = await opportunity.executeTakeFirstOrThrow(createNotFoundError);
+  await lockUsers(transaction, [userId, ownerUserId]);
+  await opportunity.forShare('opportunities').execute();
 }
 
 export async function submitApplication(

@@ -1,19 +1,20 @@
 import { createHash } from 'node:crypto';
-import { crc32 } from 'node:zlib';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { createSolidImage } from '../../../testing/images';
+import { runInTemporaryDirectory } from '../../../testing/video-files';
 import { encodeImageVariants } from './image-processing';
 
-/** The header claims the given size, but the data is that of a tiny image and cannot be decoded. */
-async function createPngHeader(width: number, height: number): Promise<Buffer> {
-  const png = await createSolidImage().png().toBuffer();
-  png.writeUInt32BE(width, 16);
-  png.writeUInt32BE(height, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  return png;
+function encodeImage(input: Buffer) {
+  return runInTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, 'original');
+    await writeFile(filePath, input);
+    return encodeImageVariants(filePath);
+  });
 }
 
 function createNoiseImage(sidePx: number) {
@@ -34,7 +35,7 @@ describe('encodeImageVariants', () => {
       .jpeg()
       .toBuffer();
 
-    const { large } = await encodeImageVariants(input);
+    const { large } = await encodeImage(input);
 
     expect(await sharp(large).metadata()).toMatchObject({ width: 100, height: 200 });
     expect((await readTopLeftPixel(large)).red).toBeGreaterThan(240);
@@ -46,7 +47,7 @@ describe('encodeImageVariants', () => {
       .toFormat(format)
       .toBuffer();
 
-    const { large, small } = await encodeImageVariants(input);
+    const { large, small } = await encodeImage(input);
 
     expect(await sharp(input).metadata()).toHaveProperty('exif');
     expect(await sharp(large).metadata()).not.toHaveProperty('exif');
@@ -56,7 +57,7 @@ describe('encodeImageVariants', () => {
   it('keeps a red CMYK image red', async () => {
     const input = await createSolidImage(64, 64, 'red').toColourspace('cmyk').jpeg().toBuffer();
 
-    const pixel = await readTopLeftPixel((await encodeImageVariants(input)).large);
+    const pixel = await readTopLeftPixel((await encodeImage(input)).large);
 
     expect(pixel.red).toBeGreaterThan(200);
     expect(pixel.green).toBeLessThan(80);
@@ -65,7 +66,7 @@ describe('encodeImageVariants', () => {
   it('keeps the transparency of a palette PNG', async () => {
     const input = await createSolidImage().ensureAlpha(0).png({ palette: true }).toBuffer();
 
-    const { small } = await encodeImageVariants(input);
+    const { small } = await encodeImage(input);
 
     expect((await readTopLeftPixel(small)).alpha).toBe(0);
   });
@@ -73,30 +74,21 @@ describe('encodeImageVariants', () => {
   it('reduces a large photo without cropping it', async () => {
     const input = await createSolidImage(3000, 1500).jpeg().toBuffer();
 
-    const { large, small } = await encodeImageVariants(input);
+    const { large, small } = await encodeImage(input);
 
     expect(await sharp(large).metadata()).toMatchObject({ width: 800, height: 400 });
     expect(await sharp(small).metadata()).toMatchObject({ width: 192, height: 96 });
   });
 
   it('keeps the small variant of pure noise within 15 KB', async () => {
-    const { small } = await encodeImageVariants(await createNoiseImage(192).png().toBuffer());
+    const { small } = await encodeImage(await createNoiseImage(192).png().toBuffer());
 
     expect(small.length).toBeLessThanOrEqual(15_000);
   });
 
-  it.each([8000, 50_000])(
-    'refuses a square with %i-pixel sides before decoding it',
-    async (sidePx) => {
-      const input = await createPngHeader(sidePx, sidePx);
-
-      await expect(encodeImageVariants(input)).rejects.toMatchObject({ code: 'image_too_large' });
-    },
-  );
-
   it('refuses a truncated JPEG', async () => {
     const input = (await createNoiseImage(192).jpeg().toBuffer()).subarray(0, 5000);
 
-    await expect(encodeImageVariants(input)).rejects.toMatchObject({ code: 'image_unsupported' });
+    await expect(encodeImage(input)).rejects.toMatchObject({ code: 'image_unsupported' });
   });
 });

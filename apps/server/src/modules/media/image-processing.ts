@@ -1,31 +1,18 @@
 import sharp, { type Sharp } from 'sharp';
 
 import type { ImageVariant } from '../../access/image-urls';
-import { AppError } from '../../errors';
+import { throwUnsupportedImageError } from './image-header';
 
-const MAX_IMAGE_PIXEL_COUNT = 60_000_000;
 const MAX_SMALL_IMAGE_SIZE_BYTES = 15_000;
 
-const INPUT_FORMATS = ['jpeg', 'png', 'webp'];
 const LARGE_SIDE_PX = 800;
 const SMALL_SIDE_PX = 192;
 
-function throwUnsupportedImageError(): never {
-  throw new AppError('image_unsupported');
-}
+// No image is decoded twice, and the cache would keep pixels in memory and deleted files open.
+sharp.cache(false);
 
 function limitSize(image: Sharp, maxSidePx: number): Sharp {
   return image.resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true });
-}
-
-/** Reads only the header, so an oversized image is refused before any pixel is decoded. */
-async function assertHeaderSupported(input: Buffer): Promise<void> {
-  if (input.length === 0) throwUnsupportedImageError();
-  const { format, width, height } = await sharp(input, { limitInputPixels: false })
-    .metadata()
-    .catch(throwUnsupportedImageError);
-  if (!INPUT_FORMATS.includes(format)) throwUnsupportedImageError();
-  if (width * height > MAX_IMAGE_PIXEL_COUNT) throw new AppError('image_too_large');
 }
 
 /** Only a very noisy image needs more than one pass. */
@@ -36,10 +23,9 @@ async function encodeSmallVariant(large: Buffer, maxSidePx: number): Promise<Buf
 }
 
 /** Upright WebP files that keep transparency. sharp converts to sRGB and drops all metadata. */
-export async function encodeImageVariants(input: Buffer): Promise<Record<ImageVariant, Buffer>> {
-  await assertHeaderSupported(input);
+export async function encodeImageVariants(filePath: string): Promise<Record<ImageVariant, Buffer>> {
   // Some phone cameras write JPEG files that decode correctly but with warnings.
-  const image = sharp(input, { autoOrient: true, failOn: 'truncated' });
+  const image = sharp(filePath, { autoOrient: true, failOn: 'truncated' });
   const large = await limitSize(image, LARGE_SIDE_PX)
     .webp({ quality: 82 })
     .toBuffer()

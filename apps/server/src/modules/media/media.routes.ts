@@ -1,6 +1,5 @@
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import { idParamsSchema, imageSchema, MAX_IMAGE_SIZE_BYTES, ROLES } from '@lucarne/contracts';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { IMAGE_VARIANTS } from '../../access/image-urls';
@@ -11,20 +10,26 @@ import { getActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { sendMediaFile } from '../../http/send-media-file';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
+import { assertStorageAvailable } from '../storage/free-space';
+import { createDecodeQueue } from './decode-queue';
 import { assertImageVisible, createImage, getImageFilePath } from './media.service';
 
-async function readUploadedFile(request: FastifyRequest): Promise<Buffer | undefined> {
+/** The parser reports a malformed or cut body as a plain Error, which would become a 500. */
+function throwInvalidBodyError(): never {
+  throw new AppError('invalid_input');
+}
+
+async function* readFileContent({ file }: MultipartFile): AsyncGenerator<Buffer> {
   try {
-    const file = await request.file();
-    return await file?.toBuffer();
-  } catch (error) {
-    // The parser reports a malformed body as a plain Error, which would otherwise become a 500.
-    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    throw new AppError(isTooLarge ? 'image_too_large' : 'invalid_input');
+    yield* file;
+  } catch {
+    throwInvalidBodyError();
   }
+  if (file.truncated) throw new AppError('image_too_large');
 }
 
 export async function registerMediaRoutes(app: App, context: AppContext): Promise<void> {
+  const enqueueDecode = createDecodeQueue();
   await app.register(multipart, {
     limits: { files: 1, fileSize: MAX_IMAGE_SIZE_BYTES, fields: 10, fieldSize: 1000 },
   });
@@ -38,9 +43,16 @@ export async function registerMediaRoutes(app: App, context: AppContext): Promis
     handler: async (request, reply) => {
       const actor = getActor(request);
       await consumeRateLimit(context, 'imageUpload', actor.userId);
-      const file = await readUploadedFile(request);
+      await assertStorageAvailable(context, MAX_IMAGE_SIZE_BYTES);
+      const file = await request.file().catch(throwInvalidBodyError);
       if (file === undefined) throw new ValidationError({ file: { key: 'required' } });
-      return reply.code(201).send(await createImage(context, actor, file));
+      const upload = { content: readFileContent(file), enqueueDecode };
+      return reply.code(201).send(await createImage(context, actor, upload));
+    },
+    // Mobile HTTP stacks read the response only after sending the whole body.
+    onError(request, _reply, _error, done) {
+      request.raw.unpipe().resume();
+      done();
     },
   });
 

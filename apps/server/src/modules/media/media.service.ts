@@ -1,3 +1,5 @@
+import { pipeline } from 'node:stream/promises';
+
 import type { UploadedImage } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
@@ -5,10 +7,21 @@ import { getImagePathname, IMAGE_VARIANTS, type ImageVariant } from '../../acces
 import { createMediaUrl } from '../../access/media-urls';
 import { isImageVisible } from '../../access/media-visibility';
 import type { Viewer } from '../../access/viewer';
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
+import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { limitToFreeSpace } from '../storage/free-space';
+import type { DecodeQueue } from './decode-queue';
+import { measureDecodedBytes } from './image-header';
 import { encodeImageVariants } from './image-processing';
+
+const ORIGINAL_FILE_NAME = 'original';
+
+interface ImageUpload {
+  content: AsyncIterable<Buffer>;
+  enqueueDecode: DecodeQueue;
+}
 
 function getImageFileName(variant: ImageVariant): string {
   return `${variant}.webp`;
@@ -22,21 +35,55 @@ export function getImageFilePath(
   return context.fileStore.getPath('images', imageId, getImageFileName(variant));
 }
 
+function insertImage(context: AppContext, ownerUserId: string): Promise<{ id: string }> {
+  return runInTransaction(context, async ({ database }) => {
+    await lockUsers(database, [ownerUserId]);
+    return database
+      .insertInto('images')
+      .values({ ownerUserId, createdAt: getTimestamp(context.clock) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** The original waits on disk, so that neither a slow body nor a queued decode holds memory. */
+async function writeImageFiles(
+  context: AppContext,
+  userId: string,
+  imageId: string,
+  { content, enqueueDecode }: ImageUpload,
+): Promise<void> {
+  const { fileStore } = context;
+  await fileStore.ensureFile('images', imageId, ORIGINAL_FILE_NAME);
+  const { stream } = fileStore.openWriter('images', imageId, ORIGINAL_FILE_NAME, 0);
+  await pipeline(limitToFreeSpace(context, content), stream);
+
+  const originalPath = fileStore.getPath('images', imageId, ORIGINAL_FILE_NAME);
+  const decodedBytes = await measureDecodedBytes(originalPath);
+  const variants = await enqueueDecode({ userId, decodedBytes }, () =>
+    encodeImageVariants(originalPath),
+  );
+  await fileStore.removeFile('images', imageId, ORIGINAL_FILE_NAME);
+  for (const variant of IMAGE_VARIANTS) {
+    await fileStore.writeFile('images', imageId, getImageFileName(variant), variants[variant]);
+  }
+}
+
 export async function createImage(
   context: AppContext,
   actor: Actor,
-  input: Buffer,
+  upload: ImageUpload,
 ): Promise<UploadedImage> {
-  const variants = await encodeImageVariants(input);
-  // The row precedes the files, because the clean-up job removes any directory that has no row.
-  const { id } = await context.database
-    .insertInto('images')
-    .values({ ownerUserId: actor.userId, createdAt: getTimestamp(context.clock) })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await context.fileStore.createDirectory('images', id);
-  for (const variant of IMAGE_VARIANTS) {
-    await context.fileStore.writeFile('images', id, getImageFileName(variant), variants[variant]);
+  // The row precedes the files, so the clean-up of unattached images removes what a crash leaves.
+  const { id } = await insertImage(context, actor.userId);
+  // A purge can remove the directory during the writes, or run before the directory exists.
+  const assertAccountExists = () => lockUsers(context.database, [actor.userId]);
+  try {
+    await writeImageFiles(context, actor.userId, id, upload).finally(assertAccountExists);
+  } catch (error) {
+    await context.fileStore.removeDirectory('images', id);
+    await context.database.deleteFrom('images').where('id', '=', id).execute();
+    throw error;
   }
   return { id, url: createMediaUrl(context, actor, getImagePathname(id, 'large')) };
 }

@@ -1,16 +1,34 @@
+import { crc32 } from 'node:zlib';
+
 import { MAX_IMAGE_SIZE_BYTES } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { createImageForm, createSolidImage, uploadTestImage } from '../../../testing/images';
+import { createImageForm, createSolidImage, openImageRequest, uploadTestImage } from '../../../testing/images';
+import { readMediaFiles } from '../../../testing/installations';
 import { createTestPlayer } from '../../../testing/players';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 
 const server = await setUpTestServer();
-const { client } = await createTestPlayer(server);
+const { client, sessionId } = await createTestPlayer(server);
 
 // HEIC's container with another codec: sharp cannot encode HEVC.
 const HEIF_FILE = await createSolidImage().heif({ compression: 'av1' }).toBuffer();
+
+/** The header claims the given size, but the data is that of a tiny image and cannot be decoded. */
+async function createPngHeader(sidePx: number, bitDepth: number): Promise<Buffer> {
+  const png = await createSolidImage().png().toBuffer();
+  png.writeUInt32BE(sidePx, 16);
+  png.writeUInt32BE(sidePx, 20);
+  png.writeUInt8(bitDepth, 24);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+async function isTextStored(text: string): Promise<boolean> {
+  const files = await readMediaFiles(server.config.mediaDirectory);
+  return Object.values(files).some((content) => content.includes(text));
+}
 
 describe('POST /media', () => {
   it('returns a URL that needs no header, before the image is attached', async () => {
@@ -32,6 +50,35 @@ describe('POST /media', () => {
 
     expect(response.status).toBe(415);
     expect(response.body.detail).toContain('JPEG, PNG or WebP');
+  });
+
+  it.each([
+    [8000, 8],
+    [50_000, 8],
+    [7000, 16],
+  ])('returns 413 for a %i-pixel square of %i-bit samples', async (sidePx, bitDepth) => {
+    const form = createImageForm(await createPngHeader(sidePx, bitDepth));
+
+    expect((await client.post('/media', form)).status).toBe(413);
+  });
+
+  it('keeps no copy of the original and its metadata', async () => {
+    const image = createSolidImage().withExif({ IFD0: { Artist: 'Private name' } });
+
+    await uploadTestImage(client, await image.jpeg().toBuffer());
+
+    expect(await isTextStored('Private name')).toBe(false);
+  });
+
+  it('holds an incomplete body on disk until its connection closes', async () => {
+    const upload = openImageRequest(server, sessionId);
+    const isBodyStored = () => isTextStored('incomplete body');
+
+    upload.write('incomplete body');
+    await expect.poll(isBodyStored, { timeout: 30_000 }).toBe(true);
+    upload.destroy();
+
+    await expect.poll(isBodyStored, { timeout: 30_000 }).toBe(false);
   });
 
   it('returns 413 for a file over 20 MB', async () => {

@@ -50,10 +50,13 @@ export function deleteAccount(
 
 /** Foreign keys cascade from the `users` row to every other row of the user. */
 export async function purgeUser(context: AppContext, userId: string): Promise<void> {
-  // Files are deleted before rows, because a retry after a crash lists them from the rows.
-  for (const { category, id } of await listUserDirectories(context.database, userId)) {
-    await context.fileStore.removeDirectory(category, id);
+  const directories = await listUserDirectories(context.database, userId);
+  async function removeDirectories(): Promise<void> {
+    for (const { category, id } of directories) await context.fileStore.removeDirectory(category, id);
   }
+
+  // Files are deleted before rows, because a retry after a crash lists them from the rows.
+  await removeDirectories();
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     // The jobs run after the commit, and so read none of the user's data.
@@ -61,5 +64,7 @@ export async function purgeUser(context: AppContext, userId: string): Promise<vo
     await eraseClubData(database, userId);
     await database.deleteFrom('users').where('id', '=', userId).execute();
   });
+  // An upload in progress can have created its directory again.
+  await removeDirectories();
   await deleteOrphanedOpportunities(context.database);
 }

@@ -2,13 +2,16 @@ import path from 'node:path';
 import { PassThrough } from 'node:stream';
 
 import { EXPORT_LIFETIME_DAYS } from '@lucarne/contracts';
+import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
 
 import { IMAGE_VARIANTS } from '../../access/image-urls';
 import type { AppContext } from '../../context';
+import type { Condition } from '../../database/filters';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { isFilePresent } from '../../infrastructure/file-store';
+import { getFileSize, isFilePresent } from '../../infrastructure/file-store';
 import { getImageFilePath } from '../media/media.service';
+import { assertStorageAvailable, limitToFreeSpace } from '../storage/free-space';
 import { ORIGINAL_FILE_NAME, SERVED_FILE_NAMES } from '../videos/video-files';
 import { createExportQueries } from './export-records';
 import { selectUserImages, selectUserVideos } from './user-files';
@@ -35,6 +38,22 @@ async function listMediaPaths(context: AppContext, userId: string): Promise<stri
   return filePaths.filter((_filePath, index) => isPresent[index]);
 }
 
+export async function assertExportFits(context: AppContext, userId: string): Promise<void> {
+  const fileSizes = await Promise.all((await listMediaPaths(context, userId)).map(getFileSize));
+  const sizeBytes = fileSizes.reduce((sum, fileSize) => sum + fileSize, 0);
+  await assertStorageAvailable(context, sizeBytes);
+}
+
+export async function deleteExports(context: AppContext, condition: Condition): Promise<void> {
+  const requests = await context.database
+    .deleteFrom('deletionRequests')
+    .where('kind', '=', 'export')
+    .where(condition)
+    .returning('id')
+    .execute();
+  for (const { id } of requests) await context.fileStore.removeDirectory('exports', id);
+}
+
 async function* generateArchive(context: AppContext, userId: string): AsyncGenerator<Buffer> {
   const mediaPaths = await listMediaPaths(context, userId);
   const archive = new ZipFile();
@@ -55,21 +74,22 @@ async function* generateArchive(context: AppContext, userId: string): AsyncGener
   yield* output;
 }
 
-/** For a finished export, it replaces the archive and keeps the expiry. */
+/** Replaces the user's earlier exports. For a finished export, it keeps the expiry. */
 export async function createExport(context: AppContext, requestId: string): Promise<void> {
   const request = await context.database
     .selectFrom('deletionRequests')
-    .select(['userId', 'expiresAt'])
+    .select(['userId', 'createdAt', 'expiresAt'])
     .where('id', '=', requestId)
     .executeTakeFirst();
   if (request === undefined) return;
 
+  await assertExportFits(context, request.userId);
   await context.fileStore.createDirectory('exports', requestId);
   const sizeBytes = await context.fileStore.writeFile(
     'exports',
     requestId,
     ARCHIVE_FILE_NAME,
-    generateArchive(context, request.userId),
+    limitToFreeSpace(context, generateArchive(context, request.userId)),
   );
 
   const completedRequest = await context.database
@@ -87,4 +107,5 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .executeTakeFirst();
   // The account was deleted during the export, and its purge may have run before this write.
   if (completedRequest === undefined) await context.fileStore.removeDirectory('exports', requestId);
+  await deleteExports(context, sql`user_id = ${request.userId} and created_at < ${request.createdAt}`);
 }

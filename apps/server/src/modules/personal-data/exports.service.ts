@@ -1,4 +1,5 @@
 import type { PersonalDataRequest, Page, PageQuery } from '@lucarne/contracts';
+import { sql } from 'kysely';
 
 import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
@@ -8,7 +9,7 @@ import { createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { quarantineOrphanDirectories } from '../storage/quarantine';
-import { getArchivePath } from './export-archive';
+import { assertExportFits, deleteExports, getArchivePath } from './export-archive';
 import { insertRequest } from './request-queue';
 import { selectUserRequests } from './user-files';
 
@@ -21,6 +22,7 @@ export function requestExport(context: AppContext, actor: Actor): Promise<Person
       .executeTakeFirst();
     if (pendingRequest !== undefined) return pendingRequest;
 
+    await assertExportFits(transactionContext, actor.userId);
     await consumeRateLimit(transactionContext, 'dataExport', actor.userId);
     return insertRequest(transactionContext, actor.userId, 'export');
   });
@@ -52,10 +54,5 @@ export async function getOwnArchivePath(
 
 export async function deleteExpiredExports(context: AppContext): Promise<void> {
   await quarantineOrphanDirectories(context, 'exports');
-  const requests = await context.database
-    .deleteFrom('deletionRequests')
-    .where('expiresAt', '<=', getTimestamp(context.clock))
-    .returning('id')
-    .execute();
-  for (const { id } of requests) await context.fileStore.removeDirectory('exports', id);
+  await deleteExports(context, sql`expires_at <= ${getTimestamp(context.clock)}`);
 }

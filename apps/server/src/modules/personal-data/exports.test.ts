@@ -42,6 +42,16 @@ describe('/deletion-requests', () => {
     expect(second).toEqual(first);
   });
 
+  it('keeps only the newest export of a user', async () => {
+    const player = await createTestPlayer(server);
+    const older = await createFinishedExport(player);
+
+    const newer = await createFinishedExport(player);
+
+    expect(await listAllItems(player.client, '/deletion-requests')).toMatchObject([{ id: newer.id }]);
+    expect(await server.fileStore.listIds('exports')).not.toContain(older.id);
+  });
+
   it('returns 404 for the archive of another user', async () => {
     const { archivePath } = await createFinishedExport(await createTestPlayer(server));
     const otherPlayer = await createTestPlayer(server);

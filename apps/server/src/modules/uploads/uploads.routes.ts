@@ -32,7 +32,7 @@ export function registerUploadRoutes(app: App, context: AppContext): void {
   });
 
   app.put('/uploads/:id', {
-    config: { access: 'public' },
+    config: { access: 'public', hasUnlimitedBodyTime: true },
     schema: {
       summary: 'Store a byte range of a video',
       description:

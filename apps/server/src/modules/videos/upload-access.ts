@@ -19,7 +19,7 @@ function createTokenSubject(video: VideoKey): string {
   return `${video.profileId}/${video.id}`;
 }
 
-/** Issues a token and postpones the expiry. An expired upload starts again from offset 0. */
+/** Issues a token, and starts a new or expired upload. Only a stored byte postpones the expiry. */
 export async function renewUpload(
   context: AppContext,
   video: VideoKey,
@@ -32,7 +32,7 @@ export async function renewUpload(
       uploadExpiresAt: getTimestamp(context.clock, UPLOAD_LIFETIME_MS),
     })
     .where('id', '=', video.id)
-    .where((eb) => eb('status', '=', 'uploading').or('failureCode', '=', 'upload_expired'))
+    .where((eb) => eb.or([eb('status', '=', 'uploading').and('uploadExpiresAt', 'is', null), eb('failureCode', '=', 'upload_expired')]))
     .execute();
   return {
     uploadUrl: `${context.config.publicUrl}/uploads/${video.id}`,
