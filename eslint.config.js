@@ -38,7 +38,7 @@ function createSubdirectoryZones(directory, orderedNames) {
 
 const SERVER_ZONES = [
   ...createLayerZones('./apps/server/src', [
-    ['server.ts', 'worker.ts', 'admin.ts', 'admin-program.ts', 'app.ts', 'routes.ts', 'job-runner.ts'],
+    ['server.ts', 'worker.ts', 'admin.ts', 'app.ts', 'routes.ts', 'job-runner.ts'],
     'modules',
     'http',
     'access',

@@ -1,18 +1,11 @@
-import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-import getPort, { portNumbers } from 'get-port';
-
-export const DATA_DIRECTORY = fileURLToPath(new URL('../.data', import.meta.url));
+import getPort, { clearLockedPorts, portNumbers } from 'get-port';
 
 // Container, virtual machine and VPN interfaces, which a phone cannot reach.
 const VIRTUAL_INTERFACE_PATTERN = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|u?tun|tailscale|wg)/i;
 
-interface Ports {
+export interface Ports {
   api: number;
   metro: number;
   preview: number;
@@ -20,6 +13,7 @@ interface Ports {
 
 /** Each server takes its usual port, or the next free one. */
 export async function selectPorts(): Promise<Ports> {
+  clearLockedPorts();
   const selectPort = (port: number) => getPort({ port: portNumbers(port, port + 100) });
   return {
     api: await selectPort(Number(process.env.PORT || 3000)),
@@ -37,29 +31,17 @@ export function getNetworkAddress(): string {
   return networkAddress?.address ?? '127.0.0.1';
 }
 
-/** The key persists so that signed media URLs and upload tokens stay valid after a restart. */
-async function loadSecretKey(): Promise<string> {
-  const filePath = path.join(DATA_DIRECTORY, 'secret-key');
-  if (!existsSync(filePath)) {
-    await mkdir(DATA_DIRECTORY, { recursive: true });
-    await writeFile(filePath, randomBytes(32).toString('hex'), { mode: 0o600 });
-  }
-  return readFile(filePath, 'utf8');
-}
-
 /** The variables of the development API and worker. */
-export async function createServerEnvironment(
-  apiUrl: string,
+export function createServerEnvironment(
+  settings: NodeJS.ProcessEnv,
   ports: Ports,
-): Promise<NodeJS.ProcessEnv> {
+): NodeJS.ProcessEnv {
   return {
-    ...process.env,
-    HOST: process.env.HOST || '0.0.0.0',
+    ...settings,
+    HOST: settings.HOST || '0.0.0.0',
     PORT: String(ports.api),
-    PUBLIC_URL: apiUrl,
+    PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
     PREVIEW_ORIGINS: `http://localhost:${ports.preview},http://127.0.0.1:${ports.preview}`,
-    SECRET_KEY: process.env.SECRET_KEY || (await loadSecretKey()),
-    SUPPORT_EMAIL: process.env.SUPPORT_EMAIL || 'support@lucarne.example',
   };
 }
 

@@ -2,13 +2,13 @@ import { openInstallation } from '@lucarne/server/modules/storage/open-installat
 import { runEntryPoint, waitForShutdownSignal } from '@lucarne/server/startup';
 
 import { createDevelopmentContext } from './context';
-import { createPreviewApp } from './preview-app';
+import { createDevelopmentApp } from './preview-app';
 
 await runEntryPoint(async () => {
   const context = createDevelopmentContext(process.env);
   await openInstallation(context);
 
-  const app = await createPreviewApp(context);
+  const app = await createDevelopmentApp(context);
   await app.listen({ host: context.config.host, port: context.config.port });
 
   await waitForShutdownSignal();

@@ -14,9 +14,8 @@ const consoleMailer: Mailer = {
 };
 
 export function createDevelopmentContext(environment: NodeJS.ProcessEnv): AppContext {
-  // parseConfig refuses HTTP outside loopback, which a phone on the local network needs.
-  const config = parseConfig({ ...environment, PUBLIC_URL: 'http://localhost' });
-  const publicUrl = environment.PUBLIC_URL ?? config.publicUrl;
+  // The demo data is loaded before the API's port is selected.
+  const config = parseConfig({ PUBLIC_URL: 'http://127.0.0.1', ...environment });
   const previewOrigins = environment.PREVIEW_ORIGINS?.split(',') ?? [];
   const oauthRedirectUris = [
     ...config.oauthRedirectUris,
@@ -24,6 +23,6 @@ export function createDevelopmentContext(environment: NodeJS.ProcessEnv): AppCon
   ];
   const logger = createLogger(pretty({ singleLine: true, ignore: 'pid,hostname', sync: true }));
 
-  const context = createContext({ ...config, publicUrl, oauthRedirectUris }, logger);
+  const context = createContext({ ...config, oauthRedirectUris }, logger);
   return { ...context, mailer: context.mailer ?? consoleMailer };
 }

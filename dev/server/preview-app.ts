@@ -1,3 +1,5 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+
 import cors from '@fastify/cors';
 import { createApp } from '@lucarne/server/app';
 import type { AppContext } from '@lucarne/server/context';
@@ -19,4 +21,23 @@ export function createPreviewApp(context: AppContext): Promise<App> {
       logLevel: 'silent',
     }),
   );
+}
+
+/**
+ * Phones reach the API on the local network, and the preview on loopback, so each response has
+ * URLs on the origin of its request.
+ */
+export async function createDevelopmentApp(context: AppContext): Promise<App> {
+  const requestOrigin = new AsyncLocalStorage<string>();
+  const config = {
+    ...context.config,
+    get publicUrl() {
+      return requestOrigin.getStore() ?? context.config.publicUrl;
+    },
+  };
+  const app = await createPreviewApp({ ...context, config });
+  app.addHook('preHandler', (request, _reply, done) => {
+    requestOrigin.run(`${request.protocol}://${request.host}`, done);
+  });
+  return app;
 }
