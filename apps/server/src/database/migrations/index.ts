@@ -8,6 +8,7 @@ import * as opportunities from './0005-opportunities';
 import * as network from './0006-network';
 import * as notifications from './0007-notifications';
 import * as safety from './0008-safety';
+import * as installation from './0009-installation';
 import * as notificationMerging from './0010-notification-merging';
 import * as clientIds from './0011-client-ids';
 import * as verification from './0012-verification';
@@ -27,6 +28,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006-network': network,
   '0007-notifications': notifications,
   '0008-safety': safety,
+  '0009-installation': installation,
   '0010-notification-merging': notificationMerging,
   '0011-client-ids': clientIds,
   '0012-verification': verification,

@@ -12,6 +12,7 @@ import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { removeUnusedEvidence } from '../reports/report-evidence';
 import { fileReport } from '../reports/report-filing';
+import { quarantineOrphanDirectories } from '../storage/quarantine';
 import { copyEvidenceFile } from './evidence-files';
 import { REPORT_TARGET_GETTERS } from './report-targets';
 
@@ -54,6 +55,7 @@ export async function createReport(
 
 /** The privacy page states the retention period. */
 export async function deleteExpiredReports(context: AppContext): Promise<void> {
+  await quarantineOrphanDirectories(context, 'evidence');
   const cutoff = sql<string>`${getTimestamp(context.clock)}::timestamptz - interval '12 months'`;
   const reports = await context.database
     .deleteFrom('reports')

@@ -19,6 +19,9 @@ const RECORD_QUERIES: Record<FileCategory, RawBuilder<MediaRecord>> = {
     from videos
   `,
   exports: sql`select id, status = 'done' as has_files from deletion_requests`,
+  evidence: sql`
+    select evidence_media_id as id, true as has_files from reports where evidence_media_id is not null
+  `,
 };
 
 export const FILE_CATEGORIES = Object.keys(RECORD_QUERIES) as FileCategory[];

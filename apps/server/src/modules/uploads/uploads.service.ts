@@ -6,6 +6,7 @@ import type { UploadState } from '@lucarne/contracts';
 import { runInTransaction, type AppContext } from '../../context';
 import { AppError } from '../../errors';
 import { getTimeMs, getTimestamp } from '../../infrastructure/clock';
+import { assertStorageAvailable, limitToFreeSpace } from '../storage/free-space';
 import { addRenditionJob } from '../videos/rendition-queue';
 import { getUploadState, UPLOAD_LIFETIME_MS } from '../videos/upload-access';
 import { ORIGINAL_FILE_NAME } from '../videos/video-files';
@@ -33,7 +34,9 @@ async function prepareFile(context: AppContext, lease: VideoLease): Promise<numb
   return Math.min(uploadOffset, sizeBytes);
 }
 
-function createProgressChanges(context: AppContext, uploadOffset: number) {
+/** A request that stores no byte does not postpone the expiry. */
+function createProgressChanges(context: AppContext, lease: VideoLease, uploadOffset: number) {
+  if (uploadOffset <= lease.video.uploadOffset) return { uploadOffset };
   return { uploadOffset, uploadExpiresAt: getTimestamp(context.clock, UPLOAD_LIFETIME_MS) };
 }
 
@@ -51,7 +54,7 @@ async function writeBuffers(
     for await (const buffer of buffers) {
       const timeMs = getTimeMs(context.clock);
       if (timeMs - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS) {
-        await lease.updateVideo(createProgressChanges(context, await output.flush()));
+        await lease.updateVideo(createProgressChanges(context, lease, await output.flush()));
         checkpointTimeMs = timeMs;
       }
       yield buffer;
@@ -63,7 +66,7 @@ async function writeBuffers(
 }
 
 async function commitOffset(context: AppContext, lease: VideoLease, offset: number): Promise<void> {
-  const progress = createProgressChanges(context, offset);
+  const progress = createProgressChanges(context, lease, offset);
   if (offset < lease.video.sizeBytes)
     return lease.updateVideoAndRelease(context.database, progress);
 
@@ -86,7 +89,7 @@ async function appendChunk(context: AppContext, lease: VideoLease, chunk: Chunk)
   if (chunk.range.start > offset) throw new AppError('upload_offset_mismatch', { offset });
 
   const newBytes = skipBytes(readBody(chunk.body), offset - chunk.range.start);
-  const newOffset = await writeBuffers(context, lease, newBytes, offset);
+  const newOffset = await writeBuffers(context, lease, limitToFreeSpace(context, newBytes), offset);
   await commitOffset(context, lease, newOffset);
   return newOffset;
 }
@@ -100,6 +103,7 @@ export async function receiveChunk(
   const state = await getUploadState(context, videoId, uploadToken);
   if (chunk.range.totalBytes !== state.sizeBytes) throw new AppError('upload_range_invalid');
   if (chunk.range.end <= state.offset) return state;
+  await assertStorageAvailable(context, chunk.range.end - state.offset);
 
   try {
     const offset = await runWithVideoLease(context, videoId, (lease) =>
@@ -107,8 +111,8 @@ export async function receiveChunk(
     );
     return { ...state, offset };
   } catch (error) {
-    if (!(error instanceof LeaseUnavailableError)) throw error;
-    // Reading the state again throws `not_found` when a deletion is the cause.
-    throw new AppError('upload_locked', await getUploadState(context, videoId, uploadToken));
+    // This throws `not_found` when the deletion of the video or of its account is the cause.
+    const currentState = await getUploadState(context, videoId, uploadToken);
+    throw error instanceof LeaseUnavailableError ? new AppError('upload_locked', currentState) : error;
   }
 }

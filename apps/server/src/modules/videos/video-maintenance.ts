@@ -2,7 +2,7 @@ import type { NotNull } from 'kysely';
 
 import type { AppContext } from '../../context';
 import { getTimestamp } from '../../infrastructure/clock';
-import { removeOrphanDirectories } from '../media/orphan-directories';
+import { quarantineOrphanDirectories } from '../storage/quarantine';
 import { addRenditionJob } from './rendition-queue';
 import { isLeaseAvailable } from './video-lease';
 
@@ -32,10 +32,7 @@ async function expireIdleUploads(context: AppContext): Promise<void> {
     .execute();
 }
 
-/** Removes the directories of deleted and failed videos. */
-async function removeUnusedFiles(context: AppContext): Promise<void> {
-  await removeOrphanDirectories(context, 'videos', 'videos');
-
+async function removeFailedVideoFiles(context: AppContext): Promise<void> {
   const directoryIds = new Set(await context.fileStore.listIds('videos'));
   const failedVideos = await context.database
     .selectFrom('videos')
@@ -49,6 +46,7 @@ async function removeUnusedFiles(context: AppContext): Promise<void> {
 }
 
 export async function cleanUpVideos(context: AppContext): Promise<void> {
+  await quarantineOrphanDirectories(context, 'videos');
   await expireIdleUploads(context);
-  await removeUnusedFiles(context);
+  await removeFailedVideoFiles(context);
 }

@@ -22,6 +22,7 @@ import { AppError, createNotFoundError, parseInput } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { addRenditionJob } from './rendition-queue';
+import { assertStorageAvailable } from '../storage/free-space';
 import { renewUpload } from './upload-access';
 import { getVisibleVideo, listProfileVideos } from './video-queries';
 
@@ -76,6 +77,7 @@ function insertVideo(
       return false;
     }
     if (videos.length >= MAX_VIDEO_COUNT) throw new AppError('video_limit_reached');
+    await assertStorageAvailable(transactionContext, input.sizeBytes);
     await consumeRateLimit(transactionContext, 'videoCreation', player.userId);
 
     await database
