@@ -8,6 +8,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       has_media_directory boolean not null default false
     );
     create unique index installation_has_one_row on installation ((true));
-    insert into installation default values;
   `.execute(database);
 }

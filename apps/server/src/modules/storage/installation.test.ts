@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -43,7 +44,7 @@ function runProgram({ config }: AppContext, name: string, ...programArguments: s
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', entryPoint, ...programArguments],
-    { env: { ...process.env, ...createTestEnvironment(config.databaseUrl, config.mediaDirectory) } },
+    { timeout: 50_000, env: { ...process.env, ...createTestEnvironment(config.databaseUrl, config.mediaDirectory) } },
   );
 }
 
@@ -84,19 +85,20 @@ describe('at start', () => {
 
   it('completes a first start that was killed after it wrote the ID', async () => {
     const context = await createNewInstallation();
-    const selectInstallation = context.database.selectFrom('installation').selectAll();
-    const { id } = await selectInstallation.executeTakeFirstOrThrow();
+    const id = randomUUID();
+    await context.database.insertInto('installation').values({ id }).execute();
     await writeInstallationId(context.config.mediaDirectory, id);
 
     await openMediaDirectory(context);
 
-    expect(await selectInstallation.execute()).toEqual([{ id, hasMediaDirectory: true }]);
+    const rows = await context.database.selectFrom('installation').selectAll().execute();
+    expect(rows).toEqual([{ id, hasMediaDirectory: true }]);
   });
 });
 
 describe('with no installation ID', () => {
   it('adopts a directory in which some media matches', async () => {
-    await server.fileStore.createDirectory('videos', crypto.randomUUID());
+    await server.fileStore.createDirectory('videos', randomUUID());
     await removeInstallationId();
 
     await expect(openMediaDirectory(server)).resolves.toBeUndefined();

@@ -10,18 +10,23 @@ import {
   listDirectoryIds,
 } from './media-records';
 
-function getInstallation({ database }: AppContext) {
+async function getOrCreateInstallation({ database }: AppContext) {
+  await database
+    .insertInto('installation')
+    .defaultValues()
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   return database.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
 }
 
 /** Throws a `StorageError` unless the media directory has the installation ID of the database. */
 export async function assertMediaDirectory(context: AppContext): Promise<void> {
   const { mediaDirectory } = context.config;
-  const { id } = await getInstallation(context);
+  const installation = await context.database.selectFrom('installation').select('id').executeTakeFirst();
   const directoryId = await readInstallationId(mediaDirectory);
-  if (directoryId === id) return;
+  if (directoryId === installation?.id) return;
   throw new StorageError(
-    `MEDIA_DIRECTORY ${mediaDirectory} (installation ID ${directoryId ?? 'missing'}) does not belong to the database at DATABASE_URL (installation ID ${id}). Check both settings and the mount, or pair them on purpose with "npm run admin -- adopt-media-directory".`,
+    `MEDIA_DIRECTORY ${mediaDirectory} (installation ID ${directoryId ?? 'missing'}) does not belong to the database at DATABASE_URL (installation ID ${installation?.id ?? 'missing'}). Check both settings and the mount, or pair them on purpose with "npm run admin -- adopt-media-directory".`,
   );
 }
 
@@ -44,7 +49,7 @@ async function saveInstallationId(context: AppContext, id: string): Promise<void
 
 /** Pairs a new installation, or one from 1.0.0. Changes nothing in any other case. */
 export async function pairMediaDirectory(context: AppContext): Promise<void> {
-  const { id, hasMediaDirectory } = await getInstallation(context);
+  const { id, hasMediaDirectory } = await getOrCreateInstallation(context);
   if (hasMediaDirectory) return;
   const directoryId = await readInstallationId(context.config.mediaDirectory);
   const isMatch = directoryId === null ? await isMediaConsistent(context) : directoryId === id;
@@ -52,6 +57,7 @@ export async function pairMediaDirectory(context: AppContext): Promise<void> {
 }
 
 /** The ID is new, so the previous directory and the directory's previous database are refused. */
-export function adoptMediaDirectory(context: AppContext): Promise<void> {
-  return saveInstallationId(context, randomUUID());
+export async function adoptMediaDirectory(context: AppContext): Promise<void> {
+  await getOrCreateInstallation(context);
+  await saveInstallationId(context, randomUUID());
 }
