@@ -11,7 +11,10 @@ import { prepareDataDirectory, saveAdminSettings } from './data-directory';
 /** A database and a data directory that `npm run dev` has not used yet. */
 async function createNewStorage() {
   const { config } = await createNewInstallation();
-  return { dataDirectory: config.mediaDirectory, environment: { DATABASE_URL: config.databaseUrl } };
+  return {
+    dataDirectory: config.mediaDirectory,
+    environment: { DATABASE_URL: config.databaseUrl },
+  };
 }
 
 async function createUsedStorage() {
@@ -49,7 +52,12 @@ it('lets npm run admin use the development data with no setting', async () => {
 
   const { stdout } = await promisify(execFile)(process.execPath, [scriptPath, 'list-reports'], {
     cwd: checkoutDirectory,
-    env: { ...process.env, DATABASE_URL: undefined, PUBLIC_URL: undefined, MEDIA_DIRECTORY: undefined },
+    env: {
+      ...process.env,
+      DATABASE_URL: undefined,
+      PUBLIC_URL: undefined,
+      MEDIA_DIRECTORY: undefined,
+    },
   });
 
   expect(stdout).toBe('No reports.\n');

@@ -15,7 +15,9 @@ it('starts again on another port when the first is taken during start-up', async
   const otherProgram = createServer().listen(0, '127.0.0.1');
   onTestFinished(() => void otherProgram.close());
   await once(otherProgram, 'listening');
-  const selectPort = vi.fn(() => 0).mockReturnValueOnce((otherProgram.address() as AddressInfo).port);
+  const selectPort = vi
+    .fn(() => 0)
+    .mockReturnValueOnce((otherProgram.address() as AddressInfo).port);
   const readyPorts: number[] = [];
 
   await runProcesses(() => {

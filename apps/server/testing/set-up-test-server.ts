@@ -30,9 +30,10 @@ interface TestServerOptions extends Partial<Pick<AppContext, 'mailer' | 'logger'
 }
 
 /** Starts the API for one test file, with its own database and media directory. */
-export async function setUpTestServer(
-  { restoreBackup, ...overrides }: TestServerOptions = {},
-): Promise<TestServer> {
+export async function setUpTestServer({
+  restoreBackup,
+  ...overrides
+}: TestServerOptions = {}): Promise<TestServer> {
   const templateName = restoreBackup ? 'template0' : inject('templateDatabaseName');
   const database = await createTemporaryDatabase(templateName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'lucarne-test-'));

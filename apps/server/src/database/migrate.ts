@@ -11,7 +11,9 @@ import { MIGRATIONS } from './migrations';
 import { NO_INACTIVITY_TIMEOUT } from './pool';
 
 async function assertSchemaKnown(database: Database): Promise<void> {
-  const tables = await sql`select where to_regclass('kysely_migration') is not null`.execute(database);
+  const tables = await sql`select where to_regclass('kysely_migration') is not null`.execute(
+    database,
+  );
   if (tables.rows.length === 0) return;
 
   const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(database);

@@ -9,7 +9,8 @@ export function registerHealthRoutes(app: App, context: AppContext): void {
     config: { access: 'public' },
     logLevel: 'warn',
     schema: {
-      summary: 'Answer 200 when PostgreSQL and the media directory are reachable, and 503 otherwise',
+      summary:
+        'Answer 200 when PostgreSQL and the media directory are reachable, and 503 otherwise',
       response: { 200: z.object({ status: z.literal('ok') }) },
     },
     handler: async () => {

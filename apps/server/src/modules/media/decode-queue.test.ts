@@ -19,19 +19,31 @@ async function listStartedUsers(requests: [userId: string, decodedBytes: number]
 }
 
 it('decodes the image of another user before the second image of the first', async () => {
-  const userIds = await listStartedUsers([['a', SMALL], ['a', SMALL], ['b', SMALL]]);
+  const userIds = await listStartedUsers([
+    ['a', SMALL],
+    ['a', SMALL],
+    ['b', SMALL],
+  ]);
 
   expect(userIds).toEqual(['a', 'b']);
 });
 
 it('decodes one large image at a time, and a small one beside it', async () => {
-  const userIds = await listStartedUsers([['a', LARGE], ['b', LARGE], ['c', SMALL]]);
+  const userIds = await listStartedUsers([
+    ['a', LARGE],
+    ['b', LARGE],
+    ['c', SMALL],
+  ]);
 
   expect(userIds).toEqual(['a', 'c']);
 });
 
 it('decodes two small images at a time', async () => {
-  const userIds = await listStartedUsers([['a', SMALL], ['b', SMALL], ['c', SMALL]]);
+  const userIds = await listStartedUsers([
+    ['a', SMALL],
+    ['b', SMALL],
+    ['c', SMALL],
+  ]);
 
   expect(userIds).toEqual(['a', 'b']);
 });

@@ -3,7 +3,12 @@ import { crc32 } from 'node:zlib';
 import { MAX_IMAGE_SIZE_BYTES } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { createImageForm, createSolidImage, openImageRequest, uploadTestImage } from '../../../testing/images';
+import {
+  createImageForm,
+  createSolidImage,
+  openImageRequest,
+  uploadTestImage,
+} from '../../../testing/images';
 import { readMediaFiles } from '../../../testing/installations';
 import { createTestPlayer } from '../../../testing/players';
 import { exhaustRateLimit } from '../../../testing/rate-limits';

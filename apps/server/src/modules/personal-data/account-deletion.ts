@@ -52,7 +52,8 @@ export function deleteAccount(
 export async function purgeUser(context: AppContext, userId: string): Promise<void> {
   const directories = await listUserDirectories(context.database, userId);
   async function removeDirectories(): Promise<void> {
-    for (const { category, id } of directories) await context.fileStore.removeDirectory(category, id);
+    for (const { category, id } of directories)
+      await context.fileStore.removeDirectory(category, id);
   }
 
   // Files are deleted before rows, because a retry after a crash lists them from the rows.

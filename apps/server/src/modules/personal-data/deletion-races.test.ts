@@ -31,7 +31,9 @@ it('returns 404 to a player who applies while the club deletes its account', asy
 
   // The lock stops the deletion after it has locked the club's user, and before the opportunity.
   const requests = await server.database.transaction().execute(async (transaction) => {
-    await sql`select from opportunities where id = ${opportunityId} for update`.execute(transaction);
+    await sql`select from opportunities where id = ${opportunityId} for update`.execute(
+      transaction,
+    );
     const deletion = club.client.delete('/account');
     await waitForBlockedQueries(1);
     const application = player.client.post('/applications', { opportunityId });

@@ -107,5 +107,8 @@ export async function createExport(context: AppContext, requestId: string): Prom
     .executeTakeFirst();
   // The account was deleted during the export, and its purge may have run before this write.
   if (completedRequest === undefined) await context.fileStore.removeDirectory('exports', requestId);
-  await deleteExports(context, sql`user_id = ${request.userId} and created_at < ${request.createdAt}`);
+  await deleteExports(
+    context,
+    sql`user_id = ${request.userId} and created_at < ${request.createdAt}`,
+  );
 }

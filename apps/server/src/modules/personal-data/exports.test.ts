@@ -48,7 +48,9 @@ describe('/deletion-requests', () => {
 
     const newer = await createFinishedExport(player);
 
-    expect(await listAllItems(player.client, '/deletion-requests')).toMatchObject([{ id: newer.id }]);
+    expect(await listAllItems(player.client, '/deletion-requests')).toMatchObject([
+      { id: newer.id },
+    ]);
     expect(await server.fileStore.listIds('exports')).not.toContain(older.id);
   });
 

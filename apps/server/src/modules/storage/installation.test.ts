@@ -44,7 +44,10 @@ function runProgram({ config }: AppContext, name: string, ...programArguments: s
   return promisify(execFile)(
     process.execPath,
     ['--import', 'tsx', entryPoint, ...programArguments],
-    { timeout: 50_000, env: { ...process.env, ...createTestEnvironment(config.databaseUrl, config.mediaDirectory) } },
+    {
+      timeout: 50_000,
+      env: { ...process.env, ...createTestEnvironment(config.databaseUrl, config.mediaDirectory) },
+    },
   );
 }
 

@@ -22,7 +22,10 @@ async function getOrCreateInstallation({ database }: AppContext) {
 /** Throws a `StorageError` unless the media directory has the installation ID of the database. */
 export async function assertMediaDirectory(context: AppContext): Promise<void> {
   const { mediaDirectory } = context.config;
-  const installation = await context.database.selectFrom('installation').select('id').executeTakeFirst();
+  const installation = await context.database
+    .selectFrom('installation')
+    .select('id')
+    .executeTakeFirst();
   const directoryId = await readInstallationId(mediaDirectory);
   if (directoryId === installation?.id) return;
   throw new StorageError(

@@ -113,6 +113,8 @@ export async function receiveChunk(
   } catch (error) {
     // This throws `not_found` when the deletion of the video or of its account is the cause.
     const currentState = await getUploadState(context, videoId, uploadToken);
-    throw error instanceof LeaseUnavailableError ? new AppError('upload_locked', currentState) : error;
+    throw error instanceof LeaseUnavailableError
+      ? new AppError('upload_locked', currentState)
+      : error;
   }
 }

@@ -32,7 +32,12 @@ export async function renewUpload(
       uploadExpiresAt: getTimestamp(context.clock, UPLOAD_LIFETIME_MS),
     })
     .where('id', '=', video.id)
-    .where((eb) => eb.or([eb('status', '=', 'uploading').and('uploadExpiresAt', 'is', null), eb('failureCode', '=', 'upload_expired')]))
+    .where((eb) =>
+      eb.or([
+        eb('status', '=', 'uploading').and('uploadExpiresAt', 'is', null),
+        eb('failureCode', '=', 'upload_expired'),
+      ]),
+    )
     .execute();
   return {
     uploadUrl: `${context.config.publicUrl}/uploads/${video.id}`,

@@ -11,6 +11,7 @@ import {
   type FileStore,
 } from '../../infrastructure/file-store';
 import { notifyUsers } from '../notifications/notification-creation';
+import { assertMediaDirectory } from '../storage/installation';
 import { addRenditionJob } from './rendition-queue';
 import { InvalidVideoError, writeRendition } from './renditions';
 import { getRenditionFileName, ORIGINAL_FILE_NAME, THUMBNAIL_FILE_NAME } from './video-files';
@@ -131,6 +132,8 @@ async function recordFailure(
   lease: VideoLease,
   failureCode: VideoFailureCode,
 ): Promise<void> {
+  // An unmount during the encode can look like a damaged file.
+  await assertMediaDirectory(context);
   if (lease.video.status === 'ready') {
     return lease.updateVideoAndRelease(context.database, { pendingResolution: null });
   }
