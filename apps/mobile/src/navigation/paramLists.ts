@@ -25,7 +25,7 @@ export type SignedOutParamList = {
 };
 
 export type ProfileEditorField =
-  'photoUri' | 'guardianConsent' | 'heightCm' | 'careerEntries' | 'objectives' | 'visibility';
+  'photoId' | 'guardianConsent' | 'heightCm' | 'careerEntries' | 'objectives' | 'visibility';
 
 export type SignedInParamList = {
   /** `field` is scrolled into view when the editor opens. */

@@ -1,6 +1,5 @@
 import { accountSyncService } from '@/services/account/accountSyncService';
 import { notificationService } from '@/services/notifications/notificationService';
-import { profileDraftService } from '@/services/profile/profileDraftService';
 import { videoProcessingService } from '@/services/videos/videoProcessingService';
 import type { AccountService } from '@/store/AccountService';
 
@@ -10,6 +9,5 @@ export const ACCOUNT_SERVICES: AccountService[] = [
   accountSyncService,
   notificationService,
   outboxService,
-  profileDraftService,
   videoProcessingService,
 ];

@@ -2,13 +2,13 @@ import { savedSearchesSlice } from '@/services/filters/savedSearchesSlice';
 import { seenNotificationsSlice } from '@/services/notifications/seenNotificationsSlice';
 import { outboxSlice } from '@/services/offline/outboxSlice';
 import { RESPONSE_SLICES } from '@/services/offline/storedResponseSlices';
-import { profileDraftSlice } from '@/services/profile/profileDraftSlice';
+import { profileInputSlice } from '@/services/profile/profileInputSlice';
 import { uploadProgressSlice } from '@/services/videos/uploads/uploadProgressSlice';
 
 /** State of one account. It is reset on sign-out, and when another account signs in. */
 export const accountReducers = {
   outbox: outboxSlice.reducer,
-  profileDraft: profileDraftSlice.reducer,
+  profileInput: profileInputSlice.reducer,
   recentResponses: RESPONSE_SLICES.recentResponses.reducer,
   savedSearches: savedSearchesSlice.reducer,
   seenNotifications: seenNotificationsSlice.reducer,

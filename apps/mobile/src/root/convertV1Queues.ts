@@ -18,6 +18,23 @@ const QUEUE_CONVERTERS: Record<string, z.ZodType<{ type: string; payload: unknow
         payload: { id, privateNote },
       })),
     ),
+  // The draft has every field and no starting values, so it is based on one whole version.
+  profileDraft: z
+    .object({
+      draft: z.object({
+        fields: z.record(z.string(), z.unknown()),
+        sentFields: z.array(z.record(z.string(), z.unknown())),
+        photoPath: z.string().nullable(),
+        baseUpdatedAt: z.string(),
+      }),
+    })
+    .transform(({ draft: { fields, sentFields, photoPath, baseUpdatedAt } }) => {
+      const edits = Object.entries(fields).map(([name, value]) => {
+        const baseValues = sentFields.map((body) => body[name]);
+        return { name, value, baseValues, baseUpdatedAt };
+      });
+      return [{ type: 'profileEdit', payload: { edits, photoPath } }];
+    }),
   uploadQueue: z
     .object({ uploads: z.array(z.unknown()), cancelledIds: z.array(z.string()) })
     .transform(({ uploads, cancelledIds }) => [

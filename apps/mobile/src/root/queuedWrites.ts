@@ -2,6 +2,7 @@ import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite
 import { messageWrite } from '@/services/messages/messageWrite';
 import { createOutboxService } from '@/services/offline/outboxRunner';
 import type { QueuedWrite } from '@/services/offline/QueuedWrite';
+import { profileEditWrite, profileRestrictionWrite } from '@/services/profile/profileWrites';
 import { shortlistItemWrite, shortlistWrite } from '@/services/shortlists/shortlistWrites';
 import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 import {
@@ -16,6 +17,8 @@ export const QUEUED_WRITES: QueuedWrite[] = [
   messageWrite,
   shortlistItemWrite,
   shortlistWrite,
+  profileEditWrite,
+  profileRestrictionWrite,
   uploadWrite,
   videoChangeWrite,
   videoDeletionWrite,

@@ -1,12 +1,10 @@
-import { z } from 'zod';
-
 import { savedSearchesSchema } from '@/services/filters/savedSearchesSlice';
 import { seenNotificationsSchema } from '@/services/notifications/seenNotificationsSlice';
 import type { StoredSlices } from '@/services/offline/persistence';
 import { createOutboxSchema } from '@/services/offline/QueuedWrite';
 import { describeStoredResponses } from '@/services/offline/storedResponseSlices';
+import { profileInputSchema } from '@/services/profile/profileInputSlice';
 import { preferencesSchema } from '@/store/preferencesSlice';
-import type { RootState } from '@/store/RootState';
 import { sessionSchema } from '@/store/sessionSlice';
 
 import { convertV1Queues } from './convertV1Queues';
@@ -19,7 +17,7 @@ import { QUEUED_WRITES } from './queuedWrites';
 export const STORED_SLICES: StoredSlices = {
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
   preferences: { schema: preferencesSchema },
-  profileDraft: { schema: z.custom<RootState['profileDraft']>() },
+  profileInput: { schema: profileInputSchema },
   recentResponses: describeStoredResponses('recentResponses'),
   savedSearches: { schema: savedSearchesSchema },
   seenNotifications: { schema: seenNotificationsSchema },

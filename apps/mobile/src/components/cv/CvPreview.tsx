@@ -16,12 +16,14 @@ import { useCvExport } from './useCvExport';
 interface CvPreviewProps extends Omit<Cv, 'language'> {
   header: ReactNode;
   notice?: ReactNode;
+  /** Returns the `shareUrl` of the PDF, at the time of each export. */
+  fetchShareUrl?: () => Promise<string | null>;
 }
 
-export function CvPreview({ header, notice, player, shareUrl }: CvPreviewProps) {
+export function CvPreview({ header, notice, player, shareUrl, fetchShareUrl }: CvPreviewProps) {
   const { t } = useTranslation();
   const [language, setLanguage] = useState(useLanguage());
-  const { exportCv, isExporting } = useCvExport();
+  const { exportCv, isExporting } = useCvExport(fetchShareUrl);
   const cv = { player, language, shareUrl };
 
   return (

@@ -9,7 +9,7 @@ import { createCvDocument } from '@/services/cv/cvDocument';
 class PhotoLoadError extends Error {}
 
 /** `exportCv` writes the PDF and opens the share sheet, or shows why it could not. */
-export function useCvExport() {
+export function useCvExport(fetchShareUrl?: () => Promise<string | null>) {
   const { t } = useTranslation();
   const { print } = useDevice();
   const { exportPdf, isExporting } = usePdfExport((error) =>
@@ -26,7 +26,10 @@ export function useCvExport() {
 
   function exportCv(cv: Cv): Promise<void> {
     const { photoUrl } = cv.player;
-    return exportPdf(async () => createCvDocument(cv, photoUrl && (await loadPhoto(photoUrl))));
+    return exportPdf(async () => {
+      const shareUrl = (await fetchShareUrl?.()) ?? null;
+      return createCvDocument({ ...cv, shareUrl }, photoUrl && (await loadPhoto(photoUrl)));
+    });
   }
 
   return { exportCv, isExporting };

@@ -7,13 +7,17 @@ import { useConfirmDiscard } from '@/components/ui/useConfirm';
  * Asks before the screen closes with unsaved edits, by Back, a swipe or Android's back button.
  * After a save, call the returned function before navigating away.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => unknown): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isDisabledRef = useRef(false);
 
   async function leaveWhenConfirmed(action: NavigationAction): Promise<void> {
-    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(action);
+    if (!isDisabledRef.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(action);
   }
   usePreventRemove(hasUnsavedEdits, ({ data }) => void leaveWhenConfirmed(data.action));
 

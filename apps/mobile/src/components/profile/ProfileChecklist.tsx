@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 function listSteps(player: PlayerDetail) {
   return [
-    { name: 'photo', icon: Camera, field: 'photoUri', isDone: player.photoUrl !== null },
+    { name: 'photo', icon: Camera, field: 'photoId', isDone: player.photoUrl !== null },
     { name: 'video', icon: Clapperboard, field: null, isDone: player.hasVideo },
     {
       name: 'career',

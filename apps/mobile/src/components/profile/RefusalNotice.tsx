@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { DraftRefusal } from '@/services/profile/profileDraftSlice';
+import type { ApiError } from '@/services/http/apiError';
 
-export function RefusalNotice({ refusal, action }: { refusal: DraftRefusal; action: Action }) {
+export function RefusalNotice({ refusal, action }: { refusal: ApiError; action: Action }) {
   const { t } = useTranslation();
   const fieldMessages = uniq(Object.values(refusal.fieldErrors ?? {})).join('\n');
 

@@ -14,6 +14,10 @@ export const profile = {
     level: 'Current level',
     objectives: 'Objectives',
     available: 'Available for a new club',
+    availableFromDate: 'Available from',
+    contractStatus: 'Contract',
+    contractEndDate: 'End of contract',
+    relocationCountries: 'Would move to',
     visibility: 'Visibility',
     careerEntries: 'Career',
     guardianConsent: 'Guardian consent',
@@ -94,6 +98,10 @@ export const profile = {
     },
   },
   draft: {
+    label: 'Changes to your profile',
+    restrictionLabel: 'Hiding your profile',
+    unsavedInput: 'You started editing your profile and have not saved it.',
+    resume: 'Continue editing',
     queuedTitle: 'Saved on this phone',
     queuedMessage:
       'Your changes will be sent as soon as Lucarne can be reached. Until then, nothing changes for others.',
@@ -104,11 +112,13 @@ export const profile = {
   },
   conflict: {
     title: 'Your profile changed on another phone',
-    message:
-      'The other version was saved on {{time}}. Differences: {{fields}}. Choose the one to keep.',
-    shownVersion: 'Version shown below',
+    message: 'Choose what to keep below. Your other changes are saved.',
     versions: { local: 'This phone', remote: 'Other phone' },
-    keep: { local: 'Keep this phone’s version', remote: 'Keep the other version' },
+    keep: { local: 'Keep this phone’s version', remote: 'Keep the other version', selection: 'Keep my selection' },
+    consentBy: 'Given by {{name}}',
+    empty: { careerEntries: 'No club', guardianConsent: 'No consent', other: 'Not filled in' },
+    yes: 'Yes',
+    no: 'No',
   },
   completion: {
     title: 'Complete your profile',

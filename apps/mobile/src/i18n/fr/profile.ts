@@ -16,6 +16,10 @@ export const profile: typeof english = {
     level: 'Niveau actuel',
     objectives: 'Objectifs',
     available: 'Disponible pour un nouveau club',
+    availableFromDate: 'Disponible à partir du',
+    contractStatus: 'Contrat',
+    contractEndDate: 'Fin de contrat',
+    relocationCountries: 'Mobilité',
     visibility: 'Visibilité',
     careerEntries: 'Parcours',
     guardianConsent: 'Accord parental',
@@ -97,6 +101,10 @@ export const profile: typeof english = {
     },
   },
   draft: {
+    label: 'Modifications de votre profil',
+    restrictionLabel: 'Masquage de votre profil',
+    unsavedInput: 'Vous avez commencé à modifier votre profil sans l’enregistrer.',
+    resume: 'Reprendre la modification',
     queuedTitle: 'Enregistré sur ce téléphone',
     queuedMessage:
       'Vos modifications partiront dès que Lucarne sera joignable. D’ici là, rien ne change pour les autres.',
@@ -107,11 +115,13 @@ export const profile: typeof english = {
   },
   conflict: {
     title: 'Votre profil a changé sur un autre téléphone',
-    message:
-      'L’autre version date du {{time}}. Différences\u00a0: {{fields}}. Choisissez celle à garder.',
-    shownVersion: 'Version affichée ci-dessous',
-    versions: { local: 'Ce téléphone', remote: 'L’autre' },
-    keep: { local: 'Garder celle de ce téléphone', remote: 'Garder l’autre version' },
+    message: 'Choisissez ce que vous gardez. Vos autres modifications sont enregistrées.',
+    versions: { local: 'Ce téléphone', remote: 'Autre téléphone' },
+    keep: { local: 'Garder la version de ce téléphone', remote: 'Garder l’autre version', selection: 'Garder ma sélection' },
+    consentBy: 'Donné par {{name}}',
+    empty: { careerEntries: 'Aucun club', guardianConsent: 'Aucun accord', other: 'Non renseigné' },
+    yes: 'Oui',
+    no: 'Non',
   },
   completion: {
     title: 'Complétez votre profil',

@@ -8,8 +8,9 @@ import { ProfileSkeleton } from '@/components/profile/ProfileSkeleton';
 import { ProfileStatusNotice } from '@/components/profile/ProfileStatusNotice';
 import { UnavailableProfileState } from '@/components/profile/UnavailableProfileState';
 import { UnsavedProfileState } from '@/components/profile/UnsavedProfileState';
-import { useProfileWithDraft } from '@/components/profile/useProfileWithDraft';
+import { useEditedProfile } from '@/components/profile/useEditedProfile';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/Screen';
 import type { StackScreenProps } from '@/navigation/routes';
 import { isUnavailableError } from '@/services/http/apiError';
@@ -18,21 +19,18 @@ import {
   useGetPlayerQuery,
   useGetShareLinkQuery,
 } from '@/services/profile/profileApi';
-import { selectProfileDraft } from '@/services/profile/profileDraftSlice';
-import { useAppSelector } from '@/store/hooks';
-
-interface OwnCvProps {
-  header: ReactNode;
-  savedProfile: PlayerProfile;
-  shareUrl: string;
-}
 
 /** Includes queued edits, so that a CV exported offline is current. */
-function OwnCv({ header, savedProfile, shareUrl }: OwnCvProps) {
+function OwnCv({ header, savedProfile }: { header: ReactNode; savedProfile: PlayerProfile }) {
   const { t } = useTranslation();
-  const draft = useAppSelector(selectProfileDraft);
-  const profile = useProfileWithDraft(savedProfile, draft?.status === 'queued' ? draft : null);
-  const player = convertToPlayerDetail(profile);
+  const linkQuery = useGetShareLinkQuery();
+  const player = convertToPlayerDetail(useEditedProfile(savedProfile));
+
+  /** Another phone can have replaced the link, so a PDF gets only one that the server confirms. */
+  async function fetchShareUrl(): Promise<string | null> {
+    const result = await linkQuery.refetch();
+    return result.isSuccess ? result.data.url : null;
+  }
 
   if (player === null) {
     return (
@@ -41,23 +39,32 @@ function OwnCv({ header, savedProfile, shareUrl }: OwnCvProps) {
       </ScrollScreen>
     );
   }
-  const notice = getProfileStatus(savedProfile) !== 'public' && (
-    <ProfileStatusNotice profile={savedProfile} warning={t('cv.notVisible')} />
+  const hasLinkError = linkQuery.error !== undefined;
+  const notice = (
+    <>
+      {getProfileStatus(savedProfile) !== 'public' && (
+        <ProfileStatusNotice profile={savedProfile} warning={t('cv.notVisible')} />
+      )}
+      {hasLinkError && <Notice message={t('cv.linkUnconfirmed')} />}
+    </>
   );
-  return <CvPreview header={header} notice={notice} player={player} shareUrl={shareUrl} />;
+  return (
+    <CvPreview
+      header={header}
+      notice={notice}
+      player={player}
+      shareUrl={hasLinkError ? null : (linkQuery.currentData?.url ?? null)}
+      fetchShareUrl={fetchShareUrl}
+    />
+  );
 }
 
 function OwnCvLoader({ header }: { header: ReactNode }) {
   const profileQuery = useGetOwnProfileQuery();
-  const linkQuery = useGetShareLinkQuery();
   const profile = profileQuery.currentData;
-  const link = linkQuery.currentData;
 
-  if (profile === undefined || link === undefined) {
-    const query = profile === undefined ? profileQuery : linkQuery;
-    return <QueryScreen<unknown> header={header} query={query} skeleton={<ProfileSkeleton />} />;
-  }
-  return <OwnCv header={header} savedProfile={profile} shareUrl={link.url} />;
+  if (profile !== undefined) return <OwnCv header={header} savedProfile={profile} />;
+  return <QueryScreen header={header} query={profileQuery} skeleton={<ProfileSkeleton />} />;
 }
 
 function ProfessionalCvLoader({ header, profileId }: { header: ReactNode; profileId: string }) {

@@ -2,7 +2,7 @@ import type { PlayerProfile } from '@lucarne/contracts';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { createProblemReply } from '../../../testing/fakeServer';
+import { createProblemReply, failWithTimeout } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestPlayer, createTestProfile } from '../../../testing/fixtures/player';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -61,6 +61,30 @@ describe('CV Preview', () => {
     expect(device.print.createPdf).toHaveBeenCalledWith(
       expect.objectContaining({ html: expect.not.stringMatching(/Mariam|2012-03-14|14 Mar/) }),
     );
+  });
+
+  it('opens without the network, although it was never opened before', async () => {
+    await renderScreen(CvPreviewScreen, { handlers: { 'GET /profile': createTestProfile() } });
+
+    expect(await screen.findByText(/link could not be checked/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export PDF' })).toBeEnabled();
+  });
+
+  it.each([
+    ['has replaced it', { url: 'https://lucarne.test/p/new' }, 'https://lucarne.test/p/new'],
+    ['cannot confirm it', failWithTimeout, 'lucarne://players/'],
+  ])('does not export the earlier link when the server %s', async (_description, handler, expectedUrl) => {
+    const { device, server } = await renderScreen(CvPreviewScreen, createOwnerOptions());
+    const exportButton = await screen.findByRole('button', { name: 'Export PDF' });
+    await waitFor(() => expect(server.getRequests('POST /profile/share-link')).toHaveLength(1));
+    server.setHandlers({ 'POST /profile/share-link': handler });
+
+    await userEvent.press(exportButton);
+
+    await waitFor(() => expect(device.share.shareFile).toHaveBeenCalled());
+    const html = jest.mocked(device.print.createPdf).mock.lastCall?.[0].html;
+    expect(html).toContain(expectedUrl);
+    expect(html).not.toContain(SHARE_URL);
   });
 
   it('says that the photo failed instead of exporting a CV without it', async () => {

@@ -1,22 +1,18 @@
-import {
-  type PlayerDetail,
-  playerDetailSchema,
-  type PlayerProfile,
-  type PlayerProfileInput,
-  playerProfileSchema,
-  type ShareLink,
-  shareLinkSchema,
-} from '@lucarne/contracts';
+import { type PlayerDetail, playerDetailSchema, type PlayerProfile, playerProfileSchema, type ShareLink, shareLinkSchema } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { hasErrorCode } from '@/services/http/apiError';
 import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
-import {
-  createResponseHandler,
-  redactCachedPlayer,
-  setCachedResponse,
-} from '@/services/offline/cacheUpdates';
+import { createResponseHandler, redactCachedPlayer, setCachedResponse, updateCachedResponses } from '@/services/offline/cacheUpdates';
 import type { AppThunk } from '@/store/AppThunk';
+
+import type { ProfileValues } from './profileMerge';
+
+function cacheOwnProfile(profile: PlayerProfile): AppThunk<void> {
+  return updateCachedResponses(profileApi.endpoints.getOwnProfile, (cachedProfile) =>
+    cachedProfile.updatedAt > profile.updatedAt ? cachedProfile : profile,
+  );
+}
 
 function cacheShareLink(link: ShareLink): AppThunk<void> {
   return setCachedResponse(profileApi.endpoints.getShareLink, undefined, link);
@@ -24,17 +20,18 @@ function cacheShareLink(link: ShareLink): AppThunk<void> {
 
 export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** The signed-in player's profile as the server has it, without the local draft. */
+    /** The signed-in player's profile as the server has it, without unsent edits. */
     getOwnProfile: build.query<PlayerProfile, void>({
       query: () => ({ url: '/profile' }),
       extraOptions: storeWhole(playerProfileSchema),
       providesTags: ['OwnProfile'],
     }),
-    /** Screens save through `saveProfileEdit`, which also works offline. */
-    saveOwnProfile: build.mutation<PlayerProfile, PlayerProfileInput>({
+    /** Screens save through `saveProfileInput`, which also works offline. */
+    saveOwnProfile: build.mutation<PlayerProfile, Partial<ProfileValues> & { expectedUpdatedAt?: string }>({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
       // An opportunity says whether the profile meets its criteria.
       invalidatesTags: (profile) => (profile ? ['Opportunity'] : []),
+      onQueryStarted: createResponseHandler(cacheOwnProfile),
     }),
     getPlayer: build.query<PlayerDetail, string>({
       query: (profileId) => ({ url: `/players/${profileId}` }),

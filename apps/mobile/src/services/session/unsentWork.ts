@@ -1,6 +1,6 @@
-import { selectHasProfileDraft } from '@/services/profile/profileDraftSlice';
+import { selectHasProfileInput } from '@/services/profile/profileInputSlice';
 import type { RootState } from '@/store/RootState';
 
 export function selectHasUnsentWork(state: RootState): boolean {
-  return state.outbox.length > 0 || [selectHasProfileDraft].some((selector) => selector(state));
+  return state.outbox.length > 0 || selectHasProfileInput(state);
 }

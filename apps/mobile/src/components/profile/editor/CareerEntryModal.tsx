@@ -3,6 +3,7 @@ import {
   createCareerEntryInputSchema,
   getUtcDate,
 } from '@lucarne/contracts';
+import cloneDeep from 'lodash/cloneDeep';
 import Trash from 'lucide-react-native/icons/trash';
 import { useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,8 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FullScreenModal } from '@/components/ui/FullScreenModal';
 import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { careerFormChanged } from '@/services/profile/profileInputSlice';
+import { useAppStore } from '@/store/hooks';
 
 import { CareerEntryFields } from './CareerEntryFields';
 
@@ -47,16 +50,29 @@ export function CareerEntryModal({
   onClose,
 }: CareerEntryModalProps) {
   const { t } = useTranslation();
+  const store = useAppStore();
   const confirm = useConfirm();
   const schema = useMemo(() => createCareerEntryInputSchema(getUtcDate(new Date())), []);
-  const { control, formState, handleSubmit, reset } = useZodForm(schema, {
+  const { control, formState, handleSubmit, reset, subscribe } = useZodForm(schema, {
     defaultValues: EMPTY_VALUES,
   });
   const closeWhenConfirmed = useGuardedClose(formState, onClose);
 
+  // The input is stored while the modal is open, so it returns after a restart.
   useLayoutEffect(() => {
-    if (visible) reset(entry ?? EMPTY_VALUES);
-  }, [entry, reset, visible]);
+    if (!visible) return;
+    const entryId = entry?.id ?? null;
+    const { careerForm } = store.getState().profileInput;
+    reset(entry ?? EMPTY_VALUES);
+    if (careerForm?.entryId === entryId) reset(careerForm.values, { keepDefaultValues: true });
+
+    return subscribe({
+      formState: { values: true },
+      callback({ name, values }) {
+        if (name) store.dispatch(careerFormChanged({ entryId, values: cloneDeep(values) }));
+      },
+    });
+  }, [entry, reset, store, subscribe, visible]);
 
   async function removeWhenConfirmed(): Promise<void> {
     const isConfirmed = await confirm({

@@ -1,10 +1,12 @@
 import {
-  type CareerEntryInput,
+  type CareerEntry,
   formatCareerEntry,
   MAX_CAREER_ENTRY_COUNT,
   sortCareerEntries,
 } from '@lucarne/contracts';
+import { randomUUID } from 'expo-crypto';
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,38 +15,48 @@ import { Field } from '@/components/ui/Field';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLanguage } from '@/i18n/useLanguage';
+import { careerFormChanged, fieldEntered } from '@/services/profile/profileInputSlice';
+import { useAppDispatch } from '@/store/hooks';
 
 import { CareerEntryModal } from './CareerEntryModal';
 
 interface CareerFieldProps {
-  value: CareerEntryInput[];
+  value: CareerEntry[];
   error?: string;
-  onChange: (entries: CareerEntryInput[]) => void;
-}
-
-interface EntrySelection {
-  entry?: CareerEntryInput;
-  otherEntries: CareerEntryInput[];
+  onChange: (entries: CareerEntry[]) => void;
 }
 
 export function CareerField({ value: entries, error, onChange }: CareerFieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const dispatch = useAppDispatch();
   const [isModalVisible, setIsModalVisible] = useState(false);
-  const [selection, setSelection] = useState<EntrySelection>({ otherEntries: [] });
+  const [selectedEntry, setSelectedEntry] = useState<CareerEntry>();
   const isFull = entries.length >= MAX_CAREER_ENTRY_COUNT;
 
-  function openEntry(entry?: CareerEntryInput): void {
-    setSelection({ entry, otherEntries: entries.filter((candidate) => candidate !== entry) });
+  function openEntry(entry?: CareerEntry): void {
+    setSelectedEntry(entry);
     setIsModalVisible(true);
   }
 
-  function replaceSelectedEntry(replacements: CareerEntryInput[]): void {
-    onChange(sortCareerEntries([...replacements, ...selection.otherEntries]));
+  function closeModal(): void {
+    dispatch(careerFormChanged(undefined));
     setIsModalVisible(false);
   }
 
-  function describeEntry(entry: CareerEntryInput): string {
+  function replaceSelectedEntry(replacements: CareerEntry[]): void {
+    // A refetch can have changed `entries`, the selected one included, while the modal was open.
+    const otherEntries = entries.filter(({ id }) => id !== selectedEntry?.id);
+    const startValue = sortCareerEntries(compact([selectedEntry, ...otherEntries]));
+    const value = sortCareerEntries([...replacements, ...otherEntries]);
+    if (!isEqual(value, startValue)) {
+      dispatch(fieldEntered({ name: 'careerEntries', value, startValue }));
+      onChange(value);
+    }
+    closeModal();
+  }
+
+  function describeEntry(entry: CareerEntry): string {
     const { years, role } = formatCareerEntry(entry, language);
     return compact([years, role]).join(' · ');
   }
@@ -53,9 +65,9 @@ export function CareerField({ value: entries, error, onChange }: CareerFieldProp
     <Section title={t('profile.fields.careerEntries')}>
       {entries.length > 0 && (
         <ListGroup>
-          {entries.map((entry, index) => (
+          {entries.map((entry) => (
             <ListRow
-              key={index}
+              key={entry.id}
               title={entry.clubName}
               description={describeEntry(entry)}
               onPress={() => openEntry(entry)}
@@ -76,10 +88,10 @@ export function CareerField({ value: entries, error, onChange }: CareerFieldProp
         )}
         <CareerEntryModal
           visible={isModalVisible}
-          entry={selection.entry}
-          onSubmit={(entry) => replaceSelectedEntry([entry])}
+          entry={selectedEntry}
+          onSubmit={(entry) => replaceSelectedEntry([{ ...entry, id: entry.id ?? randomUUID() }])}
           onRemove={() => replaceSelectedEntry([])}
-          onClose={() => setIsModalVisible(false)}
+          onClose={closeModal}
         />
       </Field>
     </Section>

@@ -1,3 +1,4 @@
+import type { PlayerProfile } from '@lucarne/contracts';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,23 +8,21 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
 import { useDevice } from '@/device/DeviceContext';
+import { changePhoto } from '@/services/profile/profileEditing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-interface PhotoFieldProps {
-  displayName: string;
-  uri: string | null;
-  /** Receives the URI of a temporary file, or null when the photo is removed. */
-  onChange: (uri: string | null) => void;
-}
-
-export function PhotoField({ displayName, uri, onChange }: PhotoFieldProps) {
+export function PhotoField({ profile }: { profile: PlayerProfile }) {
   const { t } = useTranslation();
-  const { photoPicker } = useDevice();
+  const { photoPicker, uploadFiles } = useDevice();
+  const dispatch = useAppDispatch();
   const toast = useToast();
+  const photoPath = useAppSelector((state) => state.profileInput.photoPath);
+  const uri = photoPath === undefined ? profile.photoUrl : photoPath && uploadFiles.resolveUri(photoPath);
 
   async function pickPhoto(): Promise<void> {
     try {
       const pickedUri = await photoPicker.pickPhoto();
-      if (pickedUri !== null) onChange(pickedUri);
+      if (pickedUri !== null) await dispatch(changePhoto(pickedUri));
     } catch {
       toast.showError(t('profile.editor.photoError'));
     }
@@ -31,7 +30,7 @@ export function PhotoField({ displayName, uri, onChange }: PhotoFieldProps) {
 
   return (
     <View className="flex-row items-center gap-4">
-      <Avatar variant="portrait" name={displayName} uri={uri} size={88} />
+      <Avatar variant="portrait" name={profile.displayName} uri={uri} size={88} />
       <View className="flex-1 gap-1.5">
         <Button
           variant="secondary"
@@ -48,7 +47,7 @@ export function PhotoField({ displayName, uri, onChange }: PhotoFieldProps) {
           <Button
             variant="tertiary"
             label={t('profile.editor.removePhoto')}
-            onPress={() => onChange(null)}
+            onPress={() => dispatch(changePhoto(null))}
           />
         )}
       </View>

@@ -7,11 +7,12 @@ import { FormField } from '@/components/form/FormField';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import type { ProfileEditorField } from '@/navigation/paramLists';
-import { type DraftRefusal, selectProfileDraft } from '@/services/profile/profileDraftSlice';
+import type { ApiError } from '@/services/http/apiError';
+import { selectUnsentProfileWrite } from '@/services/profile/profileEditing';
 import { useAppSelector } from '@/store/hooks';
 
 import { RefusalNotice } from '../RefusalNotice';
-import { useProfileWithDraft } from '../useProfileWithDraft';
+import { useEditedProfile } from '../useEditedProfile';
 import { CareerField } from './CareerField';
 import { GameFields } from './GameFields';
 import { IdentityFields } from './IdentityFields';
@@ -20,15 +21,21 @@ import { RecruitmentFields } from './RecruitmentFields';
 import { type ProfileForm, useProfileForm } from './useProfileForm';
 import { useProfileSubmission } from './useProfileSubmission';
 
-function useRefusalErrors(form: ProfileForm, refusal: DraftRefusal | null | undefined): void {
-  const showErrors = useEffectEvent(({ fieldErrors }: DraftRefusal) => {
-    // Any other refusal concerns the photo or the whole profile; its notice is above the photo.
-    if (!applyFieldErrors(form, fieldErrors)) form.setFocus('photoUri');
+/** Returns the server's refusal of the last save, and shows its errors beside their fields. */
+function useRefusal(form: ProfileForm): ApiError | null {
+  const refusal = useAppSelector((state) => {
+    const entry = selectUnsentProfileWrite(state);
+    return entry?.status === 'refused' ? entry.error : null;
+  });
+  const showErrors = useEffectEvent(({ fieldErrors }: ApiError) => {
+    // Any other refusal concerns the whole profile; its notice is above the photo.
+    if (!applyFieldErrors(form, fieldErrors)) form.setFocus('photoId');
   });
 
   useEffect(() => {
     if (refusal) showErrors(refusal);
   }, [refusal]);
+  return refusal;
 }
 
 interface ProfileEditorProps {
@@ -39,11 +46,10 @@ interface ProfileEditorProps {
 
 export function ProfileEditor({ header, savedProfile, initialField }: ProfileEditorProps) {
   const { t } = useTranslation();
-  const draft = useAppSelector(selectProfileDraft);
-  const profile = useProfileWithDraft(savedProfile, draft);
-  const form = useProfileForm(profile, savedProfile.birthDate);
-  const { isSaving, submitForm, discardDraft } = useProfileSubmission(form);
-  useRefusalErrors(form, draft?.refusal);
+  const profile = useEditedProfile(savedProfile, { includesRefusedEdits: true });
+  const form = useProfileForm(profile, savedProfile);
+  const { isSaving, submitForm, discardRefusedEdits } = useProfileSubmission(form, profile);
+  const refusal = useRefusal(form);
 
   const { setFocus } = form;
   useEffect(() => {
@@ -55,20 +61,16 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
       header={header}
       footer={<Button label={t('common.actions.save')} busy={isSaving} onPress={submitForm} />}
     >
-      <FormField control={form.control} name="photoUri" className="gap-5">
-        {({ value, onChange }) => (
+      <FormField control={form.control} name="photoId" className="gap-5">
+        {() => (
           <>
-            {draft?.refusal && (
+            {refusal && (
               <RefusalNotice
-                refusal={draft.refusal}
-                action={{ label: t('profile.draft.discard'), onPress: discardDraft }}
+                refusal={refusal}
+                action={{ label: t('profile.draft.discard'), onPress: discardRefusedEdits }}
               />
             )}
-            <PhotoField
-              displayName={profile.displayName}
-              uri={value === undefined ? profile.photoUrl : value}
-              onChange={onChange}
-            />
+            <PhotoField profile={profile} />
           </>
         )}
       </FormField>

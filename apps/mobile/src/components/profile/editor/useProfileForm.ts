@@ -1,59 +1,59 @@
-import {
-  careerEntrySchema,
-  createPlayerProfileInputSchema,
-  getUtcDate,
-  liftsAgeRestriction,
-  type PlayerProfile,
-  withMessage,
-} from '@lucarne/contracts';
+import { type CareerEntry, createPlausibleDatesCheck, createPlayerProfileInputSchema, getUtcDate, liftsAgeRestriction, type PlayerProfile, withMessage } from '@lucarne/contracts';
+import get from 'lodash/get';
+import mapValues from 'lodash/mapValues';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
 
 import { useZodForm } from '@/components/form/useZodForm';
-import { pickProfileFields } from '@/services/profile/profileFields';
+import { fieldEntered } from '@/services/profile/profileInputSlice';
+import { pickProfileValues } from '@/services/profile/profileMerge';
+import { useAppStore } from '@/store/hooks';
 
-/** The server's rules, which offline edits must also meet. The output is a `ProfileEdit`. */
-function createFormSchema(savedBirthDate: string | null) {
+/** The server's rules, which offline edits must also meet. */
+function createFormSchema(savedProfile: PlayerProfile) {
+  const savedBirthDate = savedProfile.birthDate;
   const currentDate = getUtcDate(new Date());
   const inputSchema = createPlayerProfileInputSchema(currentDate);
 
-  return inputSchema.omit({ photoId: true, expectedUpdatedAt: true }).extend({
+  return inputSchema.omit({ expectedUpdatedAt: true }).extend({
     birthDate: inputSchema.shape.birthDate.refine(
       (birthDate) =>
         !savedBirthDate || !liftsAgeRestriction(savedBirthDate, birthDate, currentDate),
       withMessage({ key: 'birthDateLocked' }),
     ),
     // The form of each entry has already validated and converted it.
-    careerEntries: z.array(careerEntrySchema.omit({ id: true })),
-    photoUri: z.string().nullish(),
-    baseUpdatedAt: z.string(),
-  });
+    careerEntries: z.custom<CareerEntry[]>(),
+  }).check(createPlausibleDatesCheck(savedProfile, currentDate));
 }
 
-function createFormValues(profile: PlayerProfile) {
-  const { photoId, ...fields } = pickProfileFields(profile);
-  return {
-    ...fields,
-    birthDate: fields.birthDate ?? undefined,
-    nationality: fields.nationality ?? undefined,
-    strongFoot: fields.strongFoot ?? undefined,
-    level: fields.level ?? undefined,
-    photoUri: undefined,
-    baseUpdatedAt: profile.updatedAt,
-  };
-}
+type FormValues = z.input<ReturnType<typeof createFormSchema>>;
 
-/** Until the first edit, the form follows `profile`, which can open from an outdated cache. */
-export function useProfileForm(profile: PlayerProfile, savedBirthDate: string | null) {
-  const schema = useMemo(() => createFormSchema(savedBirthDate), [savedBirthDate]);
-  const form = useZodForm(schema, { defaultValues: createFormValues(profile) });
-  const { isDirty } = form.formState;
-  const { getValues, reset } = form;
+/** The fields that the player has edited are stored as `profileInput`. The others follow `profile`. */
+export function useProfileForm(profile: PlayerProfile, savedProfile: PlayerProfile) {
+  const store = useAppStore();
+  const schema = useMemo(() => createFormSchema(savedProfile), [savedProfile]);
+  const values = useMemo(() => {
+    const enteredValues = mapValues(store.getState().profileInput.fields, 'value');
+    // A required field is null until it is first filled in.
+    return { ...pickProfileValues(profile), ...enteredValues } as FormValues;
+  }, [profile, store]);
+  const form = useZodForm(schema, { values, resetOptions: { keepErrors: true, keepIsSubmitted: true } });
 
+  const { getValues, subscribe } = form;
   useEffect(() => {
-    if (isDirty || getValues('baseUpdatedAt') === profile.updatedAt) return;
-    reset(createFormValues(profile), { keepErrors: true });
-  }, [getValues, isDirty, profile, reset]);
+    let previousValues = getValues();
+    return subscribe({
+      formState: { values: true },
+      callback({ name, values: currentValues }) {
+        // A reset has no `name`.
+        if (name !== undefined) {
+          const value: unknown = get(currentValues, name);
+          store.dispatch(fieldEntered({ name, value, startValue: get(previousValues, name) }));
+        }
+        previousValues = { ...currentValues };
+      },
+    });
+  }, [getValues, store, subscribe]);
 
   return form;
 }

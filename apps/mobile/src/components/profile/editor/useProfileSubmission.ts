@@ -1,69 +1,73 @@
+import type { PlayerProfile } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useShowError } from '@/components/form/useShowError';
 import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import {
-  discardProfileDraft,
-  type ProfileEdit,
-  saveProfileEdit,
-} from '@/services/profile/draftEditing';
-import { syncProfileDraft } from '@/services/profile/draftSync';
-import { useAppDispatch } from '@/store/hooks';
+import { discardProfileInput, discardUnsentProfileWrites, saveProfileInput, selectUnsentProfileWrite } from '@/services/profile/profileEditing';
+import { selectHasProfileInput } from '@/services/profile/profileInputSlice';
+import type { ProfileValues } from '@/services/profile/profileMerge';
+import type { AppStore } from '@/store/AppStore';
+import { selectIsOnline } from '@/store/connectivitySlice';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import type { RootState } from '@/store/RootState';
 
 import type { ProfileForm } from './useProfileForm';
 
-/** Every save becomes the draft first, so that it is kept whatever happens to the request. */
-export function useProfileSubmission(form: ProfileForm) {
+function selectIsFirstAttemptPending(state: RootState): boolean {
+  const { status, failureCount } = selectUnsentProfileWrite(state) ?? {};
+  return selectIsOnline(state) && failureCount === 0 && (status === 'queued' || status === 'sending');
+}
+
+function waitForFirstAttempt(store: AppStore): Promise<void> {
+  return new Promise((resolve) => {
+    function resolveWhenSettled(): void {
+      if (selectIsFirstAttemptPending(store.getState())) return;
+      unsubscribe();
+      resolve();
+    }
+    const unsubscribe = store.subscribe(resolveWhenSettled);
+    resolveWhenSettled();
+  });
+}
+
+/** Every save enters the outbox first, so that it is kept whatever happens to the request. */
+export function useProfileSubmission(form: ProfileForm, profile: PlayerProfile) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const showError = useShowError();
   const confirmDiscard = useConfirmDiscard();
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const discardInput = () => store.dispatch(discardProfileInput());
+  const disableGuard = useDiscardGuard(useAppSelector(selectHasProfileInput), discardInput);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function saveEdit(edit: ProfileEdit): Promise<void> {
-    await dispatch(saveProfileEdit(edit));
-    form.reset({ ...edit, photoUri: undefined });
+  async function saveValues(values: Partial<ProfileValues>): Promise<void> {
+    setIsSaving(true);
+    await store.dispatch(saveProfileInput(profile, values));
+    await waitForFirstAttempt(store);
+    setIsSaving(false);
 
-    // During a slow request, the player can continue editing or leave.
-    let hasNewEdits = false;
-    const unsubscribe = form.subscribe({
-      formState: { isDirty: true },
-      callback: ({ isDirty }) => (hasNewEdits = Boolean(isDirty)),
-    });
-    const status = await dispatch(syncProfileDraft()).finally(unsubscribe);
+    const status = selectUnsentProfileWrite(store.getState())?.status ?? 'accepted';
     if (status === 'accepted') toast.showSuccess(t('profile.editor.saved'));
-    if (status === 'refused' || hasNewEdits || !navigation.isFocused()) return;
+    // During a slow request, the player can continue editing or leave.
+    const hasNewInput = selectHasProfileInput(store.getState());
+    if (status === 'refused' || hasNewInput || !navigation.isFocused()) return;
 
     disableGuard();
-    // The Profile tab explains a queued or conflicting draft.
+    // The Profile tab explains a queued or conflicting edit.
     if (status === 'accepted') navigation.goBack();
     else navigation.popTo('Home', { screen: 'Profile' });
   }
 
-  async function submitEdit(edit: ProfileEdit): Promise<void> {
-    setIsSaving(true);
-    try {
-      await saveEdit(edit);
-    } catch (error) {
-      showError(error);
-    } finally {
-      setIsSaving(false);
-    }
-  }
-
-  async function discardDraft(): Promise<void> {
+  async function discardRefusedEdits(): Promise<void> {
     if (!(await confirmDiscard())) return;
     disableGuard();
     navigation.goBack();
-    await dispatch(discardProfileDraft());
+    await Promise.all([discardInput(), store.dispatch(discardUnsentProfileWrites())]);
   }
 
-  return { isSaving, submitForm: form.handleSubmit(submitEdit), discardDraft };
+  return { isSaving, submitForm: form.handleSubmit(saveValues), discardRefusedEdits };
 }
