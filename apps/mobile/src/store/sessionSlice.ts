@@ -3,8 +3,8 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import { z } from 'zod';
 
 export const sessionSchema = z.object({
-  /** `expired` is signed out by a refused refresh, with the account slices kept. */
-  status: z.enum(['signedOut', 'expired', 'authenticated']),
+  /** A refused refresh signs out as `deleted`, or as `expired` with the account slices kept. */
+  status: z.enum(['signedOut', 'expired', 'deleted', 'authenticated']),
   /** Null until the role is selected and the account is loaded. An invalid one is loaded again. */
   account: accountSchema.nullable().catch(null),
   /** The account that the account slices and the upload files belong to. */
@@ -31,6 +31,7 @@ export const sessionSlice = createSlice({
       state.status = 'expired';
       state.account = null;
     },
+    accountDeleted: (): SessionState => ({ ...initialState, status: 'deleted' }),
     sessionEnded: () => initialState,
   },
   selectors: {
@@ -41,5 +42,6 @@ export const sessionSlice = createSlice({
 
 export const accountSlicesReset = createAction('accountSlices/reset');
 
-export const { sessionStarted, accountLoaded, sessionExpired, sessionEnded } = sessionSlice.actions;
+export const { sessionStarted, accountLoaded, sessionExpired, accountDeleted, sessionEnded } =
+  sessionSlice.actions;
 export const { selectSessionStatus, selectAccount } = sessionSlice.selectors;

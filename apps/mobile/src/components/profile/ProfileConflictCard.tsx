@@ -30,7 +30,12 @@ function PhotoComparison({ savedProfile }: { savedProfile: PlayerProfile }) {
     <View className="flex-row gap-4">
       {VERSIONS.map((version) => (
         <View key={version} className="shrink gap-1">
-          <Avatar variant="portrait" name={savedProfile.displayName} uri={profiles[version].photoUrl} size={88} />
+          <Avatar
+            variant="portrait"
+            name={savedProfile.displayName}
+            uri={profiles[version].photoUrl}
+            size={88}
+          />
           <Text variant="caption">{t(`profile.conflict.versions.${version}`)}</Text>
         </View>
       ))}
@@ -76,7 +81,10 @@ export function ProfileConflictCard({ savedProfile }: { savedProfile: PlayerProf
     return versionsByKey[getEditKey(edit)] ?? (edit.name in RESTRICTIONS ? 'remote' : 'local');
   }
 
-  const choices = conflicts.map((conflict) => ({ ...conflict, value: conflict[getVersion(conflict)] }));
+  const choices = conflicts.map((conflict) => ({
+    ...conflict,
+    value: conflict[getVersion(conflict)],
+  }));
   const [firstVersion = 'local', otherVersion] = uniq(conflicts.map(getVersion));
 
   return (

@@ -21,7 +21,10 @@ export function UnsentProfileNotice({ savedProfile }: { savedProfile: PlayerProf
   const { status, error } = useAppSelector(selectUnsentProfileWrite) ?? {};
   const hasInput = useAppSelector(selectHasProfileInput);
   const openEditor = () => navigation.navigate('ProfileEditor');
-  const retryAction = { label: t('common.actions.retry'), onPress: () => dispatch(retriesRestarted()) };
+  const retryAction = {
+    label: t('common.actions.retry'),
+    onPress: () => dispatch(retriesRestarted()),
+  };
 
   return (
     <>
@@ -35,7 +38,10 @@ export function UnsentProfileNotice({ savedProfile }: { savedProfile: PlayerProf
         />
       )}
       {status === 'refused' && error && (
-        <RefusalNotice refusal={error} action={{ label: t('profile.draft.review'), onPress: openEditor }} />
+        <RefusalNotice
+          refusal={error}
+          action={{ label: t('profile.draft.review'), onPress: openEditor }}
+        />
       )}
       {status === 'conflict' && <ProfileConflictCard savedProfile={savedProfile} />}
       {hasInput && (

@@ -49,7 +49,11 @@ function createItemFormatters(language: Language): ItemFormatters {
 }
 
 /** The text of `value` in the profile field `name`, as one side of a conflict. */
-export function formatFieldValue(name: ProfileFieldName, value: unknown, language: Language): string {
+export function formatFieldValue(
+  name: ProfileFieldName,
+  value: unknown,
+  language: Language,
+): string {
   const items = [value].flat().filter((item) => item !== null && item !== '');
   if (items.length === 0) {
     const key = name === 'careerEntries' || name === 'guardianConsent' ? name : 'other';

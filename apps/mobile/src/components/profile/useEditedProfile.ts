@@ -7,7 +7,10 @@ import { profileRestrictionWrite, selectProfileEdit } from '@/services/profile/p
 import { useAppSelector } from '@/store/hooks';
 
 /** Returns `profile` as it will be once the server has the queued edits. */
-export function useEditedProfile(profile: PlayerProfile, { includesRefusedEdits = false } = {}): PlayerProfile {
+export function useEditedProfile(
+  profile: PlayerProfile,
+  { includesRefusedEdits = false } = {},
+): PlayerProfile {
   const { uploadFiles } = useDevice();
   const edit = useAppSelector((state) => {
     const entry = selectProfileEdit(state);

@@ -114,7 +114,11 @@ export const profile = {
     title: 'Your profile changed on another phone',
     message: 'Choose what to keep below. Your other changes are saved.',
     versions: { local: 'This phone', remote: 'Other phone' },
-    keep: { local: 'Keep this phone’s version', remote: 'Keep the other version', selection: 'Keep my selection' },
+    keep: {
+      local: 'Keep this phone’s version',
+      remote: 'Keep the other version',
+      selection: 'Keep my selection',
+    },
     consentBy: 'Given by {{name}}',
     empty: { careerEntries: 'No club', guardianConsent: 'No consent', other: 'Not filled in' },
     yes: 'Yes',

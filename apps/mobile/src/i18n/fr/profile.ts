@@ -117,7 +117,11 @@ export const profile: typeof english = {
     title: 'Votre profil a changé sur un autre téléphone',
     message: 'Choisissez ce que vous gardez. Vos autres modifications sont enregistrées.',
     versions: { local: 'Ce téléphone', remote: 'Autre téléphone' },
-    keep: { local: 'Garder la version de ce téléphone', remote: 'Garder l’autre version', selection: 'Garder ma sélection' },
+    keep: {
+      local: 'Garder la version de ce téléphone',
+      remote: 'Garder l’autre version',
+      selection: 'Garder ma sélection',
+    },
     consentBy: 'Donné par {{name}}',
     empty: { careerEntries: 'Aucun club', guardianConsent: 'Aucun accord', other: 'Non renseigné' },
     yes: 'Oui',

@@ -37,6 +37,9 @@ function SignInActions() {
       {!failure && sessionStatus === 'expired' && (
         <Notice message={t('auth.welcome.sessionExpired')} />
       )}
+      {!failure && sessionStatus === 'deleted' && (
+        <Notice tone="success" message={t('settings.deletion.success')} />
+      )}
       <Button
         label={t('auth.welcome.signUp')}
         disabled={isBrowserOpen || isExchanging}

@@ -176,7 +176,10 @@ it('sends only the edited field', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Height'), '180');
 
-  expect(await saveProfile(server)).toEqual({ heightCm: 180, expectedUpdatedAt: expect.any(String) });
+  expect(await saveProfile(server)).toEqual({
+    heightCm: 180,
+    expectedUpdatedAt: expect.any(String),
+  });
 });
 
 it('keeps the club that a refetch brings while "Add a club" is open', async () => {

@@ -73,19 +73,22 @@ describe('CV Preview', () => {
   it.each([
     ['has replaced it', { url: 'https://lucarne.test/p/new' }, 'https://lucarne.test/p/new'],
     ['cannot confirm it', failWithTimeout, 'lucarne://players/'],
-  ])('does not export the earlier link when the server %s', async (_description, handler, expectedUrl) => {
-    const { device, server } = await renderScreen(CvPreviewScreen, createOwnerOptions());
-    const exportButton = await screen.findByRole('button', { name: 'Export PDF' });
-    await waitFor(() => expect(server.getRequests('POST /profile/share-link')).toHaveLength(1));
-    server.setHandlers({ 'POST /profile/share-link': handler });
+  ])(
+    'does not export the earlier link when the server %s',
+    async (_description, handler, expectedUrl) => {
+      const { device, server } = await renderScreen(CvPreviewScreen, createOwnerOptions());
+      const exportButton = await screen.findByRole('button', { name: 'Export PDF' });
+      await waitFor(() => expect(server.getRequests('POST /profile/share-link')).toHaveLength(1));
+      server.setHandlers({ 'POST /profile/share-link': handler });
 
-    await userEvent.press(exportButton);
+      await userEvent.press(exportButton);
 
-    await waitFor(() => expect(device.share.shareFile).toHaveBeenCalled());
-    const html = jest.mocked(device.print.createPdf).mock.lastCall?.[0].html;
-    expect(html).toContain(expectedUrl);
-    expect(html).not.toContain(SHARE_URL);
-  });
+      await waitFor(() => expect(device.share.shareFile).toHaveBeenCalled());
+      const html = jest.mocked(device.print.createPdf).mock.lastCall?.[0].html;
+      expect(html).toContain(expectedUrl);
+      expect(html).not.toContain(SHARE_URL);
+    },
+  );
 
   it('says that the photo failed instead of exporting a CV without it', async () => {
     const options = createOwnerOptions({ photoUrl: 'https://lucarne.test/photo.webp' });

@@ -3,6 +3,11 @@ import { type Page, type PersonalDataRequest, personalDataRequestSchema } from '
 import { api } from '@/services/http/api';
 import { storeRecent } from '@/services/offline/cachePolicy';
 
+/** After a lost response, the refetch of the account reveals whether it was deleted. */
+function getDeletionTags(_result: unknown, error: unknown) {
+  return error ? (['Account'] as const) : [];
+}
+
 export const personalDataApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Null when no export is pending or available. */
@@ -18,9 +23,11 @@ export const personalDataApi = api.injectEndpoints({
     }),
     requestDeletion: build.mutation<PersonalDataRequest, void>({
       query: () => ({ url: '/deletion-requests', method: 'POST', body: { kind: 'delete' } }),
+      invalidatesTags: getDeletionTags,
     }),
     deleteAccount: build.mutation<void, void>({
       query: () => ({ url: '/account', method: 'DELETE' }),
+      invalidatesTags: getDeletionTags,
     }),
   }),
 });

@@ -1,4 +1,9 @@
-import { OAUTH_CLIENT_ID, type TokenResponse, tokenResponseSchema } from '@lucarne/contracts';
+import {
+  ACCOUNT_DELETED_DESCRIPTION,
+  OAUTH_CLIENT_ID,
+  type TokenResponse,
+  tokenResponseSchema,
+} from '@lucarne/contracts';
 import { type AxiosInstance, isAxiosError } from 'axios';
 
 import type { SecureStoreAdapter } from '@/device/types/secureStore';
@@ -11,18 +16,23 @@ interface AuthorizationGrant {
   redirectUri: string;
 }
 
+interface OAuthError {
+  error?: string;
+  error_description?: string;
+}
+
 /** A proxy or captive portal can answer 4xx too; only the OAuth error code is a refusal. */
-function isGrantRefused(error: unknown): boolean {
-  return (
-    isAxiosError<{ error?: string } | null>(error) &&
-    error.response?.data?.error === 'invalid_grant'
-  );
+function findGrantRefusal(error: unknown): OAuthError | undefined {
+  const body = isAxiosError<OAuthError | null>(error) ? error.response?.data : undefined;
+  return body?.error === 'invalid_grant' ? body : undefined;
 }
 
 /** Keeps the access token in memory and the refresh token in the secure store. */
 export class TokenManager {
   /** Changes when a session starts or ends, which identifies the responses of an earlier one. */
   sessionId = 0;
+  /** The server refused the refresh token because its account no longer exists. */
+  isAccountDeleted = false;
   private accessToken: string | null = null;
   private pendingRefresh: Promise<string | null> | null = null;
 
@@ -82,13 +92,16 @@ export class TokenManager {
       await this.saveTokens(tokens);
       return tokens.access_token;
     } catch (error) {
-      if (isGrantRefused(error)) return null;
-      throw error;
+      const refusal = findGrantRefusal(error);
+      if (refusal === undefined) throw error;
+      this.isAccountDeleted = refusal.error_description === ACCOUNT_DELETED_DESCRIPTION;
+      return null;
     }
   }
 
   private resetSession(): void {
     this.sessionId += 1;
+    this.isAccountDeleted = false;
     this.accessToken = null;
     this.pendingRefresh = null;
   }

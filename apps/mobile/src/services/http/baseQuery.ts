@@ -1,7 +1,7 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 
 import type { PreferencesState } from '@/store/preferencesSlice';
-import { sessionExpired, type SessionState } from '@/store/sessionSlice';
+import { accountDeleted, sessionExpired, type SessionState } from '@/store/sessionSlice';
 import type { ThunkDependencies } from '@/store/ThunkDependencies';
 
 import { type ApiError, convertToApiError } from './apiError';
@@ -55,7 +55,9 @@ export const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
 
     const renewedToken = accessToken === null ? null : await tokens.getAccessToken(accessToken);
     if (renewedToken !== null) return sendWithToken(renewedToken);
-    if (tokens.sessionId === sessionId) dispatch(sessionExpired());
+    if (tokens.sessionId === sessionId) {
+      dispatch(tokens.isAccountDeleted ? accountDeleted() : sessionExpired());
+    }
     return result;
   }
 

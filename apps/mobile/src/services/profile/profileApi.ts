@@ -1,9 +1,21 @@
-import { type PlayerDetail, playerDetailSchema, type PlayerProfile, playerProfileSchema, type ShareLink, shareLinkSchema } from '@lucarne/contracts';
+import {
+  type PlayerDetail,
+  playerDetailSchema,
+  type PlayerProfile,
+  playerProfileSchema,
+  type ShareLink,
+  shareLinkSchema,
+} from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { hasErrorCode } from '@/services/http/apiError';
 import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
-import { createResponseHandler, redactCachedPlayer, setCachedResponse, updateCachedResponses } from '@/services/offline/cacheUpdates';
+import {
+  createResponseHandler,
+  redactCachedPlayer,
+  setCachedResponse,
+  updateCachedResponses,
+} from '@/services/offline/cacheUpdates';
 import type { AppThunk } from '@/store/AppThunk';
 
 import type { ProfileValues } from './profileMerge';
@@ -27,7 +39,10 @@ export const profileApi = api.injectEndpoints({
       providesTags: ['OwnProfile'],
     }),
     /** Screens save through `saveProfileInput`, which also works offline. */
-    saveOwnProfile: build.mutation<PlayerProfile, Partial<ProfileValues> & { expectedUpdatedAt?: string }>({
+    saveOwnProfile: build.mutation<
+      PlayerProfile,
+      Partial<ProfileValues> & { expectedUpdatedAt?: string }
+    >({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
       // An opportunity says whether the profile meets its criteria.
       invalidatesTags: (profile) => (profile ? ['Opportunity'] : []),

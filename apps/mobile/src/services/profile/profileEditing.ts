@@ -10,8 +10,21 @@ import type { AppThunk } from '@/store/AppThunk';
 import type { RootState } from '@/store/RootState';
 
 import { photoSelected, profileInputCleared } from './profileInputSlice';
-import { type Conflict, getEditKey, listEdits, pickProfileValues, type ProfileValues } from './profileMerge';
-import { PROFILE_KEY, profileEditWrite, profileRestrictionWrite, replaceQueuedEdits, RESTRICTIONS, selectProfileEdit } from './profileWrites';
+import {
+  type Conflict,
+  getEditKey,
+  listEdits,
+  pickProfileValues,
+  type ProfileValues,
+} from './profileMerge';
+import {
+  PROFILE_KEY,
+  profileEditWrite,
+  profileRestrictionWrite,
+  replaceQueuedEdits,
+  RESTRICTIONS,
+  selectProfileEdit,
+} from './profileWrites';
 
 /** The unsent write to tell the player about. A restriction is sent first. */
 export function selectUnsentProfileWrite(state: RootState): OutboxEntry | undefined {
@@ -55,7 +68,10 @@ function enqueueRestriction(restriction: Partial<typeof RESTRICTIONS>): AppThunk
 }
 
 /** Moves the editor's input to the outbox. `profile` is the version that the editor shows. */
-export function saveProfileInput(profile: PlayerProfile, formValues: Partial<ProfileValues>): AppThunk {
+export function saveProfileInput(
+  profile: PlayerProfile,
+  formValues: Partial<ProfileValues>,
+): AppThunk {
   return async (dispatch, getState) => {
     const { fields, photoPath } = getState().profileInput;
     const shownValues = pickProfileValues(profile);
@@ -70,7 +86,8 @@ export function saveProfileInput(profile: PlayerProfile, formValues: Partial<Pro
     // The server refuses any change to an unsaved profile, which nobody can see.
     const restriction = pickBy(
       RESTRICTIONS,
-      (value, name) => profile.isSaved && allEdits.some((edit) => edit.name === name && edit.value === value),
+      (value, name) =>
+        profile.isSaved && allEdits.some((edit) => edit.name === name && edit.value === value),
     );
     const edits = allEdits.filter(({ name }) => !(name in restriction));
 

@@ -15,19 +15,31 @@ function mergeChanges(local: Partial<PlayerProfile>, remote: Partial<PlayerProfi
 }
 
 it('sends only its own field when the other phone changed another', () => {
-  expect(mergeChanges({ heightCm: 180 }, { weightKg: 65 })).toEqual({ changes: { heightCm: 180 }, conflicts: [] });
+  expect(mergeChanges({ heightCm: 180 }, { weightKg: 65 })).toEqual({
+    changes: { heightCm: 180 },
+    conflicts: [],
+  });
 });
 
 it('has nothing to send when both phones made the same change', () => {
-  expect(mergeChanges({ heightCm: 180 }, { heightCm: 180 })).toEqual({ changes: {}, conflicts: [] });
+  expect(mergeChanges({ heightCm: 180 }, { heightCm: 180 })).toEqual({
+    changes: {},
+    conflicts: [],
+  });
 });
 
 it('has a conflict only on the field that both phones changed', () => {
-  expect(mergeChanges({ heightCm: 180, weightKg: 65 }, { heightCm: 175 })).toEqual({ changes: { weightKg: 65 }, conflicts: [[180, 175]] });
+  expect(mergeChanges({ heightCm: 180, weightKg: 65 }, { heightCm: 175 })).toEqual({
+    changes: { weightKg: 65 },
+    conflicts: [[180, 175]],
+  });
 });
 
 it('keeps the clubs that both phones added', () => {
-  const { changes } = mergeChanges({ careerEntries: [goree, pikine] }, { careerEntries: [jaraaf, pikine] });
+  const { changes } = mergeChanges(
+    { careerEntries: [goree, pikine] },
+    { careerEntries: [jaraaf, pikine] },
+  );
 
   expect(changes).toEqual({ careerEntries: [jaraaf, goree, pikine] });
 });
@@ -39,9 +51,15 @@ it('removes only the club that this phone removed', () => {
 });
 
 it('merges changes to different fields of one club', () => {
-  const result = mergeChanges({ careerEntries: [{ ...pikine, goalCount: 4 }] }, { careerEntries: [{ ...pikine, notes: 'Captain' }] });
+  const result = mergeChanges(
+    { careerEntries: [{ ...pikine, goalCount: 4 }] },
+    { careerEntries: [{ ...pikine, notes: 'Captain' }] },
+  );
 
-  expect(result).toEqual({ changes: { careerEntries: [{ ...pikine, goalCount: 4, notes: 'Captain' }] }, conflicts: [] });
+  expect(result).toEqual({
+    changes: { careerEntries: [{ ...pikine, goalCount: 4, notes: 'Captain' }] },
+    conflicts: [],
+  });
 });
 
 it.each([

@@ -157,7 +157,9 @@ export function mergeEdits(profile: PlayerProfile, edits: FieldEdit[]) {
     localValues = writeValue(localValues, edit, local);
   }
 
-  const changedNames = PROFILE_FIELD_NAMES.filter((name) => mergedValues[name] !== savedValues[name]);
+  const changedNames = PROFILE_FIELD_NAMES.filter(
+    (name) => mergedValues[name] !== savedValues[name],
+  );
   const changes: Partial<ProfileValues> = pick(mergedValues, changedNames);
   return { changes, conflicts, localValues };
 }

@@ -23,7 +23,9 @@ const PHOTO_URI = 'file:///cache/portrait.jpg';
 async function createPhone(overrides: Partial<PlayerProfile> = {}) {
   const profile = createTestProfile({ heightCm: 170, ...overrides });
   const { remote, handlers } = createFakeProfileServer(profile);
-  const context = await createTestStore({ handlers: { ...handlers, 'POST /media': { id: 'photo-1' } } });
+  const context = await createTestStore({
+    handlers: { ...handlers, 'POST /media': { id: 'photo-1' } },
+  });
   const { store, device } = context;
   await store.dispatch(profileApi.endpoints.getOwnProfile.initiate());
   const shownValues = pickProfileValues(profile);
@@ -122,31 +124,39 @@ it('saves the other fields of an edit that has a conflict', async () => {
   expect(remote.profile).toMatchObject({ heightCm: 175, weightKg: 70 });
 });
 
-describe.each<Partial<ProfileValues>>([{ visibility: 'hidden' }, { guardianConsent: null }])('the restriction %j', (restriction) => {
-  it('does not wait for a conflict', async () => {
-    const { remote, saveEdit, sendOutbox } = await createPhone({ guardianConsent: CONSENT });
-    await saveEdit({ heightCm: 180, ...restriction });
-    remote.saveChanges({ heightCm: 175, guardianConsent: { ...CONSENT, guardianName: 'Ali Koné' } });
+describe.each<Partial<ProfileValues>>([{ visibility: 'hidden' }, { guardianConsent: null }])(
+  'the restriction %j',
+  (restriction) => {
+    it('does not wait for a conflict', async () => {
+      const { remote, saveEdit, sendOutbox } = await createPhone({ guardianConsent: CONSENT });
+      await saveEdit({ heightCm: 180, ...restriction });
+      remote.saveChanges({
+        heightCm: 175,
+        guardianConsent: { ...CONSENT, guardianName: 'Ali Koné' },
+      });
 
-    await sendOutbox();
+      await sendOutbox();
 
-    expect(remote.profile).toMatchObject(restriction);
-  });
+      expect(remote.profile).toMatchObject(restriction);
+    });
 
-  it('does not wait for a photo that is being uploaded', async () => {
-    const { server, remote, saveEdit, sendOutbox } = await createPhone({ guardianConsent: CONSENT });
-    server.setHandlers({ 'POST /media': createDeferredHandler().handler });
-    await saveEdit({}, PHOTO_URI);
-    void sendOutbox();
-    await flushPromises();
+    it('does not wait for a photo that is being uploaded', async () => {
+      const { server, remote, saveEdit, sendOutbox } = await createPhone({
+        guardianConsent: CONSENT,
+      });
+      server.setHandlers({ 'POST /media': createDeferredHandler().handler });
+      await saveEdit({}, PHOTO_URI);
+      void sendOutbox();
+      await flushPromises();
 
-    await saveEdit(restriction);
-    void sendOutbox();
-    await flushPromises();
+      await saveEdit(restriction);
+      void sendOutbox();
+      await flushPromises();
 
-    expect(remote.profile).toMatchObject(restriction);
-  });
-});
+      expect(remote.profile).toMatchObject(restriction);
+    });
+  },
+);
 
 it.each([
   ['hidden', 'public'],

@@ -61,7 +61,10 @@ export function selectProfileEdit(state: RootState) {
   return profileEditWrite.selectEntry(state, PROFILE_KEY);
 }
 
-function changeEdits({ store }: SendContext, change: (edit: FieldEdit) => FieldEdit): Promise<void> {
+function changeEdits(
+  { store }: SendContext,
+  change: (edit: FieldEdit) => FieldEdit,
+): Promise<void> {
   const edits = selectProfileEdit(store.getState())?.payload.edits.map(change);
   return store.dispatch(profileEditWrite.updatePayload(PROFILE_KEY, { edits }));
 }
@@ -99,7 +102,10 @@ function getSendableEdits({ store, signal }: SendContext): FieldEdit[] {
 }
 
 /** Saves the edits that do not conflict, and returns the version that the server then has. */
-async function saveMergedEdits(context: SendContext, profile: PlayerProfile): Promise<PlayerProfile> {
+async function saveMergedEdits(
+  context: SendContext,
+  profile: PlayerProfile,
+): Promise<PlayerProfile> {
   const { changes } = mergeEdits(profile, getSendableEdits(context));
   if (isEmpty(changes)) return profile;
   try {
@@ -126,7 +132,10 @@ async function sendEdits(context: SendContext): Promise<'conflict' | void> {
   const { data: cached } = getOwnProfile.select()(store.getState());
   // A request verifies the cached version. With nothing to send, only a fetch can.
   const isCacheUsable = cached && !isEmpty(mergeEdits(cached, getSendableEdits(context)).changes);
-  const saved = await saveMergedEdits(context, isCacheUsable ? cached : await fetchProfile(context));
+  const saved = await saveMergedEdits(
+    context,
+    isCacheUsable ? cached : await fetchProfile(context),
+  );
 
   const edits = mergeEdits(saved, getSendableEdits(context)).conflicts.map(({ edit }) => edit);
   if (edits.length === 0) return;

@@ -5,7 +5,7 @@ import isEqual from 'lodash/isEqual';
 import { accountApi } from '@/services/account/accountApi';
 import type { AppDispatch, AppThunk } from '@/store/AppThunk';
 import type { RootState } from '@/store/RootState';
-import { accountLoaded } from '@/store/sessionSlice';
+import { accountDeleted, accountLoaded } from '@/store/sessionSlice';
 
 import { clearAccountData, clearSessionData } from './signOut';
 import { selectHasUnsentWork } from './unsentWork';
@@ -40,6 +40,12 @@ export function createSessionMiddleware() {
     predicate: (_action, { session }, { session: previousSession }) =>
       session.status === 'expired' && previousSession.status !== 'expired',
     effect: (_action, { dispatch }) => dispatch(clearSessionData()),
+  });
+  startListening({
+    actionCreator: accountDeleted,
+    async effect(_action, { dispatch }) {
+      await Promise.all([dispatch(clearSessionData()), dispatch(clearAccountData())]);
+    },
   });
 
   return middleware;

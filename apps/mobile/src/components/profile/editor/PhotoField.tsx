@@ -17,7 +17,8 @@ export function PhotoField({ profile }: { profile: PlayerProfile }) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const photoPath = useAppSelector((state) => state.profileInput.photoPath);
-  const uri = photoPath === undefined ? profile.photoUrl : photoPath && uploadFiles.resolveUri(photoPath);
+  const uri =
+    photoPath === undefined ? profile.photoUrl : photoPath && uploadFiles.resolveUri(photoPath);
 
   async function pickPhoto(): Promise<void> {
     try {

@@ -1,4 +1,12 @@
-import { type CareerEntry, createPlausibleDatesCheck, createPlayerProfileInputSchema, getUtcDate, liftsAgeRestriction, type PlayerProfile, withMessage } from '@lucarne/contracts';
+import {
+  type CareerEntry,
+  createPlausibleDatesCheck,
+  createPlayerProfileInputSchema,
+  getUtcDate,
+  liftsAgeRestriction,
+  type PlayerProfile,
+  withMessage,
+} from '@lucarne/contracts';
 import get from 'lodash/get';
 import mapValues from 'lodash/mapValues';
 import { useEffect, useMemo } from 'react';
@@ -15,15 +23,18 @@ function createFormSchema(savedProfile: PlayerProfile) {
   const currentDate = getUtcDate(new Date());
   const inputSchema = createPlayerProfileInputSchema(currentDate);
 
-  return inputSchema.omit({ expectedUpdatedAt: true }).extend({
-    birthDate: inputSchema.shape.birthDate.refine(
-      (birthDate) =>
-        !savedBirthDate || !liftsAgeRestriction(savedBirthDate, birthDate, currentDate),
-      withMessage({ key: 'birthDateLocked' }),
-    ),
-    // The form of each entry has already validated and converted it.
-    careerEntries: z.custom<CareerEntry[]>(),
-  }).check(createPlausibleDatesCheck(savedProfile, currentDate));
+  return inputSchema
+    .omit({ expectedUpdatedAt: true })
+    .extend({
+      birthDate: inputSchema.shape.birthDate.refine(
+        (birthDate) =>
+          !savedBirthDate || !liftsAgeRestriction(savedBirthDate, birthDate, currentDate),
+        withMessage({ key: 'birthDateLocked' }),
+      ),
+      // The form of each entry has already validated and converted it.
+      careerEntries: z.custom<CareerEntry[]>(),
+    })
+    .check(createPlausibleDatesCheck(savedProfile, currentDate));
 }
 
 type FormValues = z.input<ReturnType<typeof createFormSchema>>;
@@ -37,7 +48,10 @@ export function useProfileForm(profile: PlayerProfile, savedProfile: PlayerProfi
     // A required field is null until it is first filled in.
     return { ...pickProfileValues(profile), ...enteredValues } as FormValues;
   }, [profile, store]);
-  const form = useZodForm(schema, { values, resetOptions: { keepErrors: true, keepIsSubmitted: true } });
+  const form = useZodForm(schema, {
+    values,
+    resetOptions: { keepErrors: true, keepIsSubmitted: true },
+  });
 
   const { getValues, subscribe } = form;
   useEffect(() => {

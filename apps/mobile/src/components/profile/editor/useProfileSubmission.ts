@@ -6,7 +6,12 @@ import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { discardProfileInput, discardUnsentProfileWrites, saveProfileInput, selectUnsentProfileWrite } from '@/services/profile/profileEditing';
+import {
+  discardProfileInput,
+  discardUnsentProfileWrites,
+  saveProfileInput,
+  selectUnsentProfileWrite,
+} from '@/services/profile/profileEditing';
 import { selectHasProfileInput } from '@/services/profile/profileInputSlice';
 import type { ProfileValues } from '@/services/profile/profileMerge';
 import type { AppStore } from '@/store/AppStore';
@@ -18,7 +23,9 @@ import type { ProfileForm } from './useProfileForm';
 
 function selectIsFirstAttemptPending(state: RootState): boolean {
   const { status, failureCount } = selectUnsentProfileWrite(state) ?? {};
-  return selectIsOnline(state) && failureCount === 0 && (status === 'queued' || status === 'sending');
+  return (
+    selectIsOnline(state) && failureCount === 0 && (status === 'queued' || status === 'sending')
+  );
 }
 
 function waitForFirstAttempt(store: AppStore): Promise<void> {
