@@ -14,6 +14,7 @@ import type { App } from '../../http/app-type';
 import { getRequestLanguage } from '../../http/language';
 import { registerPages } from '../../http/page-routes';
 import { getPageLanguage, sendMessagePage, sendPage } from '../../http/pages';
+import { getCurrentDate } from '../../infrastructure/clock';
 import { ERROR_MESSAGES } from '../../locales/errors';
 import { SHARE_PAGE_TEXT } from '../../locales/share-page';
 import { createSharePageView } from './share-page';
@@ -25,8 +26,9 @@ async function sendSharePage(context: AppContext, reply: FastifyReply, token: st
   const language = getPageLanguage(reply.request);
   reply.header('x-robots-tag', 'noindex');
   try {
+    const player = await getSharedProfile(context, token, language);
     return sendPage(context, reply, 'share/profile', {
-      ...createSharePageView(await getSharedProfile(context, token, language), language),
+      ...createSharePageView(player, language, getCurrentDate(context.clock)),
       pageUrl: getSharePageUrl(context, token),
       deepLink: createSharedProfileDeepLink(token),
     });

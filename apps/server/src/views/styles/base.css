@@ -25,7 +25,10 @@
   --primary: #12634d;
   --primary-tint: #deeee6;
   --error: #b8232e;
-  --pitch-stripe: #e1ebe6;
+  --background-stripe: #e1ebe6;
+  --pitch: #12634d;
+  --pitch-stripe: #176a54;
+  --pitch-accent: #b4ecd7;
 }
 @media (prefers-color-scheme: dark) {
   :root {
@@ -40,7 +43,9 @@
     --primary: #63c6a4;
     --primary-tint: #20342e;
     --error: #f87171;
-    --pitch-stripe: #151e1f;
+    --background-stripe: #151e1f;
+    --pitch: #0e4536;
+    --pitch-stripe: #114d3d;
   }
 }
 
@@ -128,7 +133,10 @@ button:active {
 
 .pitch-backdrop {
   --content-width: 27rem;
-  background: repeating-linear-gradient(var(--background) 0 76px, var(--pitch-stripe) 76px 152px);
+  background: repeating-linear-gradient(
+    var(--background) 0 76px,
+    var(--background-stripe) 76px 152px
+  );
 }
 .pitch-backdrop .page-header {
   flex-direction: column-reverse;
@@ -155,4 +163,9 @@ button:active {
 }
 .secondary {
   color: var(--foreground-secondary);
+}
+.striped-header {
+  background: var(--pitch)
+    repeating-linear-gradient(90deg, var(--pitch) 0 12.5%, var(--pitch-stripe) 12.5% 25%);
+  color: white;
 }

@@ -1,5 +1,5 @@
 h1 {
-  font-size: 1.375rem;
+  font-size: 1.5rem;
 }
 h3 {
   display: flex;
@@ -36,6 +36,7 @@ video {
   display: flex;
   align-items: center;
   gap: 16px;
+  padding: 16px;
 }
 .portrait {
   display: grid;
@@ -57,37 +58,41 @@ video {
   font-weight: 600;
 }
 
-.chips {
+.header-statistics {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  padding: 0;
-  font-size: 0.8125rem;
-  font-weight: 500;
+  padding: 10px;
+  border-top: 1px solid rgb(255 255 255 / 25%);
+  background: rgb(0 0 0 / 20%);
+  text-align: center;
 }
-.chips > *,
-.tiles > * {
-  padding: 6px 10px;
-  border: 1px solid var(--border);
-  background: var(--surface-inset);
-}
-.chips > * {
+.header-statistics div {
   display: flex;
-  align-items: center;
-  gap: 6px;
+  flex: auto;
+  flex-direction: column-reverse;
 }
-.chip-primary {
-  border-color: var(--primary);
-  background: var(--primary-tint);
-  color: var(--primary);
+.header-statistics dd {
+  font-size: 1.5rem;
+  font-variant-numeric: tabular-nums;
+  font-weight: 700;
+  line-height: 1.25;
 }
-.tiles {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
+.main-position,
+.header-statistics dt {
+  color: var(--pitch-accent);
 }
-.tiles > * {
-  flex: 1 0 max(7.5rem, 30%);
+.attributes div {
+  display: grid;
+  grid-template-columns: 2fr 3fr;
+  align-items: baseline;
+  gap: 12px;
+  padding-block: 8px;
+  border-top: 1px solid var(--border);
+}
+.attributes .flag {
+  margin-right: 8px;
+  vertical-align: -3px;
 }
 
 .positions {
