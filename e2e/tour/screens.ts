@@ -61,6 +61,7 @@ export function listScreenRoutes(
     Settings: { userType: 'scout', tab: 'Settings' },
     AccountEditor: { userType: 'scout', tab: 'Settings', buttons: [text.settings.account.title] },
     ScoutAgentProfileEditor: { userType: 'scout', tab: 'Settings', buttons: [text.network.editor.title] },
+    Verification: { userType: 'scout', tab: 'Settings', buttons: [text.verification.title] },
     PersonalData: { userType: 'scout', tab: 'Settings', buttons: [text.settings.personalData] },
     Credits: { userType: 'scout', tab: 'Settings', buttons: [text.settings.credits.title] },
   };

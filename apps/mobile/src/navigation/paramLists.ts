@@ -51,11 +51,12 @@ export type SignedInParamList = {
   ShortlistDetail: { shortlistId: string };
   /** Also a tab, like Shortlists. */
   Network: NetworkParams;
-  Directory: undefined;
+  Directory: { isVerified: true } | undefined;
   ProfessionalDetail: { userId: string };
   MessageThread: { connectionId: string };
   AccountEditor: undefined;
   ScoutAgentProfileEditor: undefined;
+  Verification: undefined;
   BlockedUsers: undefined;
   PersonalData: undefined;
   Credits: undefined;

@@ -15,6 +15,7 @@ import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
+import { useConfirmRename } from '@/components/verification/useConfirmRename';
 import { useSaveOwnClubMutation } from '@/services/club/clubApi';
 
 import { LogoField } from './LogoField';
@@ -27,6 +28,7 @@ function createFormValues({ name, kind, cityId, level, description, logoId }: Cl
 export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) {
   const { t } = useTranslation();
   const [saveClub] = useSaveOwnClubMutation();
+  const confirmRename = useConfirmRename();
   const form = useEditorForm(clubInputSchema, createFormValues(club));
   const { control, setValue } = form;
   const logo = useLogoUpload(club.logoUrl, (id) => setValue('logoId', id, { shouldDirty: true }));
@@ -43,6 +45,7 @@ export function ClubEditor({ header, club }: { header: ReactNode; club: Club }) 
       successMessage={t('club.editor.saved')}
       form={form}
       submitDisabled={logo.isUploading}
+      confirmSubmit={(values) => values.name === club.name || confirmRename()}
       onSubmit={saveChanges}
     >
       <FormField control={control} name="logoId">

@@ -7,6 +7,7 @@ import { FigureRow } from '@/components/profile/FigureRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import { useLanguage } from '@/i18n/useLanguage';
 
 const LONG_NAME_LENGTH = 24;
@@ -45,6 +46,7 @@ export function ClubHeader({ club }: { club: Club }) {
           >
             {name}
           </Text>
+          <VerificationLabel variant="chip" isVerified={club.isVerified} />
           <View className="flex-row items-center gap-2">
             <Flag decorative country={club.country} />
             <Text color="foreground-secondary" className="shrink">

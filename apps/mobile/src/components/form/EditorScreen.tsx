@@ -15,6 +15,8 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   successMessage: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitDisabled?: boolean;
+  /** Resolves to false to stay in the form without saving. */
+  confirmSubmit?: (values: Output) => boolean | Promise<boolean>;
   onSubmit: (values: Output) => Promise<unknown>;
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   successMessage,
   form,
   submitDisabled,
+  confirmSubmit,
   onSubmit,
   children,
 }: EditorScreenProps<Input, Output>) {
@@ -36,6 +39,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   async function saveValues(values: Output): Promise<void> {
+    if (confirmSubmit && !(await confirmSubmit(values))) return;
     try {
       await onSubmit(values);
     } catch (error) {

@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useOpenUserProfile } from '@/components/network/useOpenUserProfile';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { IconButton } from '@/components/ui/IconButton';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 
 export function ThreadHeader({ user }: { user: UserSummary }) {
   const { t } = useTranslation();
@@ -14,7 +15,13 @@ export function ThreadHeader({ user }: { user: UserSummary }) {
   return (
     <ScreenHeader
       title={user.displayName}
-      subtitle={t(`football.roles.${user.role}`)}
+      subtitle={
+        user.role === 'player' ? (
+          t('football.roles.player')
+        ) : (
+          <VerificationLabel userRole={user.role} isVerified={user.isVerified} />
+        )
+      }
       actions={
         <>
           {openProfile && (

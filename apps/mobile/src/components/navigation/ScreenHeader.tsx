@@ -53,7 +53,7 @@ function TabActions() {
 
 interface ScreenHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   actions?: ReactNode;
 }
 

@@ -8,6 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextSection } from '@/components/ui/TextSection';
+import { OrganisationText } from '@/components/verification/OrganisationText';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import { useAccount } from '@/context/AccountContext';
 import { useLanguage } from '@/i18n/useLanguage';
 
@@ -17,19 +19,18 @@ export function ProfessionalProfile({ professional }: { professional: Profession
   const { t } = useTranslation();
   const language = useLanguage();
   const account = useAccount();
-  const { id, displayName, role, organisation, country, regions, bio } = professional;
+  const { id, displayName, role, isVerified, country, regions, bio } = professional;
 
   return (
     <>
-      <Card className="flex-row border-t-[3px] border-t-primary">
+      <Card className="flex-row">
         <Avatar name={displayName} uri={professional.photoUrl} size={64} />
         <View className="flex-1 gap-1">
           <Text role="heading" variant="subtitle" className="text-left">
             {displayName}
           </Text>
-          <Text variant="button" color="primary">
-            {organisation ?? t(`football.roles.${role}`)}
-          </Text>
+          <VerificationLabel userRole={role} isVerified={isVerified} />
+          <OrganisationText user={professional} />
           <View className="flex-row items-center gap-1.5">
             <Flag decorative country={country} size={16} />
             <Text color="foreground-secondary" className="shrink">
@@ -38,6 +39,7 @@ export function ProfessionalProfile({ professional }: { professional: Profession
           </View>
         </View>
       </Card>
+      {!isVerified && <Notice tone="warning" message={t('verification.notChecked')} />}
       <ConnectButton userId={id} variant="primary" />
       <TextSection title={t('network.professional.bio')} text={bio} />
       <TextSection

@@ -1,5 +1,4 @@
 import type { UserSummary } from '@lucarne/contracts';
-import compact from 'lodash/compact';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,8 @@ import { View } from 'react-native';
 import { Flag } from '@/components/geo/Flag';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { OrganisationText } from '@/components/verification/OrganisationText';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 
 /** The picture, name and role of a user, for a row. `children` are further lines of text. */
 export function UserOverview({ user, children }: PropsWithChildren<{ user: UserSummary }>) {
@@ -25,10 +26,13 @@ export function UserOverview({ user, children }: PropsWithChildren<{ user: UserS
         </Text>
         <View className="flex-row items-center gap-1.5">
           <Flag country={user.country} size={16} />
-          <Text color="foreground-secondary" numberOfLines={1} className="flex-1">
-            {compact([t(`football.roles.${user.role}`), user.organisation]).join(' · ')}
-          </Text>
+          {user.role === 'player' ? (
+            <Text color="foreground-secondary">{t('football.roles.player')}</Text>
+          ) : (
+            <VerificationLabel userRole={user.role} isVerified={user.isVerified} />
+          )}
         </View>
+        <OrganisationText user={user} />
         {children}
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { formatLocation } from '@lucarne/contracts';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,14 @@ export function AccountSection() {
           icon={BriefcaseBusiness}
           title={t('network.editor.title')}
           onPress={() => navigation.navigate('ScoutAgentProfileEditor')}
+        />
+      )}
+      {role !== 'player' && (
+        <ListRow
+          icon={BadgeCheck}
+          title={t('verification.title')}
+          value={t(`verification.label.${account.isVerified ? 'verified' : 'unverified'}`)}
+          onPress={() => navigation.navigate('Verification')}
         />
       )}
     </ListGroup>

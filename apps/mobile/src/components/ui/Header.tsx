@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 interface HeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   actions?: ReactNode;
   onBack?: () => void;
   onClose?: () => void;
@@ -40,10 +40,12 @@ export function Header({ title, subtitle, actions, onBack, onClose }: HeaderProp
           >
             {title}
           </Text>
-          {subtitle !== undefined && (
+          {typeof subtitle === 'string' ? (
             <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
               {subtitle}
             </Text>
+          ) : (
+            subtitle
           )}
         </View>
         {actions}

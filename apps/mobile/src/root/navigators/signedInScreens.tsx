@@ -19,6 +19,7 @@ import { BlockedUsersScreen } from '@/screens/settings/BlockedUsersScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { PersonalDataScreen } from '@/screens/settings/PersonalDataScreen';
 import { ScoutAgentProfileEditorScreen } from '@/screens/settings/ScoutAgentProfileEditorScreen';
+import { VerificationScreen } from '@/screens/settings/VerificationScreen';
 import { ShortlistDetailScreen } from '@/screens/shortlists/ShortlistDetailScreen';
 import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
 import { VideoManagerScreen } from '@/screens/videos/VideoManagerScreen';
@@ -52,6 +53,7 @@ export const signedInScreens = (
     <Stack.Screen name="MessageThread" component={MessageThreadScreen} />
     <Stack.Screen name="AccountEditor" component={AccountEditorScreen} />
     <Stack.Screen name="ScoutAgentProfileEditor" component={ScoutAgentProfileEditorScreen} />
+    <Stack.Screen name="Verification" component={VerificationScreen} />
     <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
     <Stack.Screen name="PersonalData" component={PersonalDataScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -10,6 +10,7 @@ import { QueryScreen } from '@/components/query/QueryScreen';
 import { EmptySlot } from '@/components/ui/EmptySlot';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextSection } from '@/components/ui/TextSection';
+import { UnverifiedClubNotice } from '@/components/verification/VerificationHint';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGetOwnClubQuery } from '@/services/club/clubApi';
 
@@ -34,7 +35,7 @@ export function ClubScreen() {
       {(club) => (
         <>
           <ClubHeader club={club} />
-          {club.kind === null && <IncompleteClubNotice />}
+          {club.kind === null ? <IncompleteClubNotice /> : <UnverifiedClubNotice />}
           <TextSection title={t('club.about')} text={club.description} />
           <OpenOpportunities
             clubId={club.id}

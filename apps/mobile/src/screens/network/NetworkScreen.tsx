@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
+import { VerificationHint } from '@/components/verification/VerificationHint';
 import type { StackParamList } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getPagedItems } from '@/services/http/pagedQuery';
@@ -56,6 +57,7 @@ export function NetworkScreen() {
         value={tab}
         onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
       />
+      <VerificationHint list="contacts" />
       <PagedList
         key={tab}
         query={query}

@@ -8,6 +8,7 @@ import { FormLocationField } from '@/components/geo/FormLocationField';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { useConfirmRename } from '@/components/verification/useConfirmRename';
 import { useAccount } from '@/context/AccountContext';
 import { useUpdateAccountMutation } from '@/services/account/accountApi';
 
@@ -18,6 +19,7 @@ export function AccountEditorScreen() {
   const account = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
   const { displayName, cityId, email, role } = account;
+  const confirmRename = useConfirmRename();
   const form = useEditorForm(accountFormSchema, { displayName, cityId });
 
   return (
@@ -25,6 +27,9 @@ export function AccountEditorScreen() {
       header={<ScreenHeader title={t('settings.account.title')} />}
       successMessage={t('settings.account.success')}
       form={form}
+      confirmSubmit={(values) =>
+        role === 'club' || values.displayName === displayName || confirmRename()
+      }
       onSubmit={(values) => updateAccount(form.getChanges(values)).unwrap()}
     >
       {role === 'club' && <Notice message={t('settings.account.clubNotice')} />}

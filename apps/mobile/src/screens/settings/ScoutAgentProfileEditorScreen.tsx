@@ -13,6 +13,7 @@ import { CountriesField } from '@/components/geo/CountriesField';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Text } from '@/components/ui/Text';
+import { useConfirmRename } from '@/components/verification/useConfirmRename';
 import {
   useGetOwnScoutAgentProfileQuery,
   useSaveOwnScoutAgentProfileMutation,
@@ -25,6 +26,7 @@ function ScoutAgentProfileEditor({
 }) {
   const { t } = useTranslation();
   const [saveProfile] = useSaveOwnScoutAgentProfileMutation();
+  const confirmRename = useConfirmRename();
   const form = useEditorForm(scoutAgentProfileInputSchema, {
     organisation: organisation ?? '',
     regions,
@@ -36,6 +38,7 @@ function ScoutAgentProfileEditor({
       header={<ScreenHeader title={t('network.editor.title')} />}
       successMessage={t('network.editor.success')}
       form={form}
+      confirmSubmit={(values) => values.organisation === organisation || confirmRename()}
       onSubmit={(values) => saveProfile(form.getChanges(values)).unwrap()}
     >
       <Text color="foreground-secondary">{t('network.editor.introduction')}</Text>

@@ -19,7 +19,7 @@ export const accountApi = api.injectEndpoints({
       query: (body) => ({ url: '/account', method: 'PATCH', body }),
       // The profile shows the name and city, and distances are measured from the city.
       invalidatesTags: (account) =>
-        account ? ['Account', 'OwnProfile', 'Opportunity', 'Player'] : [],
+        account ? ['Account', 'Verification', 'OwnProfile', 'Opportunity', 'Player'] : [],
     }),
   }),
 });

@@ -1,5 +1,6 @@
 import { type Club, type ClubInput, clubSchema } from '@lucarne/contracts';
 
+import { getRenameTags } from '@/services/account/verificationApi';
 import { api } from '@/services/http/api';
 import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
 import { createResponseHandler, setCachedResponse } from '@/services/offline/cacheUpdates';
@@ -24,7 +25,10 @@ export const clubApi = api.injectEndpoints({
     saveOwnClub: build.mutation<Club, Partial<ClubInput>>({
       query: (body) => ({ url: '/club', method: 'PUT', body }),
       // Each opportunity embeds the name and logo of its club. An error can hide a success.
-      invalidatesTags: (club) => (club ? ['Club', 'Opportunity'] : ['OwnClub']),
+      invalidatesTags: (club, _error, { name }) => [
+        ...(club ? (['Club', 'Opportunity'] as const) : (['OwnClub'] as const)),
+        ...getRenameTags(name),
+      ],
       onQueryStarted: createResponseHandler(cacheOwnClub),
     }),
   }),

@@ -21,6 +21,7 @@ export const TAG_TYPES = [
   'Professional',
   'ShareLink',
   'Shortlist',
+  'Verification',
 ] as const;
 
 /**

@@ -11,6 +11,7 @@ import {
   userSummarySchema,
 } from '@lucarne/contracts';
 
+import { getRenameTags } from '@/services/account/verificationApi';
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
 import { storeRecent, storeWhole } from '@/services/offline/cachePolicy';
@@ -45,7 +46,10 @@ const professionalsApi = api.injectEndpoints({
     saveOwnScoutAgentProfile: build.mutation<ScoutAgentProfile, Partial<ScoutAgentProfileInput>>({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
       // An error can hide a success.
-      invalidatesTags: (profile) => (profile ? [] : ['OwnProfile']),
+      invalidatesTags: (profile, _error, { organisation }) => [
+        ...(profile ? [] : (['OwnProfile'] as const)),
+        ...getRenameTags(organisation),
+      ],
       onQueryStarted: createResponseHandler(cacheOwnProfile),
     }),
   }),
