@@ -23,6 +23,7 @@ describe.each([
   ['/shortlists', createScout, { name: 'U18 strikers' }],
   ['/reports', createScout, { targetType: 'user', targetId: club.account.id, reason: 'spam' }],
   ['/connections', createScout, { toUserId: club.account.id }],
+  ['/deletion-requests', createScout, { kind: 'export' }],
   ['/applications', createPlayer, { opportunityId: opportunity.id }],
 ])('POST %s with a client id', (path, createUser, fields) => {
   it('gives each of several attempts the same record', async () => {

@@ -4,6 +4,7 @@ import type { DeviceAdapters } from '@/device/DeviceAdapters';
 import { api } from '@/services/http/api';
 import { createHttpClient, type HttpOptions } from '@/services/http/httpClient';
 import { TokenManager } from '@/services/http/TokenManager';
+import { pendingUpdateMiddleware } from '@/services/offline/cacheUpdates';
 import { storedResponseMiddleware } from '@/services/offline/storedResponseMiddleware';
 import { createStateWriter } from '@/services/offline/persistence';
 import { createSessionMiddleware } from '@/services/session/sessionMiddleware';
@@ -47,7 +48,12 @@ export function createAppStore({
         // Both checks would traverse all stored responses on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSessionMiddleware(), api.middleware, storedResponseMiddleware),
+      }).concat(
+        pendingUpdateMiddleware,
+        createSessionMiddleware(),
+        api.middleware,
+        storedResponseMiddleware,
+      ),
     // The default batches by animation frame, and no frame is drawn in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
-import { timestampSchema } from './common';
+import { clientIdSchema, timestampSchema } from './common';
 
 export const EXPORT_LIFETIME_DAYS = 7;
 
 /** `POST /deletion-requests`. The kind `delete` has the same effect as `DELETE /account`. */
-export const personalDataRequestInputSchema = z.object({ kind: z.enum(['export', 'delete']) });
+export const personalDataRequestInputSchema = z.object({
+  id: clientIdSchema,
+  kind: z.enum(['export', 'delete']),
+});
 
 /** `GET /deletion-requests` lists the unexpired ones, newest first. */
 export const personalDataRequestSchema = personalDataRequestInputSchema.extend({

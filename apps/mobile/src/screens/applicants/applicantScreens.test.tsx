@@ -1,9 +1,9 @@
 import type { Application } from '@lucarne/contracts';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { PlayerOverview } from '@/components/players/PlayerOverview';
 
-import type { Handlers } from '../../../testing/fakeServer';
+import { failWithTimeout, type Handlers } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import {
   createTestApplicant,
@@ -79,6 +79,32 @@ it('reports the applicants that a bulk decision skipped', async () => {
   await pressButtons('Accept', 'Accept applicant');
 
   expect(await screen.findByText(/^1 applicant accepted\. 1 skipped/)).toBeOnTheScreen();
+});
+
+it('leaves an applicant who arrived after the list was loaded out of Select all', async () => {
+  const [awa, binta] = [createTestApplicant('Awa'), createTestApplicant('Binta')];
+  await renderList([awa], { 'GET /applications/states': { items: [binta, awa] } });
+  await screen.findByText('Awa');
+
+  await pressButtons('Select applicants', 'Select all');
+
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+});
+
+it('retries a bulk decision with the same id', async () => {
+  const { server } = await renderList([createTestApplicant('Awa')], {
+    'POST /applications/decisions': failWithTimeout,
+  });
+  await fireEventAsync(await screen.findByText('Awa'), 'longPress');
+  await pressButtons('Reject', 'Reject applicant');
+  await screen.findByText(/taking too long/);
+
+  await pressButtons('Reject applicant');
+
+  await waitFor(() => expect(server.getRequests('POST /applications/decisions')).toHaveLength(2));
+  const [firstRequest, secondRequest] = server.getRequests('POST /applications/decisions');
+  expect(firstRequest?.body).toHaveProperty('id');
+  expect(secondRequest?.body).toEqual(firstRequest?.body);
 });
 
 it('clears the selection when the status tab changes', async () => {

@@ -34,9 +34,14 @@ export function ignoreNotFound(error: unknown): void {
   if (!hasErrorCode(error, 'not_found')) throw error;
 }
 
-/** The object is missing or no longer visible, so its cached copy must not be shown. */
+/**
+ * The object is missing or no longer visible, so its cached copy must not be shown. A response with
+ * no problem code comes from a proxy, and says nothing about the object.
+ */
 export function isUnavailableError(error: unknown): boolean {
-  return isApiError(error) && (error.status === 403 || error.status === 404);
+  return (
+    isApiError(error) && error.code !== undefined && (error.status === 403 || error.status === 404)
+  );
 }
 
 const TRANSIENT_CLIENT_STATUSES = [401, 408, 423, 429];

@@ -1,4 +1,4 @@
-import { isFulfilled, isRejected, type UnknownAction } from '@reduxjs/toolkit';
+import { isFulfilled, isRejected, type Middleware, type UnknownAction } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import isEqual from 'lodash/isEqual';
 
@@ -77,14 +77,17 @@ function updateEndpoint(
   };
 }
 
-/** The response in `action` can predate the updates made during its request, so it gets them too. */
-export function applyPendingUpdates(action: unknown): unknown {
-  if (!isFulfilled(action) && !isRejected(action)) return action;
+/** A response can predate the updates made during its request, so it gets them too. */
+export const pendingUpdateMiddleware: Middleware = () => (next) => (action) => {
+  if (!isFulfilled(action) && !isRejected(action)) return next(action);
   const updates = pendingUpdates.get(action.meta.requestId);
   pendingUpdates.delete(action.meta.requestId);
-  if (updates === undefined || !isFulfilled(action)) return action;
-  return { ...action, payload: updates.reduce((data, update) => update(data), action.payload) };
-}
+  if (updates === undefined || !isFulfilled(action)) return next(action);
+  return next({
+    ...action,
+    payload: updates.reduce((data, update) => update(data), action.payload),
+  });
+};
 
 /**
  * Applies `update` to every response of `endpoint`: in memory, in storage and in flight. It must be

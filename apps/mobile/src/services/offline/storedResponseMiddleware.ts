@@ -11,7 +11,7 @@ import type { AppDispatch, AppThunk } from '@/store/AppThunk';
 import type { RootState } from '@/store/RootState';
 
 import { type EndpointPolicy, getCachePolicy, parseStoredData } from './cachePolicy';
-import { applyPendingUpdates, replaceQueryData } from './cacheUpdates';
+import { replaceQueryData } from './cacheUpdates';
 import { hasSameKey, RESPONSE_SLICES, type ResponseKey } from './storedResponseSlices';
 
 type Query = NonNullable<RootState['api']['queries'][string]>;
@@ -85,7 +85,7 @@ function synchronizeQuery(query: Query, previousQuery: Query | undefined): AppTh
 export const storedResponseMiddleware: Middleware<object, RootState, AppDispatch> =
   (store) => (next) => (action) => {
     const previousQueries = store.getState().api.queries;
-    const result = next(applyPendingUpdates(action));
+    const result = next(action);
     const { queries } = store.getState().api;
     if (queries === previousQueries) return result;
 

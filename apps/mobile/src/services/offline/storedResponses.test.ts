@@ -17,6 +17,7 @@ import {
   createProblemReply,
   failWithNetworkError,
   type RecordedRequest,
+  Reply,
 } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestPage } from '../../../testing/fixtures/page';
@@ -90,6 +91,16 @@ describe('a stored response', () => {
     await store.dispatch(getSample.initiate('1'));
 
     expect(store.getState().recentResponses).toEqual([]);
+  });
+
+  it('is kept after a 404 from a proxy', async () => {
+    const { store, server } = await createTestStore({ handlers: { 'GET /samples/1': sample } });
+    await store.dispatch(getSample.initiate('1'));
+    server.setHandlers({ 'GET /samples/1': new Reply(404, '<h1>Not Found</h1>') });
+
+    await store.dispatch(getSample.initiate('1'));
+
+    expect(store.getState().recentResponses).toMatchObject([{ data: sample }]);
   });
 
   it('is not rewritten when a poll returns the same data', async () => {

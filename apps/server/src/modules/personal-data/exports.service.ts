@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { PersonalDataRequest, Page, PageQuery } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
@@ -13,18 +15,23 @@ import { assertExportFits, deleteExports, getArchivePath } from './export-archiv
 import { insertRequest } from './request-queue';
 import { selectUserRequests } from './user-files';
 
-/** While an export is pending, a repeated request returns it. */
-export function requestExport(context: AppContext, actor: Actor): Promise<PersonalDataRequest> {
+/** A repeated request returns the export that has its `id`, or else the pending one. */
+export function requestExport(
+  context: AppContext,
+  actor: Actor,
+  id: string = randomUUID(),
+): Promise<PersonalDataRequest> {
   return runInTransaction(context, async (transactionContext) => {
     await lockUsers(transactionContext.database, [actor.userId]);
-    const pendingRequest = await selectUserRequests(transactionContext.database, actor.userId)
-      .where('status', '=', 'pending')
+    const earlierRequest = await selectUserRequests(transactionContext.database, actor.userId)
+      .where((eb) => eb.or({ id, status: 'pending' }))
+      .orderBy('createdAt')
       .executeTakeFirst();
-    if (pendingRequest !== undefined) return pendingRequest;
+    if (earlierRequest !== undefined) return earlierRequest;
 
     await assertExportFits(transactionContext, actor.userId);
     await consumeRateLimit(transactionContext, 'dataExport', actor.userId);
-    return insertRequest(transactionContext, actor.userId, 'export');
+    return insertRequest(transactionContext, actor.userId, 'export', id);
   });
 }
 

@@ -41,7 +41,7 @@ export async function registerPersonalDataRoutes(app: App, context: AppContext):
     handler: async (request, reply) => {
       const personalDataRequest =
         request.body.kind === 'export'
-          ? await requestExport(context, getActor(request))
+          ? await requestExport(context, getActor(request), request.body.id ?? undefined)
           : await deleteAccount(context, getCaller(request).identityId);
       // A concurrent request has deleted the account.
       if (personalDataRequest === null) throw new AppError('unauthenticated');

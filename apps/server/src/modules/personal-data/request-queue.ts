@@ -1,6 +1,7 @@
 import type { PersonalDataRequest } from '@lucarne/contracts';
 
 import type { AppContext } from '../../context';
+import { createNotFoundError } from '../../errors';
 import { getTimestamp, MINUTE_MS } from '../../infrastructure/clock';
 
 export const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -18,12 +19,14 @@ export async function insertRequest(
   context: AppContext,
   userId: string,
   kind: PersonalDataRequest['kind'],
+  id?: string,
 ): Promise<PersonalDataRequest> {
   const request = await context.database
     .insertInto('deletionRequests')
-    .values({ userId, kind, createdAt: getTimestamp(context.clock) })
+    .values({ id, userId, kind, createdAt: getTimestamp(context.clock) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(createNotFoundError);
   await enqueueRequest(context, request);
   return request;
 }
