@@ -62,6 +62,12 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'DELETE /videos/:id': ['player'],
   'GET /players': PROFESSIONALS,
   'GET /players/:id': PROFESSIONALS,
+  'POST /players/:id/views': PROFESSIONALS,
+  'POST /applications/:id/views': ['club'],
+  'GET /profile/views': ['player'],
+  'GET /opportunity-alert': ['player'],
+  'PUT /opportunity-alert': ['player'],
+  'DELETE /opportunity-alert': ['player'],
 
   'GET /club': ['club'],
   'PUT /club': ['club'],

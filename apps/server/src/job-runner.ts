@@ -12,10 +12,15 @@ import {
   createOpportunityTasks,
   OPPORTUNITY_CRONTAB,
 } from './modules/opportunities/opportunities.jobs';
+import { createOpportunityAlertTasks } from './modules/opportunity-alerts/opportunity-alerts.jobs';
 import {
   createPersonalDataTasks,
   PERSONAL_DATA_CRONTAB,
 } from './modules/personal-data/personal-data.jobs';
+import {
+  createProfileViewTasks,
+  PROFILE_VIEW_CRONTAB,
+} from './modules/profile-views/profile-views.jobs';
 import { createSupportTasks } from './modules/support/support-emails';
 import { createTrialDayTasks, TRIAL_DAY_CRONTAB } from './modules/trial-day/trial-day.jobs';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
@@ -27,6 +32,7 @@ const CRONTAB = [
   ...MEDIA_CRONTAB,
   ...OPPORTUNITY_CRONTAB,
   ...PERSONAL_DATA_CRONTAB,
+  ...PROFILE_VIEW_CRONTAB,
   ...TRIAL_DAY_CRONTAB,
   ...VIDEO_CRONTAB,
 ];
@@ -36,8 +42,10 @@ export function createTaskList(context: AppContext): TaskList {
     recover_email_jobs: () => recoverEmailJobs(context.database),
     ...createAuthTasks(context),
     ...createMediaTasks(context),
+    ...createOpportunityAlertTasks(context),
     ...createOpportunityTasks(context),
     ...createPersonalDataTasks(context),
+    ...createProfileViewTasks(context),
     ...createSupportTasks(context),
     ...createTrialDayTasks(context),
     ...createVideoTasks(context),

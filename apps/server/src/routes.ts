@@ -14,9 +14,11 @@ import { registerMessageRoutes } from './modules/messages/messages.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
 import { registerOpportunityRoutes } from './modules/opportunities/opportunities.routes';
 import { registerOpportunityPageRoutes } from './modules/opportunities/opportunity-page.routes';
+import { registerOpportunityAlertRoutes } from './modules/opportunity-alerts/opportunity-alerts.routes';
 import { registerPersonalDataRoutes } from './modules/personal-data/personal-data.routes';
 import { registerPlayerRoutes } from './modules/players/players.routes';
 import { registerProfessionalRoutes } from './modules/professionals/professionals.routes';
+import { registerProfileViewRoutes } from './modules/profile-views/profile-views.routes';
 import { registerProfileRoutes } from './modules/profiles/profiles.routes';
 import { registerSafetyRoutes } from './modules/safety/safety.routes';
 import { registerSharingRoutes } from './modules/sharing/sharing.routes';
@@ -39,12 +41,14 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerMessageRoutes,
   registerNotificationRoutes,
   registerOpportunityPageRoutes,
+  registerOpportunityAlertRoutes,
   registerOpportunityRoutes,
   registerPageAssetRoutes,
   registerPersonalDataRoutes,
   registerPlayerRoutes,
   registerProfessionalRoutes,
   registerProfileRoutes,
+  registerProfileViewRoutes,
   registerSafetyRoutes,
   registerSharingRoutes,
   registerShortlistRoutes,

@@ -11,6 +11,7 @@ declare global {
       create_720p_rendition: { videoId: string };
       create_export: { requestId: string };
       delete_expired_auth_rows: object;
+      notify_opportunity_alerts: { opportunityId: string };
       purge_user: { userId: string };
       send_confirmation_email: { confirmationId: string; language: Language };
       send_password_reset_email: { identityId: string; language: Language };

@@ -30,6 +30,7 @@ export const RATE_LIMITS = {
   announcementPerOpportunity: { maxCount: 100, windowMs: DAY_MS },
   rosterUpdatePerApplication: { maxCount: 20, windowMs: DAY_MS },
 
+  profileView: { maxCount: 5000, windowMs: DAY_MS },
   shortlistCreation: { maxCount: 100, windowMs: DAY_MS },
   shortlistItem: { maxCount: 2000, windowMs: DAY_MS },
   connectionRequest: { maxCount: 100, windowMs: DAY_MS },

@@ -149,6 +149,7 @@ export const applicationSummarySchema = z.object({
   /** The club's answer after the event. Only an accepted application has one. */
   outcome: trialOutcomeSchema.nullable().default(null),
   createdAt: timestampSchema,
+  isSeenByClub: z.boolean().default(false),
   /** Club only. Null, like `message`, when the club can no longer see the player. */
   player: playerSummarySchema.nullable().optional(),
   /** To the player's city, in a list with `radiusKm` or sorted by distance. */

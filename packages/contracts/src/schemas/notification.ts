@@ -44,6 +44,7 @@ const notificationTypeSchema = z.enum([
   'verification_refused',
   'verification_revoked',
   'opportunity_invitation',
+  'opportunity_matched',
   'opportunity_ended',
   'place_released',
   'video_failed',

@@ -24,6 +24,7 @@ import {
 import { genderCategorySchema, levelSchema, positionSchema } from './enums';
 import {
   ageFilterSchema,
+  booleanFilterSchema,
   createMultiValueFilterSchema,
   hasCompleteOrigin,
   pageQuerySchema,
@@ -164,6 +165,8 @@ export const opportunityQuerySchema = pageQuerySchema
     genderCategory: createMultiValueFilterSchema(genderCategorySchema),
     country: createMultiValueFilterSchema(countryCodeSchema),
     clubId: idSchema.optional(),
+    /** Only what fits the age and category that the calling player has saved. Mixed always fits. */
+    fitsProfile: booleanFilterSchema,
   })
   .check(...AGE_ORDER_CHECKS)
   .refine(hasCompleteOrigin, withMessage({ key: 'coordinatePair' }, 'lat'));
@@ -197,6 +200,7 @@ export const opportunitySummarySchema = z.object({
   cityId: z.int().nullable(),
   geo: geoSchema.nullable(),
   distanceKm: z.number().nullable(),
+  publishedAt: timestampSchema.nullable().default(null),
   /** The calling player's application. */
   application: z.object({ id: z.string(), status: z.enum(APPLICATION_STATUSES) }).nullable(),
 });

@@ -2,6 +2,7 @@ import type { NotificationType } from '@lucarne/contracts';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BadgeX from 'lucide-react-native/icons/badge-x';
 import Ban from 'lucide-react-native/icons/ban';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -34,6 +35,7 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   outcome_received: { tone: 'info', icon: ClipboardCheck },
   opportunity_changed: { tone: 'warning', icon: CalendarClock },
   opportunity_cancelled: { tone: 'error', icon: Ban },
+  opportunity_matched: { tone: 'info', icon: BellRing },
   opportunity_invitation: { tone: 'success', icon: MailPlus },
   opportunity_ended: { tone: 'warning', icon: Flag },
   place_released: ATTENDANCE_STYLES.declined,

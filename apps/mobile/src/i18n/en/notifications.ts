@@ -30,6 +30,8 @@ export const notifications = {
     outcome_received: '{{name}} sent the result of your trial',
     opportunity_changed: '{{name}} changed the date, time, venue or requirements',
     opportunity_cancelled: '{{name}} cancelled the event',
+    opportunity_matched_one: '{{name}} published an opportunity that matches your alert',
+    opportunity_matched_other: '{{count}} new opportunities match your alert',
     opportunity_invitation: '{{name}} invites you to apply',
     opportunity_ended: 'Your event is over, and some applicants are still waiting for an answer',
     place_released_one: 'A place is free again',

@@ -32,6 +32,8 @@ export const notifications: typeof english = {
     outcome_received: '{{name}} a envoyé le résultat de votre détection',
     opportunity_changed: '{{name}} a modifié la date, l’heure, le lieu ou les conditions',
     opportunity_cancelled: '{{name}} a annulé l’événement',
+    opportunity_matched_one: '{{name}} a publié une opportunité qui correspond à votre alerte',
+    opportunity_matched_other: '{{count}} nouvelles opportunités correspondent à votre alerte',
     opportunity_invitation: '{{name}} vous invite à postuler',
     opportunity_ended: 'Votre événement est terminé, et des candidats attendent encore une réponse',
     place_released_one: 'Une place s’est libérée',

@@ -17,6 +17,7 @@ import * as reels from './0014-reels';
 import * as trials from './0015-trials';
 import * as trialDay from './0016-trial-day';
 import * as playerSearch from './0017-player-search';
+import * as viewsAndAlerts from './0018-views-and-alerts';
 
 /** Forward-only. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0015-trials': trials,
   '0016-trial-day': trialDay,
   '0017-player-search': playerSearch,
+  '0018-views-and-alerts': viewsAndAlerts,
 };

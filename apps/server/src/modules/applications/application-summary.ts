@@ -69,6 +69,7 @@ export function selectApplicationSummaries(context: AppContext, actor: Applicati
       'applications.message',
       'applications.status',
       'applications.attendanceStatus',
+      'applications.isSeenByClub',
       'applications.outcome',
       'applications.createdAt',
       jsonBuildObject({

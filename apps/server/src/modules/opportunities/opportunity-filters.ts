@@ -1,4 +1,9 @@
-import type { Geo, OpportunityQuery } from '@lucarne/contracts';
+import {
+  calculateAge,
+  type Geo,
+  type OpportunityQuery,
+  type PlayerProfile,
+} from '@lucarne/contracts';
 import { expressionBuilder, sql } from 'kysely';
 
 import { applyFilter, combineFilters, type Condition } from '../../database/filters';
@@ -35,6 +40,26 @@ function matchesAgeFilters(filters: OpportunityQuery, currentDate: string): Cond
     overlapsRange('Age', convertMax(maxBirthYear), convertMin(minBirthYear)),
     overlapsRange('BirthYear', minBirthYear, maxBirthYear),
     overlapsRange('BirthYear', convertMax(maxAge), convertMin(minAge)),
+  ]);
+}
+
+/** A value that `profile` lacks excludes nothing. */
+export function fitsPlayer(
+  profile: Pick<PlayerProfile, 'birthDate' | 'genderCategory'>,
+  currentDate: string,
+): Condition {
+  return combineFilters([
+    applyFilter(profile.birthDate, (birthDate) => {
+      const age = calculateAge(birthDate, currentDate);
+      const birthYear = Number(birthDate.slice(0, 4));
+      return eb.and([
+        overlapsRange('Age', age, age),
+        overlapsRange('BirthYear', birthYear, birthYear),
+      ]);
+    }),
+    applyFilter(profile.genderCategory, (category) =>
+      eb('opportunities.genderCategory', 'in', [category, 'mixed']),
+    ),
   ]);
 }
 

@@ -16,7 +16,7 @@ import type { Condition } from '../../database/filters';
 import { createPage, decodeCursor, mapPage } from '../../database/pagination';
 import { getCurrentDate, type Clock } from '../../infrastructure/clock';
 import { resolveOrigin } from '../cities/cities.service';
-import { matchesOpportunityFilters } from './opportunity-filters';
+import { fitsPlayer, matchesOpportunityFilters } from './opportunity-filters';
 import {
   createOpportunitySummary,
   selectOpportunitySummaries,
@@ -66,6 +66,15 @@ function selectPageIds(context: AppContext, actor: Actor, query: OpportunityQuer
     .limit(query.limit + 1);
 }
 
+async function findProfileCriteria(context: AppContext, actor: Actor, query: OpportunityQuery) {
+  if (!query.fitsProfile || actor.role !== 'player') return undefined;
+  return context.database
+    .selectFrom('playerProfiles')
+    .select(['birthDate', 'genderCategory'])
+    .where('id', '=', actor.profileId)
+    .executeTakeFirst();
+}
+
 /** Open opportunities, by event date and then by distance. */
 export async function listOpportunities(
   context: AppContext,
@@ -73,8 +82,11 @@ export async function listOpportunities(
   query: OpportunityQuery,
 ): Promise<Page<OpportunitySummary>> {
   const origin = await resolveOrigin(context.database, query, actor.cityId);
+  const profile = await findProfileCriteria(context, actor, query);
+  let pageIds = selectPageIds(context, actor, query, origin);
+  if (profile) pageIds = pageIds.where(fitsPlayer(profile, getCurrentDate(context.clock)));
   const rows = await selectOpportunitySummaries(context, actor, origin)
-    .where('opportunities.id', 'in', selectPageIds(context, actor, query, origin))
+    .where('opportunities.id', 'in', pageIds)
     .orderBy('opportunities.eventDate')
     .orderBy('distanceKm')
     .orderBy('opportunities.id')

@@ -10,6 +10,7 @@ import { isUserActive } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { AppError, createNotFoundError, parseInput } from '../../errors';
+import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
@@ -59,6 +60,15 @@ async function assertReopenable(context: AppContext, stored: StoredOpportunity):
   if (!isOrdered(venueDate, stored.deadline)) throw new AppError('deadline_passed');
 }
 
+async function recordFirstPublication(context: AppContext, opportunityId: string): Promise<void> {
+  await context.database
+    .updateTable('opportunities')
+    .set({ publishedAt: getTimestamp(context.clock), hasPendingAlerts: true })
+    .where('id', '=', opportunityId)
+    .execute();
+  await context.jobQueue.addJob(context.database, 'notify_opportunity_alerts', { opportunityId });
+}
+
 /** Also reopens a closed opportunity. An open one is unchanged, so the request can be retried. */
 export async function publishOpportunity(
   context: AppContext,
@@ -79,6 +89,7 @@ export async function publishOpportunity(
       .set({ closedAt: null, status: 'open' })
       .where('id', '=', opportunityId)
       .execute();
+    if (stored.status === 'draft') await recordFirstPublication(transactionContext, opportunityId);
   });
   return getOpportunity(context, club, opportunityId);
 }

@@ -57,6 +57,7 @@ export function selectOpportunitySummaries(context: AppContext, actor: Actor, or
       'opportunities.lat',
       'opportunities.lng',
       'opportunities.createdAt',
+      'opportunities.publishedAt',
       hasDateEnded(context.clock, 'deadline').as('isDeadlinePassed'),
       hasDateEnded(context.clock, 'eventDate').as('isEventPast'),
       eb

@@ -20,6 +20,7 @@ function selectApplications(database: Database, userId: string) {
       'applications.playerProfileId',
       'applications.status',
       'applications.attendanceStatus',
+      'applications.isSeenByClub',
       'applications.arrivalTime',
       'applications.isCheckedIn',
       'applications.bibNumber',
@@ -92,6 +93,15 @@ export function createExportQueries(
       .selectFrom('careerEntries')
       .selectAll()
       .where('profileId', '=', profile.select('id')),
+    opportunityAlerts: database
+      .selectFrom('opportunityAlerts')
+      .selectAll()
+      .where('profileId', '=', profile.select('id')),
+    // A player is told only how many accounts viewed the profile.
+    profileViews: database
+      .selectFrom('profileViews')
+      .selectAll()
+      .where('viewerUserId', '=', userId),
     proProfiles: database.selectFrom('proProfiles').selectAll().where('userId', '=', userId),
     images: selectUserImages(database, userId),
     videos,
