@@ -1,7 +1,9 @@
 import type { PersonalDataRequest } from '@lucarne/contracts';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { createAccessToken } from '../src/access/access-tokens';
 import type { AppContext } from '../src/context';
+import { createExport } from '../src/modules/personal-data/export-archive';
 import { requireSuccess } from './test-client';
 import type { TestUser } from './users';
 
@@ -25,4 +27,14 @@ export async function downloadTestExport(
   );
   if (!response.ok) throw new Error(`Export ${requestId} returned status ${response.status}`);
   return new Uint8Array(await response.arrayBuffer());
+}
+
+/** The text of every record in a new export of `user`. */
+export async function readTestExport(context: AppContext, user: TestUser): Promise<string> {
+  const { id } = await requestTestExport(user);
+  await createExport(context, id);
+  const archive = unzipSync(await downloadTestExport(context, user, id));
+  return Object.values(archive)
+    .map((content) => strFromU8(content))
+    .join();
 }

@@ -1,5 +1,11 @@
-import { ADULT_AGE, CONSENT_AGE, getLatestBirthDate, type Role } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
+import {
+  ADULT_AGE,
+  CONSENT_AGE,
+  getLatestBirthDate,
+  type ContactRefusalReason,
+  type Role,
+} from '@lucarne/contracts';
+import { expressionBuilder, sql, type AliasableExpression, type Expression } from 'kysely';
 
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
@@ -23,6 +29,11 @@ export function hasMinorAccess(viewer: UserViewer): boolean {
 
 function hasMinimumAge(age: number, currentDate: string): Condition {
   return eb('playerProfiles.birthDate', '<=', getLatestBirthDate(age, currentDate));
+}
+
+/** A scalar subquery, because PostgreSQL can plan EXISTS as a scan of every profile. */
+function matchesProfile(profileId: string | Expression<string>, condition: Condition): Condition {
+  return sql`(select ${condition} from player_profiles where player_profiles.id = ${profileId})`;
 }
 
 /** False for an unsaved profile, which has neither a birth date nor a consent. */
@@ -59,13 +70,50 @@ export function meetsPairAgeRule(
   const userHasMinorAccess = eb('users.role', 'in', MINOR_ACCESS_ROLES).and(
     eb.ref('users.isVerified'),
   );
-  // Inside the subquery, `playerProfiles` is the viewer's own profile.
-  return eb.exists(
-    eb
-      .selectFrom('playerProfiles')
-      .select('playerProfiles.id')
-      .where('playerProfiles.id', '=', viewer.profileId)
-      .where(meetsConsentRule(currentDate))
-      .where(eb.or([userHasMinorAccess, hasMinimumAge(MINIMUM_AGES[permission], currentDate)])),
-  );
+  const isOldEnough = eb.or([
+    userHasMinorAccess,
+    hasMinimumAge(MINIMUM_AGES[permission], currentDate),
+  ]);
+  return matchesProfile(viewer.profileId, eb.and([meetsConsentRule(currentDate), isOldEnough]));
+}
+
+/**
+ * False when `viewer` must not learn that the player of `profileId` exists. A player who is hidden
+ * for any other reason leaves an anonymous row, such as an application.
+ */
+export function mayKnowOfPlayer(
+  viewer: UserViewer,
+  profileId: Expression<string>,
+  currentDate: string,
+): Condition {
+  if (viewer.role === 'player' || hasMinorAccess(viewer)) return eb.lit(true);
+  return matchesProfile(profileId, meetsAgeRule(viewer, 'see', currentDate));
+}
+
+/** Why `viewer` and the `users` row cannot be in contact, or null. Joins as in `meetsPairAgeRule`. */
+export function selectContactRefusal(
+  viewer: UserViewer,
+  currentDate: string,
+): AliasableExpression<ContactRefusalReason | null> {
+  const isAgentInvolved = viewer.role === 'agent' ? eb.lit(true) : eb('users.role', '=', 'agent');
+  const refusal = eb
+    .case()
+    .when(meetsPairAgeRule(viewer, 'contact', currentDate))
+    .then(null);
+  if (viewer.role !== 'player') {
+    return refusal
+      .when(isAgentInvolved)
+      .then('connection_not_allowed' as const)
+      .else('verification_required' as const)
+      .end();
+  }
+  return refusal
+    .when(matchesProfile(viewer.profileId, eb('playerProfiles.birthDate', 'is', null)))
+    .then('profile_incomplete' as const)
+    .when(eb.not(matchesProfile(viewer.profileId, meetsConsentRule(currentDate))))
+    .then('guardian_consent_required' as const)
+    .when(isAgentInvolved)
+    .then('connection_not_allowed' as const)
+    .else('professional_not_verified' as const)
+    .end();
 }

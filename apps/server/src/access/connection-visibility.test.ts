@@ -12,7 +12,7 @@ import { uploadTestImage } from '../../testing/images';
 import { listAllItems } from '../../testing/pages';
 import { createTestPlayer, updateTestProfile } from '../../testing/players';
 import { setUpTestServer } from '../../testing/set-up-test-server';
-import { createTestUser } from '../../testing/users';
+import { createTestUser, setTestVerification } from '../../testing/users';
 
 const server = await setUpTestServer();
 
@@ -57,6 +57,24 @@ describe('the agent rule', async () => {
 
     expect((await agent.client.post('/messages', message)).status).toBe(404);
     expect((await player.client.post('/messages', message)).status).toBe(404);
+  });
+});
+
+describe('a scout who is not verified and a player of 17', () => {
+  it.each([
+    ['scout', 'player', 'verification_required'],
+    ['player', 'scout', 'professional_not_verified'],
+  ] as const)('tells the %s why they cannot contact the %s', async (sender, recipient, code) => {
+    const pair = await createTestPair(server, AGE_17);
+
+    expect(await getTestConnectionState(pair[sender], pair[recipient])).toMatchObject({
+      state: 'not_allowed',
+      refusalReason: code,
+    });
+    expect((await postConnection(pair[sender], pair[recipient])).body).toMatchObject({
+      status: 403,
+      code,
+    });
   });
 });
 
@@ -131,6 +149,7 @@ describe('players who are not visible', () => {
     'omits a contact from %s once guardian consent is withdrawn',
     async (path) => {
       const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
+      await setTestVerification(server, scout, true);
       await connectTestUsers(scout, player);
 
       await updateTestProfile(player.client, { guardianConsent: null });
@@ -141,6 +160,7 @@ describe('players who are not visible', () => {
 
   it('refuses a message from a player whose guardian consent is withdrawn', async () => {
     const { scout, player } = await createTestPair(server, AGE_15_WITH_CONSENT);
+    await setTestVerification(server, scout, true);
     const { id: connectionId } = await connectTestUsers(scout, player);
     await updateTestProfile(player.client, { guardianConsent: null });
 

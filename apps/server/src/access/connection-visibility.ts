@@ -1,9 +1,8 @@
-import { ADULT_AGE, getLatestBirthDate } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
-import { meetsConsentRule } from './age-rules';
+import { meetsPairAgeRule } from './age-rules';
 import { isPlayerVisible } from './player-visibility';
 import { isUserVisible } from './user-visibility';
 import type { UserViewer } from './viewer';
@@ -12,26 +11,6 @@ import type { UserViewer } from './viewer';
 const eb = expressionBuilder<DB, 'connections' | 'users' | 'playerProfiles'>();
 
 const isProfessional = eb('users.role', '!=', 'player');
-
-/** The player of the pair, on whichever side, meets `condition`. True for two professionals. */
-function matchesPlayerOfPair(viewer: UserViewer, condition: Condition): Condition {
-  if (viewer.role !== 'player') return isProfessional.or(condition);
-  // Inside the subquery, `playerProfiles` is the viewer's own profile.
-  return eb.exists(
-    eb
-      .selectFrom('playerProfiles')
-      .select('playerProfiles.id')
-      .where('playerProfiles.id', '=', viewer.profileId)
-      .where(condition),
-  );
-}
-
-/** False for an agent and a player under 18 (FIFA Football Agent Regulations, article 13). */
-export function meetsAgentRule(viewer: UserViewer, currentDate: string): Condition {
-  const isAdult = eb('playerProfiles.birthDate', '<=', getLatestBirthDate(ADULT_AGE, currentDate));
-  const hasNoMinor = matchesPlayerOfPair(viewer, isAdult);
-  return viewer.role === 'agent' ? hasNoMinor : eb('users.role', '!=', 'agent').or(hasNoMinor);
-}
 
 /** `viewer` can find the other user. Players find professionals only. */
 export function isUserReachable(viewer: UserViewer, currentDate: string): Condition {
@@ -43,15 +22,14 @@ export function isUserReachable(viewer: UserViewer, currentDate: string): Condit
 
 /**
  * Decides whether a connection, its messages and its notifications exist for `viewer`. It is
- * evaluated on each read, so a withdrawn consent or a corrected birth date applies at once.
+ * evaluated on each read, so a change of consent, birth date or verification applies at once.
  * Hiding a profile stops discovery only: the player keeps their contacts and the requests they sent.
  */
 export function isConnectionVisible(viewer: UserViewer, currentDate: string): Condition {
   return eb.and([
     eb.not('connections.isEnded'),
     isUserVisible(viewer.userId),
-    matchesPlayerOfPair(viewer, meetsConsentRule(currentDate)),
-    meetsAgentRule(viewer, currentDate),
+    meetsPairAgeRule(viewer, 'contact', currentDate),
     eb.or([
       eb('connections.status', '=', 'accepted'),
       eb('connections.toUserId', '=', viewer.userId),

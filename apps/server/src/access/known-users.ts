@@ -5,7 +5,7 @@ import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
 import { getCurrentDate } from '../infrastructure/clock';
 import type { Actor } from './actor';
-import { meetsConsentRule } from './age-rules';
+import { meetsAgeRule } from './age-rules';
 import { isConnectionBetween } from './connection-visibility';
 import { isPlayerVisible } from './player-visibility';
 import { selectUsersWithProfiles } from './user-summary';
@@ -41,5 +41,7 @@ export function selectKnownUser(context: AppContext, actor: Actor, userId: strin
 export function isBlockedUserNameVisible(actor: Actor, currentDate: string): Condition {
   const eb = expressionBuilder<DB, 'users'>();
   const hasNotBlockedActor = eb('users.id', 'not in', selectBlockerUserIds(actor.userId));
-  return eb('users.role', '!=', 'player').or(hasNotBlockedActor.and(meetsConsentRule(currentDate)));
+  return eb('users.role', '!=', 'player').or(
+    hasNotBlockedActor.and(meetsAgeRule(actor, 'see', currentDate)),
+  );
 }

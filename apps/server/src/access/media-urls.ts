@@ -25,13 +25,17 @@ function isSignatureValid(context: AppContext, unsignedUrl: string, signature: s
   return actual.length === expected.length && timingSafeEqual(actual, expected);
 }
 
+function formatViewerParameters(viewer: Viewer): string {
+  if (!('shareToken' in viewer)) return `viewer=${viewer.userId}`;
+  const { shareToken, signedInUser } = viewer;
+  return signedInUser ? `share=${shareToken}&viewer=${signedInUser.userId}` : `share=${shareToken}`;
+}
+
 /** An absolute URL that lets `viewer` request `pathname` with no header. */
 export function createMediaUrl(context: AppContext, viewer: Viewer, pathname: string): string {
   const periodIndex = Math.floor(getTimeMs(context.clock) / MEDIA_URL_PERIOD_MS);
   const expiresAtSec = ((periodIndex + 2) * MEDIA_URL_PERIOD_MS) / 1000;
-  const viewerParameter =
-    'shareToken' in viewer ? `share=${viewer.shareToken}` : `viewer=${viewer.userId}`;
-  const unsignedUrl = `${pathname}?${viewerParameter}&expires=${expiresAtSec}`;
+  const unsignedUrl = `${pathname}?${formatViewerParameters(viewer)}&expires=${expiresAtSec}`;
   const signature = createSignature(context, unsignedUrl);
   return `${context.config.publicUrl}${unsignedUrl}${SIGNATURE_PARAMETER}${signature}`;
 }
@@ -48,9 +52,10 @@ export async function verifyMediaUrl(context: AppContext, requestUrl: string): P
   const expiresAtMs = Number(searchParams.get('expires')) * 1000;
   if (expiresAtMs <= getTimeMs(context.clock)) throw createNotFoundError();
 
-  const shareToken = searchParams.get('share');
-  if (shareToken !== null) return { shareToken };
   const userId = searchParams.get('viewer');
-  if (userId === null) throw createNotFoundError();
-  return getActiveViewer(context.database, userId);
+  const signedInUser = userId === null ? null : await getActiveViewer(context.database, userId);
+  const shareToken = searchParams.get('share');
+  if (shareToken !== null) return { shareToken, signedInUser };
+  if (signedInUser === null) throw createNotFoundError();
+  return signedInUser;
 }

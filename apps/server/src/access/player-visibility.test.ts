@@ -33,6 +33,7 @@ async function createMediaChecks(viewerName: string, client: TestClient, detailP
 /** A public player of 15, with consent, who appears in every route that can show a player. */
 async function createExposedPlayer() {
   const { player, club, application } = await createTestApplication(server, {
+    club: { isVerified: true },
     player: { birthDate: '2015-01-01', guardianConsent: { guardianName: 'Aya Koné' } },
   });
   const displayName = `Player ${player.identityId}`;
@@ -40,7 +41,7 @@ async function createExposedPlayer() {
   await updateTestProfile(player.client, { photoId: (await uploadTestImage(player.client)).id });
   await insertReadyVideo(server, player.profile.id);
   const shareToken = await createTestShareToken(player.client);
-  const scout = await createTestUser(server, { role: 'scout' });
+  const scout = await createTestUser(server, { role: 'scout', isVerified: true });
   const shortlist = await createTestShortlist(scout);
   const itemsPath = `/shortlists/${shortlist.id}/items`;
   await addTestShortlistItem(scout, shortlist.id, player);

@@ -2,7 +2,7 @@ import { expressionBuilder } from 'kysely';
 
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
-import { meetsConsentRule } from './age-rules';
+import { meetsAgeRule, meetsConsentRule } from './age-rules';
 import { isUserActive, isUserVisible } from './user-visibility';
 import type { UserViewer, Viewer } from './viewer';
 
@@ -29,17 +29,19 @@ function hasApplicationToClub(clubId: string): Condition {
 export function isPlayerVisible(viewer: Viewer, currentDate: string): Condition {
   if ('shareToken' in viewer) {
     const hasShareToken = eb('playerProfiles.shareToken', '=', viewer.shareToken);
-    return eb.and([hasShareToken, isUserActive(), meetsConsentRule(currentDate), isPublic]);
+    const { signedInUser } = viewer;
+    const isAccountVisible = signedInUser ? isUserVisible(signedInUser.userId) : isUserActive();
+    return eb.and([hasShareToken, isAccountVisible, meetsConsentRule(currentDate), isPublic]);
   }
 
   return eb.and([
     isUserVisible(viewer.userId),
-    meetsConsentRule(currentDate),
+    meetsAgeRule(viewer, 'see', currentDate),
     viewer.role === 'club' ? isPublic.or(hasApplicationToClub(viewer.clubId)) : isPublic,
   ]);
 }
 
 /** As `isPlayerVisible`, except that a hidden applicant is not listed for the club either. */
 export function isPlayerSearchable(viewer: UserViewer, currentDate: string): Condition {
-  return eb.and([isUserVisible(viewer.userId), meetsConsentRule(currentDate), isPublic]);
+  return eb.and([isUserVisible(viewer.userId), meetsAgeRule(viewer, 'see', currentDate), isPublic]);
 }

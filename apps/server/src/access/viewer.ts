@@ -19,8 +19,13 @@ export type UserViewer = BaseViewer &
     | { role: 'scout' | 'agent' }
   );
 
-/** A signed-in user, or the anonymous holder of a share link. */
-export type Viewer = UserViewer | { shareToken: string };
+/** A link shows the player to whoever the family sends it to, except across a block. */
+interface ShareLinkViewer {
+  shareToken: string;
+  signedInUser?: UserViewer | null;
+}
+
+export type Viewer = UserViewer | ShareLinkViewer;
 
 const eb = expressionBuilder<DB, 'users'>();
 
@@ -60,6 +65,14 @@ export async function getActiveViewer(database: Database, userId: string): Promi
   const row = await selectViewers(database)
     .where('users.id', '=', userId)
     .where(isUserActive())
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return createViewer(row);
+}
+
+/** For an export, to which a suspended user is entitled too. */
+export async function getViewer(database: Database, userId: string): Promise<UserViewer> {
+  const row = await selectViewers(database)
+    .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(createNotFoundError);
   return createViewer(row);
 }

@@ -77,3 +77,14 @@ export function getClubActor(request: FastifyRequest): ClubActor {
   if (actor.role !== 'club') throw new AppError('role_forbidden');
   return actor;
 }
+
+/** For a `public` route that also applies the caller's blocks. A token that is sent must be valid. */
+export async function findOptionalActor(
+  context: AppContext,
+  request: FastifyRequest,
+): Promise<Actor | null> {
+  if (request.headers.authorization === undefined) return null;
+  const language = getRequestLanguage(request);
+  const { actor } = await authenticateAccessToken(context, getBearerToken(request), language);
+  return actor;
+}

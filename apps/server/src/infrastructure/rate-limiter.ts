@@ -48,7 +48,7 @@ export async function consumeRateLimit(
   const exceededCounter = counters.find((counter) => counter.attemptCount > maxCount);
   if (exceededCounter !== undefined) {
     const waitMs = Date.parse(exceededCounter.expiresAt) - Date.parse(now);
-    throw new AppError('rate_limited', { retryAfterSec: Math.ceil(waitMs / 1000) });
+    throw new AppError('rate_limited', { limit: name, retryAfterSec: Math.ceil(waitMs / 1000) });
   }
 }
 

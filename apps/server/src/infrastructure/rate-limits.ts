@@ -31,6 +31,8 @@ export const RATE_LIMITS = {
   rosterUpdatePerApplication: { maxCount: 20, windowMs: DAY_MS },
 
   profileView: { maxCount: 5000, windowMs: DAY_MS },
+  // The one limit on reading: it keeps a new account from copying the players' data.
+  unverifiedSearchResult: { maxCount: 5000, windowMs: DAY_MS },
   shortlistCreation: { maxCount: 100, windowMs: DAY_MS },
   shortlistItem: { maxCount: 2000, windowMs: DAY_MS },
   connectionRequest: { maxCount: 100, windowMs: DAY_MS },

@@ -1,6 +1,7 @@
 import { type ErrorCode, type Language, MAX_OPEN_OPPORTUNITIES } from '@lucarne/contracts';
 
 import type { AppError } from '../errors';
+import type { RateLimitName } from '../infrastructure/rate-limits';
 
 export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
   invalid_input: {
@@ -217,6 +218,11 @@ export const ERROR_MESSAGES: Record<ErrorCode, Record<Language, string>> = {
   },
 };
 
+const SEARCH_LIMIT_MESSAGES = {
+  en: 'You have seen today’s maximum of players for an account that is not verified. Request verification in Settings, or try again in {wait}.',
+  fr: 'Vous avez vu le maximum quotidien de profils pour un compte non vérifié. Demandez la vérification dans les réglages, ou réessayez dans {wait}.',
+};
+
 /** Rounds up, so that a retry after the stated time succeeds. Both languages use these symbols. */
 function formatWait(waitSec: number): string {
   const minuteCount = Math.ceil(waitSec / 60);
@@ -224,6 +230,7 @@ function formatWait(waitSec: number): string {
 }
 
 export function formatErrorMessage({ code, extensions }: AppError, language: Language): string {
-  const message = ERROR_MESSAGES[code][language];
+  const isSearchLimit = extensions.limit === ('unverifiedSearchResult' satisfies RateLimitName);
+  const message = (isSearchLimit ? SEARCH_LIMIT_MESSAGES : ERROR_MESSAGES[code])[language];
   return message.replace('{wait}', () => formatWait(Number(extensions.retryAfterSec)));
 }

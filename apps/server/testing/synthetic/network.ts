@@ -37,9 +37,10 @@ export async function seedNetwork(context: AppContext, playerCount: number): Pro
   const scoutCount = Math.ceil(playerCount / PLAYERS_PER_SCOUT);
   await sql`
     with scouts as (
-      insert into users (id, role, display_name, search_name, city_id, country, language, created_at)
+      insert into users (id, role, display_name, search_name, city_id, country, language,
+        created_at, is_verified)
       select md5('scout' || number)::uuid, 'scout', display_name, search_name, city_id, country,
-        language, ${sampleTimestamp(context)}
+        language, ${sampleTimestamp(context)}, number % 2 = 0
       from generate_series(1, ${scoutCount}::integer) as number
       join users on users.id = md5('user' || number)::uuid
       returning id, created_at

@@ -26,8 +26,9 @@ async function insertClubs(
         using (city_index)
       join cities on cities.id = city_id
     ), new_users as (
-      insert into users (id, role, display_name, search_name, city_id, country, language, created_at)
-      select id, 'club', name, lower(name), city_id, country, 'fr', ${now} from owners
+      insert into users (id, role, display_name, search_name, city_id, country, language,
+        created_at, is_verified)
+      select id, 'club', name, lower(name), city_id, country, 'fr', ${now}, number % 2 = 0 from owners
     ), new_logos as (
       insert into images (id, owner_user_id, created_at)
       select md5('logo' || number)::uuid, id, ${now} from owners

@@ -23,14 +23,10 @@ describe('meetsAgeLimits', () => {
 
 describe('findIneligibilityReason', () => {
   const OPPORTUNITY = { status: 'open', isDeadlinePassed: false, ...NO_LIMITS };
-  const PLAYER = { age: 20, birthYear: 2010, hasGuardianConsent: false };
+  const PLAYER = { age: 20, birthYear: 2010 };
 
-  it.each([
-    ['is an adult', { age: 20 }],
-    ['is 16 without consent', { age: 16 }],
-    ['is 15 with consent', { age: 15, hasGuardianConsent: true }],
-  ])('returns null when the player %s', (_description, player) => {
-    expect(findIneligibilityReason(OPPORTUNITY, { ...PLAYER, ...player })).toBeNull();
+  it('returns null for a saved profile and an open opportunity', () => {
+    expect(findIneligibilityReason(OPPORTUNITY, PLAYER)).toBeNull();
   });
 
   it.each([
@@ -52,7 +48,6 @@ describe('findIneligibilityReason', () => {
     ['age_out_of_range', 'an age above maxAge', { maxAge: 19 }, { age: 20 }],
     ['age_out_of_range', 'an age below minAge', { minAge: 16 }, { age: 15 }],
     ['age_out_of_range', 'a birth year before minBirthYear', { minBirthYear: 2011 }, {}],
-    ['guardian_consent_required', 'a player of 15 without consent', {}, { age: 15 }],
   ])('returns %s for %s', (expected, _description, opportunity, player) => {
     const reason = findIneligibilityReason(
       { ...OPPORTUNITY, ...opportunity },

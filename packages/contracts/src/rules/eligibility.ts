@@ -1,5 +1,4 @@
 import type { AgeLimits } from '../schemas/opportunity';
-import { CONSENT_AGE } from './age';
 
 /** Each reason is also the error code of a refused application. */
 export const INELIGIBILITY_REASONS = [
@@ -8,6 +7,7 @@ export const INELIGIBILITY_REASONS = [
   'profile_incomplete',
   'age_out_of_range',
   'guardian_consent_required',
+  'club_not_verified',
 ] as const;
 export type IneligibilityReason = (typeof INELIGIBILITY_REASONS)[number];
 
@@ -25,16 +25,18 @@ export function meetsAgeLimits(
   );
 }
 
-/** `player.age` and `player.birthYear` are null until the profile is saved. */
+/**
+ * The conditions of the opportunity itself; the server adds those of consent and verification.
+ * `player.age` and `player.birthYear` are null until the profile is saved.
+ */
 export function findIneligibilityReason(
   opportunity: AgeLimits & { status: string; isDeadlinePassed: boolean },
-  player: { age: number | null; birthYear: number | null; hasGuardianConsent: boolean },
+  player: { age: number | null; birthYear: number | null },
 ): IneligibilityReason | null {
   if (opportunity.status !== 'open') return 'opportunity_closed';
   if (opportunity.isDeadlinePassed) return 'deadline_passed';
   const { age, birthYear } = player;
   if (age === null || birthYear === null) return 'profile_incomplete';
   if (!meetsAgeLimits({ age, birthYear }, opportunity)) return 'age_out_of_range';
-  if (age < CONSENT_AGE && !player.hasGuardianConsent) return 'guardian_consent_required';
   return null;
 }

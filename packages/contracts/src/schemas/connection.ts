@@ -50,6 +50,16 @@ export type Connection = z.infer<typeof connectionSchema>;
 /** `GET /connections/state` */
 export const connectionStateQuerySchema = z.object({ userId: idSchema });
 
+/** Each reason is also the error code of a refused request. */
+const contactRefusalReasonSchema = z.enum([
+  'profile_incomplete',
+  'guardian_consent_required',
+  'connection_not_allowed',
+  'verification_required',
+  'professional_not_verified',
+]);
+export type ContactRefusalReason = z.infer<typeof contactRefusalReasonSchema>;
+
 /** The state of a Connect button. In the state `none`, a request can be sent. */
 export const connectionStateSchema = z.object({
   state: z.enum(['none', 'outgoing', 'incoming', 'connected', 'declined', 'not_allowed']),
@@ -57,5 +67,7 @@ export const connectionStateSchema = z.object({
   connectionId: z.string().nullable(),
   /** Set in the state `declined`: when the caller can send a request again. */
   resendAt: timestampSchema.nullable(),
+  /** Set in the state `not_allowed`. */
+  refusalReason: contactRefusalReasonSchema.optional(),
 });
 export type ConnectionState = z.infer<typeof connectionStateSchema>;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { makeOptional } from '../validation/text-fields';
 import { applicationStatusSchema } from './application';
 import { idSchema, timestampSchema } from './common';
+import { roleSchema } from './enums';
 import { booleanFilterSchema, pageQuerySchema } from './lists';
 
 export const MAX_UNREAD_COUNT = 100;
@@ -57,6 +58,8 @@ export const notificationSchema = z.object({
   type: notificationTypeSchema,
   /** The club's name or the person's. Null when no current user caused the event. */
   senderName: z.string().nullable(),
+  senderRole: roleSchema.nullish(),
+  isSenderVerified: z.boolean().nullish(),
   applicationId: z.string().nullable(),
   /** The status that the application had at the latest event. */
   status: applicationStatusSchema.nullable(),

@@ -4,13 +4,14 @@ import { createTextSchema } from '../validation/text-fields';
 import { MAX_NAME_LENGTH } from './account';
 import { countryCodeSchema } from './common';
 import { professionalRoleSchema } from './enums';
-import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
+import { booleanFilterSchema, createMultiValueFilterSchema, pageQuerySchema } from './lists';
 import { userSummarySchema } from './user-summary';
 
 /** `GET /professionals` lists a `UserSummary` for every other scout, agent and club. */
 export const professionalQuerySchema = pageQuerySchema.extend({
   displayName: createTextSchema(MAX_NAME_LENGTH).optional(),
   role: createMultiValueFilterSchema(professionalRoleSchema),
+  isVerified: booleanFilterSchema,
   country: createMultiValueFilterSchema(countryCodeSchema),
 });
 export type ProfessionalQuery = z.output<typeof professionalQuerySchema>;

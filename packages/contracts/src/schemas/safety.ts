@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, makeOptional } from '../validation/text-fields';
+import { isVerifiedSchema } from './account';
 import { clientIdSchema, idSchema, timestampSchema } from './common';
 import { roleSchema } from './enums';
 
@@ -16,7 +17,8 @@ export const blockInputSchema = z.object({ userId: idSchema });
 export const blockedUserSchema = z.object({
   id: z.string(),
   role: roleSchema,
-  /** Null for a player who has blocked the caller, or is under 16 with no guardian consent. */
+  isVerified: isVerifiedSchema,
+  /** Null for a player who has blocked the caller, or whom the age rules hide. */
   displayName: z.string().nullable(),
   blockedAt: timestampSchema,
 });

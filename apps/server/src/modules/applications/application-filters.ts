@@ -1,6 +1,7 @@
 import type { ApplicationFilters } from '@lucarne/contracts';
 import { expressionBuilder, sql } from 'kysely';
 
+import { selectVisibleApplicant } from '../../access/application-visibility';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters, type Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
@@ -9,7 +10,6 @@ import { resolveOrigin } from '../cities/cities.service';
 import { isWithinRadius } from '../cities/distance-sql';
 import { matchesPlayerFilters } from '../players/player-filters';
 import type { ApplicationActor } from './application-access';
-import { selectVisibleApplicant } from './application-summary';
 
 /** A player whom `actor` cannot see matches no filter: a match would reveal their attributes. */
 async function createApplicantCondition(

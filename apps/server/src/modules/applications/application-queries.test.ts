@@ -92,6 +92,7 @@ describe('the applicant whom a club sees', () => {
 
   it('is null once guardian consent is withdrawn', async () => {
     const { club, player, application } = await createTestApplication(server, {
+      club: { isVerified: true },
       player: { birthDate: '2015-01-01', guardianConsent: { guardianName: 'Fatou Diop' } },
     });
 

@@ -2,10 +2,10 @@ import { idSchema, type ApplicationSort, type Geo } from '@lucarne/contracts';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
+import { selectVisibleApplicant } from '../../access/application-visibility';
 import { recencyCursorSchema, type SortOrder } from '../../database/pagination';
 import { selectDistanceKm } from '../cities/distance-sql';
 import type { ApplicationActor } from './application-access';
-import { selectVisibleApplicant } from './application-summary';
 
 // These put an applicant whom the club cannot see last, so that the order reveals nothing of them.
 const LAST_TEXT_KEY = '\u{10FFFF}';

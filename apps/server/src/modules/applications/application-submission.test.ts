@@ -16,7 +16,7 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestUser, type TestUser } from '../../../testing/users';
 
 const server = await setUpTestServer();
-const club = await createTestClub(server);
+const club = await createTestClub(server, { isVerified: true });
 const adultPlayer = await createTestPlayer(server);
 
 function postApplication(player: TestUser, opportunity: Opportunity, message?: string) {

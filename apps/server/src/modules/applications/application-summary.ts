@@ -2,8 +2,8 @@ import type { ApplicationOpportunity, ApplicationSummary } from '@lucarne/contra
 import { expressionBuilder, type InferResult } from 'kysely';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { selectVisibleApplicant } from '../../access/application-visibility';
 import { selectVisibleContact } from '../../access/opportunity-contact';
-import { isPlayerVisible } from '../../access/player-visibility';
 import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
 import type { DB } from '../../database/schema.generated';
@@ -27,15 +27,6 @@ const HIDDEN_CLUB_FIELDS = {
   contactPhone: null,
   cancellationReason: null,
 };
-
-/** The profile of the `applications` row's player. It is empty when `actor` cannot see them. */
-export function selectVisibleApplicant(actor: ApplicationActor, currentDate: string) {
-  return eb
-    .selectFrom('playerProfiles')
-    .innerJoin('users', 'users.id', 'playerProfiles.userId')
-    .whereRef('playerProfiles.id', '=', 'applications.playerProfileId')
-    .where(isPlayerVisible(actor, currentDate));
-}
 
 /** The fields of the opportunity that `actor` reads only while its club is visible. */
 function selectVisibleClubFields(actor: ApplicationActor, currentDate: string) {
@@ -61,7 +52,7 @@ function selectVisibleClubFields(actor: ApplicationActor, currentDate: string) {
 
 export function selectApplicationSummaries(context: AppContext, actor: ApplicationActor) {
   const currentDate = getCurrentDate(context.clock);
-  return selectOwnApplications(context.database, actor)
+  return selectOwnApplications(context, actor)
     .select([
       'applications.id',
       'applications.opportunityId',

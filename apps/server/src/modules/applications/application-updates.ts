@@ -54,8 +54,8 @@ export async function updateApplication(
   await runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
     if (status || attendanceStatus)
-      await lockApplicationOpportunities(database, actor, [applicationId]);
-    const application = await selectOwnApplicationsForUpdate(database, actor)
+      await lockApplicationOpportunities(transactionContext, actor, [applicationId]);
+    const application = await selectOwnApplicationsForUpdate(transactionContext, actor)
       .where('applications.id', '=', applicationId)
       .executeTakeFirstOrThrow(createNotFoundError);
     const createdAt = getTimestamp(context.clock);

@@ -67,8 +67,8 @@ export function decideApplications(
 ): Promise<BulkDecisionResult> {
   return runInTransaction(context, async (transactionContext) => {
     const { database } = transactionContext;
-    await lockApplicationOpportunities(database, club, applicationIds);
-    const applications = await selectOwnApplicationsForUpdate(database, club)
+    await lockApplicationOpportunities(transactionContext, club, applicationIds);
+    const applications = await selectOwnApplicationsForUpdate(transactionContext, club)
       .where('applications.id', 'in', applicationIds)
       .execute();
     if (applications.some(({ isCancelled }) => isCancelled))
@@ -102,7 +102,7 @@ export function rejectRemainingApplications(
       await isEventPast(transactionContext, opportunity),
     );
 
-    const applications = await selectOwnApplicationsForUpdate(database, club)
+    const applications = await selectOwnApplicationsForUpdate(transactionContext, club)
       .where('applications.opportunityId', '=', opportunityId)
       .execute();
     const updatedIds = await applyDecision(transactionContext, club, applications, {

@@ -1,11 +1,8 @@
 import type { ConnectionState } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
-import {
-  isConnectionBetween,
-  isUserReachable,
-  meetsAgentRule,
-} from '../../access/connection-visibility';
+import { selectContactRefusal } from '../../access/age-rules';
+import { isConnectionBetween, isUserReachable } from '../../access/connection-visibility';
 import { selectUsersWithProfiles } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
@@ -18,15 +15,15 @@ async function getUnconnectedState(
   otherUserId: string,
 ): Promise<ConnectionState> {
   const currentDate = getCurrentDate(context.clock);
-  const { isAllowed, resendAt } = await selectUsersWithProfiles(context.database)
+  const { refusalReason, resendAt } = await selectUsersWithProfiles(context.database)
     .leftJoin('connectionDeclines', (join) =>
       join
         .on('connectionDeclines.fromUserId', '=', actor.userId)
         .on('connectionDeclines.toUserId', '=', otherUserId)
         .on('connectionDeclines.resendAt', '>', getTimestamp(context.clock)),
     )
-    .select((eb) => [
-      eb.parens(meetsAgentRule(actor, currentDate)).as('isAllowed'),
+    .select([
+      selectContactRefusal(actor, currentDate).as('refusalReason'),
       'connectionDeclines.resendAt',
     ])
     .where('users.id', '=', otherUserId)
@@ -34,7 +31,9 @@ async function getUnconnectedState(
     .where(isUserReachable(actor, currentDate))
     .executeTakeFirstOrThrow(createNotFoundError);
 
-  if (!isAllowed) return { state: 'not_allowed', connectionId: null, resendAt: null };
+  if (refusalReason !== null) {
+    return { state: 'not_allowed', connectionId: null, resendAt: null, refusalReason };
+  }
   return { state: resendAt === null ? 'none' : 'declined', connectionId: null, resendAt };
 }
 

@@ -9,12 +9,11 @@ import {
 } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
-import type { Actor, PlayerActor } from '../../access/actor';
-import { meetsConsentRule } from '../../access/age-rules';
+import type { Actor } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
 import { lockUsers } from '../../database/user-lock';
 import { AppError, createNotFoundError } from '../../errors';
-import { DAY_MS, getCurrentDate, getTimestamp } from '../../infrastructure/clock';
+import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { notifyConnectionUser } from '../notifications/notification-creation';
 import { getConnection, lockConnection } from './connection-queries';
@@ -22,22 +21,8 @@ import { getConnectionState } from './connection-state';
 
 const PAIR_INDEX = sql`least(from_user_id, to_user_id), greatest(from_user_id, to_user_id)`;
 
-/** A request shows the sender's name, and the agent rule needs their age. */
-async function assertPlayerCanRequest(context: AppContext, player: PlayerActor): Promise<void> {
-  const profile = await context.database
-    .selectFrom('playerProfiles')
-    .select((eb) => [
-      'birthDate',
-      eb.parens(meetsConsentRule(getCurrentDate(context.clock))).as('meetsConsentRule'),
-    ])
-    .where('id', '=', player.profileId)
-    .executeTakeFirstOrThrow();
-  if (profile.birthDate === null) throw new AppError('profile_incomplete');
-  if (!profile.meetsConsentRule) throw new AppError('guardian_consent_required');
-}
-
-function assertStateAllowsRequest({ state, resendAt }: ConnectionState): void {
-  if (state === 'not_allowed') throw new AppError('connection_not_allowed');
+function assertStateAllowsRequest({ state, resendAt, refusalReason }: ConnectionState): void {
+  if (refusalReason) throw new AppError(refusalReason);
   if (resendAt !== null) throw new AppError('connection_recently_declined', { resendAt });
   if (state === 'outgoing' || state === 'connected') {
     throw new AppError('connection_already_exists');
@@ -126,7 +111,6 @@ export function requestConnection(
   const { id, toUserId } = input;
   return runInTransaction(context, async (transactionContext) => {
     await lockUsers(transactionContext.database, [actor.userId, toUserId]);
-    if (actor.role === 'player') await assertPlayerCanRequest(transactionContext, actor);
     const state = await getConnectionState(transactionContext, actor, toUserId);
     if (id && id === state.connectionId) return getConnection(transactionContext, actor, id);
     assertStateAllowsRequest(state);

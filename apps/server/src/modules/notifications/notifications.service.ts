@@ -9,28 +9,14 @@ import {
 import { expressionBuilder } from 'kysely';
 
 import type { Actor } from '../../access/actor';
-import { isNotificationVisible } from '../../access/notification-visibility';
+import { selectVisibleNotifications } from '../../access/notification-visibility';
 import { selectPublicName } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters } from '../../database/filters';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
-import { getCurrentDate } from '../../infrastructure/clock';
 
 const eb = expressionBuilder<DB, 'notifications'>();
-
-/** Newest first, joined to the sender's `users` row. */
-function selectVisibleNotifications(context: AppContext, actor: Actor) {
-  return context.database
-    .selectFrom('notifications')
-    .leftJoin('users', 'users.id', 'notifications.senderUserId')
-    .leftJoin('playerProfiles', 'playerProfiles.userId', 'users.id')
-    .leftJoin('connections', 'connections.id', 'notifications.connectionId')
-    .where('notifications.userId', '=', actor.userId)
-    .where(isNotificationVisible(actor, getCurrentDate(context.clock)))
-    .orderBy('notifications.createdAt', 'desc')
-    .orderBy('notifications.id', 'desc');
-}
 
 export async function listNotifications(
   context: AppContext,
@@ -59,6 +45,8 @@ export async function listNotifications(
       'opportunities.id as opportunityId',
       'opportunities.title as opportunityTitle',
       selectPublicName().as('senderName'),
+      'users.role as senderRole',
+      'users.isVerified as isSenderVerified',
     ])
     .where(
       combineFilters([

@@ -1,7 +1,8 @@
 import type { ApplicantCounts, ApplicationStatus, AttendanceStatus } from '@lucarne/contracts';
-import { expressionBuilder, type RawBuilder } from 'kysely';
+import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
 
 interface ApplicantGroup {
@@ -11,7 +12,9 @@ interface ApplicantGroup {
 }
 
 /** One JSON column for `createApplicantCounts`, in a query on `opportunities`. */
-export function selectApplicantGroups(): RawBuilder<ApplicantGroup[]> {
+export function selectApplicantGroups(
+  condition: Condition = sql.lit(true),
+): RawBuilder<ApplicantGroup[]> {
   const eb = expressionBuilder<DB, 'opportunities'>();
   return jsonArrayFrom(
     eb
@@ -22,6 +25,7 @@ export function selectApplicantGroups(): RawBuilder<ApplicantGroup[]> {
         eb.fn.countAll<number>().as('applicationCount'),
       ])
       .whereRef('applications.opportunityId', '=', 'opportunities.id')
+      .where(condition)
       .groupBy(['applications.status', 'applications.attendanceStatus']),
   );
 }

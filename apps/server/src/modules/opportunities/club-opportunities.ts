@@ -12,20 +12,23 @@ import { expressionBuilder, sql, type InferResult, type NotNull } from 'kysely';
 import { z } from 'zod';
 
 import type { ClubActor } from '../../access/actor';
+import { mayKnowOfPlayer } from '../../access/age-rules';
 import type { AppContext } from '../../context';
 import { applyFilter, combineFilters, type Condition } from '../../database/filters';
 import { createPage, mapPage, paginateByKey, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
-import type { Clock } from '../../infrastructure/clock';
+import { getCurrentDate, type Clock } from '../../infrastructure/clock';
 import { getCity } from '../cities/cities.service';
 import { createApplicantCounts, selectApplicantGroups } from './applicant-counts';
 import { createOpportunitySummary, selectOpportunitySummaries } from './opportunity-summary';
 import { hasDateEnded } from './venue-date';
 
 function selectClubOpportunities(context: AppContext, club: ClubActor, origin: Geo) {
+  const applicantId = sql.ref<string>('applications.playerProfileId');
+  const isCounted = mayKnowOfPlayer(club, applicantId, getCurrentDate(context.clock));
   return selectOpportunitySummaries(context, club, origin)
-    .select(selectApplicantGroups().as('applicantGroups'))
+    .select(selectApplicantGroups(isCounted).as('applicantGroups'))
     .where('opportunities.clubId', '=', club.clubId);
 }
 

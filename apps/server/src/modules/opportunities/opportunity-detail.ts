@@ -8,6 +8,8 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Actor } from '../../access/actor';
+import { meetsPairAgeRule } from '../../access/age-rules';
+import { selectApplicationRefusal } from '../../access/application-visibility';
 import { selectVisibleContact } from '../../access/opportunity-contact';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
@@ -23,25 +25,28 @@ async function getIneligibilityReason(
   opportunity: OpportunitySummary,
 ): Promise<IneligibilityReason | null> {
   if (actor.role !== 'player') return null;
-  const { birthDate, guardianConsentedAt } = await context.database
-    .selectFrom('playerProfiles')
-    .select(['birthDate', 'guardianConsentedAt'])
-    .where('id', '=', actor.profileId)
+  const currentDate = getCurrentDate(context.clock);
+  const { birthDate, accessRefusal } = await context.database
+    .selectFrom(['playerProfiles', 'clubs'])
+    .innerJoin('users', 'users.id', 'clubs.ownerUserId')
+    .select(['birthDate', selectApplicationRefusal(actor, currentDate).as('accessRefusal')])
+    .where('playerProfiles.id', '=', actor.profileId)
+    .where('clubs.id', '=', opportunity.club.id)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return findIneligibilityReason(opportunity, {
-    age: birthDate === null ? null : calculateAge(birthDate, getCurrentDate(context.clock)),
+  const reason = findIneligibilityReason(opportunity, {
+    age: birthDate === null ? null : calculateAge(birthDate, currentDate),
     birthYear: birthDate === null ? null : Number(birthDate.slice(0, 4)),
-    hasGuardianConsent: guardianConsentedAt !== null,
   });
+  return reason ?? accessRefusal;
 }
 
 export function getOpportunityPageUrl({ config }: AppContext, opportunityId: string): string {
   return `${config.publicUrl}/o/${opportunityId}`;
 }
 
-function hasInvitation(actor: Actor): RawBuilder<boolean> {
+function hasInvitation(actor: Actor, currentDate: string): RawBuilder<boolean> {
   if (actor.role !== 'player') return sql.lit(false);
-  return sql`exists (
+  return sql`${meetsPairAgeRule(actor, 'contact', currentDate)} and exists (
     select from invitations
     where opportunity_id = opportunities.id and player_profile_id = ${actor.profileId}
   )`;
@@ -66,7 +71,7 @@ export async function getOpportunity(
       'opportunities.coveredCosts',
       'opportunities.requiresWorkPermit',
       hasMapPin.as('hasMapPin'),
-      hasInvitation(actor).as('isInvited'),
+      hasInvitation(actor, getCurrentDate(context.clock)).as('isInvited'),
       ...selectVisibleContact(actor, getCurrentDate(context.clock)),
     ])
     .where('opportunities.id', '=', opportunityId)

@@ -2,12 +2,15 @@ import { ROLES } from '@lucarne/contracts';
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
-import { downloadTestExport, requestTestExport } from '../../../testing/exports';
+import { createTestApplication, updateTestApplication } from '../../../testing/applications';
+import { blockTestUser } from '../../../testing/connections';
+import { downloadTestExport, readTestExport, requestTestExport } from '../../../testing/exports';
 import { createPopulatedAccounts } from '../../../testing/populated-accounts';
 import { downloadFile } from '../../../testing/processed-videos';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
 import { type TestUser } from '../../../testing/users';
+import { getViewer } from '../../access/viewer';
 import { createExportQueries } from './export-records';
 
 const server = await setUpTestServer();
@@ -64,7 +67,10 @@ describe('the content of an export', async () => {
         table.name.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase()),
       );
 
-    const queries = createExportQueries(server.database, accounts.player.account.id);
+    const queries = createExportQueries(
+      server,
+      await getViewer(server.database, accounts.player.account.id),
+    );
     expect(Object.keys(queries).sort()).toEqual(tableNames.sort());
   });
 
@@ -142,3 +148,11 @@ it.each([
     expect(purgedUser.texts.filter((text) => archiveText.includes(text))).toEqual([]);
   },
 );
+
+it('omits the note of a club that the player has blocked', async () => {
+  const { club, player, application } = await createTestApplication(server);
+  await updateTestApplication(club, application.id, { status: 'rejected', note: 'Call me' });
+  await blockTestUser(player, club);
+
+  expect(await readTestExport(server, player)).not.toContain('Call me');
+});

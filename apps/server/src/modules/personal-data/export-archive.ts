@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
 
 import { IMAGE_VARIANTS } from '../../access/image-urls';
+import { getViewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
@@ -56,8 +57,9 @@ export async function deleteExports(context: AppContext, condition: Condition): 
 
 async function* generateArchive(context: AppContext, userId: string): AsyncGenerator<Buffer> {
   const mediaPaths = await listMediaPaths(context, userId);
+  const viewer = await getViewer(context.database, userId);
   const archive = new ZipFile();
-  for (const [table, query] of Object.entries(createExportQueries(context.database, userId))) {
+  for (const [table, query] of Object.entries(createExportQueries(context, viewer))) {
     if (query === null) continue;
     const json = JSON.stringify(await query.execute(), null, 2);
     archive.addBuffer(Buffer.from(json), `records/${table}.json`);

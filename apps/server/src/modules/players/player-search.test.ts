@@ -15,11 +15,13 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { listWeightedCities } from '../../../testing/synthetic/cities';
 import { seedPlayers } from '../../../testing/synthetic/players';
 import { sampleSearchFilters, type SearchFilters } from '../../../testing/synthetic/search-queries';
+import { requireSuccess } from '../../../testing/test-client';
 import { createTestUser } from '../../../testing/users';
 import { getCurrentDate } from '../../infrastructure/clock';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 
 const server = await setUpTestServer();
-const scout = await createTestUser(server, { role: 'scout' });
+const scout = await createTestUser(server, { role: 'scout', isVerified: true });
 const cities = await listWeightedCities();
 await seedPlayers(server, cities, 2000, 7);
 // Equal timestamps put ties on the page boundaries.
@@ -137,5 +139,29 @@ describe('GET /players on 2,000 seeded profiles', () => {
 
     expect(body.items).toHaveLength(20);
     expect(gzipSync(JSON.stringify(body)).length).toBeLessThan(6000);
+  });
+});
+
+describe('the limit of 5,000 results a day', () => {
+  async function createClientAtLimit(isVerified: boolean) {
+    const { client, account } = await createTestUser(server, { role: 'agent', isVerified });
+    await consumeRateLimit(server, 'unverifiedSearchResult', account.id, 4900);
+    await requireSuccess(client.get('/players', { limit: 100 }));
+    return client;
+  }
+
+  it('refuses the next result to an unverified account, and says what to do', async () => {
+    const client = await createClientAtLimit(false);
+
+    const { status, body } = await client.get('/players', { limit: 1 });
+
+    expect(status).toBe(429);
+    expect(body.detail).toContain('Request verification in Settings, or try again in 24 h.');
+  });
+
+  it('does not apply to a verified account', async () => {
+    const client = await createClientAtLimit(true);
+
+    expect((await client.get('/players')).status).toBe(200);
   });
 });

@@ -9,6 +9,7 @@ import {
 import type { AppContext } from '../../context';
 import { getActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
+import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { searchPlayers } from './player-search.service';
 import { getPlayerDetail } from './players.service';
 
@@ -20,7 +21,14 @@ export function registerPlayerRoutes(app: App, context: AppContext): void {
       querystring: playerSearchQuerySchema,
       response: { 200: playerSearchPageSchema },
     },
-    handler: (request) => searchPlayers(context, getActor(request), request.query),
+    handler: async (request) => {
+      const actor = getActor(request);
+      const page = await searchPlayers(context, actor, request.query);
+      if (!actor.isVerified) {
+        await consumeRateLimit(context, 'unverifiedSearchResult', actor.userId, page.items.length);
+      }
+      return page;
+    },
   });
 
   app.get('/players/:id', {

@@ -11,7 +11,11 @@ import { requireSuccess } from '../../../testing/test-client';
 import { createTestUser } from '../../../testing/users';
 
 const server = await setUpTestServer();
-const scout = await createTestUser(server, { role: 'scout', cityId: CITY_IDS.lyon });
+const scout = await createTestUser(server, {
+  role: 'scout',
+  isVerified: true,
+  cityId: CITY_IDS.lyon,
+});
 
 beforeEach(async () => {
   await server.database.deleteFrom('users').where('role', '=', 'player').execute();

@@ -40,6 +40,7 @@ export async function listProfessionals(
       combineFilters([
         applyFilter(query.displayName, (name) => matchesName(searchName, name)),
         applyFilter(query.role, (roles) => eb('users.role', 'in', roles)),
+        applyFilter(query.isVerified, (value) => eb('users.isVerified', '=', value)),
         applyFilter(query.country, (countries) => eb(country, 'in', countries)),
       ]),
     )

@@ -63,6 +63,7 @@ export async function listBlockedUsers(
     .select((eb) => [
       'users.id',
       'users.role',
+      'users.isVerified',
       'blocks.createdAt as blockedAt',
       eb
         .case()

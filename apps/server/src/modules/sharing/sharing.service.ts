@@ -4,6 +4,7 @@ import type { Language, PlayerDetail, ShareLink, ShareLinkInput } from '@lucarne
 import { sql } from 'kysely';
 
 import type { PlayerActor } from '../../access/actor';
+import type { UserViewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
 import { AppError, createNotFoundError } from '../../errors';
 import { getPlayerDetail } from '../players/players.service';
@@ -33,11 +34,12 @@ export async function createShareLink(
   return { url: getSharePageUrl(context, shareToken) };
 }
 
-/** Hidden, deleted and unknown profiles all throw the same `profile_unavailable`. */
+/** Hidden, blocked, deleted and unknown profiles all throw the same `profile_unavailable`. */
 export async function getSharedProfile(
   context: AppContext,
   shareToken: string,
   language: Language,
+  signedInUser: UserViewer | null = null,
 ): Promise<PlayerDetail> {
   if (!SHARE_TOKEN_PATTERN.test(shareToken)) throw new AppError('profile_unavailable');
   const profile = await context.database
@@ -45,5 +47,5 @@ export async function getSharedProfile(
     .select('id')
     .where('shareToken', '=', shareToken)
     .executeTakeFirstOrThrow(() => new AppError('profile_unavailable'));
-  return getPlayerDetail(context, { shareToken, language }, profile.id);
+  return getPlayerDetail(context, { shareToken, signedInUser, language }, profile.id);
 }

@@ -9,6 +9,8 @@ import { sql } from 'kysely';
 
 import type { ClubActor } from '../../access/actor';
 import { meetsAgeRule } from '../../access/age-rules';
+import { isAnnouncementVisible } from '../../access/application-visibility';
+import type { UserViewer } from '../../access/viewer';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
@@ -24,7 +26,8 @@ import { getOwnOpportunity, selectRoster } from './roster-queries';
 
 /** Oldest first. An announcement to everyone also concerns a player who was accepted after it. */
 export async function listReceivedAnnouncements(
-  database: Database,
+  { database, clock }: AppContext,
+  viewer: UserViewer,
   applicationId: string,
 ): Promise<Announcement[]> {
   const receivedIds = database
@@ -34,6 +37,7 @@ export async function listReceivedAnnouncements(
   const rows = await database
     .selectFrom('announcements')
     .innerJoin('applications', 'applications.opportunityId', 'announcements.opportunityId')
+    .innerJoin('users', 'users.id', 'announcements.authorUserId')
     .select(['announcements.id', 'announcements.body', 'announcements.createdAt'])
     .where('applications.id', '=', applicationId)
     .where((eb) =>
@@ -42,6 +46,7 @@ export async function listReceivedAnnouncements(
         eb.and({ 'announcements.isForEveryone': true, 'applications.status': 'accepted' }),
       ]),
     )
+    .where(isAnnouncementVisible(viewer, getCurrentDate(clock)))
     .orderBy('announcements.createdAt')
     .execute();
   return rows.map((row) => ({ ...row, hasSafetyWarning: hasSafetyWarning(row.body) }));

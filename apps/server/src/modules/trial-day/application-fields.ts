@@ -31,7 +31,7 @@ export async function getTrialDayFields(
 
   return {
     arrivalTime,
-    announcements: await listReceivedAnnouncements(context.database, applicationId),
+    announcements: await listReceivedAnnouncements(context, actor, applicationId),
     ...(actor.role === 'club' ? rosterFields : await getTrialPassFields(context, applicationId)),
   };
 }

@@ -1,10 +1,11 @@
-import type { Account, Verification } from '@lucarne/contracts';
+import type { Account, UserSummary, Verification } from '@lucarne/contracts';
 import { describe, expect, it } from 'vitest';
 
 import { createTestApplication } from '../../../testing/applications';
 import { createTestClub } from '../../../testing/clubs';
 import { requestTestConnection } from '../../../testing/connections';
 import { listTestNotifications } from '../../../testing/notifications';
+import { listAllItems } from '../../../testing/pages';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
@@ -111,6 +112,7 @@ describe('an edit by a verified professional', () => {
   it.each([
     ['scout', 'patch', '/account', { displayName: 'Luís Campos' }, false],
     ['scout', 'patch', '/account', { displayName: ' Marc  Roy ', language: 'fr' }, true],
+    ['scout', 'put', '/profile', { organisation: 'Paris Saint-Germain' }, false],
     ['scout', 'put', '/profile', { organisation: '', bio: 'Youth scout' }, true],
     ['club', 'put', '/club', { name: 'Paris Saint-Germain' }, false],
     ['club', 'put', '/club', { description: 'Founded in 1932.' }, true],
@@ -151,10 +153,20 @@ it.each([true, false])('sends isVerified %s wherever a player meets a club', asy
     [`/professionals/${club.account.id}`]: { isVerified },
     [`/opportunities/${opportunity.id}`]: { club: { isVerified } },
     [`/applications/${application.id}`]: { opportunity: { club: { isVerified } } },
+    '/notifications': { items: [{ senderRole: 'club', isSenderVerified: isVerified }] },
     [`/connections/${connection.id}`]: { otherUser: { isVerified } },
   };
 
   for (const [path, expectedBody] of Object.entries(expectedBodies)) {
     expect((await player.client.get(path)).body, path).toMatchObject(expectedBody);
   }
+});
+
+it.each([true, false])('filters the directory on isVerified %s', async (isVerified) => {
+  await Promise.all([createScout(true), createScout(false)]);
+  const { client } = await createScout();
+
+  const users = await listAllItems<UserSummary>(client, '/professionals', { isVerified });
+
+  expect(new Set(users.map((user) => user.isVerified))).toEqual(new Set([isVerified]));
 });
