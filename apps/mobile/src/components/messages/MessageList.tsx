@@ -49,9 +49,7 @@ export function MessageList({ ref, messages, query }: MessageListProps) {
         )}
         <MessageBubble message={item} onOpenMenu={openMenu} />
         {item.hasSafetyWarning && (
-          <View className="mt-1">
-            <SafetyWarning targetType="message" targetId={item.id} />
-          </View>
+          <SafetyWarning targetType="message" targetId={item.id} className="mt-1" />
         )}
       </View>
     );

@@ -49,7 +49,7 @@ export function useDiscardEntry(write: QueuedWrite): (key: string) => Promise<vo
     const isConfirmed = await confirm({
       title: t('outbox.discardTitle'),
       message: t('outbox.discardMessage'),
-      confirmLabel: t('outbox.discard'),
+      confirmLabel: t('outbox.discardConfirm'),
       destructive: true,
     });
     if (isConfirmed) await dispatch(write.removeEntry(key));

@@ -8,6 +8,7 @@ export const outbox = {
   },
   willRetry: 'Saved on this phone. Lucarne keeps trying.',
   discard: 'Discard',
+  discardConfirm: 'Discard for good',
   discardTitle: 'Discard this?',
   discardMessage: 'Lucarne will stop trying to send it, and remove it from this phone.',
   unsentCount_one: '{{count}} item not sent',

@@ -10,6 +10,7 @@ export const outbox: typeof english = {
   },
   willRetry: 'Enregistré sur ce téléphone. Lucarne réessaie automatiquement.',
   discard: 'Abandonner',
+  discardConfirm: 'Abandonner l’envoi',
   discardTitle: 'Abandonner cet envoi\u00a0?',
   discardMessage: 'Lucarne n’essaiera plus de l’envoyer et le retirera de ce téléphone.',
   unsentCount_one: '{{count}} élément non envoyé',

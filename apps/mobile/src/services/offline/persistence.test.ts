@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { STORED_SLICES } from '@/root/storedSlices';
 import { preferencesChanged } from '@/store/preferencesSlice';
 
 import { createTestStore, restartTestStore, saveState } from '../../../testing/createTestStore';
 import { createTestAccount } from '../../../testing/fixtures/account';
-import { getStorageKey } from './persistence';
+import { getStorageKey, readPersistedState } from './persistence';
 
 it('restores the preferences after a restart', async () => {
   const context = await createTestStore({ preferences: { theme: 'dark', isUploadWifiOnly: true } });
@@ -47,4 +48,47 @@ it('repeats a write that failed', async () => {
   const { store } = await restartTestStore(context);
 
   expect(store.getState().preferences.theme).toBe('light');
+});
+
+it('ignores a stored slice of the wrong shape', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await AsyncStorage.setItem(getStorageKey('savedSearches'), '{"players":{"position":3}}');
+
+  expect(await readPersistedState(STORED_SLICES)).toEqual({});
+});
+
+it('keeps the other outbox entries when one is invalid', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const entry = { type: 'videoOrder', status: 'queued', error: null, wasAttempted: false };
+  const entries = [
+    { ...entry, payload: null },
+    { ...entry, payload: { videoIds: ['a'] } },
+  ];
+  await AsyncStorage.setItem(getStorageKey('outbox'), JSON.stringify(entries));
+
+  const { outbox } = await readPersistedState(STORED_SLICES);
+
+  expect(outbox).toMatchObject([{ payload: { videoIds: ['a'] } }]);
+});
+
+describe('an interrupted migration', () => {
+  const V1_KEY = 'lucarne.privateNoteQueue.v1';
+
+  beforeEach(() => AsyncStorage.setItem(V1_KEY, '[{"applicationId":"1","privateNote":"Quick"}]'));
+
+  it('keeps the v1 value when its conversion cannot be written', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('Disk is full'));
+
+    const { outbox } = await readPersistedState(STORED_SLICES);
+
+    expect(outbox).toHaveLength(1);
+    expect(await AsyncStorage.getAllKeys()).toEqual([V1_KEY]);
+  });
+
+  it('does not queue again what has been sent since', async () => {
+    await AsyncStorage.setItem(getStorageKey('outbox'), '[]');
+
+    expect((await readPersistedState(STORED_SLICES)).outbox).toEqual([]);
+  });
 });
