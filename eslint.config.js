@@ -74,6 +74,44 @@ const SERVER_ZONES = [
   ]),
 ];
 
+const APP_ZONES = [
+  ...createSubdirectoryZones('./apps/mobile/src', [
+    'root',
+    'adapters',
+    'screens',
+    'components',
+    'hooks',
+    'services',
+    'store',
+    'navigation',
+    'context',
+    'device',
+    'theme',
+    'utils',
+    'i18n',
+  ]),
+  ...createSubdirectoryZones('./apps/mobile/src/services', [
+    'session',
+    'applicants',
+    'roster',
+    'opportunities',
+    'applications',
+    'videos',
+    'profile',
+    'media',
+    'account',
+    'documents',
+    'offline',
+    'http',
+  ]),
+  {
+    target: './apps/mobile/src/components/ui',
+    from: ['./apps/mobile/src/components', './apps/mobile/src/services'],
+    except: ['./ui'],
+    message: 'The UI kit depends on no feature.',
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', '**/test-results', 'apps/mobile/{android,ios}']),
   expoConfig,
@@ -101,7 +139,10 @@ export default defineConfig(
     files: ['apps/*/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...WORKSPACE_ZONES, ...SERVER_ZONES] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...WORKSPACE_ZONES, ...SERVER_ZONES, ...APP_ZONES] },
+      ],
     },
   },
   {

@@ -65,13 +65,13 @@ test('a retried message whose response was lost is stored once', async ({ server
   await page.route(`**/connections/${connection.id}`, (route) => route.abort());
   await dropMessageResponses(page);
   await sendMessage(page, 'See you on Saturday');
-  await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
   expect(await listMessageBodies(player, connection.id)).toHaveLength(1);
 
   await page.unroute('**/messages*');
   await pressButton(page, 'Retry');
 
-  await expect(page.getByText(/Not sent|Sending/)).toBeHidden();
+  await expect(page.getByText(/Not sent|Sending|Waiting/)).toHaveCount(0);
   expect(await listMessageBodies(player, connection.id)).toEqual(['See you on Saturday']);
 });
 

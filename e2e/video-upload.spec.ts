@@ -67,7 +67,7 @@ test('an upload interrupted by going offline resumes and becomes ready, with at 
   const restoreSpeed = await startThrottledUpload(page, file);
 
   await goOffline(page);
-  await expect(page.getByText('Paused until you’re online')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Paused until you’re online' })).toBeVisible();
   await restoreSpeed();
   await goOnline(page);
 

@@ -54,6 +54,7 @@ afterEach(async () => {
 async function openStore(device: FakeAdapters, server: FakeServer, state?: Partial<RootState>) {
   const store = createAppStore({
     device,
+    storage: AsyncStorage,
     apiUrl: TEST_API_URL,
     httpAdapter: server.httpAdapter,
     preloadedState: { connectivity: await device.connectivity.getState(), ...state },
@@ -95,7 +96,7 @@ export async function restartTestStore(context: TestContext): Promise<TestContex
   const { store, device, server } = context;
   await saveState(store);
   return {
-    store: await openStore(device, server, await readPersistedState(STORED_SLICES)),
+    store: await openStore(device, server, await readPersistedState(AsyncStorage, STORED_SLICES)),
     device,
     server,
   };

@@ -5,8 +5,8 @@ import { api } from '@/services/http/api';
 import { createHttpClient, type HttpOptions } from '@/services/http/httpClient';
 import { TokenManager } from '@/services/http/TokenManager';
 import { pendingUpdateMiddleware } from '@/services/offline/cacheUpdates';
+import { createStateWriter, type KeyValueStorage } from '@/services/offline/persistence';
 import { storedResponseMiddleware } from '@/services/offline/storedResponseMiddleware';
-import { createStateWriter } from '@/services/offline/persistence';
 import { createSessionMiddleware } from '@/services/session/sessionMiddleware';
 import type { AppStore } from '@/store/AppStore';
 import type { RootState } from '@/store/RootState';
@@ -23,11 +23,13 @@ declare module '@/store/ThunkDependencies' {
 
 interface AppStoreOptions extends HttpOptions {
   device: DeviceAdapters;
+  storage: KeyValueStorage;
   preloadedState: Partial<RootState>;
 }
 
 export function createAppStore({
   device,
+  storage,
   preloadedState,
   ...httpOptions
 }: AppStoreOptions): AppStore {
@@ -36,7 +38,7 @@ export function createAppStore({
     device,
     http,
     tokens: new TokenManager(http, device.secureStore),
-    saveState: createStateWriter(STORED_SLICES, () => store.getState(), preloadedState),
+    saveState: createStateWriter(storage, STORED_SLICES, () => store.getState(), preloadedState),
   };
 
   const store = configureStore({

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import once from 'lodash/once';
 
 import type { DeviceAdapters } from '@/device/DeviceAdapters';
@@ -17,11 +18,11 @@ export const loadAppStore = once(async (device: DeviceAdapters): Promise<AppStor
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
 
   const [persistedState, connectivity] = await Promise.all([
-    readPersistedState(STORED_SLICES),
+    readPersistedState(AsyncStorage, STORED_SLICES),
     device.connectivity.getState(),
   ]);
   const preloadedState = { ...persistedState, connectivity };
-  const store = createAppStore({ device, apiUrl, preloadedState });
+  const store = createAppStore({ device, storage: AsyncStorage, apiUrl, preloadedState });
   await i18n.changeLanguage(store.getState().preferences.language);
   return store;
 });

@@ -6,16 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { selectOutbox } from '@/services/offline/outboxSlice';
 import { clearAccountData } from '@/services/session/signOut';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import { accountLoaded, sessionExpired } from '@/store/sessionSlice';
 
 /** Asks before a sign-in erases the previous account's outbox. A new user has no `account` yet. */
 export function OtherAccountWork({ account }: { account: Account | undefined }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const count = useAppSelector(selectOutbox).length;
 
   async function eraseAndContinue(): Promise<void> {
     await dispatch(clearAccountData());
@@ -38,7 +36,7 @@ export function OtherAccountWork({ account }: { account: Account | undefined }) 
       <EmptyState
         icon={CloudUpload}
         title={t('outbox.otherAccount.title')}
-        message={t('outbox.otherAccount.message', { count })}
+        message={t('outbox.otherAccount.message')}
       />
     </ScrollScreen>
   );

@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -78,7 +77,6 @@ function FailureDetails({ write, entry }: FailureDetailsProps) {
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
-          icon={RotateCw}
           label={t('common.actions.retry')}
           className="min-h-11"
           onPress={() => dispatch(write.retryEntry(key))}

@@ -32,7 +32,7 @@ export function RefusalBanner({ writes }: { writes: QueuedWrite[] }) {
           onPress={() => setIsOpen(true)}
         >
           <Icon icon={CircleAlert} color="error" size={18} />
-          <Text className="flex-1">{t('outbox.unsentCount', { count })}</Text>
+          <Text className="flex-1">{t('outbox.refusedCount', { count })}</Text>
           <Text variant="strong" color="error">
             {t('outbox.review')}
           </Text>

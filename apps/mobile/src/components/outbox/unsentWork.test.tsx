@@ -56,7 +56,7 @@ describe('a message whose connection has ended', () => {
     const message = createTestMessage({ body: 'See you' });
     await act(() => context.store.dispatch(messageWrite.enqueue(message)));
     await fireEventAsync.press(screen.getByRole('tab', { name: 'Network' }));
-    await fireEventAsync.press(await screen.findByText('1 item not sent'));
+    await fireEventAsync.press(await screen.findByText('1 item couldn’t be sent'));
     return context;
   }
 

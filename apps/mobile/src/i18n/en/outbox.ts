@@ -13,6 +13,8 @@ export const outbox = {
   discardMessage: 'Lucarne will stop trying to send it, and remove it from this phone.',
   unsentCount_one: '{{count}} item not sent',
   unsentCount_other: '{{count}} items not sent',
+  refusedCount_one: '{{count}} item couldn’t be sent',
+  refusedCount_other: '{{count}} items couldn’t be sent',
   refusedTitle: 'Couldn’t be sent',
   review: 'Review',
   labels: {
@@ -28,10 +30,8 @@ export const outbox = {
   },
   otherAccount: {
     title: 'Another account has unsent work',
-    message_one:
-      'This phone holds {{count}} item that the previous account has not sent. Sign in to that account to send it, or erase it to continue.',
-    message_other:
-      'This phone holds {{count}} items that the previous account has not sent. Sign in to that account to send them, or erase them to continue.',
+    message:
+      'This phone holds edits, videos, notes or messages that the previous account has not sent. Sign in to that account to send them, or erase them to continue.',
     keep: 'Use the previous account',
     erase: 'Erase and continue',
   },

@@ -15,6 +15,8 @@ export const outbox: typeof english = {
   discardMessage: 'Lucarne n’essaiera plus de l’envoyer et le retirera de ce téléphone.',
   unsentCount_one: '{{count}} élément non envoyé',
   unsentCount_other: '{{count}} éléments non envoyés',
+  refusedCount_one: '{{count}} envoi refusé',
+  refusedCount_other: '{{count}} envois refusés',
   refusedTitle: 'Envois refusés',
   review: 'Voir',
   labels: {
@@ -30,10 +32,8 @@ export const outbox: typeof english = {
   },
   otherAccount: {
     title: 'Un autre compte a des envois en attente',
-    message_one:
-      'Ce téléphone contient {{count}} élément que le compte précédent n’a pas envoyé. Connectez-vous à ce compte pour l’envoyer, ou effacez-le pour continuer.',
-    message_other:
-      'Ce téléphone contient {{count}} éléments que le compte précédent n’a pas envoyés. Connectez-vous à ce compte pour les envoyer, ou effacez-les pour continuer.',
+    message:
+      'Ce téléphone contient des modifications, des vidéos, des notes ou des messages que le compte précédent n’a pas envoyés. Connectez-vous à ce compte pour les envoyer, ou effacez-les pour continuer.',
     keep: 'Utiliser le compte précédent',
     erase: 'Effacer et continuer',
   },

@@ -70,6 +70,7 @@ it('shows a reply that arrived just before a sent message', async () => {
 
   await fireEventAsync.changeText(screen.getByLabelText('Message'), 'Hi');
   await pressButtons('Send');
+  await advanceToNextPoll();
 
   expect(await screen.findByText('Reply')).toBeOnTheScreen();
 });

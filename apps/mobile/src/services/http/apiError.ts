@@ -1,5 +1,6 @@
 import { type ErrorCode, problemSchema } from '@lucarne/contracts';
 import { AxiosError, isAxiosError } from 'axios';
+import { z } from 'zod';
 
 /** The `error` of every query and mutation. It is a plain object because Redux stores it. */
 export interface ApiError {
@@ -10,6 +11,8 @@ export interface ApiError {
   code?: string;
   detail?: string;
   fieldErrors?: Record<string, string>;
+  /** The wait that a rate limit imposes. */
+  retryAfterSec?: number;
 }
 
 export function convertToApiError(error: unknown): ApiError {
@@ -17,8 +20,17 @@ export function convertToApiError(error: unknown): ApiError {
   if (error.response === undefined) {
     return { kind: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network' };
   }
-  const { code, detail, fieldErrors } = problemSchema.safeParse(error.response.data).data ?? {};
-  return { kind: 'response', status: error.response.status, code, detail, fieldErrors };
+  const problem = problemSchema.safeParse(error.response.data).data;
+  const { code, detail, fieldErrors } = problem ?? {};
+  const retryAfterSec = z.number().safeParse(problem?.retryAfterSec).data;
+  return {
+    kind: 'response',
+    status: error.response.status,
+    code,
+    detail,
+    fieldErrors,
+    retryAfterSec,
+  };
 }
 
 export function isApiError(error: unknown): error is ApiError {

@@ -64,3 +64,15 @@ it('holds back only the thread of a refused message', async () => {
 
   expect(storedBodies).toEqual(['Other thread']);
 });
+
+it('waits for the retryAfterSec of a rate limit', async () => {
+  const { server, writeMessage } = await startMessaging();
+  server.setHandlers({
+    'POST /messages': createProblemReply('rate_limited', { retryAfterSec: 600 }),
+  });
+  await writeMessage('First');
+
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(server.getRequests('POST /messages')).toHaveLength(2);
+});

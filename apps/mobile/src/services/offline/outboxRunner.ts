@@ -52,8 +52,10 @@ function getFailureChanges(
   // A response with no problem code comes from a proxy or a captive portal.
   if (error.code !== undefined && !isTransientError(error)) return { status: 'refused', error };
 
-  const quickDelayMs = QUICK_RETRY_DELAYS_MS[failureCount];
-  const delayMs = quickDelayMs ?? definition.retryIntervalMs ?? DEFAULT_RETRY_INTERVAL_MS;
+  const serverDelayMs = error.retryAfterSec ? error.retryAfterSec * 1000 : undefined;
+  const quickDelayMs = serverDelayMs ? undefined : QUICK_RETRY_DELAYS_MS[failureCount];
+  const delayMs =
+    serverDelayMs ?? quickDelayMs ?? definition.retryIntervalMs ?? DEFAULT_RETRY_INTERVAL_MS;
   return {
     status: quickDelayMs === undefined ? 'failed' : 'queued',
     error,

@@ -54,7 +54,7 @@ it('ignores a stored slice of the wrong shape', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   await AsyncStorage.setItem(getStorageKey('savedSearches'), '{"players":{"position":3}}');
 
-  expect(await readPersistedState(STORED_SLICES)).toEqual({});
+  expect(await readPersistedState(AsyncStorage, STORED_SLICES)).toEqual({});
 });
 
 it('keeps the other outbox entries when one is invalid', async () => {
@@ -66,7 +66,7 @@ it('keeps the other outbox entries when one is invalid', async () => {
   ];
   await AsyncStorage.setItem(getStorageKey('outbox'), JSON.stringify(entries));
 
-  const { outbox } = await readPersistedState(STORED_SLICES);
+  const { outbox } = await readPersistedState(AsyncStorage, STORED_SLICES);
 
   expect(outbox).toMatchObject([{ payload: { videoIds: ['a'] } }]);
 });
@@ -80,7 +80,7 @@ describe('an interrupted migration', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('Disk is full'));
 
-    const { outbox } = await readPersistedState(STORED_SLICES);
+    const { outbox } = await readPersistedState(AsyncStorage, STORED_SLICES);
 
     expect(outbox).toHaveLength(1);
     expect(await AsyncStorage.getAllKeys()).toEqual([V1_KEY]);
@@ -89,6 +89,6 @@ describe('an interrupted migration', () => {
   it('does not queue again what has been sent since', async () => {
     await AsyncStorage.setItem(getStorageKey('outbox'), '[]');
 
-    expect((await readPersistedState(STORED_SLICES)).outbox).toEqual([]);
+    expect((await readPersistedState(AsyncStorage, STORED_SLICES)).outbox).toEqual([]);
   });
 });

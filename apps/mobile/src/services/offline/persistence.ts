@@ -1,9 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
 import type { RootState } from '@/store/RootState';
 
 const STORAGE_VERSION = 2;
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getAllKeys' | 'getItem' | 'multiRemove' | 'multiSet'
+>;
 
 type SliceName = keyof RootState;
 
@@ -22,13 +27,13 @@ export function getStorageKey(sliceName: string, version = STORAGE_VERSION): str
   return `lucarne.${sliceName}.v${version}`;
 }
 
-async function readValues(version: number): Promise<StoredValues> {
+async function readValues(storage: KeyValueStorage, version: number): Promise<StoredValues> {
   const values: StoredValues = {};
-  for (const storageKey of await AsyncStorage.getAllKeys()) {
+  for (const storageKey of await storage.getAllKeys()) {
     const [, sliceName = ''] = storageKey.split('.');
     if (storageKey !== getStorageKey(sliceName, version)) continue;
     try {
-      values[sliceName] = JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '');
+      values[sliceName] = JSON.parse((await storage.getItem(storageKey)) ?? '');
     } catch (error) {
       console.warn(`Cannot read ${storageKey}`, error);
       values[sliceName] = undefined;
@@ -37,15 +42,22 @@ async function readValues(version: number): Promise<StoredValues> {
   return values;
 }
 
-function writeValues(entries: [sliceName: string, value: unknown][]): Promise<void> {
-  return AsyncStorage.multiSet(
+function writeValues(
+  storage: KeyValueStorage,
+  entries: [sliceName: string, value: unknown][],
+): Promise<void> {
+  return storage.multiSet(
     entries.map(([sliceName, value]) => [getStorageKey(sliceName), JSON.stringify(value)]),
   );
 }
 
 /** Adds the converted `v1` values to `values`. A current value wins, so a repetition is harmless. */
-async function migrateV1Values(slices: StoredSlices, values: StoredValues): Promise<StoredValues> {
-  const v1Values = await readValues(1);
+async function migrateV1Values(
+  storage: KeyValueStorage,
+  slices: StoredSlices,
+  values: StoredValues,
+): Promise<StoredValues> {
+  const v1Values = await readValues(storage, 1);
   const v1Keys = Object.keys(v1Values).map((sliceName) => getStorageKey(sliceName, 1));
   if (v1Keys.length === 0) return values;
 
@@ -56,8 +68,8 @@ async function migrateV1Values(slices: StoredSlices, values: StoredValues): Prom
     ])
     .filter(([name, value]) => value !== undefined && values[name] === undefined);
   try {
-    if (convertedEntries.length > 0) await writeValues(convertedEntries);
-    await AsyncStorage.multiRemove(v1Keys);
+    if (convertedEntries.length > 0) await writeValues(storage, convertedEntries);
+    await storage.multiRemove(v1Keys);
   } catch (error) {
     console.warn('Cannot replace the v1 keys; the next launch retries', error);
   }
@@ -65,8 +77,11 @@ async function migrateV1Values(slices: StoredSlices, values: StoredValues): Prom
 }
 
 /** A slice that is missing or invalid is omitted, so it starts from its initial state. */
-export async function readPersistedState(slices: StoredSlices): Promise<Partial<RootState>> {
-  const values = await migrateV1Values(slices, await readValues(STORAGE_VERSION));
+export async function readPersistedState(
+  storage: KeyValueStorage,
+  slices: StoredSlices,
+): Promise<Partial<RootState>> {
+  const values = await migrateV1Values(storage, slices, await readValues(storage, STORAGE_VERSION));
   const state: StoredValues = {};
   for (const [sliceName, { schema }] of Object.entries(slices)) {
     if (values[sliceName] === undefined) continue;
@@ -82,6 +97,7 @@ export async function readPersistedState(slices: StoredSlices): Promise<Partial<
  * Writes run in sequence and use no timer, because Android pauses timers in the background.
  */
 export function createStateWriter(
+  storage: KeyValueStorage,
   slices: StoredSlices,
   getState: () => RootState,
   storedState: Partial<RootState>,
@@ -95,7 +111,10 @@ export function createStateWriter(
     const changedNames = sliceNames.filter((name) => state[name] !== writtenState[name]);
     if (changedNames.length === 0) return;
     try {
-      await writeValues(changedNames.map((name) => [name, state[name]]));
+      await writeValues(
+        storage,
+        changedNames.map((name) => [name, state[name]]),
+      );
       writtenState = state;
     } catch (error) {
       console.warn(`Cannot write ${changedNames.join(', ')}; the next action retries`, error);
