@@ -19,7 +19,7 @@ export function stallRange({ signal }: RangeRequest): Promise<never> {
 }
 
 /** Adds the video and upload endpoints to the fake server, and connects `sendRange` to them. */
-export function installFakeUploadServer({ device, server }: TestContext) {
+export function installFakeUploadServer({ device, server }: Omit<TestContext, 'store'>) {
   const videosById = new Map<string, Video & { offset: number }>();
 
   function createVideo({ body }: RecordedRequest) {
