@@ -11,16 +11,16 @@ import {
 import { useGetConnectionQuery } from '@/services/network/connectionsApi';
 import { useMarkNotificationsReadMutation } from '@/services/notifications/notificationsApi';
 
-export const THREAD_POLL_INTERVAL_MS = 3000;
+export const THREAD_RETRY_INTERVAL_MS = 3000;
 
-/** Polls only the connection, and requests messages when its `lastMessage` is not loaded yet. */
+/**
+ * A notification refetches the connection, and messages are requested when its `lastMessage` is not
+ * loaded yet.
+ */
 export function useMessageThread(connectionId: string) {
   const isScreenVisible = useIsScreenVisible();
-  const shouldPoll = useIsOnline() && isScreenVisible;
-  const connectionQuery = useGetConnectionQuery(connectionId, {
-    pollingInterval: shouldPoll ? THREAD_POLL_INTERVAL_MS : 0,
-    refetchOnFocus: true,
-  });
+  const isActive = useIsOnline() && isScreenVisible;
+  const connectionQuery = useGetConnectionQuery(connectionId, { refetchOnFocus: true });
   const historyQuery = useListMessagesInfiniteQuery(connectionId, {
     refetchOnReconnect: false,
     refetchCachedPages: false,
@@ -28,7 +28,7 @@ export function useMessageThread(connectionId: string) {
   const [fetchNewMessages, { isLoading: isFetchingNew }] = useFetchNewMessagesMutation();
   const [markRead] = useMarkNotificationsReadMutation();
 
-  const { currentData: connection, fulfilledTimeStamp: pollTime } = connectionQuery;
+  const { currentData: connection, fulfilledTimeStamp: fetchTime } = connectionQuery;
   const { currentData: history } = historyQuery;
   const messages = useMemo(() => getPagedItems(history), [history]);
   const listedUntil = messages.find(({ isUnlisted }) => !isUnlisted)?.sentAt ?? 0;
@@ -39,9 +39,18 @@ export function useMessageThread(connectionId: string) {
     if (history === undefined) void historyQuery.refetch();
     else if (isOutdated) void fetchNewMessages(connectionId);
   });
-  useEffect(() => fetchMissingMessages(), [pollTime]);
+  useEffect(() => fetchMissingMessages(), [fetchTime]);
 
-  const isRead = shouldPoll && connection !== undefined && history !== undefined;
+  // A notification arrives only once, so a refresh that fails must be repeated here.
+  const { error, refetch: refetchConnection } = connectionQuery;
+  const isIncomplete = error === undefined ? isOutdated || historyQuery.isError : isTransientError(error);
+  useEffect(() => {
+    if (!isActive || !isIncomplete) return;
+    const timer = setInterval(() => void refetchConnection(), THREAD_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isActive, isIncomplete, refetchConnection]);
+
+  const isRead = isActive && connection !== undefined && history !== undefined;
   const lastReceivedId = messages.find(({ senderId }) => senderId === connection?.otherUser.id)?.id;
   useEffect(() => {
     if (isRead) void markRead({ connectionId });

@@ -1,10 +1,12 @@
 import type { Message } from '@lucarne/contracts';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { THREAD_POLL_INTERVAL_MS } from '@/components/messages/useMessageThread';
+import { THREAD_RETRY_INTERVAL_MS } from '@/components/messages/useMessageThread';
 import { outboxService } from '@/root/queuedWrites';
+import { api } from '@/services/http/api';
+import type { AppStore } from '@/store/AppStore';
 
-import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
+import { createProblemReply, failWithTimeout, type RecordedRequest } from '../../../testing/fakeServer';
 import { createTestConnection, createTestMessage } from '../../../testing/fixtures/network';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { pressButtons } from '../../../testing/pressButtons';
@@ -29,27 +31,49 @@ function renderThread(latestMessages: Message[], olderMessages?: Message[]) {
   });
 }
 
-function advanceToNextPoll() {
-  return act(() => jest.advanceTimersByTimeAsync(THREAD_POLL_INTERVAL_MS));
+/** What `notificationService` does for a notification about a connection. */
+function receiveNotification(store: AppStore) {
+  return act(async () => {
+    store.dispatch(api.util.invalidateTags(['Connection']));
+    await jest.advanceTimersByTimeAsync(100);
+  });
 }
 
-it('requests no messages while a poll finds nothing new', async () => {
-  const { server } = await renderThread([createTestMessage({ body: 'Hello' })]);
-  await screen.findByText('Hello');
+it('sends no request during an idle minute', async () => {
+  const { server } = await renderThread([createTestMessage()]);
+  await waitFor(() => expect(server.getRequests('POST /notifications/read')).toHaveLength(1));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const requestsBefore = server.getRequests('GET /connections/connection-1');
 
-  await advanceToNextPoll();
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
 
+  expect(server.getRequests('GET /connections/connection-1')).toEqual(requestsBefore);
   expect(server.getRequests('GET /messages')).toHaveLength(1);
+});
+
+it('shows a new message whose first request timed out', async () => {
+  const latestMessages = [createTestMessage({ body: 'Hello' })];
+  const { server, store } = await renderThread(latestMessages);
+  await screen.findByText('Hello');
+  latestMessages.unshift(createTestMessage({ id: '3', body: 'Third', sentAt: '2026-02-02' }));
+  server.setHandlers({ 'GET /messages': failWithTimeout });
+  await receiveNotification(store);
+  await waitFor(() => expect(server.getRequests('GET /messages')).toHaveLength(2));
+
+  server.setHandlers({ 'GET /messages': createTestPage(latestMessages) });
+  await act(() => jest.advanceTimersByTimeAsync(THREAD_RETRY_INTERVAL_MS));
+
+  expect(await screen.findByText('Third')).toBeOnTheScreen();
 });
 
 it('shows a new message without requesting the older pages again', async () => {
   const latestMessages = [createTestMessage({ id: '2' })];
-  const { server } = await renderThread(latestMessages, [createTestMessage({ body: 'First' })]);
+  const { server, store } = await renderThread(latestMessages, [createTestMessage({ body: 'First' })]);
   await pressButtons('Show earlier messages');
   await screen.findByText('First');
 
   latestMessages.unshift(createTestMessage({ id: '3', body: 'Third', sentAt: '2026-02-02' }));
-  await advanceToNextPoll();
+  await receiveNotification(store);
 
   expect(await screen.findByText('Third')).toBeOnTheScreen();
   expect(screen.getByText('First')).toBeOnTheScreen();
@@ -110,11 +134,11 @@ it('reports a received message', async () => {
 });
 
 it('hides the messages once the connection has ended', async () => {
-  const { server } = await renderThread([createTestMessage({ body: 'Hello' })]);
+  const { server, store } = await renderThread([createTestMessage({ body: 'Hello' })]);
   await screen.findByText('Hello');
 
   server.setHandlers({ 'GET /connections/connection-1': createProblemReply('not_found') });
-  await advanceToNextPoll();
+  await receiveNotification(store);
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
   expect(screen.queryByText('Hello')).toBeNull();

@@ -13,7 +13,7 @@ export interface ApiRequest {
   params?: object;
   /** A JSON value, or `FormData`. */
   body?: unknown;
-  /** Overrides the default of 15 s, for a large body. */
+  /** Overrides the default of 15 s, for a large body or a waiting request. */
   timeoutMs?: number;
 }
 

@@ -3,6 +3,8 @@ import times from 'lodash/times';
 
 import { runBackgroundServices } from '@/root/serviceRunner';
 import { applicationsApi } from '@/services/applications/applicationsApi';
+import { api } from '@/services/http/api';
+import { connectivityChanged } from '@/store/connectivitySlice';
 
 import {
   createTestStore,
@@ -10,10 +12,11 @@ import {
   type TestContext,
   type TestStoreOptions,
 } from '../../../testing/createTestStore';
-import { failWithNetworkError, type Handlers } from '../../../testing/fakeServer';
+import { createDeferredHandler, failWithNetworkError, type Handlers, type RecordedRequest } from '../../../testing/fakeServer';
 import { createTestNotification } from '../../../testing/fixtures/application';
 import { createTestPage } from '../../../testing/fixtures/page';
-import { NOTIFICATION_POLL_INTERVAL_MS, notificationService } from './notificationService';
+import { notificationService } from './notificationService';
+import { MAX_RETRY_DELAY_MS } from './unreadSummaryWatcher';
 
 function createUnreadHandlers(items: InboxNotification[]): Handlers {
   return {
@@ -49,16 +52,85 @@ it('alerts in the user’s language', async () => {
   );
 });
 
-it('alerts at the next foreground poll', async () => {
-  const context = await createPolledContext([]);
-  const stopService = notificationService.start(context.store, context.device);
-  await jest.advanceTimersByTimeAsync(1000);
+describe('in the foreground', () => {
+  /** Starts the service on a server that answers a waiting request at `sendResponse`. */
+  async function startWatching(items: InboxNotification[] = []) {
+    const context = await createPolledContext(items);
+    const { handler, sendResponse } = createDeferredHandler();
+    const summary = { unreadCount: items.length, latestUnreadId: items[0]?.id ?? null };
+    context.server.setHandlers({
+      'GET /notifications/unread-count': ({ query }: RecordedRequest) =>
+        query.has('timeoutSec') ? handler() : summary,
+    });
+    notificationService.start(context.store, context.device);
+    await jest.advanceTimersByTimeAsync(100);
+    const listQueries = () =>
+      context.server.getRequests('GET /notifications/unread-count').map(({ query }) => query.toString());
+    return { ...context, sendResponse, listQueries };
+  }
 
-  context.server.setHandlers(createUnreadHandlers([createTestNotification()]));
-  await jest.advanceTimersByTimeAsync(NOTIFICATION_POLL_INTERVAL_MS);
-  stopService();
+  it.each([
+    [[], 'timeoutSec=55'],
+    [[createTestNotification({ id: '7' })], 'timeoutSec=55&latestUnreadId=7'],
+  ])('keeps one request open instead of polling (%#)', async (items, expectedQuery) => {
+    const { listQueries } = await startWatching(items);
 
-  expect(context.showAlert).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(50_000);
+
+    expect(listQueries()).toEqual(['', '', expectedQuery]);
+  });
+
+  it('alerts when the open request is answered', async () => {
+    const { server, sendResponse, showAlert } = await startWatching();
+    server.setHandlers(createUnreadHandlers([createTestNotification({ id: '7' })]));
+
+    sendResponse({ unreadCount: 1, latestUnreadId: '7' });
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(showAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('alerts for what arrived during an outage', async () => {
+    const { server, sendResponse, showAlert } = await startWatching();
+    server.setReachable(false);
+    sendResponse({ unreadCount: 0, latestUnreadId: null });
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    server.setHandlers(createUnreadHandlers([createTestNotification()]));
+    server.setReachable(true);
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+    expect(showAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not flood a server that answers without waiting', async () => {
+    const { sendResponse, listQueries } = await startWatching();
+
+    sendResponse({ unreadCount: 0, latestUnreadId: null });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listQueries().length).toBeLessThan(20);
+  });
+
+  it('opens a new request when the phone changes network', async () => {
+    const { store, listQueries } = await startWatching();
+
+    store.dispatch(connectivityChanged({ isOnline: true, isCellular: true }));
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(listQueries().filter(Boolean)).toHaveLength(2);
+  });
+
+  it('sends no request once the app is in the background', async () => {
+    const { store, sendResponse, listQueries } = await startWatching();
+    const queriesBefore = listQueries();
+
+    store.dispatch(api.internalActions.onFocusLost());
+    sendResponse({ unreadCount: 0, latestUnreadId: null });
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(listQueries()).toEqual(queriesBefore);
+  });
 });
 
 it('alerts once when the foreground and the background poll together', async () => {
@@ -66,7 +138,7 @@ it('alerts once when the foreground and the background poll together', async () 
 
   const stopService = notificationService.start(context.store, context.device);
   await pollInBackground(context);
-  await jest.advanceTimersByTimeAsync(NOTIFICATION_POLL_INTERVAL_MS);
+  await jest.advanceTimersByTimeAsync(1000);
   stopService();
 
   expect(context.showAlert).toHaveBeenCalledTimes(1);

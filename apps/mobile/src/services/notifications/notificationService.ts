@@ -4,14 +4,13 @@ import { TAG_TYPES } from '@/services/http/api';
 import type { AccountService } from '@/store/AccountService';
 import type { AppThunk } from '@/store/AppThunk';
 import { observeStore } from '@/store/observeStore';
+import type { RootState } from '@/store/RootState';
 
 import { showAlerts } from './alerts';
-import { INBOX_TAG, notificationsApi, selectUnreadSummaryQuery } from './notificationsApi';
+import { INBOX_TAG, notificationsApi, SINGLE_REQUEST } from './notificationsApi';
 import { notificationsSeen, selectIsNewNotification } from './seenNotificationsSlice';
+import { watchUnreadSummary } from './unreadSummaryWatcher';
 
-export const NOTIFICATION_POLL_INTERVAL_MS = 30_000;
-
-const SINGLE_REQUEST = { subscribe: false, forceRefetch: true };
 const { getUnreadSummary, listUnreadNotifications } = notificationsApi.endpoints;
 
 function getAffectedTags({ connectionId, opportunityId, videoId }: InboxNotification) {
@@ -23,58 +22,60 @@ function getAffectedTags({ connectionId, opportunityId, videoId }: InboxNotifica
   return TAG_TYPES.filter((tag) => tag !== 'Notification');
 }
 
-function handleUnreadSummary({ latestUnreadId }: UnreadSummary): AppThunk {
+/** Returns false when the new notifications could not be fetched. */
+function handleUnreadSummary({ latestUnreadId }: UnreadSummary): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { saveState }) => {
     const { hasPolled, ids } = getState().seenNotifications;
     if (latestUnreadId === null) {
       if (!hasPolled) dispatch(notificationsSeen([]));
-      return;
+      return true;
     }
-    if (ids.includes(latestUnreadId)) return;
+    if (ids.includes(latestUnreadId)) return true;
 
-    // After a failure `latestUnreadId` is still unseen, so the next poll retries.
     const result = await dispatch(listUnreadNotifications.initiate(undefined, SINGLE_REQUEST));
-    if (!result.isSuccess) return;
+    if (!result.isSuccess) return false;
 
     // No await separates the check from the record: of two concurrent polls, only one alerts.
     const newItems = result.data.items.filter((item) => selectIsNewNotification(getState(), item));
     dispatch(notificationsSeen(result.data.items));
     // What was unread before sign-in shows on the bell only.
-    if (!hasPolled || newItems.length === 0) return;
+    if (!hasPolled || newItems.length === 0) return true;
 
     dispatch(
       notificationsApi.util.invalidateTags([INBOX_TAG, ...newItems.flatMap(getAffectedTags)]),
     );
     await saveState();
-    await dispatch(showAlerts(newItems));
+    await dispatch(showAlerts(newItems)).catch((error: unknown) => {
+      console.warn('Cannot show the alerts of new notifications', error);
+    });
+    return true;
   };
 }
 
-/** Polls the unread count. A new notification refreshes the data it concerns and alerts once. */
+/** An open request does not survive a change of network. Null when offline or in the background. */
+function selectForegroundNetwork({ api, connectivity }: RootState) {
+  if (!api.config.focused || !connectivity.isOnline) return null;
+  return connectivity.isCellular ? 'cellular' : 'wifi';
+}
+
+/** Watches the unread count. A new notification refreshes the data it concerns and alerts once. */
 export const notificationService: AccountService = {
   start(store) {
-    const subscription = store.dispatch(
-      getUnreadSummary.initiate(undefined, {
-        subscriptionOptions: {
-          pollingInterval: NOTIFICATION_POLL_INTERVAL_MS,
-          skipPollingIfUnfocused: true,
-          refetchOnFocus: true,
-        },
-      }),
-    );
+    const subscription = store.dispatch(getUnreadSummary.initiate());
+    const handleSummary = (summary: UnreadSummary) => store.dispatch(handleUnreadSummary(summary));
+    let controller = new AbortController();
     const stopObserving = observeStore(
       store,
-      (state) => selectUnreadSummaryQuery(state).fulfilledTimeStamp,
-      () => {
-        const query = selectUnreadSummaryQuery(store.getState());
-        if (!query.isSuccess) return;
-        store.dispatch(handleUnreadSummary(query.data)).catch((error: unknown) => {
-          console.warn('Cannot show the alerts of new notifications', error);
-        });
+      selectForegroundNetwork,
+      (network) => {
+        controller.abort();
+        controller = new AbortController();
+        if (network !== null) void watchUnreadSummary(store.dispatch, handleSummary, controller.signal);
       },
     );
     return () => {
       stopObserving();
+      controller.abort();
       subscription.unsubscribe();
     };
   },

@@ -2,6 +2,7 @@ import {
   createPageSchema,
   type InboxNotification,
   type MarkNotificationsReadInput,
+  MAX_UNREAD_TIMEOUT_SEC,
   notificationSchema,
   type Page,
   type UnreadSummary,
@@ -9,11 +10,12 @@ import {
 } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
+import { REQUEST_TIMEOUT_MS } from '@/services/http/httpClient';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
 import { storeRecent } from '@/services/offline/cachePolicy';
 import {
   createResponseHandler,
-  updateCachedResponses,
+  setCachedResponse,
   updateCachedRows,
 } from '@/services/offline/cacheUpdates';
 import type { AppThunk } from '@/store/AppThunk';
@@ -21,6 +23,7 @@ import type { AppThunk } from '@/store/AppThunk';
 type ReadFilter = Partial<MarkNotificationsReadInput>;
 
 export const INBOX_TAG = { type: 'Notification', id: 'inbox' } as const;
+export const SINGLE_REQUEST = { subscribe: false, forceRefetch: true };
 
 function matchesReadFilter(notification: InboxNotification, filter: ReadFilter): boolean {
   return (
@@ -30,10 +33,14 @@ function matchesReadFilter(notification: InboxNotification, filter: ReadFilter):
   );
 }
 
+function cacheUnreadSummary(summary: UnreadSummary): AppThunk<void> {
+  return setCachedResponse(notificationsApi.endpoints.getUnreadSummary, undefined, summary);
+}
+
 function cacheReadMarks(summary: UnreadSummary, filter: ReadFilter): AppThunk<void> {
-  const { getUnreadSummary, listNotifications } = notificationsApi.endpoints;
+  const { listNotifications } = notificationsApi.endpoints;
   return (dispatch) => {
-    dispatch(updateCachedResponses(getUnreadSummary, () => summary));
+    dispatch(cacheUnreadSummary(summary));
     dispatch(
       updateCachedRows(listNotifications, (rows) =>
         rows.map((row) => (matchesReadFilter(row, filter) ? { ...row, isRead: true } : row)),
@@ -57,6 +64,15 @@ export const notificationsApi = api.injectEndpoints({
       query: () => ({ url: '/notifications/unread-count' }),
       extraOptions: storeRecent(unreadSummarySchema),
       providesTags: ['Notification'],
+    }),
+    /** Updates `getUnreadSummary` as soon as the server's `latestUnreadId` differs from the argument. */
+    waitForUnreadChange: build.mutation<UnreadSummary, string | null>({
+      query: (latestUnreadId) => ({
+        url: '/notifications/unread-count',
+        params: { timeoutSec: MAX_UNREAD_TIMEOUT_SEC, latestUnreadId },
+        timeoutMs: MAX_UNREAD_TIMEOUT_SEC * 1000 + REQUEST_TIMEOUT_MS,
+      }),
+      onQueryStarted: createResponseHandler(cacheUnreadSummary),
     }),
     /** An empty filter marks every notification. */
     markNotificationsRead: build.mutation<UnreadSummary, ReadFilter>({

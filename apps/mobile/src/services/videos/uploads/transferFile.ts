@@ -2,7 +2,6 @@ import { CHUNK_BYTES } from '@/device/mediaSettings';
 
 import { uploadProgressed } from './uploadProgressSlice';
 import { fetchOffset, sendRange, type UploadTask } from './uploadRequests';
-import { waitForDelay } from './uploadTimers';
 
 const LOCK_POLL_INTERVAL_MS = 3000;
 

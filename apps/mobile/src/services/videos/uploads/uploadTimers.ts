@@ -2,22 +2,6 @@ import { AppState } from 'react-native';
 
 export const INACTIVITY_TIMEOUT_MS = 60_000;
 
-/** Resolves after `delayMs`, or as soon as `signal` aborts. A zero delay uses no timer. */
-export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  if (delayMs === 0 || signal.aborted) return Promise.resolve();
-
-  return new Promise((resolve) => {
-    const timer = setTimeout(endWait, delayMs);
-    signal.addEventListener('abort', endWait);
-
-    function endWait() {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', endWait);
-      resolve();
-    }
-  });
-}
-
 /**
  * Calls `onTimeout` after a foreground period with no call of `restartTimer`. A suspended iOS app
  * gets no progress event while its request continues, so background time must not count.
