@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { isTransientError } from '@/services/http/apiError';
 import { getPagedItems } from '@/services/http/pagedQuery';
 import {
   useFetchNewMessagesMutation,

@@ -1,4 +1,5 @@
 import { CHUNK_BYTES } from '@/device/mediaSettings';
+import { waitForDelay } from '@/utils/waitForDelay';
 
 import { uploadProgressed } from './uploadProgressSlice';
 import { fetchOffset, sendRange, type UploadTask } from './uploadRequests';
