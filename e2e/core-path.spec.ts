@@ -51,6 +51,8 @@ test('a new player uploads a clip, applies and is accepted by a new club', async
     await pressButton(clubPage, 'Save');
     await fillNewTrial(clubPage, 'Yoff trial');
     await confirmPublication(clubPage);
+    await expect(clubPage.getByRole('button', { name: 'Share the poster' })).toBeVisible();
+    await pressButton(clubPage, 'Back');
     await expect(clubPage.getByRole('button', { name: /Yoff trial/ })).toBeVisible();
   });
 

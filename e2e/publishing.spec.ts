@@ -35,7 +35,7 @@ test('a player within the radius finds a draft once it is published', async ({
   await openTab(clubPage, 'Drafts');
   await pressButton(clubPage, /Lyon trial/);
   await confirmPublication(clubPage);
-  await expect(clubPage.getByRole('tab', { name: 'Open', selected: true })).toBeVisible();
+  await expect(clubPage.getByRole('button', { name: 'Share the poster' })).toBeVisible();
   const page = await openApp({ user: await createTestPlayer(server, { cityId: CITY_IDS.paris }) });
   await searchAroundSaintEtienne(page, 100);
 
@@ -98,7 +98,7 @@ test('publishing again after a lost response creates one opportunity', async ({
   await restoreResponses();
   await confirmPublication(page);
 
-  await expect(page.getByRole('button', { name: /U19 trial/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Share the poster' })).toBeVisible();
   const { body } = await club.client.get('/club/opportunities');
   expect(body.items).toMatchObject([{ title: 'U19 trial', status: 'open' }]);
 });

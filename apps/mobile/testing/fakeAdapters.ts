@@ -107,6 +107,7 @@ export function createFakeAdapters(): FakeAdapters {
     share: {
       shareFile: mockAsync(),
       shareLink: mockAsync(),
+      captureView: mockAsync('file:///cache/view.png'),
       downloadFile: jest.fn(({ fileName }) => Promise.resolve(`file:///cache/${fileName}`)),
     },
     uploadFiles: createFakeUploadFiles(),

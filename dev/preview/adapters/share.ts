@@ -1,3 +1,5 @@
+import { captureRef } from 'react-native-view-shot';
+
 import type { ShareAdapter } from '@/device/types/share';
 
 import { fetchBlob } from './blobs';
@@ -24,5 +26,10 @@ export const share: ShareAdapter = {
 
   async downloadFile({ url, fileName, headers }) {
     return createTemporaryFile(await fetchBlob(url, headers), fileName);
+  },
+
+  async captureView(view, fileName) {
+    const dataUri = await captureRef(view, { result: 'data-uri' });
+    return createTemporaryFile(await fetchBlob(dataUri), fileName);
   },
 };

@@ -1,4 +1,4 @@
-import type { ApplicationStatus, OpportunityStatus, PlayerDetail } from '@lucarne/contracts';
+import type { ApplicationStatus, OpportunityGroup, PlayerDetail } from '@lucarne/contracts';
 
 // No path alias or React Native type: the end-to-end tour imports this file too.
 import type { ApplicantParams } from '../utils/searchFilters';
@@ -13,8 +13,8 @@ export type TabParamList = {
   Shortlists: undefined;
   Network: NetworkParams;
   Club: undefined;
-  /** `status` is the selected top tab. */
-  ClubOpportunities: { status: OpportunityStatus } | undefined;
+  /** `group` is the selected top tab. */
+  ClubOpportunities: { group: OpportunityGroup } | undefined;
   Applicants: undefined;
   Settings: undefined;
 };
@@ -39,8 +39,9 @@ export type SignedInParamList = {
   ClubEditor: undefined;
   ClubPage: { clubId: string };
   OpportunityDetail: { opportunityId: string };
-  /** Without `opportunityId`, a new opportunity. */
-  OpportunityEditor: { opportunityId: string } | undefined;
+  /** Without `opportunityId`, a new opportunity. With `isCopy`, a new one with that one's details. */
+  OpportunityEditor: { opportunityId: string; isCopy?: boolean } | undefined;
+  ShareOpportunity: { opportunityId: string };
   ApplicationDetail: { applicationId: string };
   OpportunityApplicants: { opportunityId: string; status?: ApplicationStatus };
   /** Next and previous follow the list of `listParams`, which has `totalCount` rows. */

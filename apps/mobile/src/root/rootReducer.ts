@@ -7,6 +7,7 @@ import omit from 'lodash/omit';
 
 import { api } from '@/services/http/api';
 import { connectivitySlice } from '@/store/connectivitySlice';
+import { pendingLinkSlice } from '@/store/pendingLinkSlice';
 import { preferencesSlice } from '@/store/preferencesSlice';
 import type { RootState } from '@/store/RootState';
 import { accountSlicesReset, sessionSlice } from '@/store/sessionSlice';
@@ -16,6 +17,7 @@ import { accountReducers } from './accountSlices';
 const combinedReducer = combineReducers({
   api: api.reducer,
   connectivity: connectivitySlice.reducer,
+  pendingLink: pendingLinkSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   ...accountReducers,

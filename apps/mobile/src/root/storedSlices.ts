@@ -4,6 +4,7 @@ import type { StoredSlices } from '@/services/offline/persistence';
 import { createOutboxSchema } from '@/services/offline/QueuedWrite';
 import { describeStoredResponses } from '@/services/offline/storedResponseSlices';
 import { profileInputSchema } from '@/services/profile/profileInputSlice';
+import { pendingLinkSchema } from '@/store/pendingLinkSlice';
 import { preferencesSchema } from '@/store/preferencesSlice';
 import { sessionSchema } from '@/store/sessionSlice';
 
@@ -16,6 +17,7 @@ import { QUEUED_WRITES } from './queuedWrites';
  */
 export const STORED_SLICES: StoredSlices = {
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
+  pendingLink: { schema: pendingLinkSchema },
   preferences: { schema: preferencesSchema },
   profileInput: { schema: profileInputSchema },
   recentResponses: describeStoredResponses('recentResponses'),

@@ -96,3 +96,11 @@ export function formatCriteria(
 export function formatCoveredCosts(coveredCosts: CoveredCost[], language: Language): string {
   return coveredCosts.map((cost) => OPPORTUNITY_TERMS[language].coveredCosts[cost]).join(' · ');
 }
+
+/** One short line of the criteria that exclude some players. The category is always stated. */
+export function formatCriteriaSummary(criteria: OpportunityCriteria, language: Language): string {
+  const { anyAge, anyPosition, anyLevel } = OPPORTUNITY_TERMS[language];
+  return Object.values(formatCriteria(criteria, language, 'positionAbbreviations'))
+    .filter((text) => ![anyAge, anyPosition, anyLevel].includes(text))
+    .join('\u00a0· ');
+}

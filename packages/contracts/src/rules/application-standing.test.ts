@@ -4,11 +4,17 @@ import { getApplicationStanding } from './application-standing';
 
 const club = { id: 'club', name: 'AS Confluence', isVerified: false, logoUrl: null };
 const OPPORTUNITIES = {
-  open: { status: 'open', isCancelled: false, club },
-  closed: { status: 'closed', isCancelled: false, club },
-  cancelled: { status: 'closed', isCancelled: true, club },
-  'cancelled by a deletion': { status: 'closed', isCancelled: true, club: null },
-  'hidden with its club': { status: 'open', isCancelled: false, club: null },
+  open: { status: 'open', isCancelled: false, isEventPast: false, club },
+  closed: { status: 'closed', isCancelled: false, isEventPast: false, club },
+  past: { status: 'closed', isCancelled: false, isEventPast: true, club },
+  cancelled: { status: 'closed', isCancelled: true, isEventPast: false, club },
+  'cancelled by a deletion': {
+    status: 'closed',
+    isCancelled: true,
+    isEventPast: false,
+    club: null,
+  },
+  'hidden with its club': { status: 'open', isCancelled: false, isEventPast: false, club: null },
 } as const;
 
 it.each([
@@ -17,6 +23,9 @@ it.each([
   ['in_review', 'closed', 'closed_undecided'],
   ['shortlisted', 'closed', 'shortlisted'],
   ['accepted', 'closed', 'accepted'],
+  ['accepted', 'past', 'ended'],
+  ['shortlisted', 'past', 'ended_undecided'],
+  ['rejected', 'past', 'rejected'],
   ['accepted', 'cancelled', 'cancelled'],
   ['rejected', 'cancelled', 'rejected'],
   ['withdrawn', 'cancelled', 'withdrawn'],

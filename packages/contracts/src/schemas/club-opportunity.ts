@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { applicationStatusSchema } from './application';
 import { createMultiValueFilterSchema, pageQuerySchema } from './lists';
-import { opportunityStatusSchema, opportunitySummarySchema } from './opportunity';
+import {
+  opportunityStatusSchema,
+  opportunitySummarySchema,
+  type OpportunitySummary,
+} from './opportunity';
 
 export const MAX_OPEN_OPPORTUNITIES = { unverified: 10, verified: 100 };
 
@@ -18,6 +22,11 @@ export type ApplicantCounts = z.infer<typeof applicantCountsSchema>;
 /** A closed opportunity is upcoming until its date ends. A cancelled one is past. */
 export const OPPORTUNITY_GROUPS = ['upcoming', 'draft', 'past'] as const;
 export type OpportunityGroup = (typeof OPPORTUNITY_GROUPS)[number];
+
+export function getOpportunityGroup(opportunity: OpportunitySummary): OpportunityGroup {
+  if (opportunity.status === 'draft') return 'draft';
+  return opportunity.isCancelled || opportunity.isEventPast ? 'past' : 'upcoming';
+}
 
 export const clubOpportunityQuerySchema = pageQuerySchema.extend({
   group: z.enum(OPPORTUNITY_GROUPS).optional(),

@@ -63,7 +63,7 @@ export function ApplicantView({ application, playerQuery }: ApplicantViewProps) 
         </QueryView>
       )}
       {application.player && <ConnectButton userId={application.player.userId} />}
-      <HistorySection history={application.history} />
+      <HistorySection application={application} />
     </>
   );
 }

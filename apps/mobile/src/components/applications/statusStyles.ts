@@ -2,11 +2,13 @@ import type { ApplicationStanding, AttendanceStatus } from '@lucarne/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
@@ -28,8 +30,12 @@ export const STATUS_STYLES: Record<ApplicationStanding, StatusStyle> = {
   withdrawn: { tone: 'neutral', icon: Undo2 },
   cancelled: { tone: 'error', icon: Ban },
   closed_undecided: { tone: 'neutral', icon: Lock },
+  ended: { tone: 'neutral', icon: Flag },
+  ended_undecided: { tone: 'neutral', icon: Flag },
   club_unavailable: { tone: 'neutral', icon: EyeOff },
 };
+
+export const CHANGE_STYLE: StatusStyle = { tone: 'warning', icon: CalendarClock };
 
 export const ATTENDANCE_STYLES: Record<AttendanceStatus, StatusStyle> = {
   confirmed: { tone: 'success', icon: CalendarCheck },

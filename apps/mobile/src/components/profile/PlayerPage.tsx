@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ConnectButton } from '@/components/network/ConnectButton';
+import { InviteButton } from '@/components/opportunities/owner/InviteButton';
 import type { QueryResult } from '@/components/query/queryResult';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
@@ -59,6 +60,7 @@ export function PlayerPage({ query }: { query: QueryResult<PlayerDetail> }) {
     >
       {(player) => (
         <PlayerProfileView player={player}>
+          {account?.role === 'club' && <InviteButton player={player} />}
           {isProfessional && <ConnectButton userId={player.userId} />}
         </PlayerProfileView>
       )}

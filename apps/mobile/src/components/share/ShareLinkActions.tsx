@@ -1,5 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
@@ -10,17 +8,14 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
 import { useReplaceShareLinkMutation } from '@/services/profile/profileApi';
 
+import { CopyLinkRow } from './CopyLinkRow';
+
 export function ShareLinkActions({ url }: { url: string }) {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
   const showError = useShowError();
   const [replaceShareLink, { isLoading: isReplacing }] = useReplaceShareLinkMutation();
-
-  async function copyLink(): Promise<void> {
-    await setStringAsync(url);
-    toast.showSuccess(t('share.copied'));
-  }
 
   async function replaceLinkWhenConfirmed(): Promise<void> {
     const isConfirmed = await confirm({
@@ -38,13 +33,7 @@ export function ShareLinkActions({ url }: { url: string }) {
 
   return (
     <ListGroup>
-      <ListRow
-        icon={Copy}
-        title={t('share.copy')}
-        description={url}
-        trailing={null}
-        onPress={copyLink}
-      />
+      <CopyLinkRow url={url} />
       <ListRow
         icon={RefreshCw}
         title={t('share.replace.action')}

@@ -1,6 +1,8 @@
+import type { View } from 'react-native';
+
 interface SharedFile {
   uri: string;
-  mimeType: 'application/pdf' | 'application/zip';
+  mimeType: 'application/pdf' | 'application/zip' | 'image/png';
   /** Title of the share sheet on Android. */
   dialogTitle: string;
 }
@@ -24,4 +26,6 @@ export interface ShareAdapter {
   shareLink: (link: SharedLink) => Promise<void>;
   /** Returns the URI of a temporary file, for `shareFile`. Rejects on a non-2xx status. */
   downloadFile: (request: DownloadRequest) => Promise<string>;
+  /** Saves a mounted view as a PNG, and returns the URI of the temporary file. */
+  captureView: (view: View, fileName: string) => Promise<string>;
 }

@@ -11,6 +11,8 @@ export const applications = {
     ...football.applicationStatuses,
     cancelled: 'Event cancelled',
     closed_undecided: 'Closed without a decision',
+    ended: 'Event over',
+    ended_undecided: 'Over, without an answer',
     club_unavailable: 'Club unavailable',
   },
   explanations: {
@@ -25,10 +27,19 @@ export const applications = {
       'Applications have closed and the club hasn’t answered yours. You’ll be notified if it does.',
     club_unavailable:
       'This club can no longer be reached on Lucarne. Don’t travel, and don’t pay anyone in its name.',
+    ended: 'This event has taken place. You’ll be notified if the club follows up.',
+    ended_undecided:
+      'This event has taken place, and the club didn’t invite you. Other clubs are looking for players.',
   },
   cancellationReason: 'Reason: {{reason}}',
   viewOpportunity: 'View the opportunity',
   history: 'History',
+  changes: {
+    title: 'Changed by the club',
+    oldValue: 'Before: {{value}}',
+    noValue: 'Not set',
+    pinMoved: 'Moved on the map',
+  },
   clubNote: 'Note from the club',
   ownMessage: 'Your message',
   attendance: {

@@ -1,10 +1,10 @@
-import { FOOTBALL_TERMS } from '@lucarne/contracts';
+import { FOOTBALL_TERMS, OPPORTUNITY_TERMS } from '@lucarne/contracts';
 
 export const football = {
   ...FOOTBALL_TERMS.en,
   roles: { player: 'Player', scout: 'Scout', club: 'Club', agent: 'Agent' },
   clubKinds: { club: 'Club', academy: 'Academy' },
-  opportunityTypes: { trial: 'Trial', recruitment: 'Recruitment', event: 'Scouting event' },
+  opportunityTypes: OPPORTUNITY_TERMS.en.types,
   opportunityStatuses: { draft: 'Draft', open: 'Open', closed: 'Closed' },
   applicationStatuses: {
     submitted: 'Submitted',

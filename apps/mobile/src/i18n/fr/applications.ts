@@ -12,6 +12,8 @@ export const applications: typeof english = {
     ...football.applicationStatuses,
     cancelled: 'Événement annulé',
     closed_undecided: 'Clôturée sans décision',
+    ended: 'Événement terminé',
+    ended_undecided: 'Terminé, sans réponse',
     club_unavailable: 'Club indisponible',
   },
   explanations: {
@@ -27,10 +29,19 @@ export const applications: typeof english = {
       'Les candidatures sont clôturées et le club n’a pas répondu à la vôtre. S’il le fait, vous recevrez une notification.',
     club_unavailable:
       'Ce club n’est plus joignable sur Lucarne. Ne vous déplacez pas et ne payez personne en son nom.',
+    ended: 'Cet événement a eu lieu. Si le club donne suite, vous recevrez une notification.',
+    ended_undecided:
+      'Cet événement a eu lieu sans que le club vous convoque. D’autres clubs recrutent.',
   },
   cancellationReason: 'Motif\u00a0: {{reason}}',
   viewOpportunity: 'Voir l’opportunité',
   history: 'Historique',
+  changes: {
+    title: 'Modification du club',
+    oldValue: 'Avant\u00a0: {{value}}',
+    noValue: 'Non précisé',
+    pinMoved: 'Déplacé',
+  },
   clubNote: 'Mot du club',
   ownMessage: 'Votre message',
   attendance: {

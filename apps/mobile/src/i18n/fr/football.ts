@@ -1,4 +1,4 @@
-import { FOOTBALL_TERMS } from '@lucarne/contracts';
+import { FOOTBALL_TERMS, OPPORTUNITY_TERMS } from '@lucarne/contracts';
 
 import type { football as english } from '../en/football';
 
@@ -6,7 +6,7 @@ export const football: typeof english = {
   ...FOOTBALL_TERMS.fr,
   roles: { player: 'Joueur', scout: 'Recruteur', club: 'Club', agent: 'Agent' },
   clubKinds: { club: 'Club', academy: 'Centre de formation' },
-  opportunityTypes: { trial: 'Essai', recruitment: 'Recrutement', event: 'Détection' },
+  opportunityTypes: OPPORTUNITY_TERMS.fr.types,
   opportunityStatuses: { draft: 'Brouillon', open: 'Ouverte', closed: 'Clôturée' },
   applicationStatuses: {
     submitted: 'Envoyée',

@@ -1,12 +1,24 @@
+import { OPPORTUNITY_TERMS } from '@lucarne/contracts';
+
 import type { opportunities as english } from '../en/opportunities';
+
+const terms = OPPORTUNITY_TERMS.fr;
 
 export const opportunities: typeof english = {
   create: 'Nouvelle opportunité',
   cancelled: 'Annulée',
+  coveredCosts: terms.coveredCosts,
   card: {
     applied: 'Candidature envoyée',
     match: 'Pour vous',
-    ageMismatch: 'Autre tranche d’âge',
+    new: 'Nouveau',
+    mismatches: {
+      age: 'Autre tranche d’âge',
+      men: 'Réservé aux joueurs',
+      women: 'Réservé aux joueuses',
+      positions: 'Autre poste',
+      levels: 'Autre niveau',
+    },
     applyBy: 'Jusqu’au {{date}}',
     deadlinePassed: 'Date limite dépassée',
   },
@@ -25,13 +37,9 @@ export const opportunities: typeof english = {
   },
   criteria: {
     title: 'Profil recherché',
-    age: 'Âge',
-    positions: 'Postes',
-    levels: 'Niveaux',
-    genderCategory: 'Catégorie',
-    anyAge: 'Tous âges',
-    anyPosition: 'Tous postes',
-    anyLevel: 'Tous niveaux',
+    ...terms.criteria,
+    birthYear: 'génération {{year}}',
+    allMatch: 'Vous remplissez tous les critères',
     ownValue: 'Vous\u00a0: {{value}}',
     results: { match: 'Correspond', mismatch: 'Diffère', unknown: 'Absent de votre profil' },
     advisory: 'Vous pouvez postuler même si votre poste, votre niveau ou votre catégorie diffère.',
@@ -44,11 +52,12 @@ export const opportunities: typeof english = {
     places_one: '{{count}}\u00a0place',
     places_other: '{{count}}\u00a0places',
     distance: 'À {{distance}} de votre ville ({{city}})',
+    invited: '{{clubName}} a vu votre profil et vous invite à postuler.',
+    contactHint: 'Contact, visible des seuls candidats acceptés',
     viewMap: 'Voir sur la carte',
     viewClub: 'Voir la page du club',
-    noFeeTitle: 'Ne payez jamais pour un essai',
-    noFeeMessage:
-      'Sur Lucarne, les essais sont gratuits. Si l’on vous demande de l’argent, même pour un voyage ou un visa, ne payez pas et signalez-le.',
+    noFeeTitle: terms.noFeeTitle,
+    noFeeMessage: terms.noFeeMessage,
     report: 'Signaler',
   },
   apply: {
@@ -69,6 +78,7 @@ export const opportunities: typeof english = {
       deadline_passed: 'La date limite de candidature est dépassée.',
       profile_incomplete: 'Complétez votre profil pour pouvoir postuler.',
       age_out_of_range: 'Votre âge est hors de la tranche fixée par le club.',
+      club_not_verified: 'Avant 16\u00a0ans, vous ne pouvez postuler qu’auprès de clubs vérifiés.',
       guardian_consent_required:
         'Avant 16\u00a0ans, l’accord d’un parent ou d’un tuteur est nécessaire pour postuler.',
     },
@@ -87,12 +97,27 @@ export const opportunities: typeof english = {
     venueAddress: 'Adresse du lieu',
     geo: 'Repère sur la carte',
     places: 'Places',
+    minBirthYear: 'Première année',
+    maxBirthYear: 'Dernière année',
+    contactName: 'Nom du contact',
+    contactPhone: 'Téléphone du contact',
+    coveredCosts: terms.coveredCostsLabel,
+    requiresWorkPermit: terms.workPermit,
   },
   editor: {
     editTitle: 'Modifier l’opportunité',
     schedule: 'Quand',
     venue: 'Où',
     players: 'Pour qui',
+    offer: 'Ce que vous proposez',
+    contact: 'Contact le jour J',
+    contactHint:
+      'Seuls les candidats acceptés le voient. Avant 18\u00a0ans, ils ne le voient que si votre club est vérifié.',
+    ageUnit: 'Limite d’âge',
+    ageUnits: { Age: 'Par âge', BirthYear: 'Par génération' },
+    workPermitHint: 'À activer si vous ne pouvez pas obtenir d’autorisation de travail.',
+    duplicateNotice:
+      'Ceci est une copie. Choisissez sa date et sa date limite, et vérifiez la limite d’âge.',
     titlePlaceholder: 'Ex.\u00a0: essai U19, défenseurs',
     descriptionHint: 'Le déroulement de la journée, et ce que vous proposez aux joueurs retenus.',
     requirementsHint: 'Équipement, licence, certificat médical…',
@@ -100,7 +125,8 @@ export const opportunities: typeof english = {
     deadlineHint: 'Les joueurs peuvent postuler ce jour-là jusqu’à minuit, heure locale.',
     positionsHint: 'Sans sélection, tous les postes sont acceptés.',
     noLimit: 'Sans limite',
-    changeNotice: 'Les candidats sont prévenus si vous changez la date, l’heure ou le lieu.',
+    changeNotice:
+      'Les candidats sont prévenus si vous changez la date, l’heure, le lieu ou les conditions. Si la date, l’heure ou la ville change, ils doivent reconfirmer leur présence.',
   },
   saveDraft: { action: 'Garder en brouillon', success: 'Brouillon enregistré' },
   alreadyPublished: {
@@ -113,6 +139,9 @@ export const opportunities: typeof english = {
     pinPlaced: 'Repère placé',
     hint: 'Touchez la carte à l’emplacement du terrain.',
     nearestTown: 'Ville la plus proche\u00a0: {{town}}, {{country}}',
+    cityChange:
+      'La ville la plus proche est {{town}}. Elle remplacera {{city}} dans cette opportunité.',
+    keepCity: 'Le choisir et garder {{city}}',
     noTown:
       'Aucune ville du pays choisi ({{country}}) n’est proche de ce point. Déplacez le repère ou changez de pays.',
     confirm: 'Choisir ce lieu',
@@ -125,6 +154,31 @@ export const opportunities: typeof english = {
     confirm: 'Accepter et publier',
     success: 'Opportunité publiée. Les joueurs peuvent postuler.',
   },
+  share: {
+    title: 'Partager l’opportunité',
+    sendLink: 'Envoyer le lien',
+    sendPoster: 'Partager l’affiche',
+    message: '{{title}}, avec {{clubName}}, le {{date}}. Gratuit\u00a0: postulez sur Lucarne.',
+    hint: 'Le lien et le QR code ouvrent une page publique, même sans l’application.',
+    qrCode: 'QR code du lien de l’opportunité',
+    free: 'Gratuit',
+    scan: 'Scannez pour postuler sur Lucarne',
+    notOpen: 'Seule une opportunité ouverte peut être partagée.',
+  },
+  invite: {
+    action: 'Inviter à postuler',
+    title: 'Inviter {{name}} à postuler',
+    hint: 'Une notification lui est envoyée. Postuler reste son choix.',
+    send: 'Inviter',
+    sendLabel: 'Inviter à {{title}}',
+    states: {
+      invited: 'Invitation envoyée',
+      applied: 'A postulé',
+      age_out_of_range: 'Autre tranche d’âge',
+    },
+    empty:
+      'Aucune de vos opportunités n’accepte de candidatures. Publiez-en une, puis envoyez votre invitation.',
+  },
   deleteDraft: {
     action: 'Supprimer le brouillon',
     title: 'Supprimer ce brouillon\u00a0?',
@@ -136,9 +190,23 @@ export const opportunities: typeof english = {
     action: 'Clôturer les candidatures',
     description: 'L’événement est maintenu, sans nouveaux candidats',
     title: 'Clôturer les candidatures\u00a0?',
-    message: 'Vous pourrez toujours répondre aux candidats, mais pas rouvrir les candidatures.',
+    message:
+      'Vous pourrez toujours répondre aux candidats, et rouvrir les candidatures avant l’événement.',
     keepOpen: 'Laisser ouvertes',
     success: 'Candidatures clôturées',
+  },
+  reopen: {
+    action: 'Rouvrir les candidatures',
+    title: 'Rouvrir les candidatures\u00a0?',
+    message: 'Les joueurs pourront de nouveau postuler jusqu’à la date limite.',
+    deadlineMessage: 'La date limite est dépassée. Choisissez-en d’abord une autre.',
+    editDeadline: 'Changer la date limite',
+    keepClosed: 'Laisser clôturées',
+    success: 'Candidatures rouvertes',
+  },
+  duplicate: {
+    action: 'Dupliquer',
+    description: 'Une nouvelle opportunité, avec les mêmes informations',
   },
   cancel: {
     action: 'Annuler l’événement',
@@ -147,12 +215,14 @@ export const opportunities: typeof english = {
     message:
       'Les candidats seront prévenus et pourront lire votre motif. Cette action est définitive.',
     reason: 'Motif',
+    notice:
+      'Cet événement n’aura pas lieu\u00a0: ses candidatures ne peuvent plus recevoir de réponse.',
     confirm: 'Confirmer l’annulation',
     success: 'Événement annulé',
   },
   owner: {
     status: 'Statut',
-    tabs: { open: 'Ouvertes', draft: 'Brouillons', closed: 'Clôturées' },
+    tabs: { upcoming: 'À venir', draft: 'Brouillons', past: 'Passées' },
     applicantFigure_one: 'Candidat',
     applicantFigure_other: 'Candidats',
     placeFigure_one: 'Place prise',
@@ -161,8 +231,8 @@ export const opportunities: typeof english = {
     filledPlaces: 'Places prises',
     viewApplicants: 'Voir les candidats',
     empty: {
-      open: {
-        title: 'Aucune opportunité ouverte',
+      upcoming: {
+        title: 'Aucune opportunité à venir',
         message:
           'Publiez un essai, un recrutement ou une détection\u00a0: les joueurs pourront postuler aussitôt.',
       },
@@ -170,9 +240,10 @@ export const opportunities: typeof english = {
         title: 'Aucun brouillon',
         message: 'Un titre suffit pour un brouillon, et personne d’autre ne le voit.',
       },
-      closed: {
-        title: 'Aucune opportunité clôturée',
-        message: 'Une opportunité arrive ici quand vous la clôturez, ou après sa date.',
+      past: {
+        title: 'Aucune opportunité passée',
+        message:
+          'Une opportunité arrive ici après sa date, ou si vous l’annulez. Vous pouvez alors la dupliquer.',
       },
     },
   },

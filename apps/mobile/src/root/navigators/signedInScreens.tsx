@@ -10,6 +10,7 @@ import { ProfessionalDetailScreen } from '@/screens/network/ProfessionalDetailSc
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { OpportunityDetailScreen } from '@/screens/opportunities/OpportunityDetailScreen';
 import { OpportunityEditorScreen } from '@/screens/opportunities/OpportunityEditorScreen';
+import { ShareOpportunityScreen } from '@/screens/opportunities/ShareOpportunityScreen';
 import { PlayerDetailScreen } from '@/screens/players/PlayerDetailScreen';
 import { CvPreviewScreen } from '@/screens/profile/CvPreviewScreen';
 import { ProfileEditorScreen } from '@/screens/profile/ProfileEditorScreen';
@@ -41,6 +42,7 @@ export const signedInScreens = (
     <Stack.Screen name="ClubPage" component={ClubPageScreen} />
     <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />
     <Stack.Screen name="OpportunityEditor" component={OpportunityEditorScreen} />
+    <Stack.Screen name="ShareOpportunity" component={ShareOpportunityScreen} />
     <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
     <Stack.Screen name="OpportunityApplicants" component={OpportunityApplicantsScreen} />
     <Stack.Screen name="ApplicantDetail" component={ApplicantDetailScreen} />

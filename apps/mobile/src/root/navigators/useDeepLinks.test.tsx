@@ -2,14 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import { sessionStarted } from '@/store/sessionSlice';
 
+import { restartTestStore } from '../../../testing/createTestStore';
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { renderApp } from '../../../testing/renderApp';
 
 function mockScreen() {
-  return jest.requireActual<{ RouteStub: unknown }>('../../testing/RouteStub').RouteStub;
+  return jest.requireActual<{ RouteStub: unknown }>('../../../testing/RouteStub').RouteStub;
 }
 
+jest.mock('@/screens/opportunities/OpportunityDetailScreen', () => ({
+  OpportunityDetailScreen: mockScreen(),
+}));
 jest.mock('@/screens/players/PlayerDetailScreen', () => ({ PlayerDetailScreen: mockScreen() }));
 jest.mock('@/screens/profile/SharedProfileScreen', () => ({
   SharedProfileScreen: mockScreen(),
@@ -51,4 +55,18 @@ it('opens a player link only after sign-in', async () => {
   act(() => void store.dispatch(sessionStarted()));
 
   expect(await screen.findByText('PlayerDetail 42')).toBeOnTheScreen();
+});
+
+it('opens an opportunity link after a sign-up during which the app was stopped', async () => {
+  const firstLaunch = await renderApp({
+    account: null,
+    handlers: { 'GET /account': createTestAccount() },
+  });
+  act(() => firstLaunch.device.emitLink('lucarne://opportunities/7'));
+  await screen.unmountAsync();
+  const { store } = await renderApp({ context: await restartTestStore(firstLaunch) });
+
+  act(() => void store.dispatch(sessionStarted()));
+
+  expect(await screen.findByText('OpportunityDetail 7')).toBeOnTheScreen();
 });

@@ -57,11 +57,13 @@ export function ApplicationDetailScreen({
             <AttendanceSection application={application} />
           )}
           <OpportunityLink opportunity={application.opportunity} />
-          <HistorySection history={application.history} />
+          <HistorySection application={application} />
           <TextSection title={t('applications.ownMessage')} text={application.message} />
-          {isWithdrawable(application.status) && application.opportunity.club !== null && (
-            <WithdrawButton applicationId={application.id} />
-          )}
+          {isWithdrawable(application.status) &&
+            !application.opportunity.isEventPast &&
+            application.opportunity.club !== null && (
+              <WithdrawButton applicationId={application.id} />
+            )}
         </>
       )}
     </QueryScreen>

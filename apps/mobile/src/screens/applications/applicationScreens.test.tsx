@@ -1,4 +1,4 @@
-import type { Application } from '@lucarne/contracts';
+import type { Application, OpportunityChange } from '@lucarne/contracts';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
@@ -101,4 +101,27 @@ it('keeps the title of a deleted club’s opportunity, without a link', async ()
 
   expect(await screen.findByText('U19 trial')).toBeOnTheScreen();
   expect(screen.queryByText('View the opportunity')).toBeNull();
+});
+
+it.each([
+  ['accepted', 'Event over'],
+  ['shortlisted', 'Over, without an answer'],
+] as const)('tells a player who is %s that the event is over', async (status, expectedHeading) => {
+  await renderDetail({ status, opportunity: createTestOpportunity({ isEventPast: true }) });
+
+  expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  expect(screen.queryByText('Will you be there?')).toBeNull();
+});
+
+it('shows the old and the new date of a moved event', async () => {
+  const changes: OpportunityChange[] = [
+    { field: 'eventDate', oldValue: '2099-06-20', newValue: '2099-06-27' },
+  ];
+
+  await renderDetail({
+    history: createTestApplication().history.map((entry) => ({ ...entry, changes })),
+  });
+
+  expect(await screen.findByText('Saturday 27 June 2099')).toBeOnTheScreen();
+  expect(screen.getByText('Before: Saturday 20 June 2099')).toBeOnTheScreen();
 });

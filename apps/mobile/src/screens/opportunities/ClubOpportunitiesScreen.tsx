@@ -1,7 +1,8 @@
+import { OPPORTUNITY_GROUPS } from '@lucarne/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Lock from 'lucide-react-native/icons/lock';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
@@ -18,15 +19,14 @@ import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunities/
 
 type TabProps = BottomTabScreenProps<TabParamList, 'ClubOpportunities'>;
 
-const TAB_STATUSES = ['open', 'draft', 'closed'] as const;
-const EMPTY_STATE_ICONS = { open: CalendarPlus, draft: Pencil, closed: Lock };
+const EMPTY_STATE_ICONS = { upcoming: CalendarPlus, draft: Pencil, past: Flag };
 
 export function ClubOpportunitiesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabProps['navigation']>();
-  const status = useRoute<TabProps['route']>().params?.status ?? 'open';
+  const group = useRoute<TabProps['route']>().params?.group ?? 'upcoming';
   const createAction = useCreateOpportunityAction();
-  const query = useListClubOpportunitiesInfiniteQuery({ status: [status] });
+  const query = useListClubOpportunitiesInfiniteQuery({ group });
 
   return (
     <Screen
@@ -35,22 +35,22 @@ export function ClubOpportunitiesScreen() {
     >
       <TopTabs
         label={t('opportunities.owner.status')}
-        options={TAB_STATUSES.map((value) => ({
+        options={OPPORTUNITY_GROUPS.map((value) => ({
           value,
           label: t(`opportunities.owner.tabs.${value}`),
         }))}
-        value={status}
-        onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+        value={group}
+        onChange={(nextGroup) => navigation.setParams({ group: nextGroup })}
       />
       <PagedList
-        key={status}
+        key={group}
         query={query}
         renderItem={({ item }) => <ClubOpportunityCard opportunity={item} />}
         emptyState={
           <EmptyState
-            icon={EMPTY_STATE_ICONS[status]}
-            title={t(`opportunities.owner.empty.${status}.title`)}
-            message={t(`opportunities.owner.empty.${status}.message`)}
+            icon={EMPTY_STATE_ICONS[group]}
+            title={t(`opportunities.owner.empty.${group}.title`)}
+            message={t(`opportunities.owner.empty.${group}.message`)}
           />
         }
       />

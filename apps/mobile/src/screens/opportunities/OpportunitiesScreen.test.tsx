@@ -20,7 +20,7 @@ it.each<[string, Partial<Opportunity>]>([
   ['Matches your profile', { maxAge: 19 }],
   ['Not your age group', { maxAge: 18 }],
   ['Deadline passed', { isDeadlinePassed: true }],
-  ['Applied', { application: { id: 'application', status: 'in_review' } }],
+  ['Applied', { application: { id: 'application', status: 'submitted' } }],
 ])('marks a card "%s" for %j', async (expectedText, opportunity) => {
   await renderList(opportunity, { age: 19 });
 

@@ -1,9 +1,10 @@
 import type { IneligibilityReason, Opportunity, PlayerProfile } from '@lucarne/contracts';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
 import { createTestProfile } from '../../../testing/fixtures/player';
+import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { OpportunityDetailScreen } from './OpportunityDetailScreen';
 
@@ -28,7 +29,7 @@ function renderForClub(clubId: string, opportunity: Partial<Opportunity> = {}) {
         ...opportunity,
       }),
       'GET /club': createTestClub({ id: clubId }),
-      'POST /opportunities/trial/close': {},
+      'POST /opportunities/trial/close': createTestOpportunity(),
     },
   });
 }
@@ -99,9 +100,58 @@ it('sends the owner’s reason with a cancellation', async () => {
   ]);
 });
 
-it('offers the owner no menu after the event', async () => {
-  await renderForClub('owner', { status: 'closed', eventDate: '2020-07-20' });
-  await screen.findByRole('button', { name: /applicants/i });
+it('offers the owner only a copy after the event', async () => {
+  const { getRoute } = await renderForClub('owner', { status: 'closed', isEventPast: true });
 
-  expect(screen.queryByRole('button', { name: 'More actions' })).not.toBeOnTheScreen();
+  await pressButtons('Duplicate');
+
+  expect(getRoute()).toEqual({
+    name: 'OpportunityEditor',
+    params: { opportunityId: 'trial', isCopy: true },
+  });
+  expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+});
+
+it('reopens a closed opportunity', async () => {
+  const { server } = await renderForClub('owner', { status: 'closed' });
+  server.setHandlers({ 'POST /opportunities/trial/publish': createTestOpportunity() });
+
+  await pressButtons('Reopen applications');
+  await userEvent.press(
+    within(screen.getByLabelText('Reopen applications?')).getByText('Reopen applications'),
+  );
+
+  expect(await screen.findByText('Applications reopened')).toBeOnTheScreen();
+});
+
+it('states the criteria in one line when they all match', async () => {
+  await renderForPlayer(
+    { positions: [], levels: [], minBirthYear: 2010, maxBirthYear: 2010 },
+    { birthYear: 2010 },
+  );
+
+  expect(await screen.findByText('You match every criterion')).toBeOnTheScreen();
+  expect(screen.getByText('Born in 2010 · Mixed')).toBeOnTheScreen();
+});
+
+it('shows what the club covers, and its contact', async () => {
+  await renderForPlayer({
+    coveredCosts: ['housing'],
+    contactName: 'Awa Diop',
+    contactPhone: '77 123 45 67',
+  });
+
+  expect(await screen.findByText('Housing')).toBeOnTheScreen();
+  expect(screen.getByText('Awa Diop · 77 123 45 67')).toBeOnTheScreen();
+});
+
+it('does not show "Accepted" on a cancelled opportunity', async () => {
+  await renderForPlayer({
+    status: 'closed',
+    isCancelled: true,
+    application: { id: 'application', status: 'accepted' },
+  });
+
+  await screen.findByText('Your application');
+  expect(screen.queryByText('Accepted')).not.toBeOnTheScreen();
 });

@@ -1,7 +1,10 @@
 import type { Opportunity } from '@lucarne/contracts';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { CancellationNotice } from '@/components/opportunities/CancellationNotice';
 import { ApplyFooter } from '@/components/opportunities/detail/ApplyFooter';
 import { CriteriaSection } from '@/components/opportunities/detail/CriteriaSection';
 import { NoFeeNotice } from '@/components/opportunities/detail/NoFeeNotice';
@@ -11,7 +14,9 @@ import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMen
 import { OwnerPanel } from '@/components/opportunities/owner/OwnerPanel';
 import { usePlayerProfileQuery } from '@/components/opportunities/usePlayerProfileQuery';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
@@ -44,7 +49,18 @@ export function OpportunityDetailScreen({
   }
 
   const Menu = isOwner ? OpportunityMenu : OpportunitySafetyMenu;
-  const actions = query.currentData && <Menu opportunity={query.currentData} />;
+  const actions = query.currentData && (
+    <>
+      {query.currentData.shareUrl !== null && (
+        <IconButton
+          icon={Share2}
+          label={t('opportunities.share.title')}
+          onPress={() => navigation.navigate('ShareOpportunity', { opportunityId })}
+        />
+      )}
+      <Menu opportunity={query.currentData} />
+    </>
+  );
 
   return (
     <QueryScreen
@@ -54,16 +70,25 @@ export function OpportunityDetailScreen({
     >
       {(opportunity) => (
         <>
-          {opportunity.cancellationReason !== null && (
-            <Notice
-              tone="error"
-              title={t('opportunities.cancel.success')}
-              message={opportunity.cancellationReason}
-            />
+          {opportunity.isCancelled && (
+            <CancellationNotice reason={opportunity.cancellationReason} />
           )}
+          {opportunity.hasSafetyWarning && (
+            <SafetyWarning targetType="opportunity" targetId={opportunity.id} />
+          )}
+          {opportunity.isInvited &&
+            opportunity.status === 'open' &&
+            opportunity.application === null && (
+              <Notice
+                tone="success"
+                icon={MailPlus}
+                message={t('opportunities.detail.invited', { clubName: opportunity.club.name })}
+              />
+            )}
           <OpportunityHeader opportunity={opportunity} />
           {isOwner && <OwnerPanel opportunity={opportunity} />}
           <CriteriaSection opportunity={opportunity} profile={profile} />
+          {role === 'player' && <NoFeeNotice opportunityId={opportunity.id} />}
           <TextSection
             title={t('opportunities.fields.description')}
             text={opportunity.description}
@@ -72,7 +97,6 @@ export function OpportunityDetailScreen({
             title={t('opportunities.fields.requirements')}
             text={opportunity.requirements}
           />
-          {role === 'player' && <NoFeeNotice opportunityId={opportunity.id} />}
         </>
       )}
     </QueryScreen>

@@ -1,4 +1,4 @@
-import type { Opportunity } from '@lucarne/contracts';
+import type { Geo, Opportunity } from '@lucarne/contracts';
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { readCityAsset } from '../../../testing/cityAssets';
@@ -8,16 +8,21 @@ import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestClub, createTestOpportunity } from '../../../testing/fixtures/opportunity';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
+import { selectPickerOption } from '../../../testing/selectPickerOption';
 import { OpportunityEditorScreen } from './OpportunityEditorScreen';
 
 const TOUBA_ID = 2244322;
 
-async function renderEditor(fields: Partial<Opportunity>, device = createFakeAdapters()) {
+async function renderEditor(
+  fields: Partial<Opportunity>,
+  device = createFakeAdapters(),
+  isCopy = false,
+) {
   const opportunity = createTestOpportunity({ id: 'trial', status: 'draft', ...fields });
   const context = await renderScreen(OpportunityEditorScreen, {
     device,
     account: createTestAccount({ role: 'club' }),
-    params: { opportunityId: 'trial' },
+    params: { opportunityId: 'trial', isCopy },
     handlers: {
       'GET /club': createTestClub(),
       'GET /opportunities/trial': opportunity,
@@ -85,15 +90,35 @@ it('saves an open opportunity that keeps its past deadline', async () => {
   expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
 });
 
-it('selects the nearest city of a map pin', async () => {
+async function placePinFromDakar(geo: Geo) {
   const device = createFakeAdapters();
   jest.mocked(device.assets.readText).mockResolvedValue(readCityAsset('SN'));
-  const dakar = { country: 'SN', city: 'Dakar', cityId: 2253354 };
-  const { server } = await renderEditor(dakar, device);
-  const geo = { lat: 14.86, lng: -15.88 };
-
+  const context = await renderEditor({ country: 'SN', city: 'Dakar', cityId: 2253354 }, device);
   await pressButtons('Map pin');
   fireEvent(await screen.findByTestId('map'), 'pinChange', geo);
+  return context;
+}
+
+it('says that a map pin will change the city', async () => {
+  await placePinFromDakar({ lat: 14.86, lng: -15.88 });
+
+  expect(screen.getByText(/Touba\. It will replace Dakar/)).toBeOnTheScreen();
+});
+
+it('can keep the city with a map pin in a suburb', async () => {
+  const geo = { lat: 14.76, lng: -17.39 };
+  const { server } = await placePinFromDakar(geo);
+
+  await pressButtons('Use it and keep Dakar', 'Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(server.getRequests('PUT /opportunities/trial')[0]?.body).toEqual({ geo });
+});
+
+it('selects the nearest city of a map pin', async () => {
+  const geo = { lat: 14.86, lng: -15.88 };
+  const { server } = await placePinFromDakar(geo);
+
   await pressButtons('Use this location');
   await pressButtons('Save draft');
 
@@ -144,4 +169,71 @@ it('says that the opportunity is public on Save draft after a lost response to P
   await pressButtons('Save draft');
 
   expect(await screen.findByText(/already published/)).toBeOnTheScreen();
+});
+
+it('replaces the ages with birth years', async () => {
+  const { server } = await renderEditor({ maxAge: 17 });
+
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'By birth year' }));
+  await fireEventAsync.changeText(screen.getByLabelText('First birth year'), '2010');
+  await pressButtons('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(server.getRequests('PUT /opportunities/trial')[0]?.body).toEqual({
+    maxAge: null,
+    minBirthYear: 2010,
+  });
+});
+
+it('saves the country of a draft that has no city', async () => {
+  const { server } = await renderEditor({});
+
+  await selectPickerOption(/^Country/, 'Senegal');
+  await pressButtons('Save draft');
+
+  await screen.findByText('Draft saved');
+  expect(server.getRequests('PUT /opportunities/trial')[0]?.body).toEqual({
+    country: 'SN',
+    cityId: null,
+  });
+});
+
+it('creates a copy without the dates', async () => {
+  const { server } = await renderEditor(
+    { status: 'closed', title: 'U17 trial' },
+    createFakeAdapters(),
+    true,
+  );
+  server.setHandlers({ 'POST /opportunities': createTestOpportunity({ status: 'draft' }) });
+
+  await pressButtons('Save draft');
+
+  await screen.findByText('Draft saved');
+  const [request] = server.getRequests('POST /opportunities');
+  expect(request?.body).toMatchObject({ title: 'U17 trial', eventDate: null, deadline: null });
+  expect(request?.body).not.toMatchObject({ id: 'trial' });
+});
+
+it('offers the link and the poster after publishing', async () => {
+  const { server, getRoute } = await renderEditor({});
+  server.setHandlers({
+    'POST /opportunities/trial/publish': createTestOpportunity({ id: 'trial' }),
+  });
+
+  await pressButtons('Publish', 'Agree and publish');
+
+  await screen.findByText(/^Published/);
+  expect(getRoute()).toEqual({ name: 'ShareOpportunity', params: { opportunityId: 'trial' } });
+});
+
+it('offers to reopen a closed opportunity whose deadline is extended', async () => {
+  const { server } = await renderEditor({ status: 'closed', deadline: '2020-01-01' });
+  server.setHandlers({
+    'POST /opportunities/trial/publish': createTestOpportunity({ id: 'trial' }),
+  });
+  await fireEventAsync(screen.getByLabelText('Application deadline'), 'change', '2099-06-15');
+
+  await pressButtons('Save', 'Reopen applications');
+
+  expect(await screen.findByText('Applications reopened')).toBeOnTheScreen();
 });

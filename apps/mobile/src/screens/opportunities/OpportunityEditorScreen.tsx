@@ -10,12 +10,14 @@ import { useGetOpportunityQuery } from '@/services/opportunities/opportunitiesAp
 
 export function OpportunityEditorScreen({ route }: StackScreenProps<'OpportunityEditor'>) {
   const { t } = useTranslation();
-  const opportunityId = route.params?.opportunityId;
+  const { opportunityId, isCopy } = route.params ?? {};
   const clubQuery = useGetOwnClubQuery();
   const opportunityQuery = useGetOpportunityQuery(opportunityId ?? skipToken);
   const club = clubQuery.currentData;
   const opportunity = opportunityQuery.currentData;
-  const title = t(opportunityId ? 'opportunities.editor.editTitle' : 'opportunities.create');
+  const title = t(
+    opportunityId && !isCopy ? 'opportunities.editor.editTitle' : 'opportunities.create',
+  );
 
   if (club === undefined) {
     return <QueryScreen header={<ScreenHeader title={title} />} query={clubQuery} />;
@@ -23,5 +25,12 @@ export function OpportunityEditorScreen({ route }: StackScreenProps<'Opportunity
   if (opportunityId !== undefined && opportunity === undefined) {
     return <QueryScreen header={<ScreenHeader title={title} />} query={opportunityQuery} />;
   }
-  return <OpportunityEditor title={title} club={club} opportunity={opportunity} />;
+  return (
+    <OpportunityEditor
+      title={title}
+      club={club}
+      opportunity={isCopy ? undefined : opportunity}
+      template={isCopy ? opportunity : undefined}
+    />
+  );
 }

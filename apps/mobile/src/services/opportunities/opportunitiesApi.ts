@@ -28,7 +28,7 @@ import {
 import type { AppThunk } from '@/store/AppThunk';
 
 type OpportunityParams = Omit<OpportunityQuery, 'cursor' | 'limit'>;
-type ClubOpportunityParams = Pick<ClubOpportunityQuery, 'status'>;
+type ClubOpportunityParams = Pick<ClubOpportunityQuery, 'group' | 'status'>;
 type WithId<Input> = Input & { id: string };
 
 function cacheOpportunity(opportunity: Opportunity): AppThunk<void> {
@@ -75,7 +75,7 @@ export const opportunitiesApi = api.injectEndpoints({
       extraOptions: storeRecent(opportunitySchema),
       providesTags: ['Opportunity'],
     }),
-    /** The signed-in club's opportunities, newest first, with applicant counts. */
+    /** The signed-in club's opportunities, with applicant counts. */
     listClubOpportunities: build.infiniteQuery<
       Page<ClubOpportunity>,
       ClubOpportunityParams,

@@ -1,4 +1,8 @@
-import type { IneligibilityReason, Opportunity } from '@lucarne/contracts';
+import {
+  getApplicationStanding,
+  type IneligibilityReason,
+  type Opportunity,
+} from '@lucarne/contracts';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +53,12 @@ function DisabledApply({ reason }: { reason: IneligibilityReason }) {
   );
 }
 
-function OwnApplication({ application }: { application: NonNullable<Opportunity['application']> }) {
+interface OwnApplicationProps {
+  application: NonNullable<Opportunity['application']>;
+  opportunity: Opportunity;
+}
+
+function OwnApplication({ application, opportunity }: OwnApplicationProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
 
@@ -59,7 +68,7 @@ function OwnApplication({ application }: { application: NonNullable<Opportunity[
         <Text variant="label" color="foreground-secondary">
           {t('opportunities.apply.ownApplication')}
         </Text>
-        <ApplicationStatusChip status={application.status} />
+        <ApplicationStatusChip status={getApplicationStanding({ ...application, opportunity })} />
       </View>
       <Button
         variant="secondary"
@@ -76,7 +85,8 @@ export function ApplyFooter({ opportunity }: { opportunity: Opportunity }) {
   const { application, ineligibilityReason } = opportunity;
 
   function renderAction() {
-    if (application !== null) return <OwnApplication application={application} />;
+    if (application !== null)
+      return <OwnApplication application={application} opportunity={opportunity} />;
     if (ineligibilityReason !== null) return <DisabledApply reason={ineligibilityReason} />;
     return (
       <Button

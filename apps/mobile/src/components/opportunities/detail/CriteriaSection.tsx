@@ -1,10 +1,15 @@
 import {
   compareCriteria,
   CRITERIA,
+  type Criterion,
   type CriterionResult,
+  formatCriteria,
+  formatCriteriaSummary,
+  hasBirthYearLimit,
   type Opportunity,
   type PlayerProfile,
 } from '@lucarne/contracts';
+import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,11 +17,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { ListCell, ListGroup } from '@/components/ui/ListRow';
+import { ListCell, ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-
-import { formatCriteria, formatPlayerValues } from '../criteriaText';
+import { useLanguage } from '@/i18n/useLanguage';
 
 const RESULT_STYLES = {
   match: { icon: CircleCheck, color: 'primary' },
@@ -38,6 +42,23 @@ function ResultLabel({ result }: { result: CriterionResult }) {
   );
 }
 
+/** The player's own value for each criterion; null where the profile has none. */
+function formatPlayerValues(
+  { age, birthYear, positions, level, genderCategory }: PlayerProfile,
+  opportunity: Opportunity,
+  t: TFunction,
+): Record<Criterion, string | null> {
+  const ageText = age === null ? null : t('common.units.years', { count: age });
+  return {
+    age: hasBirthYearLimit(opportunity)
+      ? t('opportunities.criteria.birthYear', { year: birthYear })
+      : ageText,
+    positions: positions.map((position) => t(`football.positions.${position}`)).join(', ') || null,
+    levels: level && t(`football.levels.${level}`),
+    genderCategory: genderCategory && t(`football.genderCategories.${genderCategory}`),
+  };
+}
+
 interface CriteriaSectionProps {
   opportunity: Opportunity;
   profile: PlayerProfile | undefined;
@@ -45,11 +66,24 @@ interface CriteriaSectionProps {
 
 export function CriteriaSection({ opportunity, profile }: CriteriaSectionProps) {
   const { t } = useTranslation();
-  const criteria = formatCriteria(opportunity, t);
+  const language = useLanguage();
+  const criteria = formatCriteria(opportunity, language);
   const results = profile?.isSaved ? compareCriteria(opportunity, profile) : undefined;
-  const playerValues = profile && formatPlayerValues(profile, t);
+  const playerValues = profile && formatPlayerValues(profile, opportunity, t);
   const hasMismatch = CRITERIA.some((criterion) => results?.[criterion] === 'mismatch');
   const canApply = opportunity.ineligibilityReason === null && opportunity.application === null;
+
+  if (CRITERIA.every((criterion) => results?.[criterion] === 'match')) {
+    return (
+      <ListGroup>
+        <ListRow
+          icon={CircleCheck}
+          title={t('opportunities.criteria.allMatch')}
+          description={formatCriteriaSummary(opportunity, language)}
+        />
+      </ListGroup>
+    );
+  }
 
   return (
     <Section

@@ -1,10 +1,13 @@
-import { formatLocation, type Opportunity } from '@lucarne/contracts';
+import { formatCoveredCosts, formatLocation, type Opportunity } from '@lucarne/contracts';
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import IdCard from 'lucide-react-native/icons/id-card';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +44,7 @@ export function EventFacts({ opportunity }: { opportunity: Opportunity }) {
   const account = useAccount();
   const { formatDate, formatDistance } = useFormatters();
   const { eventDate, startTime, deadline, city, country, distanceKm, places } = opportunity;
+  const contactText = compact([opportunity.contactName, opportunity.contactPhone]).join(' · ');
   const distanceText =
     distanceKm !== null &&
     opportunity.cityId !== account.cityId &&
@@ -79,6 +83,23 @@ export function EventFacts({ opportunity }: { opportunity: Opportunity }) {
       )}
       {places !== null && (
         <FactRow icon={UsersRound} title={t('opportunities.detail.places', { count: places })} />
+      )}
+      {opportunity.coveredCosts.length > 0 && (
+        <FactRow
+          icon={HandCoins}
+          title={formatCoveredCosts(opportunity.coveredCosts, language)}
+          description={t('opportunities.fields.coveredCosts')}
+        />
+      )}
+      {opportunity.requiresWorkPermit && (
+        <FactRow icon={IdCard} title={t('opportunities.fields.requiresWorkPermit')} />
+      )}
+      {contactText !== '' && (
+        <FactRow
+          icon={Phone}
+          title={contactText}
+          description={t('opportunities.detail.contactHint')}
+        />
       )}
     </View>
   );

@@ -1,16 +1,15 @@
 import type { Opportunity } from '@lucarne/contracts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import { RowText } from '@/components/ui/RowText';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { OpportunityStatusChip } from '../OpportunityStatusChip';
 import { EventFacts } from './EventFacts';
 
 const LONG_TITLE_LENGTH = 50;
@@ -18,7 +17,7 @@ const LONG_TITLE_LENGTH = 50;
 export function OpportunityHeader({ opportunity }: { opportunity: Opportunity }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { club, title, type, status, isCancelled } = opportunity;
+  const { club, title, type, isCancelled } = opportunity;
 
   return (
     <View className="border border-t-[3px] border-border border-t-primary bg-surface">
@@ -27,9 +26,7 @@ export function OpportunityHeader({ opportunity }: { opportunity: Opportunity })
           <Text variant="label" color="primary" className="font-semibold uppercase">
             {t(`football.opportunityTypes.${type}`)}
           </Text>
-          {status !== 'open' && !isCancelled && (
-            <StatusChip icon={Lock} label={t(`football.opportunityStatuses.${status}`)} />
-          )}
+          {!isCancelled && <OpportunityStatusChip opportunity={opportunity} />}
         </View>
         <Text role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'name'}>
           {title}
@@ -37,11 +34,15 @@ export function OpportunityHeader({ opportunity }: { opportunity: Opportunity })
       </View>
       <Pressable
         role="button"
+        accessibilityHint={t('opportunities.detail.viewClub')}
         className="flex-row items-center gap-3 border-b border-border px-4 py-3 active:bg-foreground/10"
         onPress={() => navigation.navigate('ClubPage', { clubId: club.id })}
       >
         <Avatar variant="logo" name={club.name} uri={club.logoUrl} size={40} />
-        <RowText title={club.name} description={t('opportunities.detail.viewClub')} />
+        <View className="flex-1">
+          <Text variant="strong">{club.name}</Text>
+          <VerificationLabel userRole="club" isVerified={club.isVerified} />
+        </View>
         <Icon icon={ChevronRight} size={18} />
       </Pressable>
       <EventFacts opportunity={opportunity} />

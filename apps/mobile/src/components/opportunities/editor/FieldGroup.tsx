@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 interface FieldGroupProps {
   icon: LucideIcon;
   title: string;
+  description?: string;
   children: ReactNode;
 }
 

@@ -11,7 +11,13 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 
-import { CriteriaFields, ScheduleFields, SummaryFields } from './opportunityFields';
+import {
+  ContactFields,
+  CriteriaFields,
+  OfferFields,
+  ScheduleFields,
+  SummaryFields,
+} from './opportunityFields';
 import { createFormValues } from './opportunityForm';
 import { type OpportunitySubmission, useOpportunitySubmission } from './useOpportunitySubmission';
 import { VenueFields } from './VenueFields';
@@ -46,11 +52,14 @@ interface OpportunityEditorProps {
   club: Club;
   /** Undefined for a new opportunity. */
   opportunity?: Opportunity;
+  /** The opportunity whose details a new one starts with. */
+  template?: Opportunity;
 }
 
-export function OpportunityEditor({ title, club, opportunity }: OpportunityEditorProps) {
+export function OpportunityEditor({ title, club, opportunity, template }: OpportunityEditorProps) {
   const { t } = useTranslation();
-  const form = useEditorForm(opportunityInputSchema, createFormValues(club, opportunity));
+  const source = template ? { ...template, eventDate: null, deadline: null } : opportunity;
+  const form = useEditorForm(opportunityInputSchema, createFormValues(club, source));
   const submission = useOpportunitySubmission(form, opportunity);
   const isPublished = opportunity !== undefined && opportunity.status !== 'draft';
   const isPending = submission.pendingAction !== null;
@@ -73,10 +82,13 @@ export function OpportunityEditor({ title, club, opportunity }: OpportunityEdito
     <FormScreen header={<ScreenHeader title={title} actions={deleteButton} />} footer={footer}>
       {club.kind === null && <IncompleteClubNotice />}
       {isPublished && <Notice message={t('opportunities.editor.changeNotice')} />}
+      {template && <Notice message={t('opportunities.editor.duplicateNotice')} />}
       <SummaryFields control={form.control} />
       <ScheduleFields control={form.control} />
-      <VenueFields form={form} initialLocation={opportunity?.country ? opportunity : club} />
-      <CriteriaFields control={form.control} />
+      <VenueFields form={form} initialLocation={source?.country ? source : club} />
+      <CriteriaFields form={form} />
+      <OfferFields control={form.control} />
+      <ContactFields control={form.control} />
     </FormScreen>
   );
 }

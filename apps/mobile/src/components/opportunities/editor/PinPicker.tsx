@@ -18,7 +18,7 @@ interface PinPickerProps {
   country: string;
   cityId: number | null;
   initialPin: Coordinates | null;
-  onConfirm: (pin: Coordinates, nearestCityId: number) => void;
+  onConfirm: (pin: Coordinates, cityId: number) => void;
 }
 
 export function PinPicker({ country, cityId, initialPin, onConfirm }: PinPickerProps) {
@@ -26,8 +26,13 @@ export function PinPicker({ country, cityId, initialPin, onConfirm }: PinPickerP
   const language = useLanguage();
   const { cities, isLoading, isError, reloadCities } = useCities(country);
   const [pin, setPin] = useState(initialPin);
-  const initialCenter = initialPin ?? cities.find(({ id }) => id === cityId) ?? cities[0];
+  const selectedCity = cities.find(({ id }) => id === cityId);
+  const initialCenter = initialPin ?? selectedCity ?? cities[0];
   const nearestCity = pin && findNearestCity(cities, pin, MAX_CITY_DISTANCE_KM);
+  const replacedCity = nearestCity && nearestCity.id !== cityId ? selectedCity : undefined;
+  // A ground in a suburb can stay listed under its city.
+  const keptCity =
+    pin && replacedCity && findNearestCity([replacedCity], pin, MAX_CITY_DISTANCE_KM);
 
   if (isLoading) return <Spinner className="flex-1" />;
   if (isError || !initialCenter)
@@ -38,6 +43,9 @@ export function PinPicker({ country, cityId, initialPin, onConfirm }: PinPickerP
     if (pin === null) return t('opportunities.map.hint');
     if (nearestCity === null) return t('opportunities.map.noTown', { country: countryName });
     const town = getCityName(nearestCity, language);
+    if (replacedCity) {
+      return t('opportunities.map.cityChange', { town, city: getCityName(replacedCity, language) });
+    }
     return t('opportunities.map.nearestTown', { town, country: countryName });
   }
 
@@ -51,6 +59,13 @@ export function PinPicker({ country, cityId, initialPin, onConfirm }: PinPickerP
         disabled={nearestCity === null}
         onPress={() => pin && nearestCity && onConfirm(pin, nearestCity.id)}
       />
+      {keptCity && (
+        <Button
+          variant="secondary"
+          label={t('opportunities.map.keepCity', { city: getCityName(keptCity, language) })}
+          onPress={() => onConfirm(pin, keptCity.id)}
+        />
+      )}
     </>
   );
 

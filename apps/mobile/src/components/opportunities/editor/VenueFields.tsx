@@ -26,9 +26,9 @@ function PinField({ form, country }: { form: OpportunityForm; country: string })
   const [isOpen, setIsOpen] = useState(false);
   const [geo, cityId] = useWatch({ control: form.control, name: ['geo', 'cityId'] });
 
-  function savePin(pin: Coordinates, nearestCityId: number) {
+  function savePin(pin: Coordinates, pinCityId: number) {
     form.setValue('geo', pin, { shouldDirty: true });
-    form.setValue('cityId', nearestCityId, { shouldDirty: true, shouldValidate: true });
+    form.setValue('cityId', pinCityId, { shouldDirty: true, shouldValidate: true });
     setIsOpen(false);
   }
 
@@ -59,12 +59,11 @@ function PinField({ form, country }: { form: OpportunityForm; country: string })
   );
 }
 
-/** A pin selects its nearest city, and selecting another city removes the pin. */
+/** A pin can select its nearest city, and selecting another city removes the pin. */
 export function VenueFields({ form, initialLocation }: VenueFieldsProps) {
   const { t } = useTranslation();
   const { map } = useDevice();
-  const [selectedCountry, setSelectedCountry] = useState<string | null>(null);
-  const country = selectedCountry ?? initialLocation.country;
+  const country = useWatch({ control: form.control, name: 'country' }) ?? initialLocation.country;
 
   return (
     <FieldGroup icon={MapPin} title={t('opportunities.editor.venue')}>
@@ -72,7 +71,7 @@ export function VenueFields({ form, initialLocation }: VenueFieldsProps) {
         control={form.control}
         name="cityId"
         initialLocation={initialLocation}
-        onCountryChange={setSelectedCountry}
+        onCountryChange={(code) => form.setValue('country', code, { shouldDirty: true })}
         onCityChange={() => form.setValue('geo', null, { shouldDirty: true })}
       />
       {map.isAvailable && country !== null && <PinField form={form} country={country} />}

@@ -1,23 +1,28 @@
 import {
+  COVERED_COSTS,
   GENDER_CATEGORIES,
   MAX_OPPORTUNITY_TEXT_LENGTH,
   OPPORTUNITY_TYPES,
 } from '@lucarne/contracts';
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Phone from 'lucide-react-native/icons/phone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormField } from '@/components/form/FormField';
 import { FormLevelField } from '@/components/form/FormLevelField';
 import { FormNumberField } from '@/components/form/FormNumberField';
+import { FormSwitch } from '@/components/form/FormSwitch';
 import { FormTextField } from '@/components/form/FormTextField';
 import { PositionPicker } from '@/components/profile/PositionPicker';
+import { UnverifiedClubNotice } from '@/components/verification/VerificationHint';
 
+import { AgeLimitFields } from './AgeLimitFields';
 import { FieldGroup } from './FieldGroup';
 import type { OpportunityForm } from './opportunityForm';
 
@@ -90,8 +95,9 @@ export function ScheduleFields({ control }: FieldsProps) {
   );
 }
 
-export function CriteriaFields({ control }: FieldsProps) {
+export function CriteriaFields({ form }: { form: OpportunityForm }) {
   const { t } = useTranslation();
+  const { control } = form;
 
   return (
     <FieldGroup icon={UsersRound} title={t('opportunities.editor.players')}>
@@ -120,23 +126,8 @@ export function CriteriaFields({ control }: FieldsProps) {
           />
         )}
       </FormField>
-      <View className="flex-row gap-3">
-        <FormNumberField
-          control={control}
-          name="minAge"
-          dependentName="maxAge"
-          label={t('filters.age.min')}
-          placeholder={t('opportunities.editor.noLimit')}
-          className="flex-1"
-        />
-        <FormNumberField
-          control={control}
-          name="maxAge"
-          label={t('filters.age.max')}
-          placeholder={t('opportunities.editor.noLimit')}
-          className="flex-1"
-        />
-      </View>
+      <AgeLimitFields form={form} />
+      <UnverifiedClubNotice />
       <FormNumberField
         control={control}
         name="places"
@@ -151,6 +142,60 @@ export function CriteriaFields({ control }: FieldsProps) {
         label={t('opportunities.fields.requirements')}
         hint={t('opportunities.editor.requirementsHint')}
         characterLimit={MAX_OPPORTUNITY_TEXT_LENGTH}
+      />
+    </FieldGroup>
+  );
+}
+
+export function OfferFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <FieldGroup icon={HandCoins} title={t('opportunities.editor.offer')}>
+      <FormChipGroup
+        optional
+        multiple
+        control={control}
+        name="coveredCosts"
+        label={t('opportunities.fields.coveredCosts')}
+        options={COVERED_COSTS.map((value) => ({
+          value,
+          label: t(`opportunities.coveredCosts.${value}`),
+        }))}
+      />
+      <FormSwitch
+        control={control}
+        name="requiresWorkPermit"
+        label={t('opportunities.fields.requiresWorkPermit')}
+        description={t('opportunities.editor.workPermitHint')}
+      />
+    </FieldGroup>
+  );
+}
+
+export function ContactFields({ control }: FieldsProps) {
+  const { t } = useTranslation();
+
+  return (
+    <FieldGroup
+      icon={Phone}
+      title={t('opportunities.editor.contact')}
+      description={t('opportunities.editor.contactHint')}
+    >
+      <FormTextField
+        optional
+        control={control}
+        name="contactName"
+        label={t('opportunities.fields.contactName')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        optional
+        control={control}
+        name="contactPhone"
+        label={t('opportunities.fields.contactPhone')}
+        inputMode="tel"
+        autoComplete="tel"
       />
     </FieldGroup>
   );

@@ -47,7 +47,8 @@ const EMPTY_VALUES: OpportunityInput = {
 
 /** A new opportunity starts in the club's city. */
 export function createFormValues(club: Club, opportunity?: Opportunity): OpportunityFormValues {
-  if (opportunity === undefined) return { ...EMPTY_VALUES, cityId: club.cityId };
+  if (opportunity === undefined)
+    return { ...EMPTY_VALUES, country: club.country, cityId: club.cityId };
   return {
     ...EMPTY_VALUES,
     ...pick(opportunity, Object.keys(EMPTY_VALUES)),

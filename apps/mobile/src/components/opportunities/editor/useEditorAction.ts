@@ -1,4 +1,4 @@
-import type { Opportunity, OpportunityStatus } from '@lucarne/contracts';
+import type { Opportunity, OpportunityGroup } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,18 +9,18 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import type { OpportunityForm } from './opportunityForm';
 
-type EditorAction = 'saveDraft' | 'publish' | 'saveChanges' | 'deleteDraft';
+type EditorAction = 'saveDraft' | 'publish' | 'saveChanges' | 'reopen' | 'deleteDraft';
 type EditorOutcome = EditorAction | 'alreadyPublished';
 
 /** The tab of the club's list that shows the result. Without one, the editor goes back. */
-const RESULT_TABS: Partial<Record<EditorOutcome, OpportunityStatus>> = {
+const RESULT_TABS: Partial<Record<EditorOutcome, OpportunityGroup>> = {
   saveDraft: 'draft',
-  publish: 'open',
-  alreadyPublished: 'open',
+  publish: 'upcoming',
+  alreadyPublished: 'upcoming',
 };
 
 /** Closes the editor after a successful request, and keeps the input after a failed one. */
-export function useEditorAction(form: OpportunityForm) {
+export function useEditorAction(form: OpportunityForm, opportunityId: string) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
@@ -28,12 +28,14 @@ export function useEditorAction(form: OpportunityForm) {
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const [pendingAction, setPendingAction] = useState<EditorAction | null>(null);
 
-  function closeEditor(status: OpportunityStatus | undefined) {
+  function closeEditor(outcome: EditorOutcome) {
     // The user can have left during a slow request.
     if (!navigation.isFocused()) return;
     disableDiscardGuard();
-    if (status) navigation.popTo('Home', { screen: 'ClubOpportunities', params: { status } });
-    else navigation.goBack();
+    const group = RESULT_TABS[outcome];
+    if (group === undefined) return navigation.goBack();
+    navigation.popTo('Home', { screen: 'ClubOpportunities', params: { group } });
+    if (outcome === 'publish') navigation.navigate('ShareOpportunity', { opportunityId });
   }
 
   async function runAction(action: EditorAction, sendRequests: () => Promise<Opportunity | void>) {
@@ -44,7 +46,7 @@ export function useEditorAction(form: OpportunityForm) {
       const isPublic = action === 'saveDraft' && opportunity && opportunity.status !== 'draft';
       const outcome = isPublic ? 'alreadyPublished' : action;
       toast.showSuccess(t(`opportunities.${outcome}.success`));
-      closeEditor(RESULT_TABS[outcome]);
+      closeEditor(outcome);
     } catch (error) {
       showError(error, form);
       setPendingAction(null);

@@ -1,4 +1,4 @@
-import type { Opportunity, OpportunityInput } from '@lucarne/contracts';
+import { isOrdered, type Opportunity, type OpportunityInput } from '@lucarne/contracts';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import {
 } from '@/services/opportunities/opportunitiesApi';
 import { useAppDispatch } from '@/store/hooks';
 
+import { useConfirmReopening } from '../owner/useOpportunityActions';
 import { findPublicationErrors, type OpportunityForm } from './opportunityForm';
 import { useEditorAction } from './useEditorAction';
 
@@ -26,13 +27,14 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
   const language = useLanguage();
   const confirm = useConfirm();
   const dispatch = useAppDispatch();
-  const { pendingAction, runAction } = useEditorAction(form);
+  const confirmReopening = useConfirmReopening();
   const [createOpportunity] = useCreateOpportunityMutation();
   const [updateOpportunity] = useUpdateOpportunityMutation();
   const [publishOpportunity] = usePublishOpportunityMutation();
   const [deleteDraft] = useDeleteDraftMutation();
   // Every attempt sends the same ID, so a retry creates no second draft.
   const [id] = useState(() => opportunity?.id ?? randomUUID());
+  const { pendingAction, runAction } = useEditorAction(form, id);
 
   function saveInput(input: OpportunityInput) {
     const request = opportunity
@@ -56,17 +58,25 @@ export function useOpportunitySubmission(form: OpportunityForm, opportunity?: Op
     });
   }
 
+  async function sendPublication(input: OpportunityInput) {
+    await saveInput(input);
+    await publishOpportunity(id).unwrap();
+    void dispatch(requestAlertPermission());
+  }
+
   async function publishInput(input: OpportunityInput) {
     if (!validatePublication() || !(await confirmAction('publish'))) return;
-    await runAction('publish', async () => {
-      await saveInput(input);
-      await publishOpportunity(id).unwrap();
-      void dispatch(requestAlertPermission());
-    });
+    await runAction('publish', () => sendPublication(input));
   }
 
   async function saveChanges(input: OpportunityInput) {
-    if (validatePublication()) await runAction('saveChanges', () => saveInput(input));
+    if (!validatePublication()) return;
+    const isDeadlineExtended = !isOrdered(input.deadline, opportunity?.deadline);
+    if (opportunity?.status === 'closed' && isDeadlineExtended && (await confirmReopening())) {
+      await runAction('reopen', () => sendPublication(input));
+    } else {
+      await runAction('saveChanges', () => saveInput(input));
+    }
   }
 
   async function sendDeletion() {

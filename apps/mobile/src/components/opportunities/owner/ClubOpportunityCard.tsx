@@ -1,16 +1,14 @@
 import type { ClubOpportunity } from '@lucarne/contracts';
-import Ban from 'lucide-react-native/icons/ban';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { CardHeading } from '../CardHeading';
 import { DateTile } from '../DateTile';
 import { DeadlineLabel } from '../DeadlineLabel';
+import { OpportunityStatusChip } from '../OpportunityStatusChip';
 import { ApplicantFigures } from './ApplicantFigures';
 
 export const ClubOpportunityCard = memo(function ClubOpportunityCard({
@@ -18,9 +16,8 @@ export const ClubOpportunityCard = memo(function ClubOpportunityCard({
 }: {
   opportunity: ClubOpportunity;
 }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id, status, isCancelled, eventDate, city } = opportunity;
+  const { id, status, eventDate, city } = opportunity;
   const routeName = status === 'draft' ? 'OpportunityEditor' : 'OpportunityDetail';
 
   return (
@@ -31,7 +28,7 @@ export const ClubOpportunityCard = memo(function ClubOpportunityCard({
         subtitle={city}
       />
       {status === 'open' && <DeadlineLabel opportunity={opportunity} />}
-      {isCancelled && <StatusChip tone="error" icon={Ban} label={t('opportunities.cancelled')} />}
+      <OpportunityStatusChip opportunity={opportunity} />
       {status !== 'draft' && (
         <View className="-mx-4 -mb-4 border-t border-border">
           <ApplicantFigures opportunity={opportunity} />

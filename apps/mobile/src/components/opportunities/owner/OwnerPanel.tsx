@@ -1,22 +1,19 @@
 import type { Opportunity } from '@lucarne/contracts';
-import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
 import { Button } from '@/components/ui/Button';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 
 import { ApplicantFigures } from './ApplicantFigures';
-import { useCloseOpportunity } from './useCloseOpportunity';
+import { useOpportunityActions } from './useOpportunityActions';
+
+const BUTTON_COUNT = 2;
 
 /** The applicant counts and the actions that only the opportunity's club sees. */
-export function OwnerPanel({ opportunity: { id, status } }: { opportunity: Opportunity }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const closeOpportunity = useCloseOpportunity();
+export function OwnerPanel({ opportunity }: { opportunity: Opportunity }) {
+  const { id, status } = opportunity;
+  const actions = useOpportunityActions(opportunity);
   const { currentData: clubOpportunity } = useGetClubOpportunityQuery(id);
 
   return (
@@ -29,24 +26,18 @@ export function OwnerPanel({ opportunity: { id, status } }: { opportunity: Oppor
       {clubOpportunity && (
         <ClosingPrompt opportunity={clubOpportunity} noticeHidden={status === 'open'} />
       )}
-      {status === 'open' && (
-        <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        {actions.slice(0, BUTTON_COUNT).map(({ label, icon, onPress }) => (
           <Button
+            key={label}
             variant="secondary"
-            icon={Pencil}
-            label={t('common.actions.edit')}
+            icon={icon}
+            label={label}
             className="max-w-full grow"
-            onPress={() => navigation.navigate('OpportunityEditor', { opportunityId: id })}
+            onPress={onPress}
           />
-          <Button
-            variant="secondary"
-            icon={Lock}
-            label={t('opportunities.close.action')}
-            className="max-w-full grow"
-            onPress={() => closeOpportunity(id)}
-          />
-        </View>
-      )}
+        ))}
+      </View>
     </View>
   );
 }
