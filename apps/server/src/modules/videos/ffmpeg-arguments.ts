@@ -59,12 +59,9 @@ function formatScaledSize(video: VideoStream, maxShortSide: number): string {
 
 /** Dividing by an integer keeps motion even: 50 frames per second become 25, and 60 become 30. */
 export function getOutputFrameRate(video: VideoStream): number {
-  const { r_frame_rate: baseRate, avg_frame_rate: averageRate } = video;
   // Without an average rate, as in a recorded WebM, ffprobe's base rate is only a guess.
-  if (averageRate === null || baseRate === null) return TARGET_FRAME_RATE;
-  // For a variable rate, the guess can be just under the real one, which would drop frames.
-  const inputRate = Math.abs(baseRate - averageRate) > 0.1 ? Math.ceil(baseRate) : baseRate;
-  return inputRate / Math.max(1, Math.round(inputRate / TARGET_FRAME_RATE));
+  if (video.avg_frame_rate === null || video.r_frame_rate === null) return TARGET_FRAME_RATE;
+  return video.r_frame_rate / Math.max(1, Math.round(video.r_frame_rate / TARGET_FRAME_RATE));
 }
 
 /**

@@ -11,7 +11,8 @@ import type { VideoFile } from './video-probe';
 
 /** A segment, resolved to the frames of a file. Times are that file's timestamps. */
 export interface SegmentPlan {
-  keyframeTimeSec: number;
+  /** Where decoding starts. Null is the start of the file. */
+  keyframeTimeSec: number | null;
   startSec: number;
   /** The timestamp of the first frame after the segment. */
   endSec: number;
@@ -49,7 +50,7 @@ export function planSegment(
     (frame) => getTimeMs(frame) <= Math.min(marker?.timeMs ?? 0, endMs - 1),
   );
   return {
-    keyframeTimeSec: keyframe?.timeSec ?? input.startTimeSec,
+    keyframeTimeSec: keyframe && keyframe !== frames[0] ? keyframe.timeSec : null,
     startSec,
     endSec,
     frameRate,
@@ -136,20 +137,24 @@ function createAudioFilters({ startSec, frameCount, frameRate, hold }: SegmentPl
   return [...filters, graph.join(';'), 'asetpts=N/SR/TB'];
 }
 
+function createSeekArguments(input: VideoFile, { keyframeTimeSec }: SegmentPlan): string[] {
+  if (keyframeTimeSec === null) return [];
+  const marginSec = input.container === 'mpeg' ? -MPEG_SEEK_MARGIN_SEC : TIME_MARGIN_SEC;
+  const seekTimeSec = Math.max(0, keyframeTimeSec - input.startTimeSec + marginSec);
+  return ['-noaccurate_seek', '-ss', seekTimeSec.toFixed(6)];
+}
+
 /**
  * Encodes one segment, with uncompressed sound. One process for the whole reel would keep a decoder
  * open for each segment, or buffer the frames of segments that are not in the file's order.
  */
 export function createSegmentArguments(input: VideoFile, plan: SegmentPlan): string[] {
-  const seekMarginSec = input.container === 'mpeg' ? -MPEG_SEEK_MARGIN_SEC : TIME_MARGIN_SEC;
-  const seekTimeSec = plan.keyframeTimeSec - input.startTimeSec + seekMarginSec;
-  const seekArguments = ['-noaccurate_seek', '-ss', seekTimeSec.toFixed(6)];
   const [start, end] = [plan.startSec, plan.endSec].map((timeSec) =>
     (timeSec - TIME_MARGIN_SEC).toFixed(6),
   );
   return [
     createVideoEncodeArguments(input, '720p', {
-      inputArguments: ['-copyts', ...(seekTimeSec > MPEG_SEEK_MARGIN_SEC ? seekArguments : [])],
+      inputArguments: ['-copyts', ...createSeekArguments(input, plan)],
       inputFilters: [`trim=start=${start}:end=${end}`, 'setpts=PTS-STARTPTS'],
       outputFilters: createVideoFilters(plan),
     }),

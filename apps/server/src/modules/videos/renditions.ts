@@ -34,7 +34,7 @@ import {
 } from './reel-arguments';
 import { createLookupTable, isHdrTransfer } from './tone-mapping';
 import { getRenditionFileName, THUMBNAIL_FILE_NAME } from './video-files';
-import { indexPackets, type PacketIndex } from './video-packets';
+import { indexPackets, measureFrameRate, type PacketIndex } from './video-packets';
 import { probeVideoFile, type VideoFile } from './video-probe';
 
 /** Fractions of the duration, tried in this order. Title cards are at the start and the end. */
@@ -174,7 +174,9 @@ async function inspectOriginal(request: RenditionRequest) {
   const file = await probeFile(request, request.inputPath);
   const packetIndex = await indexPackets(request.config, file, request);
   if (packetIndex.isTruncated || packetIndex.frames.length === 0) refuseVideo('file_corrupted');
-  return { original: { ...file, durationSec: packetIndex.durationSec }, packetIndex };
+  const frameRate = request.segments ? measureFrameRate(packetIndex.frames) : file.video.r_frame_rate;
+  const video = { ...file.video, r_frame_rate: frameRate };
+  return { original: { ...file, video, durationSec: packetIndex.durationSec }, packetIndex };
 }
 
 /** Validates the original, then writes its 720p rendition and its thumbnail. */

@@ -40,14 +40,29 @@ function parsePacket(line: string) {
   };
 }
 
+function listFrameIntervals(frames: Frame[]): number[] {
+  return frames.map((frame, index) => {
+    const nextFrame = frames[index + 1];
+    return nextFrame ? nextFrame.timeSec - frame.timeSec : frame.durationSec;
+  });
+}
+
+function calculateSum(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 function measureDuration({ container }: VideoFile, frames: Frame[]): number {
-  return frames
-    .map((frame, index) => {
-      const nextFrame = frames[index + 1];
-      return nextFrame ? nextFrame.timeSec - frame.timeSec : frame.durationSec;
-    })
-    .filter((intervalSec) => container !== 'mpeg' || intervalSec <= MAX_MPEG_GAP_SEC)
-    .reduce((sum, intervalSec) => sum + intervalSec, 0);
+  const isPlayed = (intervalSec: number) => container !== 'mpeg' || intervalSec <= MAX_MPEG_GAP_SEC;
+  return calculateSum(listFrameIntervals(frames).filter(isPlayed));
+}
+
+/** The rate of most frames. The gaps in a cut or variable-rate file mislead ffprobe's own guess. */
+export function measureFrameRate(frames: Frame[]): number | null {
+  const intervals = listFrameIntervals(frames).sort((first, second) => first - second);
+  const medianSec = intervals[Math.floor(intervals.length / 2)];
+  if (!medianSec) return null;
+  const usualIntervals = intervals.filter((intervalSec) => Math.abs(intervalSec / medianSec - 1) < 0.1);
+  return Number((usualIntervals.length / calculateSum(usualIntervals)).toPrecision(5));
 }
 
 /** An MPEG stream, or a WebM without a duration, declares no length and can end anywhere. */
