@@ -6,7 +6,7 @@ import { getTestVideo, uploadTestVideo } from '@lucarne/server/testing/videos';
 import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test('a scout requests no video bytes before pressing Play', async ({ server, openApp }) => {
+test('a scout requests no video bytes before tapping a thumbnail', async ({ server, openApp }) => {
   const { client, profile } = await createTestPlayer(server);
   const file = await createVideoFile(server.config, { durationSec: 3 });
   const { id } = await uploadTestVideo(client, file, { title: 'Cup final', shirtNumber: 9 });
@@ -18,12 +18,11 @@ test('a scout requests no video bytes before pressing Play', async ({ server, op
   });
 
   await page.goto(`/players/${profile.id}`);
-  await pressButton(page, 'Watch Cup final');
-  await expect(page.getByRole('img', { name: 'Shirt number 9' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Watch Cup final' })).toContainText('MB');
   await expect(page.locator('video')).toHaveCount(0);
   expect(videoUrls).toEqual([]);
 
-  await pressButton(page, /^Play/);
+  await pressButton(page, 'Watch Cup final');
   await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
   expect(videoUrls[0]).toContain('720p');
 });

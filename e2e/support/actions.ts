@@ -12,7 +12,7 @@ export function openTab(page: Page, name: string): Promise<void> {
 /** Presses the button that opens the file chooser, and selects `file`. */
 export async function chooseFile(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
   file: Parameters<FileChooser['setFiles']>[0],
 ): Promise<void> {
   const [fileChooser] = await Promise.all([

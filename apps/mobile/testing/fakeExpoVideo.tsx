@@ -1,35 +1,43 @@
+import { EventEmitter } from 'node:events';
+
+import { screen } from '@testing-library/react-native';
 import type { VideoPlayerStatus } from 'expo-video';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-type StatusListener = (event: { status: VideoPlayerStatus }) => void;
+type Listener = (event: object) => void;
 
 function createFakePlayer(uri: string) {
-  const listeners = new Set<StatusListener>();
-  return {
+  const emitter = new EventEmitter();
+  const player = {
     uri,
     status: 'loading',
+    playing: false,
     currentTime: 0,
     duration: 95,
-    play: jest.fn(),
+    play: jest.fn((): void => void (player.playing = true)),
+    pause: jest.fn((): void => void (player.playing = false)),
     seekBy: jest.fn(),
-    addListener(_eventName: 'statusChange', listener: StatusListener) {
-      listeners.add(listener);
-      return { remove: () => void listeners.delete(listener) };
+    addListener(eventName: string, listener: Listener) {
+      emitter.on(eventName, listener);
+      return { remove: () => void emitter.off(eventName, listener) };
     },
-    emitStatus: (status: VideoPlayerStatus) =>
-      listeners.forEach((listener) => listener({ status })),
+    emitStatus: (status: VideoPlayerStatus) => void emitter.emit('statusChange', { status }),
   };
+  return player;
 }
 
-export type FakeVideoPlayer = ReturnType<typeof createFakePlayer>;
+type FakeVideoPlayer = ReturnType<typeof createFakePlayer>;
 
 export function useVideoPlayer({ uri }: { uri: string }): FakeVideoPlayer {
   const [player] = useState(() => createFakePlayer(uri));
   return player;
 }
 
-/** Usage: `screen.getByTestId('video-view').props.player`. */
 export function VideoView(props: object) {
   return <View testID="video-view" {...props} />;
+}
+
+export function getVideoPlayer(): FakeVideoPlayer {
+  return (screen.getByTestId('video-view').props as { player: FakeVideoPlayer }).player;
 }

@@ -1,6 +1,8 @@
+import { randomUUID } from 'expo-crypto';
+
 import { outboxService } from '@/root/queuedWrites';
 import { startServices } from '@/root/serviceRunner';
-import { enqueueUpload, uploadWrite } from '@/services/videos/uploads/uploadWrite';
+import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 
 import { createTestStore, type TestStoreOptions } from './createTestStore';
 import { installFakeUploadServer } from './fakeUploadServer';
@@ -32,8 +34,19 @@ export async function createTestQueue(options?: TestStoreOptions) {
 
   /** Resolves when the queue has done all that it can without a timer. */
   async function addVideo(sizeBytes: number, name = 'clip'): Promise<void> {
-    const uris = { uri: `file:///cache/${name}.mp4`, thumbnailUri: `file:///cache/${name}.jpg` };
-    await context.store.dispatch(enqueueUpload({ ...uris, sizeBytes, durationSec: 120 }, DETAILS));
+    const { storeFile } = context.device.uploadFiles;
+    await context.store.dispatch(
+      uploadWrite.enqueue({
+        id: randomUUID(),
+        details: DETAILS,
+        filePath: await storeFile(`file:///cache/${name}.mp4`),
+        thumbnailPath: await storeFile(`file:///cache/${name}.jpg`),
+        sizeBytes,
+        durationSec: 120,
+        isCreated: false,
+        offset: 0,
+      }),
+    );
     await flushPromises();
   }
 

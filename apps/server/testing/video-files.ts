@@ -52,6 +52,17 @@ export function createVideoFile(
   });
 }
 
+/** Repeats a short file without encoding, which makes a long one in little time. */
+export async function writeLoopedVideo(
+  config: FfmpegConfig,
+  inputPath: string,
+  outputPath: string,
+  durationSec: number,
+): Promise<void> {
+  const outputArguments = ['-c', 'copy', '-t', String(durationSec), outputPath];
+  await runProgram(config.ffmpegPath, ['-stream_loop', '-1', '-i', inputPath, ...outputArguments]);
+}
+
 const FIXED_POINT_ONE = 0x10000;
 const TRACK_MATRIX_OFFSET = 44;
 

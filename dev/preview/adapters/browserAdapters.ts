@@ -16,6 +16,7 @@ import { secureStore } from './secureStore';
 import { share } from './share';
 import { deleteTemporaryFiles } from './temporaryFiles';
 import { uploadFiles } from './uploadFiles';
+import { videoFiles } from './videoFiles';
 import { videoInspector } from './videoInspector';
 import { videoPicker } from './videoPicker';
 
@@ -40,6 +41,7 @@ export const browserAdapters: DeviceAdapters = {
   secureStore,
   share,
   uploadFiles,
+  videoFiles,
   videoInspector,
   videoPicker,
   DatePicker,

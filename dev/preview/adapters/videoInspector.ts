@@ -3,25 +3,29 @@ import type { VideoInspectorAdapter } from '@/device/types/videoInspector';
 import { encodeCanvas } from './blobs';
 import { createElement } from './systemUi';
 
-const THUMBNAIL_TIME_SEC = 0.1;
+// A seek to 0 emits no event.
+const MIN_SEEK_TIME_SEC = 0.001;
 
 /** Resolves once a frame is decoded, or with null when the browser cannot play the file. */
-function loadVideo(videoUri: string): Promise<HTMLVideoElement | null> {
+function loadVideo(videoUri: string, timeMs = 0): Promise<HTMLVideoElement | null> {
   return new Promise((resolve) => {
-    const video = createElement('video', { src: videoUri, currentTime: THUMBNAIL_TIME_SEC });
+    const currentTime = Math.max(MIN_SEEK_TIME_SEC, timeMs / 1000);
+    const video = createElement('video', { src: videoUri, currentTime });
     video.onseeked = () => resolve(video);
     video.onerror = () => resolve(null);
   });
 }
 
 export const videoInspector: VideoInspectorAdapter = {
-  async createThumbnail(videoUri) {
-    const video = await loadVideo(videoUri);
+  async createThumbnail(videoUri, timeMs) {
+    const video = await loadVideo(videoUri, timeMs);
     // videoWidth is 0 when only the audio track is decodable, as with HEVC in Chromium on Linux.
     if (video === null || video.videoWidth === 0) return null;
     const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
     canvas.getContext('2d')?.drawImage(video, 0, 0);
-    return encodeCanvas(canvas, 'image/jpeg');
+    // Releases the decoder now instead of at a garbage collection.
+    video.src = '';
+    return { uri: await encodeCanvas(canvas, 'image/jpeg'), aspectRatio: canvas.width / canvas.height };
   },
 };
 

@@ -8,12 +8,9 @@ export async function createLocalVideo(blob: Blob): Promise<LocalVideo> {
   return { uri, sizeBytes: blob.size, durationSec: await readDurationSec(uri) };
 }
 
-export const videoPicker: VideoPickerAdapter = {
-  getPermission: () => Promise.resolve('granted'),
-  requestPermission: () => Promise.resolve('granted'),
+async function pickVideo(): Promise<LocalVideo | null> {
+  const file = await chooseFile('video/*');
+  return file && createLocalVideo(file);
+}
 
-  async pickVideo() {
-    const file = await chooseFile('video/*');
-    return file && createLocalVideo(file);
-  },
-};
+export const videoPicker: VideoPickerAdapter = { pickVideo, pickMatch: pickVideo };

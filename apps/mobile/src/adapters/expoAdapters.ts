@@ -17,6 +17,7 @@ import { print } from './print';
 import { secureStore } from './secureStore';
 import { share } from './share';
 import { uploadFiles } from './uploadFiles';
+import { videoFiles } from './videoFiles';
 import { videoInspector } from './videoInspector';
 import { videoPicker } from './videoPicker';
 
@@ -36,6 +37,7 @@ export const expoAdapters: DeviceAdapters = {
   secureStore,
   share,
   uploadFiles,
+  videoFiles,
   videoInspector,
   videoPicker,
   DatePicker,

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+export const CUT_VIDEOS_DIRECTORY = 'cut-videos';
 export const SHARED_FILES_DIRECTORY = 'shared-files';
 export const UPLOAD_RANGES_DIRECTORY = 'upload-ranges';
 

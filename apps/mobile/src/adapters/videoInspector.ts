@@ -3,10 +3,11 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 import type { VideoInspectorAdapter } from '@/device/types/videoInspector';
 
 export const videoInspector: VideoInspectorAdapter = {
-  async createThumbnail(videoUri) {
+  async createThumbnail(videoUri, timeMs) {
     try {
-      const { uri } = await getThumbnailAsync(videoUri, { quality: 0.7 });
-      return uri;
+      const options = { time: Math.round(timeMs), quality: 0.7 };
+      const { uri, width, height } = await getThumbnailAsync(videoUri, options);
+      return { uri, aspectRatio: width / height };
     } catch {
       return null;
     }

@@ -1,5 +1,6 @@
 import { PermissionStatus } from 'expo';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { File } from 'expo-file-system';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, VideoExportPreset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { createCacheFile } from '../../testing/testFiles';
@@ -42,15 +43,28 @@ it('returns null when the user cancels', async () => {
   expect(await videoPicker.pickVideo()).toBeNull();
 });
 
-it('reports a refused media permission on iOS only', async () => {
+it('opens the picker after the media permission is refused', async () => {
   jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValue({
     status: PermissionStatus.DENIED,
     granted: false,
     canAskAgain: false,
     expires: 'never',
   });
+  selectVideo({});
 
-  expect(await videoPicker.requestPermission()).toBe(
-    Platform.select({ ios: 'blocked', android: 'granted' }),
+  expect(await videoPicker.pickVideo()).not.toBeNull();
+});
+
+it('picks a match without a copy on Android, and without a conversion on iOS', async () => {
+  selectVideo({});
+  jest.mocked(launchImageLibraryAsync).mockClear();
+  const pickFile = jest.fn().mockResolvedValue({ result: createCacheFile('match.mp4') });
+  jest.spyOn(File, 'pickFileAsync').mockImplementation(pickFile);
+
+  const match = await videoPicker.pickMatch();
+
+  expect(match?.isDocument).toBe(Platform.select({ android: true }));
+  expect(jest.mocked(launchImageLibraryAsync).mock.calls).toMatchObject(
+    Platform.select({ ios: [[{ videoExportPreset: VideoExportPreset.Passthrough }]], default: [] }),
   );
 });

@@ -17,6 +17,7 @@ import type { PrintAdapter } from './types/print';
 import type { SecureStoreAdapter } from './types/secureStore';
 import type { ShareAdapter } from './types/share';
 import type { UploadFilesAdapter } from './types/uploadFiles';
+import type { VideoFilesAdapter } from './types/videoFiles';
 import type { VideoInspectorAdapter } from './types/videoInspector';
 import type { VideoPickerAdapter } from './types/videoPicker';
 
@@ -37,6 +38,7 @@ export interface DeviceAdapters {
   secureStore: SecureStoreAdapter;
   share: ShareAdapter;
   uploadFiles: UploadFilesAdapter;
+  videoFiles: VideoFilesAdapter;
   videoInspector: VideoInspectorAdapter;
   videoPicker: VideoPickerAdapter;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,6 +1,7 @@
 import { MAX_VIDEO_COUNT } from '@lucarne/contracts';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
+import Scissors from 'lucide-react-native/icons/scissors';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,38 +11,36 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { NewVideoModal } from './NewVideoModal';
+import { useDiscardVideoDraft } from './useDiscardVideoDraft';
 import { useVideoPicker } from './useVideoPicker';
 
 /** The footer of the Video Manager: the button, or the reason why a video cannot be added. */
 export function AddVideoButton({ usedCount }: { usedCount: number }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { state, pickVideo, resetPicker } = useVideoPicker();
+  const { isBusy, refusal, pickClip, pickMatch, clearRefusal } = useVideoPicker();
+  const discardDraft = useDiscardVideoDraft();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   function openMenu() {
-    resetPicker();
+    clearRefusal();
     setIsMenuVisible(true);
+  }
+
+  async function replaceDraft(startDraft: () => unknown) {
+    if (await discardDraft()) startDraft();
   }
 
   return (
     <>
-      {state.status === 'refused' && (
-        <Notice
-          tone="error"
-          title={t('videos.refusal.title')}
-          message={state.message}
-          action={state.action}
-        />
-      )}
+      {refusal && <Notice tone="error" title={t('videos.refusal.title')} {...refusal} />}
       {usedCount >= MAX_VIDEO_COUNT ? (
         <Notice message={t('videos.manager.full', { maxCount: MAX_VIDEO_COUNT })} />
       ) : (
         <Button
           label={t('videos.manager.add')}
           icon={Plus}
-          busy={state.status === 'picking'}
+          busy={isBusy}
           onPress={openMenu}
         />
       )}
@@ -49,16 +48,16 @@ export function AddVideoButton({ usedCount }: { usedCount: number }) {
         visible={isMenuVisible}
         title={t('videos.manager.add')}
         actions={[
-          { label: t('videos.manager.pick'), icon: Images, onPress: pickVideo },
+          { label: t('videos.manager.cut'), description: t('videos.manager.cutHint'), icon: Scissors, onPress: () => replaceDraft(pickMatch) },
+          { label: t('videos.manager.pick'), description: t('videos.manager.pickHint'), icon: Images, onPress: () => replaceDraft(pickClip) },
           {
             label: t('videos.manager.record'),
             icon: VideoIcon,
-            onPress: () => navigation.navigate('VideoRecorder'),
+            onPress: () => replaceDraft(() => navigation.navigate('VideoRecorder')),
           },
         ]}
         onClose={() => setIsMenuVisible(false)}
       />
-      {state.status === 'picked' && <NewVideoModal video={state.video} onClosed={resetPicker} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { PlayerDetail, Video } from '@lucarne/contracts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, View } from 'react-native';
 
@@ -10,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { listReadyVideos } from './readyVideos';
 import { VideoCaption } from './VideoCaption';
-import { VideoThumbnail } from './VideoThumbnail';
+import { PlayBadge, VideoThumbnail } from './VideoThumbnail';
 
 interface GalleryLinkProps extends PressableProps {
   player: PlayerDetail;
@@ -44,11 +43,10 @@ export function HighlightsSection({ player }: { player: PlayerDetail }) {
           <VideoThumbnail
             uri={featuredVideo.thumbUrl}
             durationSec={featuredVideo.durationSec}
+            renditions={featuredVideo.renditions}
             className="w-full"
           >
-            <View className="h-14 w-14 items-center justify-center border border-primary bg-primary-tint">
-              <Icon icon={Play} color="primary" size={26} />
-            </View>
+            <PlayBadge />
           </VideoThumbnail>
           <View className="flex-row p-3">
             <VideoCaption video={featuredVideo} />
@@ -61,7 +59,7 @@ export function HighlightsSection({ player }: { player: PlayerDetail }) {
             video={video}
             className="flex-row items-center gap-3 border-t border-border p-3"
           >
-            <VideoThumbnail uri={video.thumbUrl} durationSec={video.durationSec} className="w-24" />
+            <VideoThumbnail uri={video.thumbUrl} durationSec={video.durationSec} renditions={video.renditions} className="w-28" />
             <VideoCaption video={video} />
             <Icon icon={ChevronRight} />
           </GalleryLink>

@@ -25,7 +25,8 @@ function VideoSummary({ video, isFeatured }: { video: OwnVideo; isFeatured: bool
       <VideoThumbnail
         uri={thumbnailPath ? uploadFiles.resolveUri(thumbnailPath) : video.thumbUrl}
         durationSec={video.durationSec}
-        className="w-2/5"
+        renditions={video.renditions}
+        className="w-2/5 min-w-28"
       />
       <VideoCaption video={video}>
         <VideoStatusChips video={video} isFeatured={isFeatured} />

@@ -2,10 +2,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowError } from '@/components/form/useShowError';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { retryVideo } from '@/services/videos/ownVideoActions';
 import type { OwnVideo } from '@/services/videos/ownVideos';
-import { uploadWrite } from '@/services/videos/uploads/uploadWrite';
 import { useAppDispatch } from '@/store/hooks';
 
 import { UploadProgressBar } from './UploadProgressBar';
@@ -14,16 +15,17 @@ import { useDeleteVideo } from './useDeleteVideo';
 function FailureActions({ video }: { video: OwnVideo }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const showError = useShowError();
   const deleteVideo = useDeleteVideo();
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {video.upload && (
+      {(video.upload ?? video.failureCode === 'processing_failed') && (
         <Button
           label={t('common.actions.retry')}
           icon={RotateCw}
           className="grow"
-          onPress={() => dispatch(uploadWrite.retryEntry(video.id))}
+          onPress={() => dispatch(retryVideo(video)).catch(showError)}
         />
       )}
       <Button

@@ -13,6 +13,7 @@ import {
 import { useAppSelector } from '@/store/hooks';
 
 import { PendingVideoStatus } from './PendingVideoStatus';
+import { VideoDraftCard } from './VideoDraftCard';
 import { VideoStatusChips } from './VideoStatusChips';
 
 /** The player's videos and video changes that the published profile does not show yet. */
@@ -21,6 +22,7 @@ export function PendingVideos({ serverVideos }: { serverVideos: Video[] }) {
 
   return (
     <>
+      <VideoDraftCard />
       {videos
         .filter(({ status }) => status !== 'ready')
         .map((video) => (

@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
-import { updateVideoDetails } from '@/services/videos/ownVideoActions';
 import type { OwnVideo } from '@/services/videos/ownVideos';
 import { videoOrderWrite } from '@/services/videos/videoWrites';
 import { useAppDispatch } from '@/store/hooks';
@@ -63,10 +62,7 @@ export function VideoMenu({ visible, video, orderedIds, onClose }: VideoMenuProp
       <ActionMenu visible={visible} title={video.title} actions={actions} onClose={onClose} />
       <VideoDetailsModal
         visible={isEditing}
-        title={t('videos.manager.edit')}
-        details={video}
-        submitLabel={t('common.actions.save')}
-        onSubmit={(details) => dispatch(updateVideoDetails(video, details))}
+        video={video}
         onClose={() => setIsEditing(false)}
       />
     </>

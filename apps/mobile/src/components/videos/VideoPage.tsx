@@ -1,4 +1,4 @@
-import type { Resolution, Video } from '@lucarne/contracts';
+import type { Video } from '@lucarne/contracts';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +18,21 @@ import { VideoPlayback } from './VideoPlayback';
 
 type PlaybackStatus = 'idle' | 'playing' | 'failed';
 
-/** A page of the gallery. Only the poster is downloaded until the user presses Play. */
-export function VideoPage({ video, isVisible }: { video: Video; isVisible: boolean }) {
+interface VideoPageProps {
+  video: Video;
+  isVisible: boolean;
+  /** The user opened the gallery with this video's thumbnail, which shows its size. */
+  shouldAutoPlay: boolean;
+}
+
+/** A page of the gallery. A swipe to it downloads only the poster. */
+export function VideoPage({ video, isVisible, shouldAutoPlay }: VideoPageProps) {
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
   const isOnline = useIsOnline();
   const preferredResolution = useAppSelector(selectPreferredResolution);
-  const [selectedResolution, setSelectedResolution] = useState<Resolution>();
-  const [status, setStatus] = useState<PlaybackStatus>('idle');
+  const [selectedResolution, setSelectedResolution] = useState(shouldAutoPlay ? preferredResolution : undefined);
+  const [status, setStatus] = useState<PlaybackStatus>(shouldAutoPlay ? 'playing' : 'idle');
   const [isLandscape, setIsLandscape] = useState(true);
   const positionRef = useRef(0);
 
@@ -61,7 +68,7 @@ export function VideoPage({ video, isVisible }: { video: Video; isVisible: boole
           <VideoPlayback
             key={rendition.url}
             url={rendition.url}
-            isLandscape={isLandscape}
+            orientation={isLandscape ? 'landscape' : 'portrait'}
             positionRef={positionRef}
             onError={() => setStatus('failed')}
           />

@@ -8,14 +8,15 @@ import { Spinner } from '@/components/ui/Spinner';
 interface VideoPlaybackProps {
   /** Also use it as the `key`: one instance plays one URL. */
   url: string;
-  isLandscape: boolean;
+  /** Of the full-screen view. */
+  orientation?: 'landscape' | 'portrait';
   /** In seconds. Playback starts at this position, and writes it back when it unmounts. */
   positionRef: RefObject<number>;
   onError: () => void;
 }
 
 /** Downloads and plays while it is mounted. It fills its parent. */
-export function VideoPlayback({ url, isLandscape, positionRef, onError }: VideoPlaybackProps) {
+export function VideoPlayback({ url, orientation, positionRef, onError }: VideoPlaybackProps) {
   // No `useCaching`: its key is the URL, which changes, and on iOS it fails after a 5 s stall.
   const player = useVideoPlayer({ uri: url });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
@@ -49,7 +50,7 @@ export function VideoPlayback({ url, isLandscape, positionRef, onError }: VideoP
         nativeControls
         player={player}
         contentFit="contain"
-        fullscreenOptions={{ enable: true, orientation: isLandscape ? 'landscape' : 'portrait' }}
+        fullscreenOptions={{ enable: true, orientation }}
         style={{ width: '100%', height: '100%' }}
       />
       {status === 'loading' && (

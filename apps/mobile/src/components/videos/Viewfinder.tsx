@@ -8,11 +8,13 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device/DeviceContext';
 import type { CameraRecorderHandle } from '@/device/types/camera';
+import type { LocalVideo } from '@/device/types/videoPicker';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
-import type { NewVideo } from '@/services/videos/uploads/uploadWrite';
 import { formatDuration } from '@/utils/format';
 
 const TIMER_INTERVAL_MS = 250;
+// The second tap of a double tap would stop the recording before its first frame.
+const MIN_RECORDING_DURATION_MS = 1000;
 
 function RecordingTimer({ isRunning }: { isRunning: boolean }) {
   const [elapsedSec, setElapsedSec] = useState(0);
@@ -43,11 +45,12 @@ function RecordingTimer({ isRunning }: { isRunning: boolean }) {
 type CameraStatus = 'starting' | 'ready' | 'recording' | 'failed';
 
 /** The camera with its timer and shutter. It needs the camera permission. */
-export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => void }) {
+export function Viewfinder({ onRecorded }: { onRecorded: (video: LocalVideo) => void }) {
   const { t } = useTranslation();
-  const { camera, videoInspector } = useDevice();
+  const { camera } = useDevice();
   const isLandscape = useIsLandscape();
   const recorderRef = useRef<CameraRecorderHandle>(null);
+  const startTimeMsRef = useRef(0);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const isRecording = status === 'recording';
   useDiscardGuard(isRecording);
@@ -58,14 +61,17 @@ export function Viewfinder({ onRecorded }: { onRecorded: (video: NewVideo) => vo
 
   async function recordVideo() {
     setStatus('recording');
+    startTimeMsRef.current = Date.now();
     const video = await recorderRef.current?.recordVideo(MAX_VIDEO_DURATION_SEC).catch(() => null);
-    if (!video) return setStatus('failed');
-    onRecorded({ ...video, thumbnailUri: await videoInspector.createThumbnail(video.uri) });
+    if (!video || video.sizeBytes === 0) return setStatus('failed');
+    onRecorded(video);
   }
 
   function toggleRecording() {
-    if (isRecording) recorderRef.current?.stopRecording();
-    else void recordVideo();
+    if (!isRecording) void recordVideo();
+    else if (Date.now() - startTimeMsRef.current >= MIN_RECORDING_DURATION_MS) {
+      recorderRef.current?.stopRecording();
+    }
   }
 
   if (status === 'failed') {

@@ -1,4 +1,14 @@
+export interface Thumbnail {
+  /** A temporary JPEG. */
+  uri: string;
+  /** After the video's rotation. */
+  aspectRatio: number;
+}
+
 export interface VideoInspectorAdapter {
-  /** Returns the URI of a temporary JPEG, or null for a file that only the server may decode. */
-  createThumbnail: (videoUri: string) => Promise<string | null>;
+  /**
+   * The frame at `timeMs`, or on Android the nearest keyframe. Null for a file that only the server
+   * may decode.
+   */
+  createThumbnail: (videoUri: string, timeMs: number) => Promise<Thumbnail | null>;
 }

@@ -5,13 +5,16 @@ export const videos = {
   manager: {
     slotCount: '{{usedCount}} of {{maxCount}} videos',
     add: 'Add a highlight',
+    cut: 'Cut moments from a match',
+    cutHint: 'Any length. Only your moments are sent.',
     pick: 'Choose from gallery',
+    pickHint: 'A finished clip of up to 3 minutes',
     record: 'Record a video',
     limits: 'Up to 3 minutes and 300\u00a0MB per video',
     full: 'You have {{maxCount}} videos, the maximum. Delete one to add another.',
     emptyTitle: 'Show how you play',
     emptyMessage:
-      'Add your best moments, up to 3 minutes per video. If the connection drops, the upload continues where it stopped.',
+      'Cut your best actions from a match, open with the strongest, and mark yourself so that scouts know who to watch.',
     uploads: 'Uploads',
     published: 'On your profile',
     wifiOnly: 'Upload on Wi-Fi only',
@@ -41,7 +44,28 @@ export const videos = {
       offline: 'The upload will start when you’re back online.',
       wifiRequired: 'The upload will start when you’re on Wi-Fi.',
     },
-    storageError: 'Lucarne couldn’t keep this video. Free up space on your phone, then try again.',
+    watch: 'Watch before sending',
+    unplayable: 'Your phone can’t play this file. You can still send it, and Lucarne will convert it.',
+  },
+  draft: {
+    continue: 'Continue your draft',
+    source: '{{duration}} of video',
+    leaveTitle: 'Leave without uploading?',
+    keep: 'Keep as a draft',
+    keepHint: 'Finish it later from Highlights.',
+  },
+  discard: {
+    confirm: 'Discard',
+    draft: {
+      action: 'Discard the draft',
+      question: 'Discard your current draft?',
+      message: 'What you chose and typed is lost. The video stays in your gallery.',
+    },
+    recording: {
+      action: 'Discard the recording',
+      question: 'Discard your unsent recording?',
+      message: 'This is its only copy: it isn’t in your gallery.',
+    },
   },
   status: {
     ready: 'Ready',
@@ -58,13 +82,13 @@ export const videos = {
     incompleteHint: 'Open Lucarne on the phone that started this upload, or delete the video.',
   },
   failures: {
-    duration_exceeded: 'This video is longer than 3 minutes. Trim it, then add it again.',
+    duration_exceeded: 'This video is longer than 3 minutes. Add it again and choose moments.',
     format_unsupported: 'This file isn’t a video that Lucarne can read. Use an MP4 or MOV file.',
     file_corrupted: 'This file is damaged or incomplete. Add the original video again.',
     segments_invalid:
       'A chosen moment isn’t in this video. Delete it and choose the moments again.',
     upload_expired: 'The upload was stopped for 7 days. Delete this video and add it again.',
-    processing_failed: 'Lucarne couldn’t prepare this video. Delete it and add it again.',
+    processing_failed: 'Lucarne couldn’t prepare this video. You can retry without sending it again.',
     retries_exhausted:
       'The upload was interrupted. It will continue where it stopped in a few minutes, or retry now.',
     file_missing: 'The file is no longer on this phone. Delete this video and add it again.',
@@ -72,11 +96,11 @@ export const videos = {
   refusal: {
     title: 'Can’t add this video',
     video_too_long:
-      'It lasts {{duration}} and the limit is 3 minutes. Trim it in your gallery, then choose it again.',
+      'It lasts {{duration}} and the limit is 3 minutes. Keep only your best moments.',
     video_too_large:
-      'It takes {{size}} and the limit is 300\u00a0MB. Trim it in your gallery, then choose it again.',
+      'It takes {{size}} and the limit is 300\u00a0MB. Keep only your best moments.',
     unreadable: 'Your phone couldn’t open it. Check that it plays in your gallery, then try again.',
-    permission: 'Allow Lucarne to open your gallery to choose a video.',
+    photo: 'This is a photo, not a video.',
   },
   recorder: {
     start: 'Start recording',
@@ -85,6 +109,7 @@ export const videos = {
     permissionTitle: 'Allow the camera',
     permissionMessage: 'Lucarne uses the camera and the microphone only while you film.',
     blockedMessage: 'The camera is turned off for Lucarne. Turn it on in your phone’s settings.',
+    storageError: 'Lucarne couldn’t keep this video. Free up space on your phone, then try again.',
     errorTitle: 'The camera stopped',
     errorMessage: 'Close other apps that use it and check your free space, then try again.',
   },

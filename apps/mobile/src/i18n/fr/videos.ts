@@ -7,13 +7,16 @@ export const videos: typeof english = {
   manager: {
     slotCount: 'Vidéos\u00a0: {{usedCount}} sur {{maxCount}}',
     add: 'Ajouter une vidéo',
+    cut: 'Extraire des actions d’un match',
+    cutHint: 'Toute durée. Seules vos actions sont envoyées.',
     pick: 'Choisir dans la galerie',
+    pickHint: 'Une vidéo prête, de 3\u00a0minutes au plus',
     record: 'Filmer une vidéo',
     limits: 'Jusqu’à 3\u00a0minutes et 300\u00a0Mo par vidéo',
     full: 'Vous avez {{maxCount}} vidéos, le maximum. Supprimez-en une pour en ajouter une autre.',
     emptyTitle: 'Montrez votre jeu',
     emptyMessage:
-      'Ajoutez vos meilleures actions, jusqu’à 3\u00a0minutes par vidéo. En cas de coupure, l’envoi reprend là où il s’est arrêté.',
+      'Tirez vos meilleures actions d’un match, commencez par la plus forte et désignez-vous pour que les recruteurs sachent qui regarder.',
     uploads: 'Envois',
     published: 'Sur votre profil',
     wifiOnly: 'Envoyer en Wi-Fi uniquement',
@@ -43,8 +46,28 @@ export const videos: typeof english = {
       offline: 'L’envoi démarrera au retour de la connexion.',
       wifiRequired: 'L’envoi démarrera dès que vous serez en Wi-Fi.',
     },
-    storageError:
-      'Lucarne n’a pas pu conserver cette vidéo. Libérez de l’espace sur votre téléphone, puis réessayez.',
+    watch: 'Regarder avant l’envoi',
+    unplayable: 'Votre téléphone ne peut pas lire ce fichier. Vous pouvez l’envoyer, Lucarne le convertira.',
+  },
+  draft: {
+    continue: 'Reprendre le brouillon',
+    source: '{{duration}} de vidéo',
+    leaveTitle: 'Quitter sans envoyer\u00a0?',
+    keep: 'Garder en brouillon',
+    keepHint: 'Terminez-le plus tard dans Vidéos.',
+  },
+  discard: {
+    confirm: 'Supprimer',
+    draft: {
+      action: 'Supprimer le brouillon',
+      question: 'Supprimer votre brouillon en cours\u00a0?',
+      message: 'Vos choix et votre saisie seront perdus. La vidéo reste dans votre galerie.',
+    },
+    recording: {
+      action: 'Supprimer l’enregistrement',
+      question: 'Supprimer votre enregistrement non envoyé\u00a0?',
+      message: 'C’est sa seule copie\u00a0: il n’est pas dans votre galerie.',
+    },
   },
   status: {
     ready: 'Prête',
@@ -63,7 +86,7 @@ export const videos: typeof english = {
   },
   failures: {
     duration_exceeded:
-      'Cette vidéo dépasse 3\u00a0minutes. Raccourcissez-la, puis ajoutez-la de nouveau.',
+      'Cette vidéo dépasse 3\u00a0minutes. Ajoutez-la de nouveau et choisissez des actions.',
     format_unsupported:
       'Ce fichier n’est pas une vidéo lisible par Lucarne. Utilisez un fichier MP4 ou MOV.',
     file_corrupted: 'Ce fichier est abîmé ou incomplet. Ajoutez de nouveau la vidéo d’origine.',
@@ -72,7 +95,7 @@ export const videos: typeof english = {
     upload_expired:
       'L’envoi est resté à l’arrêt 7\u00a0jours. Supprimez cette vidéo et ajoutez-la de nouveau.',
     processing_failed:
-      'Lucarne n’a pas pu préparer cette vidéo. Supprimez-la et ajoutez-la de nouveau.',
+      'Lucarne n’a pas pu préparer cette vidéo. Vous pouvez réessayer sans la renvoyer.',
     retries_exhausted:
       'L’envoi a été interrompu. Il reprendra là où il s’est arrêté dans quelques minutes, ou réessayez maintenant.',
     file_missing:
@@ -81,12 +104,12 @@ export const videos: typeof english = {
   refusal: {
     title: 'Impossible d’ajouter cette vidéo',
     video_too_long:
-      'Elle dure {{duration}} et la limite est de 3\u00a0minutes. Raccourcissez-la dans votre galerie, puis choisissez-la de nouveau.',
+      'Elle dure {{duration}} et la limite est de 3\u00a0minutes. Ne gardez que vos meilleures actions.',
     video_too_large:
-      'Elle pèse {{size}} et la limite est de 300\u00a0Mo. Raccourcissez-la dans votre galerie, puis choisissez-la de nouveau.',
+      'Elle pèse {{size}} et la limite est de 300\u00a0Mo. Ne gardez que vos meilleures actions.',
     unreadable:
       'Votre téléphone n’a pas pu l’ouvrir. Vérifiez qu’elle se lit dans votre galerie, puis réessayez.',
-    permission: 'Autorisez Lucarne à ouvrir votre galerie pour choisir une vidéo.',
+    photo: 'C’est une photo, pas une vidéo.',
   },
   recorder: {
     start: 'Démarrer l’enregistrement',
@@ -96,6 +119,7 @@ export const videos: typeof english = {
     permissionMessage: 'Lucarne n’utilise la caméra et le micro que lorsque vous filmez.',
     blockedMessage:
       'La caméra est désactivée pour Lucarne. Activez-la dans les réglages du téléphone.',
+    storageError: 'Lucarne n’a pas pu conserver cette vidéo. Libérez de l’espace sur votre téléphone, puis réessayez.',
     errorTitle: 'La caméra s’est arrêtée',
     errorMessage:
       'Fermez les autres applications qui l’utilisent et vérifiez l’espace disponible, puis réessayez.',

@@ -1,7 +1,7 @@
 import type { PlayerDetail } from '@lucarne/contracts';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import type { FakeVideoPlayer } from '../../../testing/fakeExpoVideo';
+import { getVideoPlayer } from '../../../testing/fakeExpoVideo';
 import { createTestPlayer, createTestVideo } from '../../../testing/fixtures/player';
 import { pressButtons } from '../../../testing/pressButtons';
 import { type RenderOptions, renderScreen } from '../../../testing/renderScreen';
@@ -25,8 +25,12 @@ function renderGallery(options: RenderOptions = {}, overrides: Partial<PlayerDet
   return renderScreen(MediaGalleryScreen, { ...options, params: { player, videoId: VIDEO.id } });
 }
 
-function getVideoPlayer(): FakeVideoPlayer {
-  return (screen.getByTestId('video-view').props as { player: FakeVideoPlayer }).player;
+/** Opens the gallery on the photo, then turns to the video. */
+async function turnToVideo(options: RenderOptions = {}) {
+  const player = createTestPlayer({ videos: [VIDEO], photoUrl: 'https://media.test/photo' });
+  const context = await renderScreen(MediaGalleryScreen, { ...options, params: { player } });
+  await pressButtons('Previous');
+  return context;
 }
 
 it('shows the shirt number to a signed-out visitor', async () => {
@@ -35,8 +39,16 @@ it('shows the shirt number to a signed-out visitor', async () => {
   expect(screen.getByLabelText('Shirt number 9')).toBeOnTheScreen();
 });
 
-it('loads no video before Play is pressed', async () => {
+it('plays the video whose thumbnail opened it', async () => {
   await renderGallery();
+
+  act(() => getVideoPlayer().emitStatus('readyToPlay'));
+
+  expect(getVideoPlayer().playing).toBe(true);
+});
+
+it('loads no other video before Play is pressed', async () => {
+  await turnToVideo();
 
   expect(screen.queryByTestId('video-view')).toBeNull();
 });
@@ -48,7 +60,7 @@ it.each([
 ] as const)(
   'offers "$expectedLabel" for quality $playbackQuality when isCellular is $isCellular',
   async ({ playbackQuality, isCellular, expectedLabel }) => {
-    const { device } = await renderGallery({ preferences: { playbackQuality } });
+    const { device } = await turnToVideo({ preferences: { playbackQuality } });
 
     act(() => device.emitConnectivity({ isOnline: true, isCellular }));
 
@@ -56,18 +68,17 @@ it.each([
   },
 );
 
-it('offers 720p while the preferred 360p rendition does not exist', async () => {
+it('plays 720p while the preferred 360p rendition does not exist', async () => {
   await renderGallery(
     { preferences: { playbackQuality: '360p' } },
     { videos: [{ ...VIDEO, renditions: [RENDITION_720P] }] },
   );
 
-  expect(screen.getByRole('button', { name: 'Play (30 MB)' })).toBeOnTheScreen();
+  expect(getVideoPlayer().uri).toBe(RENDITION_720P.url);
 });
 
 it('keeps the playing rendition when the network changes', async () => {
   const { device } = await renderGallery();
-  await pressButtons('Play (30 MB)');
 
   act(() => device.emitConnectivity(CELLULAR));
 
@@ -76,7 +87,6 @@ it('keeps the playing rendition when the network changes', async () => {
 
 it('continues at the same position in another resolution', async () => {
   await renderGallery();
-  await pressButtons('Play (30 MB)');
   act(() => getVideoPlayer().emitStatus('readyToPlay'));
   getVideoPlayer().currentTime = 42;
 
@@ -89,7 +99,6 @@ it('continues at the same position in another resolution', async () => {
 
 it('unloads the video when its page is no longer visible', async () => {
   await renderGallery({}, { photoUrl: 'https://media.test/photo' });
-  await pressButtons('Play (30 MB)');
 
   await fireEventAsync(screen.getByTestId('pager'), 'pageChange', 1);
 
@@ -99,7 +108,6 @@ it('unloads the video when its page is no longer visible', async () => {
 
 it('plays on Retry after a playback error', async () => {
   await renderGallery();
-  await pressButtons('Play (30 MB)');
   act(() => getVideoPlayer().emitStatus('error'));
 
   await pressButtons('Retry');

@@ -37,7 +37,7 @@ export function MediaGalleryScreen({ route }: StackScreenProps<'MediaGallery'>) 
   );
 
   const pages = videos.map((video, index) => (
-    <VideoPage key={video.id} video={video} isVisible={isFocused && index === pageIndex} />
+    <VideoPage key={video.id} video={video} isVisible={isFocused && index === pageIndex} shouldAutoPlay={video.id === videoId} />
   ));
   if (player.photoUrl !== null) {
     pages.push(<PhotoPage key="photo" uri={player.photoUrl} name={player.displayName} />);

@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { AddVideoButton } from '@/components/videos/AddVideoButton';
 import { OwnVideoList } from '@/components/videos/OwnVideoList';
 import { useOwnVideos } from '@/components/videos/useOwnVideos';
+import { VideoDraftCard } from '@/components/videos/VideoDraftCard';
 import { VideoSlots } from '@/components/videos/VideoSlots';
 import { useAccount } from '@/context/AccountContext';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -37,6 +38,7 @@ export function VideoManagerScreen() {
       {...refreshProps}
     >
       {serverVideos && <VideoSlots usedCount={videos.length} />}
+      <VideoDraftCard />
       {/* Outside QueryView, because the queue is shown even when the server's list is not. */}
       <OwnVideoList videos={videos} onOpen={openGallery} />
       <QueryView query={query}>

@@ -4,21 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen, ScrollScreen } from '@/components/ui/Screen';
-import { NewVideoModal } from '@/components/videos/NewVideoModal';
+import { Spinner } from '@/components/ui/Spinner';
 import { Viewfinder } from '@/components/videos/Viewfinder';
 import { useDevice } from '@/device/DeviceContext';
+import type { LocalVideo } from '@/device/types/videoPicker';
 import { usePermission } from '@/hooks/usePermission';
 import { DEFAULT_ORIENTATION, VIEWFINDER_ORIENTATION } from '@/navigation/orientations';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { NewVideo } from '@/services/videos/uploads/uploadWrite';
+import { prepareClip, startVideoDraft } from '@/services/videos/drafts/videoDraftActions';
+import { useAppDispatch } from '@/store/hooks';
 
 export function VideoRecorderScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { camera, links } = useDevice();
   const { permission, requestPermission } = usePermission(camera);
-  const [recording, setRecording] = useState<NewVideo | null>(null);
+  const [recording, setRecording] = useState<LocalVideo | null>(null);
+  const [hasStorageError, setHasStorageError] = useState(false);
   const header = <ScreenHeader title={t('videos.manager.record')} />;
   const hasViewfinder = permission === 'granted' && recording === null;
 
@@ -26,6 +31,17 @@ export function VideoRecorderScreen() {
     const orientation = hasViewfinder ? VIEWFINDER_ORIENTATION : DEFAULT_ORIENTATION;
     navigation.setOptions({ orientation });
   }, [hasViewfinder, navigation]);
+
+  async function storeRecording(video: LocalVideo) {
+    setRecording(video);
+    try {
+      await dispatch(startVideoDraft(video, 'camera'));
+    } catch {
+      return setHasStorageError(true);
+    }
+    await dispatch(prepareClip());
+    if (navigation.isFocused()) navigation.replace('NewVideo');
+  }
 
   if (permission === undefined) return <Screen header={header}>{null}</Screen>;
 
@@ -47,17 +63,17 @@ export function VideoRecorderScreen() {
     );
   }
 
+  if (recording !== null && hasStorageError) {
+    return (
+      <ScrollScreen header={header}>
+        <ErrorState message={t('videos.recorder.storageError')} onRetry={() => storeRecording(recording)} />
+      </ScrollScreen>
+    );
+  }
+
   return (
     <Screen header={header}>
-      {recording === null ? (
-        <Viewfinder onRecorded={setRecording} />
-      ) : (
-        <NewVideoModal
-          isRecording
-          video={recording}
-          onClosed={(isQueued) => (isQueued ? navigation.goBack() : setRecording(null))}
-        />
-      )}
+      {hasViewfinder ? <Viewfinder onRecorded={storeRecording} /> : <Spinner className="flex-1" />}
     </Screen>
   );
 }

@@ -57,6 +57,15 @@ interface WriteDefinition<Payload> {
   send(payload: Payload, context: SendContext): Promise<'conflict' | void>;
 }
 
+/** A file that cannot be deleted only wastes space, so this never rejects. */
+export async function deleteStoredFiles(device: DeviceAdapters, paths: string[]): Promise<void> {
+  for (const path of paths) {
+    await device.uploadFiles.deleteFile(path).catch((error: unknown) => {
+      console.warn(`Cannot delete path ${path}`, error);
+    });
+  }
+}
+
 /** Thrown by a send function for a write that cannot succeed until the user acts. */
 export class RefusalError extends Error {
   constructor(
@@ -140,11 +149,7 @@ export class QueuedWrite<Payload extends object = object> {
       dispatch(action);
       const unusedPaths = difference(previousPaths, this.selectFilePaths(getState(), key));
       await saveState();
-      for (const path of unusedPaths) {
-        await device.uploadFiles.deleteFile(path).catch((error: unknown) => {
-          console.warn(`Cannot delete path ${path}`, error);
-        });
-      }
+      await deleteStoredFiles(device, unusedPaths);
     };
   }
 }

@@ -1,10 +1,12 @@
-import type { VideoDetailsInput } from '@lucarne/contracts';
+import { createVideoInputSchema, type VideoDetailsInput } from '@lucarne/contracts';
 import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 
 import type { AppThunk } from '@/store/AppThunk';
 
+import type { OwnVideo } from './ownVideos';
 import { uploadWrite } from './uploads/uploadWrite';
+import { videosApi } from './videosApi';
 import { videoChangeWrite, videoDeletionWrite } from './videoWrites';
 
 type DisplayedVideo = VideoDetailsInput & { id: string };
@@ -32,5 +34,15 @@ export function deleteVideo({ id, title }: DisplayedVideo): AppThunk {
     if (canExistOnServer) void dispatch(videoDeletionWrite.enqueue({ id, title }));
     void dispatch(videoChangeWrite.removeEntry(id));
     await dispatch(uploadWrite.removeEntry(id));
+  };
+}
+
+/** Resumes a failed upload, or has the server encode again the original that it kept. */
+export function retryVideo({ id, title, sizeBytes, upload }: OwnVideo): AppThunk {
+  return async (dispatch) => {
+    if (upload) return dispatch(uploadWrite.retryEntry(id));
+    const input = createVideoInputSchema.parse({ id, title, sizeBytes });
+    await dispatch(videosApi.endpoints.createVideo.initiate(input, { track: false })).unwrap();
+    dispatch(videosApi.util.invalidateTags(['OwnVideos', 'OwnProfile']));
   };
 }

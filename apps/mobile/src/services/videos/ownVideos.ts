@@ -1,10 +1,12 @@
 import type { Video, VideoDetailsInput } from '@lucarne/contracts';
 import { createSelector } from '@reduxjs/toolkit';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { hasFailed, type OutboxEntry } from '@/services/offline/outboxSlice';
 import type { RootState } from '@/store/RootState';
 
+import { getPublishedDurationSec } from './drafts/clips';
 import { type QueuedUpload, uploadWrite } from './uploads/uploadWrite';
 import { videoChangeWrite, videoDeletionWrite, videoOrderWrite } from './videoWrites';
 
@@ -12,15 +14,16 @@ import { videoChangeWrite, videoDeletionWrite, videoOrderWrite } from './videoWr
 export interface OwnVideo
   extends
     VideoDetailsInput,
-    Pick<Video, 'id' | 'status' | 'failureCode' | 'durationSec' | 'thumbUrl'> {
+    Pick<Video, 'id' | 'status' | 'failureCode' | 'durationSec' | 'sizeBytes' | 'thumbUrl'>, Partial<Pick<Video, 'renditions' | 'createdAt'>> {
   /** Set while the video is in this phone's outbox. */
   upload?: OutboxEntry<QueuedUpload>;
 }
 
 function convertUpload(upload: OutboxEntry<QueuedUpload>): OwnVideo {
-  const { id, details, durationSec } = upload.payload;
+  const { id, details, sizeBytes } = upload.payload;
+  const durationSec = getPublishedDurationSec(upload.payload);
   const status = hasFailed(upload) ? 'failed' : 'uploading';
-  return { ...details, id, status, failureCode: null, durationSec, thumbUrl: null, upload };
+  return { ...details, id, status, failureCode: null, durationSec, sizeBytes, thumbUrl: null, upload };
 }
 
 /** The uploads, then the other `serverVideos` with their unsent edits, deletions and order. */
@@ -43,3 +46,7 @@ export const selectOwnVideos = createSelector(
     return [...uploads.map(convertUpload), ...sortBy(videos, ({ id }) => orderedIds.indexOf(id))];
   },
 );
+
+export function findLatestVideo(videos: OwnVideo[]): OwnVideo | undefined {
+  return videos.filter((video) => video.upload).at(-1) ?? maxBy(videos, 'createdAt');
+}

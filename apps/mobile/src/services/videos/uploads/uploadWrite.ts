@@ -1,20 +1,17 @@
-import type { VideoDetailsInput } from '@lucarne/contracts';
-import { randomUUID } from 'expo-crypto';
 import isMatch from 'lodash/isMatch';
 import { z } from 'zod';
 
-import type { LocalVideo } from '@/device/types/videoPicker';
 import { i18n } from '@/i18n';
 import { ignoreNotFound } from '@/services/http/apiError';
 import { hasFailed } from '@/services/offline/outboxSlice';
 import { QueuedWrite, RefusalError, type SendContext } from '@/services/offline/QueuedWrite';
+import { clipSchema } from '@/services/videos/drafts/videoDraftSlice';
 import { refetchOwnVideos, videosApi } from '@/services/videos/videosApi';
 import {
   videoChangeWrite,
   videoDeletionWrite,
   videoDetailsSchema,
 } from '@/services/videos/videoWrites';
-import type { AppThunk } from '@/store/AppThunk';
 import type { RootState } from '@/store/RootState';
 
 import { findResumeOffset, transferFile } from './transferFile';
@@ -23,15 +20,10 @@ import { uploadProgressed, uploadStopped } from './uploadProgressSlice';
 /** Excludes the one-byte ranges of `findResumeOffset`, which every attempt can add. */
 const MIN_PROGRESS_BYTES = 1024;
 
-const queuedUploadSchema = z.object({
+const queuedUploadSchema = clipSchema.extend({
   /** Also the ID of the video on the server. */
   id: z.string(),
   details: videoDetailsSchema,
-  sizeBytes: z.number(),
-  durationSec: z.number().nullable(),
-  /** This path and the next are results of `uploadFiles.storeFile`. */
-  filePath: z.string(),
-  thumbnailPath: z.string().nullable(),
   /** The server has confirmed the creation of the video. */
   isCreated: z.boolean(),
   /** The last offset that the server confirmed. It can be stale, so each attempt requests it. */
@@ -105,21 +97,3 @@ export const uploadWrite: QueuedWrite<QueuedUpload> = new QueuedWrite({
       .finally(() => dispatch(uploadStopped()));
   },
 });
-
-export interface NewVideo extends LocalVideo {
-  thumbnailUri: string | null;
-}
-
-/** Resolves once the upload would survive a restart. It needs no connection. */
-export function enqueueUpload(video: NewVideo, details: VideoDetailsInput): AppThunk {
-  return async (dispatch, _getState, { device }) => {
-    const { uri, thumbnailUri, sizeBytes, durationSec } = video;
-    const filePath = await device.uploadFiles.storeFile(uri);
-    // The video has been moved by now, so a thumbnail must not keep it out of the outbox.
-    const thumbnailPath =
-      thumbnailUri && (await device.uploadFiles.storeFile(thumbnailUri).catch(() => null));
-
-    const upload = { id: randomUUID(), details, sizeBytes, durationSec, filePath, thumbnailPath };
-    await dispatch(uploadWrite.enqueue({ ...upload, isCreated: false, offset: 0 }));
-  };
-}
