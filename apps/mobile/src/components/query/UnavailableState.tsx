@@ -2,11 +2,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
 import { useBackAction } from '@/components/navigation/useBackAction';
+import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export function UnavailableState({ error }: { error: unknown }) {
+interface UnavailableStateProps {
+  error: unknown;
+  secondaryAction?: Action;
+}
+
+export function UnavailableState({ error, secondaryAction }: UnavailableStateProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
@@ -19,6 +25,7 @@ export function UnavailableState({ error }: { error: unknown }) {
       title={t('requests.unavailable')}
       message={getErrorMessage(error)}
       action={navigation.canGoBack() ? backAction : undefined}
+      secondaryAction={secondaryAction}
     />
   );
 }

@@ -1,19 +1,14 @@
-import {
-  MAX_REPORT_DETAILS_LENGTH,
-  REPORT_REASONS,
-  type ReportInput,
-  reportInputSchema,
-} from '@lucarne/contracts';
-import { useWatch } from 'react-hook-form';
+import { MAX_REPORT_DETAILS_LENGTH, type ReportInput, reportInputSchema } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormField } from '@/components/form/FormField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useToast } from '@/components/ui/useToast';
 import { useCreateReportMutation } from '@/services/safety/safetyApi';
+
+import { ReportReasonGroup } from './ReportReasonGroup';
 
 const reportFormSchema = reportInputSchema.pick({ reason: true, details: true });
 
@@ -29,13 +24,6 @@ export function ReportDialog({ targetType, targetId, ...dialogProps }: ReportDia
   const toast = useToast();
   const [createReport] = useCreateReportMutation();
   const form = useZodForm(reportFormSchema, { defaultValues: { reason: undefined, details: '' } });
-  const isChildAtRisk = useWatch({ control: form.control, name: 'reason' }) === 'child_safety';
-  const reasonOptions = REPORT_REASONS.map((value) => ({
-    value,
-    label: t(`safety.reasons.${value}`),
-    description:
-      isChildAtRisk && value === 'child_safety' ? t('safety.report.emergency') : undefined,
-  }));
 
   async function sendReport(
     values: Omit<ReportInput, keyof ReportTarget>,
@@ -55,7 +43,7 @@ export function ReportDialog({ targetType, targetId, ...dialogProps }: ReportDia
     >
       <FormField control={form.control} name="reason">
         {(field) => (
-          <RadioGroup {...field} label={t('safety.report.reason')} options={reasonOptions} />
+          <ReportReasonGroup {...field} />
         )}
       </FormField>
       <FormTextField

@@ -5,15 +5,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowError } from '@/components/form/useShowError';
-import { ActionMenu } from '@/components/ui/ActionMenu';
+import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { IconButton } from '@/components/ui/IconButton';
-import { useConfirm } from '@/components/ui/useConfirm';
-import { useToast } from '@/components/ui/useToast';
 import { AccountContext } from '@/context/AccountContext';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useBlockUserMutation } from '@/services/safety/safetyApi';
 
+import { BlockDialog } from './BlockDialog';
 import { ReportDialog, type ReportTarget } from './ReportDialog';
 
 interface SafetyMenuProps {
@@ -24,18 +21,16 @@ interface SafetyMenuProps {
   content?: ReportTarget;
   /** For a list row. By default a block closes the screen, whose subject it hides. */
   keepsScreenOpen?: boolean;
+  /** Listed first. */
+  otherActions?: MenuAction[];
 }
 
 /** The action that reports or blocks a user. Renders nothing signed out, or for oneself. */
-export function SafetyMenu({ userId, displayName, content, keepsScreenOpen }: SafetyMenuProps) {
+export function SafetyMenu({ userId, displayName, content, keepsScreenOpen, otherActions = [] }: SafetyMenuProps) {
   const { t } = useTranslation();
   const account = use(AccountContext);
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const showError = useShowError();
-  const [blockUser, { isLoading: isBlocking }] = useBlockUserMutation();
-  const [openModal, setOpenModal] = useState<'menu' | 'report' | null>(null);
+  const [openModal, setOpenModal] = useState<'menu' | 'report' | 'block' | null>(null);
   const userTarget: ReportTarget = { targetType: 'user', targetId: userId };
   const [reportTarget, setReportTarget] = useState(userTarget);
 
@@ -46,17 +41,7 @@ export function SafetyMenu({ userId, displayName, content, keepsScreenOpen }: Sa
     setOpenModal('report');
   }
 
-  async function blockWhenConfirmed(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('safety.block.title', { name: displayName }),
-      message: t('safety.block.message'),
-      confirmLabel: t('safety.block.confirm'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    const { error } = await blockUser(userId);
-    if (error) return showError(error);
-    toast.showSuccess(t('safety.block.success', { name: displayName }));
+  function closeScreen(): void {
     if (!keepsScreenOpen && navigation.isFocused()) navigation.goBack();
   }
 
@@ -69,7 +54,7 @@ export function SafetyMenu({ userId, displayName, content, keepsScreenOpen }: Sa
     label: t('safety.block.action'),
     icon: Ban,
     destructive: true,
-    onPress: blockWhenConfirmed,
+    onPress: () => setOpenModal('block'),
   };
 
   return (
@@ -77,18 +62,24 @@ export function SafetyMenu({ userId, displayName, content, keepsScreenOpen }: Sa
       <IconButton
         icon={EllipsisVertical}
         label={t('safety.menu')}
-        disabled={isBlocking}
         onPress={() => setOpenModal('menu')}
       />
       <ActionMenu
         visible={openModal === 'menu'}
         title={displayName}
-        actions={[...reportActions, blockAction]}
+        actions={[...otherActions, ...reportActions, blockAction]}
         onClose={() => setOpenModal(null)}
       />
       <ReportDialog
         {...reportTarget}
         visible={openModal === 'report'}
+        onClose={() => setOpenModal(null)}
+      />
+      <BlockDialog
+        userId={userId}
+        displayName={displayName}
+        visible={openModal === 'block'}
+        onBlocked={closeScreen}
         onClose={() => setOpenModal(null)}
       />
     </>

@@ -19,7 +19,7 @@ export const safety: typeof english = {
     },
     reason: 'Quel est le problème\u00a0?',
     details: 'Ce qui s’est passé',
-    confidentiality: 'La personne concernée ne saura pas qui l’a signalée.',
+    confidentiality: 'La personne concernée ne saura pas qui l’a signalée. Vos échanges avec elle sont joints au signalement.',
     emergency: 'Si un enfant est en danger immédiat, appelez d’abord la police.',
     submit: 'Envoyer le signalement',
     success: 'Signalement envoyé. Merci.',
@@ -38,7 +38,12 @@ export const safety: typeof english = {
     title: 'Bloquer {{name}}\u00a0?',
     message:
       'Vous ne pourrez plus vous voir ni vous écrire. Ce compte n’en sera pas averti, et vous pourrez le débloquer dans les réglages.',
+    report: 'Signaler aussi ce compte',
+    reportHint: 'Lucarne examinera son profil et votre conversation.',
     confirm: 'Bloquer',
+    confirmWithReport: 'Bloquer et signaler',
+    reportSuccess: 'Vous avez bloqué et signalé {{name}}.',
+    reportFailure: 'Vous avez bloqué {{name}}, mais le signalement n’est pas parti. Envoyez-le depuis Comptes bloqués, dans les réglages.',
     success: 'Vous avez bloqué {{name}}.',
   },
   blockedUsers: {

@@ -9,13 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageComposer } from '@/components/messages/MessageComposer';
 import { MessageList } from '@/components/messages/MessageList';
 import { ThreadHeader } from '@/components/messages/ThreadHeader';
+import { UnavailableThread } from '@/components/messages/UnavailableThread';
 import { useMessageOutbox } from '@/components/messages/useMessageOutbox';
 import { useMessageThread } from '@/components/messages/useMessageThread';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryErrorState } from '@/components/query/QueryErrorState';
 import { getSettledError } from '@/components/query/queryResult';
 import { StaleDataNotice } from '@/components/query/StaleDataNotice';
-import { UnavailableState } from '@/components/query/UnavailableState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
@@ -34,7 +34,7 @@ function MessageThread({ connectionId }: { connectionId: string }) {
   if (isUnavailableError(connectionQuery.error)) {
     return (
       <Screen header={defaultHeader}>
-        <UnavailableState error={connectionQuery.error} />
+        <UnavailableThread connectionId={connectionId} error={connectionQuery.error} />
       </Screen>
     );
   }

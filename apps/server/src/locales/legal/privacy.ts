@@ -28,7 +28,8 @@ export const PRIVACY_POLICY: LegalDocument = {
           'A hidden profile is visible only to clubs you have applied to, unless you withdraw. Your contacts, and anyone you send a request to, still see your name and country.',
           'Others see your birth year and your age, which changes on your birthday. Your birth date, email and guardian’s name are never shown.',
           'Club, scout and agent profiles are visible to signed-in users.',
-          'A message is shown only to the two people in the conversation, and to us if it is reported. Messages are not end-to-end encrypted.',
+          'A message is shown only to the two people in the conversation, and to us if one of them reports the other. Messages are not end-to-end encrypted.',
+'What a club, scout or agent writes to players is checked automatically for signs of a scam. A request for money or secrecy sent to a player under 18 is reported to us, with the conversation.',
           'We give data to the authorities when the law requires it.',
         ],
       },
@@ -36,7 +37,13 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: 'How long we keep it',
         paragraphs: [
           'We keep your data until you delete it or your account. A deleted account disappears at once, and its records and files are erased within 30 days. We cannot recall a CV that someone has already downloaded.',
-          'Two things remain. A report, with its copy of the reported text, is kept for 12 months, even after the account is deleted. Applicants to a deleted club keep the title and date of the opportunity.',
+          'These remain after an account is deleted:',
+        ],
+        items: [
+          'A report, for 12 months, with a copy of the reported text and the name, role and email of the account it is about. Our record of the action we took is kept as long.',
+          'With a report that is waiting or that we upheld: a copy of the conversation between the two people, and of the reported video or photo. We delete these copies when we dismiss the report.',
+          'For a suspended account, a one-way fingerprint of its email, which prevents a new sign-up for 12 months. The warning sent to the contacts of a suspended club, scout or agent keeps its name.',
+          'For the applicants to a deleted club, the title and date of the opportunity.',
         ],
       },
       {
@@ -76,7 +83,8 @@ export const PRIVACY_POLICY: LegalDocument = {
           'Un profil masqué n’est visible que des clubs auprès desquels vous avez postulé, sauf si vous retirez votre candidature. Vos contacts, et les personnes à qui vous envoyez une demande, voient toujours votre nom et votre pays.',
           'Les autres voient votre année de naissance et votre âge, qui change le jour de votre anniversaire. Votre date de naissance, votre adresse e-mail et le nom de votre parent ou tuteur ne sont jamais affichés.',
           'Les profils des clubs, des recruteurs et des agents sont visibles des utilisateurs connectés.',
-          'Un message n’est montré qu’aux deux personnes de la conversation, et à nous s’il est signalé. Les messages ne sont pas chiffrés de bout en bout.',
+          'Un message n’est montré qu’aux deux personnes de la conversation, et à nous si l’une signale l’autre. Les messages ne sont pas chiffrés de bout en bout.',
+'Ce qu’un club, un recruteur ou un agent écrit aux joueurs est analysé automatiquement pour repérer les arnaques. Une demande d’argent ou de secret adressée à un joueur de moins de 18 ans nous est signalée, avec la conversation.',
           'Nous transmettons des données aux autorités lorsque la loi l’exige.',
         ],
       },
@@ -84,7 +92,13 @@ export const PRIVACY_POLICY: LegalDocument = {
         heading: 'Durée de conservation',
         paragraphs: [
           'Nous conservons vos données jusqu’à leur suppression ou celle de votre compte. Un compte supprimé disparaît aussitôt, et ses données et fichiers sont effacés sous 30 jours. Nous ne pouvons pas reprendre un CV déjà téléchargé.',
-          'Deux éléments subsistent. Un signalement, avec sa copie du texte signalé, est conservé 12 mois, même après la suppression du compte. Les candidats d’un club supprimé gardent le titre et la date de l’opportunité.',
+          'Ces éléments subsistent après la suppression d’un compte :',
+        ],
+        items: [
+          'Un signalement, pendant 12 mois, avec une copie du texte signalé ainsi que le nom, le rôle et l’adresse e-mail du compte visé. La trace des mesures prises est conservée aussi longtemps.',
+          'Avec un signalement en attente ou reconnu fondé : une copie de la conversation entre les deux personnes, et de la vidéo ou de la photo signalée. Nous effaçons ces copies si nous le classons sans suite.',
+          'Pour un compte suspendu, une empreinte irréversible de son adresse e-mail, qui empêche toute réinscription pendant 12 mois. L’avertissement envoyé aux contacts d’un club, d’un recruteur ou d’un agent suspendu garde son nom.',
+          'Pour les candidats d’un club supprimé, le titre et la date de l’opportunité.',
         ],
       },
       {
