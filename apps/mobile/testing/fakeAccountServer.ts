@@ -29,7 +29,8 @@ export function createFakeAccountServer() {
     const shortlist = insertOnce(shortlists, createTestShortlist(body as Partial<Shortlist>));
     const item = createTestShortlistItem({ shortlistId: shortlist.id });
     const path = `/shortlists/${shortlist.id}` as const;
-    const saveChanges = (request: RecordedRequest) => Object.assign(shortlist, request.body);
+    const saveChanges = ({ body }: RecordedRequest) =>
+      Object.assign(shortlist, body as { note?: string });
     server.setHandlers({
       [`GET ${path}`]: shortlist,
       [`PATCH ${path}`]: saveChanges,

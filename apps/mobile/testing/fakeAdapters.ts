@@ -111,8 +111,20 @@ export function createFakeAdapters(): FakeAdapters {
       downloadFile: jest.fn(({ fileName }) => Promise.resolve(`file:///cache/${fileName}`)),
     },
     uploadFiles: createFakeUploadFiles(),
+    videoFiles: {
+      readBytes: mockAsync(new Uint8Array()),
+      createTemporaryFile: jest.fn(() => ({
+        writeBytes: mockAsync(),
+        close: mockAsync('file:///cache/cut.mp4'),
+      })),
+      deleteTemporaryFile: jest.fn(),
+    },
     videoInspector: { createThumbnail: mockAsync(null) },
-    videoPicker: { ...createGrantedPermission(), pickVideo: mockAsync(null) },
+    videoPicker: {
+      ...createGrantedPermission(),
+      pickVideo: mockAsync(null),
+      pickMatch: mockAsync(null),
+    },
     DatePicker: FakeDatePicker,
     Pager: FakePager,
 

@@ -5,12 +5,14 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { AppContext } from './context';
+import { createNotFoundError } from './errors';
 import { enforceAccessPolicies } from './http/access-policy';
 import type { App } from './http/app-type';
 import { createBodyTimeoutHook } from './http/body-timeout';
 import { removeEmptyBodyContentType } from './http/empty-body';
-import { handleError, handleUnknownRoute } from './http/error-handler';
+import { handleError, sendProblem } from './http/error-handler';
 import { keepOversizedBodyConnection } from './http/oversized-body';
+import { sendErrorPage } from './http/page-routes';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 
@@ -28,13 +30,18 @@ export async function createApp(
     loggerInstance: logger,
     trustProxy: context.config.trustProxy,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(handleUnknownRoute);
+  app.setNotFoundHandler((request, reply) =>
+    request.headers.accept?.includes('text/html')
+      ? sendErrorPage(context, reply, createNotFoundError())
+      : sendProblem(reply, createNotFoundError()),
+  );
   app.addHook('onRequest', createBodyTimeoutHook());
   app.addHook('onRequest', removeEmptyBodyContentType);
   app.addHook('onError', keepOversizedBodyConnection);

@@ -38,9 +38,9 @@ const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
  * Passes `operation` a context whose `database` is a new transaction. A purge locks rows in the
  * order of its cascade, so a deadlock is possible: `operation` then runs again.
  */
-export async function runInTransaction<Result>(
-  context: AppContext,
-  operation: (transactionContext: AppContext) => Promise<Result>,
+export async function runInTransaction<Context extends AppContext, Result>(
+  context: Context,
+  operation: (transactionContext: Context) => Promise<Result>,
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {

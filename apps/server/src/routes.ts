@@ -12,6 +12,7 @@ import { registerLegalRoutes } from './modules/legal/legal.routes';
 import { registerMediaRoutes } from './modules/media/media.routes';
 import { registerMessageRoutes } from './modules/messages/messages.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
+import { registerOperatorRoutes } from './modules/operator/operator.routes';
 import { registerOpportunityRoutes } from './modules/opportunities/opportunities.routes';
 import { registerOpportunityPageRoutes } from './modules/opportunities/opportunity-page.routes';
 import { registerOpportunityAlertRoutes } from './modules/opportunity-alerts/opportunity-alerts.routes';
@@ -40,6 +41,7 @@ const ROUTE_MODULES: ((app: App, context: AppContext) => void | Promise<void>)[]
   registerMediaRoutes,
   registerMessageRoutes,
   registerNotificationRoutes,
+  registerOperatorRoutes,
   registerOpportunityPageRoutes,
   registerOpportunityAlertRoutes,
   registerOpportunityRoutes,

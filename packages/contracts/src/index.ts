@@ -6,7 +6,7 @@ export * from './football/pitch';
 export * from './football/player-format';
 export * from './football/terms';
 export * from './rules/age';
-export * from './rules/application-standing';
+export * from './rules/display-status';
 export * from './rules/application-status';
 export * from './rules/closing-steps';
 export * from './rules/deep-links';

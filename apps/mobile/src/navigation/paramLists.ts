@@ -36,6 +36,9 @@ export type SignedInParamList = {
   PlayerDetail: { profileId: string };
   VideoManager: undefined;
   VideoRecorder: undefined;
+  /** Like NewVideo, it edits the one video draft of the store. */
+  MomentEditor: undefined;
+  NewVideo: undefined;
   ClubEditor: undefined;
   ClubPage: { clubId: string };
   OpportunityDetail: { opportunityId: string };
@@ -46,6 +49,7 @@ export type SignedInParamList = {
   OpportunityApplicants: { opportunityId: string; status?: ApplicationStatus };
   /** Next and previous follow the list of `listParams`, which has `totalCount` rows. */
   ApplicantDetail: { applicationId: string; listParams?: ApplicantParams; totalCount?: number };
+  Roster: { opportunityId: string };
   Notifications: undefined;
   /** Also a tab. The stack route serves the roles and screens that cannot reach that tab. */
   Shortlists: undefined;

@@ -1,4 +1,5 @@
 import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
+import { decisionWrite } from '@/services/applicants/decisionWrite';
 import { messageWrite } from '@/services/messages/messageWrite';
 import { createOutboxService } from '@/services/offline/outboxRunner';
 import type { QueuedWrite } from '@/services/offline/QueuedWrite';
@@ -14,6 +15,7 @@ import {
 /** A write must be listed here to be sent, and to be read from storage. */
 export const QUEUED_WRITES: QueuedWrite[] = [
   applicantChangeWrite,
+  decisionWrite,
   messageWrite,
   shortlistItemWrite,
   shortlistWrite,

@@ -3,7 +3,10 @@ import { seenNotificationsSchema } from '@/services/notifications/seenNotificati
 import type { StoredSlices } from '@/services/offline/persistence';
 import { createOutboxSchema } from '@/services/offline/QueuedWrite';
 import { describeStoredResponses } from '@/services/offline/storedResponseSlices';
+import { seenOpportunitiesSchema } from '@/services/opportunities/seenOpportunitiesSlice';
 import { profileInputSchema } from '@/services/profile/profileInputSlice';
+import { firstBibNumbersSchema } from '@/services/roster/firstBibNumbersSlice';
+import { videoDraftSchema } from '@/services/videos/drafts/videoDraftSlice';
 import { pendingLinkSchema } from '@/store/pendingLinkSlice';
 import { preferencesSchema } from '@/store/preferencesSlice';
 import { sessionSchema } from '@/store/sessionSlice';
@@ -16,6 +19,7 @@ import { QUEUED_WRITES } from './queuedWrites';
  * fast-changing values in another one.
  */
 export const STORED_SLICES: StoredSlices = {
+  firstBibNumbers: { schema: firstBibNumbersSchema },
   outbox: { schema: createOutboxSchema(QUEUED_WRITES), convertV1: convertV1Queues },
   pendingLink: { schema: pendingLinkSchema },
   preferences: { schema: preferencesSchema },
@@ -23,6 +27,8 @@ export const STORED_SLICES: StoredSlices = {
   recentResponses: describeStoredResponses('recentResponses'),
   savedSearches: { schema: savedSearchesSchema },
   seenNotifications: { schema: seenNotificationsSchema },
+  seenOpportunities: { schema: seenOpportunitiesSchema },
   session: { schema: sessionSchema },
+  videoDraft: { schema: videoDraftSchema },
   wholeResponses: describeStoredResponses('wholeResponses'),
 };

@@ -1,4 +1,5 @@
 import {
+  type ApplicationSort,
   type ApplicationStatus,
   genderCategorySchema,
   opportunityTypeSchema,
@@ -35,7 +36,11 @@ export type UpdateFilters = (update: (filters: SearchFilters) => SearchFilters) 
 export type FilterParams = Omit<SearchFilters, 'city'> &
   Partial<Coordinates> & { cityId?: number[] };
 
-export type ApplicantParams = FilterParams & { opportunityId: string; status?: ApplicationStatus };
+export type ApplicantParams = FilterParams & {
+  opportunityId: string;
+  status?: ApplicationStatus;
+  sort?: ApplicationSort;
+};
 
 export function isEmptyFilter(value: unknown): boolean {
   if (typeof value === 'string') return value.trim() === '';

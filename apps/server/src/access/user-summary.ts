@@ -3,6 +3,7 @@ import { expressionBuilder, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { AppContext } from '../context';
+import { getCityNameColumn } from '../database/city-names';
 import type { Database } from '../database/client';
 import type { DB } from '../database/schema.generated';
 import { getCurrentDate } from '../infrastructure/clock';
@@ -40,6 +41,12 @@ export function selectUserSummary(context: AppContext, actor: Actor): RawBuilder
     displayName: selectPublicName(),
     isVerified: eb.ref('users.isVerified'),
     country: eb.ref('cities.country'),
+    city: eb
+      .case()
+      .when('users.role', '!=', 'player')
+      .then(eb.ref(getCityNameColumn(actor.language)))
+      .end(),
+    level: eb.ref('clubs.level'),
     photoId: visiblePlayerCase
       .then(eb.ref('playerProfiles.photoId'))
       .else(eb.ref('clubs.logoId'))

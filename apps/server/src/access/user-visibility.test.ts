@@ -11,7 +11,7 @@ import {
 import { setUpTestServer } from '../../testing/set-up-test-server';
 import { requireSuccess } from '../../testing/test-client';
 import { type TestUser } from '../../testing/users';
-import { setSuspension } from '../modules/moderation/account-moderation';
+import { suspendAccount } from '../modules/moderation/account-moderation';
 
 const server = await setUpTestServer();
 
@@ -20,7 +20,7 @@ const MEDIA_URL_PATTERN = /http:[^"]+\/media\/[^"]+/g;
 const RESTRICTING_ACTIONS: Record<string, (user: TestUser, viewer: TestUser) => Promise<unknown>> =
   {
     'deletes their account': (user) => requireSuccess(user.client.delete('/account')),
-    'is suspended': (user) => setSuspension(server, user.email, true),
+    'is suspended': (user) => suspendAccount(server, user.email),
     'blocks the viewer': (user, viewer) => blockTestUser(user, viewer),
     'is blocked by the viewer': (user, viewer) => blockTestUser(viewer, user),
   };

@@ -45,7 +45,7 @@ export function formatFieldErrors(
   );
 }
 
-function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
+export function sendProblem(reply: FastifyReply, error: AppError): FastifyReply {
   const language = getRequestLanguage(reply.request);
   const status = ERROR_STATUSES[error.code];
   const problem: Problem = {
@@ -71,8 +71,4 @@ export function handleError(
   const appError = convertToAppError(error);
   if (ERROR_STATUSES[appError.code] >= 500) request.log.error({ err: error }, 'request failed');
   return sendProblem(reply.headers(error.headers ?? {}), appError);
-}
-
-export function handleUnknownRoute(_request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  return sendProblem(reply, createNotFoundError());
 }

@@ -9,11 +9,15 @@ import { getPageLanguage } from './pages';
 /** The values and errors of a hosted form. It never includes a password. */
 export interface FormState {
   email: string;
+  newEmail?: string;
   fieldErrors: Record<string, string>;
   formError?: string;
 }
 
-const submittedEmailSchema = z.object({ email: z.string().max(1000) }).catch({ email: '' });
+const typedEmailSchema = z.string().max(1000);
+const submittedEmailSchema = z
+  .object({ email: typedEmailSchema, newEmail: typedEmailSchema.optional() })
+  .catch({ email: '' });
 
 export function createFormState(reply: FastifyReply, formError?: string): FormState {
   return { ...submittedEmailSchema.parse(reply.request.body), fieldErrors: {}, formError };

@@ -5,9 +5,10 @@ import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
 import { ERROR_STATUSES } from '@lucarne/contracts';
-import type { FastifyError, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { AppContext } from '../context';
+import type { AppError } from '../errors';
 import { DAY_MS } from '../infrastructure/clock';
 import { consumeRateLimit } from '../infrastructure/rate-limiter';
 import { formatErrorMessage } from '../locales/errors';
@@ -25,7 +26,24 @@ const FONT_DIRECTORY = path.dirname(
   ),
 );
 
-function sendErrorPage(context: AppContext, reply: FastifyReply, error: FastifyError) {
+export function getCookieSettings({ config }: AppContext, baseName: string) {
+  const isHttps = config.publicUrl.startsWith('https:');
+  return {
+    name: isHttps ? `__Host-${baseName}` : baseName,
+    options: { path: '/', sameSite: 'lax', httpOnly: true, secure: isHttps } as const,
+  };
+}
+
+/** A random value that only the requesting browser has. Every POST to a hosted page carries it. */
+export function getBrowserSecret(context: AppContext, request: FastifyRequest): string {
+  return request.cookies[getCookieSettings(context, 'csrf').name] ?? '';
+}
+
+export function sendErrorPage(
+  context: AppContext,
+  reply: FastifyReply,
+  error: FastifyError | AppError,
+) {
   const language = getPageLanguage(reply.request);
   const text = LAYOUT_TEXT[language];
   const retryLink = { label: text.retry, url: createPageQuery(reply.request) };
@@ -53,15 +71,15 @@ export async function registerPages(
   context: AppContext,
   registerPageRoutes: (pages: App) => void,
 ): Promise<void> {
-  const isHttps = context.config.publicUrl.startsWith('https:');
+  const csrfCookie = getCookieSettings(context, 'csrf');
 
   await app.register(async (pages: App) => {
     pages.removeAllContentTypeParsers();
     await pages.register(formBody);
     await pages.register(cookie);
     await pages.register(csrfProtection, {
-      cookieKey: isHttps ? '__Host-csrf' : 'csrf',
-      cookieOpts: { path: '/', sameSite: 'lax', httpOnly: true, secure: isHttps },
+      cookieKey: csrfCookie.name,
+      cookieOpts: csrfCookie.options,
     });
     pages.addHook('preValidation', (request, reply, done) => {
       if (request.method === 'POST') pages.csrfProtection(request, reply, done);

@@ -84,3 +84,12 @@ it('serves every asset that a page refers to, with a cache lifetime', async () =
     Array(3).fill('public, max-age=2592000'),
   );
 });
+
+it('shows a browser a page for an unknown address', async () => {
+  const page = await openPage(`${server.config.publicUrl}/unknown`, { accept: 'text/html' });
+
+  expect([page.status, page.headers.get('content-type')]).toEqual([
+    404,
+    'text/html; charset=utf-8',
+  ]);
+});

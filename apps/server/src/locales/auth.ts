@@ -51,6 +51,28 @@ const en = {
     message: 'You are now signed out on every phone. Sign in again with your new password.',
     linkLabel: 'Open Lucarne',
   },
+  changePassword: {
+    title: 'Change your password',
+    instructions:
+      'Enter your email and your current password first. Every phone will be signed out.',
+    submit: 'Change password',
+  },
+  changeEmail: {
+    title: 'Change your email',
+    instructions: 'Enter your current email and your password first.',
+    label: 'New email',
+    submit: 'Change email',
+    emailTaken: 'The new address cannot be used: it belongs to another account.',
+    linkSent: {
+      title: 'Check your new email',
+      message:
+        'Open the link that we sent there within 24 hours. Until then, your current address stays in use.',
+    },
+    changed: {
+      title: 'Your email has been changed',
+      message: 'Use the new address the next time you sign in.',
+    },
+  },
   resetEmail: {
     subject: 'Reset your Lucarne password',
     introduction: 'Open this link to choose a new password. It works once, for one hour.',
@@ -115,6 +137,28 @@ const fr: typeof en = {
     message:
       'Votre session a été fermée sur tous les téléphones. Reconnectez-vous avec votre nouveau mot de passe.',
     linkLabel: 'Ouvrir Lucarne',
+  },
+  changePassword: {
+    title: 'Changez de mot de passe',
+    instructions:
+      'Saisissez d’abord votre adresse e-mail et votre mot de passe actuel. Tous vos téléphones seront déconnectés.',
+    submit: 'Changer de mot de passe',
+  },
+  changeEmail: {
+    title: 'Changez d’adresse e-mail',
+    instructions: 'Saisissez d’abord votre adresse actuelle et votre mot de passe.',
+    label: 'Nouvelle adresse e-mail',
+    submit: 'Changer d’adresse',
+    emailTaken: 'La nouvelle adresse appartient déjà à un autre compte.',
+    linkSent: {
+      title: 'Consultez votre nouvelle adresse',
+      message:
+        'Ouvrez sous 24 heures le lien que nous y avons envoyé. D’ici là, votre adresse actuelle reste valable.',
+    },
+    changed: {
+      title: 'Votre adresse a été modifiée',
+      message: 'Utilisez la nouvelle adresse à votre prochaine connexion.',
+    },
   },
   resetEmail: {
     subject: 'Réinitialisez votre mot de passe Lucarne',

@@ -11,6 +11,10 @@ const en = {
   showPassword: 'Show',
   hidePassword: 'Hide',
   retry: 'Try again',
+  support: {
+    title: 'Contact support',
+    message: 'Write to us from the email address of your account, and say what you need.',
+  },
   formExpired: {
     title: 'This page has expired',
     message: 'Open it again to continue. If this keeps happening, allow cookies in your browser.',
@@ -28,6 +32,10 @@ const fr: typeof en = {
   showPassword: 'Afficher',
   hidePassword: 'Masquer',
   retry: 'Réessayer',
+  support: {
+    title: 'Contacter l’assistance',
+    message: 'Écrivez-nous depuis l’adresse e-mail de votre compte, en précisant votre demande.',
+  },
   formExpired: {
     title: 'Cette page a expiré',
     message:

@@ -4,9 +4,6 @@ export const MINIMUM_AGE = 13;
 export const CONSENT_AGE = 16;
 export const ADULT_AGE = 18;
 
-// Without a margin, a player of 13 could save a date that makes them 16 the next day.
-const BIRTH_DATE_EDIT_MARGIN_DAYS = 30;
-
 /** The UTC calendar date of an instant, which is the date that ages are computed on. */
 export function getUtcDate(time: Date): string {
   return time.toISOString().slice(0, 10);
@@ -30,15 +27,11 @@ export function getLatestBirthDate(age: number, currentDate: string): string {
   return dayjs(currentDate).subtract(age, 'year').format('YYYY-MM-DD');
 }
 
-/** True when an earlier birth date would end the under-16 or under-18 rules within the margin. */
-export function liftsAgeRestriction(
+/** Only the operator makes a minor older, because each protection ends on a birthday. */
+export function isBirthDateChangeAllowed(
   oldBirthDate: string,
   newBirthDate: string,
   currentDate: string,
 ): boolean {
-  if (newBirthDate >= oldBirthDate) return false;
-  const marginEnd = dayjs(currentDate).add(BIRTH_DATE_EDIT_MARGIN_DAYS, 'day').format('YYYY-MM-DD');
-  const oldAge = calculateAge(oldBirthDate, currentDate);
-  const newAge = calculateAge(newBirthDate, marginEnd);
-  return [CONSENT_AGE, ADULT_AGE].some((threshold) => oldAge < threshold && newAge >= threshold);
+  return newBirthDate >= oldBirthDate || calculateAge(oldBirthDate, currentDate) >= ADULT_AGE;
 }

@@ -135,7 +135,11 @@ const applicationOpportunitySchema = opportunitySchema
     isCancelled: true,
     cancellationReason: true,
   })
-  .extend({ club: clubSummarySchema.nullable() });
+  .extend({
+    club: clubSummarySchema.nullable(),
+    /** The operator has removed the opportunity, and `title` is empty. */
+    isRemoved: z.boolean().default(false),
+  });
 export type ApplicationOpportunity = z.infer<typeof applicationOpportunitySchema>;
 
 export const applicationSummarySchema = z.object({

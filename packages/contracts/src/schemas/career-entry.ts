@@ -68,7 +68,7 @@ export const careerEntrySchema = z.object({
   appearanceCount: z.int().nullable(),
   goalCount: z.int().nullable(),
   assistCount: z.int().nullable(),
-  cleanSheetCount: z.int().nullable().catch(null),
+  cleanSheetCount: z.int().nullable().default(null),
   notes: z.string().nullable(),
 });
 export type CareerEntry = z.infer<typeof careerEntrySchema>;

@@ -7,8 +7,10 @@ import { roleSchema } from './enums';
 import { booleanFilterSchema, pageQuerySchema } from './lists';
 
 export const MAX_UNREAD_COUNT = 100;
+/** Under the 60 s after which most proxies close a silent request. */
+export const MAX_UNREAD_TIMEOUT_SEC = 55;
 
-/** From a club to an applicant. */
+/** To an applicant. */
 const PLAYER_NOTIFICATION_TYPES = [
   'application_status_changed',
   'announcement_received',
@@ -17,6 +19,7 @@ const PLAYER_NOTIFICATION_TYPES = [
   'outcome_received',
   'opportunity_changed',
   'opportunity_cancelled',
+  'applied_opportunity_removed',
 ] as const;
 export type PlayerNotificationType = (typeof PLAYER_NOTIFICATION_TYPES)[number];
 
@@ -49,6 +52,12 @@ const notificationTypeSchema = z.enum([
   'opportunity_ended',
   'place_released',
   'video_failed',
+  'profile_removed',
+  'video_removed',
+  'opportunity_removed',
+  'message_removed',
+  'application_removed',
+  'contact_suspended',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
@@ -78,6 +87,11 @@ export type InboxNotification = z.infer<typeof notificationSchema>;
 
 export const notificationQuerySchema = pageQuerySchema.extend({ isRead: booleanFilterSchema });
 export type NotificationQuery = z.output<typeof notificationQuerySchema>;
+
+export const unreadSummaryQuerySchema = z.object({
+  timeoutSec: z.coerce.number().int().min(0).max(MAX_UNREAD_TIMEOUT_SEC).optional(),
+  latestUnreadId: idSchema.optional(),
+});
 
 export const unreadSummarySchema = z.object({
   /** At most `MAX_UNREAD_COUNT`, which bounds the cost of a poll. */

@@ -121,6 +121,6 @@ export type PlayerSearchResult = z.infer<typeof playerSearchResultSchema>;
 
 export const playerSearchPageSchema = createPageSchema(playerSearchResultSchema).extend({
   /** True when no name matches `displayName`, and the items are its close spellings, best first. */
-  isCloseMatch: z.boolean().catch(false),
+  isCloseMatch: z.boolean().default(false),
 });
 export type PlayerSearchPage = z.infer<typeof playerSearchPageSchema>;

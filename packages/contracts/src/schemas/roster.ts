@@ -20,6 +20,7 @@ export const rosterItemSchema = applicationSummarySchema
     trialPassCode: z.string(),
     player: playerSummarySchema.pick({
       id: true,
+      userId: true,
       displayName: true,
       birthYear: true,
       positions: true,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isVerifiedSchema } from './account';
-import { roleSchema } from './enums';
+import { levelSchema, roleSchema } from './enums';
 
 /** A user of any role in a list. `id` is the user ID. A club has the club's name and logo. */
 export const userSummarySchema = z.object({
@@ -10,6 +10,10 @@ export const userSummarySchema = z.object({
   displayName: z.string(),
   isVerified: isVerifiedSchema,
   country: z.string(),
+  /** Null for a player. */
+  city: z.string().nullable().default(null),
+  /** A club's level. */
+  level: levelSchema.nullable().default(null),
   /** The small variant. Null for a player whose profile is hidden. */
   photoUrl: z.string().nullable(),
   organisation: z.string().nullable(),

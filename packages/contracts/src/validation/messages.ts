@@ -26,7 +26,7 @@ const en = {
   weightRange: 'Weight must be between {min} and {max} kg.',
   minimumAge: 'You must be at least {min} years old to use Lucarne.',
   birthDateLocked:
-    'This birth date would lift the protections for young players. Contact support to correct it.',
+    'Under 18, you can’t make your birth date earlier. Contact support to correct it.',
   maximumAge: 'This date gives an age over {max}. Check the year.',
   yearBeforeBirth: 'This year is before your birth.',
   latestYear: 'Enter {max} at the latest.',
@@ -69,7 +69,7 @@ const fr: Record<ValidationMessageKey, string> = {
   weightRange: 'Le poids doit être compris entre {min} et {max} kg.',
   minimumAge: 'Vous devez avoir au moins {min} ans pour utiliser Lucarne.',
   birthDateLocked:
-    'Cette date de naissance lèverait les protections des jeunes joueurs. Contactez l’assistance pour la corriger.',
+    'Avant 18 ans, vous ne pouvez pas choisir une date plus ancienne. Contactez l’assistance pour la corriger.',
   maximumAge: 'Cette date donne un âge de plus de {max} ans. Vérifiez l’année.',
   yearBeforeBirth: 'Cette année précède votre naissance.',
   latestYear: 'Saisissez {max} au plus tard.',

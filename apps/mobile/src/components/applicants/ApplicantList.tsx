@@ -1,16 +1,20 @@
-import type { ClubOpportunity } from '@lucarne/contracts';
+import type { ApplicationSort, ClubOpportunity } from '@lucarne/contracts';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback } from 'react';
 
+import { CancellationNotice } from '@/components/opportunities/CancellationNotice';
 import { PagedList } from '@/components/query/PagedList';
 import { useNextPagePrefetch } from '@/components/query/useNextPagePrefetch';
 import { usePullToRefresh } from '@/components/query/usePullToRefresh';
+import { RosterButton } from '@/components/roster/RosterButton';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useCountApplicantsQuery } from '@/services/applicants/applicantsApi';
 import type { ApplicantParams } from '@/utils/searchFilters';
 
 import { ApplicantRow } from './ApplicantRow';
+import { ApplicantSortBar } from './ApplicantSortBar';
 import { ClosingPrompt } from './ClosingPrompt';
 import { NoApplicantsState } from './NoApplicantsState';
-import { PlacesProgress } from './PlacesProgress';
 import { useApplicantList } from './useApplicantList';
 import type { ApplicantSelection } from './useApplicantSelection';
 
@@ -20,6 +24,7 @@ interface ApplicantListProps {
   hasPlayerFilters: boolean;
   opportunity: ClubOpportunity | undefined;
   selection: ApplicantSelection;
+  onSort: (sort: ApplicationSort) => void;
   onShowAll: () => void;
   onRefreshCounts: () => unknown;
 }
@@ -29,6 +34,7 @@ export function ApplicantList({
   hasPlayerFilters,
   opportunity,
   selection,
+  onSort,
   onShowAll,
   onRefreshCounts,
 }: ApplicantListProps) {
@@ -38,8 +44,10 @@ export function ApplicantList({
   const refreshList = () => Promise.all([query.refetch(), onRefreshCounts()]);
   const refreshProps = usePullToRefresh(refreshList);
 
-  const counts = hasPlayerFilters ? undefined : opportunity?.applicantCounts;
-  const totalCount = params.status ? counts?.statusCounts[params.status] : counts?.totalCount;
+  const { currentData: matches } = useCountApplicantsQuery(hasPlayerFilters ? params : skipToken);
+  const counts = opportunity?.applicantCounts;
+  const tabCount = params.status ? counts?.statusCounts[params.status] : counts?.totalCount;
+  const totalCount = hasPlayerFilters ? matches?.count : tabCount;
   const openApplicant = useCallback(
     (applicationId: string) =>
       navigation.push('ApplicantDetail', { applicationId, listParams: params, totalCount }),
@@ -51,13 +59,23 @@ export function ApplicantList({
     <PagedList
       query={query}
       {...refreshProps}
+      divided
       ListHeaderComponent={
-        opportunity && (
-          <>
-            <PlacesProgress opportunity={opportunity} className="mb-4" />
-            <ClosingPrompt opportunity={opportunity} className="mb-3" />
-          </>
-        )
+        <>
+          {opportunity?.isCancelled && <CancellationNotice />}
+          {opportunity && <ClosingPrompt opportunity={opportunity} />}
+          {opportunity && params.status === 'accepted' && (
+            <RosterButton opportunity={opportunity} className="mx-4 mt-3" />
+          )}
+          {applications.length > 0 && (
+            <ApplicantSortBar
+              matchCount={totalCount}
+              opportunity={opportunity}
+              sort={params.sort ?? 'newest'}
+              onSort={onSort}
+            />
+          )}
+        </>
       }
       renderItem={({ item }) => (
         <ApplicantRow

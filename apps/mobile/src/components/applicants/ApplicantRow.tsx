@@ -4,15 +4,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { ATTENDANCE_STYLES, STATUS_STYLES } from '@/components/applications/statusStyles';
 import { OutboxLabel } from '@/components/outbox/OutboxStatus';
 import { PlayerOverview } from '@/components/players/PlayerOverview';
 import { CheckboxIndicator } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { RowText } from '@/components/ui/RowText';
+import { StatusLabel } from '@/components/ui/StatusLabel';
 import { Text } from '@/components/ui/Text';
 
-import { ApplicantStatusLine } from './ApplicantStatusLine';
-import { usePrivateNote } from './usePrivateNote';
+import { useUnsentChanges } from './useUnsentChanges';
 
 interface ApplicantRowProps {
   application: ApplicationSummary;
@@ -20,6 +21,26 @@ interface ApplicantRowProps {
   isSelected: boolean;
   onOpen: (applicationId: string) => void;
   onToggle: (application: ApplicationSummary) => void;
+}
+
+/** Only the latest step: the outcome, the player's answer, or else the status. */
+function LatestStatus({ status, outcome, attendanceStatus }: ApplicationSummary) {
+  const { t } = useTranslation();
+  if (status === 'accepted' && outcome) {
+    return (
+      <StatusLabel {...STATUS_STYLES[outcome]} label={t(`applications.statuses.${outcome}`)} />
+    );
+  }
+  if (status === 'accepted' && attendanceStatus) {
+    return (
+      <StatusLabel
+        {...ATTENDANCE_STYLES[attendanceStatus]}
+        label={t(`applications.attendance.${attendanceStatus}`)}
+      />
+    );
+  }
+  const label = status === 'submitted' ? t('applicants.new') : t(`applications.statuses.${status}`);
+  return <StatusLabel {...STATUS_STYLES[status]} label={label} />;
 }
 
 export const ApplicantRow = memo(function ApplicantRow({
@@ -30,25 +51,30 @@ export const ApplicantRow = memo(function ApplicantRow({
   onToggle,
 }: ApplicantRowProps) {
   const { t } = useTranslation();
-  const { privateNote, entry } = usePrivateNote(application);
-  const stateClasses = isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-surface';
+  const { player, distanceKm } = application;
+  const { status, privateNote, changeEntry, decisionEntry } = useUnsentChanges(application);
+  const statusLabel = <LatestStatus {...application} status={status} />;
 
   return (
     <Pressable
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
-      className={`gap-2 border p-3 active:opacity-60 ${stateClasses}`}
+      className={`gap-1 px-4 py-2 active:opacity-60 ${isSelected ? 'bg-primary-tint' : 'bg-surface'}`}
       onPress={() => (isSelecting ? onToggle(application) : onOpen(application.id))}
       onLongPress={() => onToggle(application)}
     >
-      <View className="flex-row">
-        {application.player ? (
-          <PlayerOverview player={application.player} />
+      <View className="flex-row items-center gap-3">
+        {isSelecting && <CheckboxIndicator checked={isSelected} />}
+        {player ? (
+          <PlayerOverview player={{ ...player, distanceKm }} status={statusLabel} />
         ) : (
-          <RowText
-            title={t('applicants.unavailable.title')}
-            description={t('applicants.unavailable.message')}
-          />
+          <>
+            <RowText
+              title={t('applicants.unavailable.title')}
+              description={t('applicants.unavailable.message')}
+            />
+            {statusLabel}
+          </>
         )}
       </View>
       {privateNote !== '' && (
@@ -59,13 +85,7 @@ export const ApplicantRow = memo(function ApplicantRow({
           </Text>
         </View>
       )}
-      <OutboxLabel status={entry?.status} />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <ApplicantStatusLine application={application} />
-        </View>
-        {isSelecting && <CheckboxIndicator checked={isSelected} />}
-      </View>
+      <OutboxLabel status={(decisionEntry ?? changeEntry)?.status} />
     </Pressable>
   );
 });

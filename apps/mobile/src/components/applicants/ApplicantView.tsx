@@ -1,12 +1,15 @@
 import type { Application, PlayerDetail } from '@lucarne/contracts';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { HistorySection } from '@/components/applications/HistorySection';
 import { ConnectButton } from '@/components/network/ConnectButton';
+import { CancellationNotice } from '@/components/opportunities/CancellationNotice';
 import { PlayerRow } from '@/components/players/PlayerRow';
 import { useOpenPlayer } from '@/components/players/useOpenPlayer';
 import { PlayerSections } from '@/components/profile/PlayerSections';
+import { useRecordView } from '@/components/profile/useRecordView';
 import type { QueryResult } from '@/components/query/queryResult';
 import { QueryView } from '@/components/query/QueryView';
 import { ListCell, ListGroup } from '@/components/ui/ListRow';
@@ -26,6 +29,10 @@ interface ApplicantViewProps {
 export function ApplicantView({ application, playerQuery }: ApplicantViewProps) {
   const { t } = useTranslation();
   const openPlayer = useOpenPlayer();
+  useRecordView(
+    'applications',
+    application.player && playerQuery.currentData ? application.id : undefined,
+  );
   const unavailableNotice = (
     <Notice
       icon={EyeOff}
@@ -36,8 +43,11 @@ export function ApplicantView({ application, playerQuery }: ApplicantViewProps) 
 
   return (
     <>
+      {application.opportunity.isCancelled && <CancellationNotice />}
       {application.player ? (
-        <PlayerRow player={application.player} onPress={openPlayer} />
+        <View className="border border-border">
+          <PlayerRow player={application.player} onPress={openPlayer} />
+        </View>
       ) : (
         unavailableNotice
       )}

@@ -1,6 +1,9 @@
 import { type ClubOpportunity, isTransitionAllowed } from '@lucarne/contracts';
+import partition from 'lodash/partition';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/useToast';
 import { useDecideApplicantsMutation } from '@/services/applicants/applicantsApi';
@@ -21,23 +24,38 @@ export function BulkDecisionDialog({
   decision: { status, applications },
   opportunity,
   onDecided,
+  onClose,
   ...dialogProps
 }: BulkDecisionDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const [decideApplicants] = useDecideApplicantsMutation();
-  const applicationIds = applications
-    .filter((application) => isTransitionAllowed('club', application.status, status))
-    .map(({ id }) => id);
-  const excludedCount = applications.length - applicationIds.length;
+  const [includesAccepted, setIncludesAccepted] = useState(false);
+  const changeable = applications.filter((application) =>
+    isTransitionAllowed('club', application.status, status),
+  );
+  const [accepted, others] = partition(changeable, { status: 'accepted' });
+  const applicationIds = (includesAccepted ? changeable : others).map(({ id }) => id);
+  const excludedCount = applications.length - changeable.length;
 
   async function submitDecision(note: string | null, id: string) {
-    const { updatedCount } = await decideApplicants({ id, applicationIds, status, note }).unwrap();
+    const { updatedCount } = await decideApplicants({
+      id,
+      applicationIds,
+      status,
+      note,
+      shouldSkipAccepted: !includesAccepted,
+    }).unwrap();
     const outcome = t(`applicants.decisions.${status}.success`, { count: updatedCount });
     const skippedCount = applications.length - updatedCount;
     if (skippedCount === 0) toast.showSuccess(outcome);
     else toast.showInfo(t('applicants.selection.skipped', { outcome, count: skippedCount }));
     onDecided();
+  }
+
+  function closeDialog(): void {
+    setIncludesAccepted(false);
+    onClose();
   }
 
   return (
@@ -47,7 +65,16 @@ export function BulkDecisionDialog({
       status={status}
       applicantCount={applicationIds.length}
       onSubmit={submitDecision}
+      onClose={closeDialog}
     >
+      {accepted.length > 0 && (
+        <Checkbox
+          label={t('applicants.selection.includeAccepted', { count: accepted.length })}
+          description={t('applicants.selection.includeAcceptedHint')}
+          value={includesAccepted}
+          onChange={setIncludesAccepted}
+        />
+      )}
       {excludedCount > 0 && (
         <Notice message={t('applicants.selection.excluded', { count: excludedCount })} />
       )}

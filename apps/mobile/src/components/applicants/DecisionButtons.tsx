@@ -1,49 +1,48 @@
 import {
-  type ApplicationState,
-  DECISION_STATUSES,
+  type ApplicationStatus,
   type DecisionStatus,
   isTransitionAllowed,
 } from '@lucarne/contracts';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { STATUS_STYLES } from '@/components/applications/statusStyles';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TONES } from '@/components/ui/tones';
+import { Button } from '@/components/ui/Button';
 
 interface DecisionButtonsProps {
-  applications: ApplicationState[];
+  /** The current status of each applicant that the decision applies to. */
+  statuses: ApplicationStatus[];
   onPress: (status: DecisionStatus) => void;
+  /** A further tertiary button. */
+  children?: ReactNode;
 }
 
-/** A decision that no application allows is disabled, not removed, so the others never move. */
-export function DecisionButtons({ applications, onPress }: DecisionButtonsProps) {
+/** A decision that no applicant allows is disabled, not removed, so the others never move. */
+export function DecisionButtons({ statuses, onPress, children }: DecisionButtonsProps) {
   const { t } = useTranslation();
 
+  function renderButton(decision: DecisionStatus, props: Partial<ComponentProps<typeof Button>>) {
+    return (
+      <Button
+        {...props}
+        label={t(`applicants.decisions.${decision}.action`)}
+        disabled={!statuses.some((status) => isTransitionAllowed('club', status, decision))}
+        onPress={() => onPress(decision)}
+      />
+    );
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {DECISION_STATUSES.map((decision) => {
-        const isAllowed = applications.some(({ status }) =>
-          isTransitionAllowed('club', status, decision),
-        );
-        const { tone, icon } = STATUS_STYLES[decision];
-        const { color, boxClasses } = TONES[isAllowed ? tone : 'neutral'];
-        return (
-          <Pressable
-            key={decision}
-            role="button"
-            disabled={!isAllowed}
-            className={`min-h-[52px] min-w-11 grow items-center justify-center gap-0.5 border px-0.5 py-1 active:opacity-60 ${boxClasses} ${isAllowed ? '' : 'opacity-40'}`}
-            onPress={() => onPress(decision)}
-          >
-            <Icon icon={icon} color={color} size={18} />
-            <Text variant="label" color={color} className="font-semibold">
-              {t(`applicants.decisions.${decision}.action`)}
-            </Text>
-          </Pressable>
-        );
-      })}
+    <View className="-mt-2 gap-1">
+      <View className="-mx-2 flex-row flex-wrap justify-around">
+        {children}
+        {renderButton('in_review', { variant: 'tertiary', className: 'min-h-11' })}
+        {renderButton('shortlisted', { variant: 'tertiary', className: 'min-h-11' })}
+      </View>
+      <View className="flex-row gap-2">
+        {renderButton('rejected', { variant: 'destructive', className: 'flex-1' })}
+        {renderButton('accepted', { variant: 'primary', className: 'flex-1' })}
+      </View>
     </View>
   );
 }

@@ -1,14 +1,46 @@
 import {
+  type DecisionNoteInput,
   decisionNoteInputSchema,
   type DecisionStatus,
   MAX_DECISION_NOTE_LENGTH,
 } from '@lucarne/contracts';
 import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
 import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
+
+interface DecisionNoteFieldProps {
+  control: Control<z.input<typeof decisionNoteInputSchema>, unknown, DecisionNoteInput>;
+  /** Selects the placeholder. */
+  status: DecisionStatus;
+  applicantCount: number;
+  autoFocus?: boolean;
+}
+
+export function DecisionNoteField({
+  status,
+  applicantCount: count,
+  ...fieldProps
+}: DecisionNoteFieldProps) {
+  const { t } = useTranslation();
+
+  return (
+    <FormTextField
+      {...fieldProps}
+      optional
+      multiline
+      name="note"
+      label={t('applicants.note.label', { count })}
+      hint={t('applicants.note.hint', { count })}
+      placeholder={t(`applicants.decisions.${status}.placeholder`)}
+      characterLimit={MAX_DECISION_NOTE_LENGTH}
+    />
+  );
+}
 
 interface DecisionDialogProps {
   visible: boolean;
@@ -36,20 +68,12 @@ export function DecisionDialog({
       {...dialogProps}
       form={form}
       submitLabel={t(`applicants.decisions.${status}.confirm`, { count })}
+      submitDisabled={count === 0}
       destructive={status === 'rejected'}
       onSubmit={({ note }, submissionId) => onSubmit(note, submissionId)}
     >
       {children}
-      <FormTextField
-        optional
-        multiline
-        control={form.control}
-        name="note"
-        label={t('applicants.note.label', { count })}
-        hint={t('applicants.note.hint', { count })}
-        placeholder={t(`applicants.decisions.${status}.placeholder`)}
-        characterLimit={MAX_DECISION_NOTE_LENGTH}
-      />
+      <DecisionNoteField control={form.control} status={status} applicantCount={count} />
     </FormDialog>
   );
 }

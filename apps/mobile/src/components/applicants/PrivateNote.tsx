@@ -15,13 +15,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { applicantChangeWrite } from '@/services/applicants/applicantChangeWrite';
 import { useAppDispatch } from '@/store/hooks';
 
-import { usePrivateNote } from './usePrivateNote';
+import { useUnsentChanges } from './useUnsentChanges';
 
 /** A row of a `ListGroup` that shows the club's note and edits it, online or not. */
 export function PrivateNote({ application }: { application: Application }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { privateNote, entry } = usePrivateNote(application);
+  const { privateNote, changeEntry } = useUnsentChanges(application);
   const [isEditing, setIsEditing] = useState(false);
   const form = useZodForm(privateNoteInputSchema, { defaultValues: { privateNote } });
   const label = t('applicants.privateNote.label');
@@ -41,7 +41,7 @@ export function PrivateNote({ application }: { application: Application }) {
       />
       <OutboxStatus
         write={applicantChangeWrite}
-        entry={entry}
+        entry={changeEntry}
         className="border-b border-border px-4 py-3"
       />
       <FormDialog
@@ -50,7 +50,13 @@ export function PrivateNote({ application }: { application: Application }) {
         form={form}
         submitLabel={t('common.actions.save')}
         onSubmit={(input) =>
-          dispatch(applicantChangeWrite.enqueue({ id: application.id, ...input }))
+          dispatch(
+            applicantChangeWrite.enqueue({
+              id: application.id,
+              playerName: application.player?.displayName,
+              ...input,
+            }),
+          )
         }
         onClose={() => setIsEditing(false)}
       >

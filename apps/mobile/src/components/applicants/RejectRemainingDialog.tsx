@@ -18,7 +18,9 @@ export function RejectRemainingDialog({ opportunity, ...dialogProps }: RejectRem
   const { t } = useTranslation();
   const toast = useToast();
   const [rejectRemaining] = useRejectRemainingApplicantsMutation();
-  const shortlistedCount = opportunity.applicantCounts.statusCounts.shortlisted;
+  const shortlistedCount = opportunity.isEventPast
+    ? 0
+    : opportunity.applicantCounts.statusCounts.shortlisted;
 
   async function submitRejection(note: string | null, id: string) {
     const { updatedCount } = await rejectRemaining({

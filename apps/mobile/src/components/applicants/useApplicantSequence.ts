@@ -34,14 +34,20 @@ export function useApplicantSequence(initialId: string, listParams?: ApplicantPa
     return getPagedItems(data).find(({ id }) => !ids.includes(id))?.id;
   }
 
+  const findProfileId = (targetId: string | undefined) =>
+    applications.find(({ id }) => id === targetId)?.player?.id;
+
   return {
     applicationId,
+    nextId: ids[index + 1],
     index,
     loadedCount: ids.length,
     isComplete: !query.hasNextPage,
     hasNext: remainingCount > 0 || (query.hasNextPage && !query.isFetching),
     /** Lets the profile load in parallel with the application. */
-    listedProfileId: applications.find(({ id }) => id === applicationId)?.player?.id,
+    listedProfileId: findProfileId(applicationId),
+    nextProfileId: findProfileId(ids[index + 1]),
+    showApplicant: setApplicationId,
     showPrevious: () => setApplicationId(ids[index - 1] ?? applicationId),
     showNext: async () =>
       setApplicationId(ids[index + 1] ?? (await fetchNextId()) ?? applicationId),

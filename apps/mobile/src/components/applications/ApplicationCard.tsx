@@ -1,4 +1,4 @@
-import { type ApplicationSummary, getApplicationStanding } from '@lucarne/contracts';
+import { type ApplicationSummary, getDisplayStatus } from '@lucarne/contracts';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ApplicationStatusChip } from './ApplicationStatusChip';
 import { AttendanceChip } from './AttendanceChip';
 import { OpportunityOverview } from './OpportunityOverview';
+import { SeenByClubLabel } from './SeenByClubLabel';
 
 export const ApplicationCard = memo(function ApplicationCard({
   application,
@@ -15,7 +16,7 @@ export const ApplicationCard = memo(function ApplicationCard({
   application: ApplicationSummary;
 }) {
   const navigation = useAppNavigation();
-  const standing = getApplicationStanding(application);
+  const displayStatus = getDisplayStatus(application);
 
   return (
     <Card
@@ -23,8 +24,9 @@ export const ApplicationCard = memo(function ApplicationCard({
     >
       <OpportunityOverview opportunity={application.opportunity} />
       <View className="flex-row flex-wrap gap-2 border-t border-border pt-3">
-        <ApplicationStatusChip status={standing} />
-        {standing === 'accepted' && <AttendanceChip status={application.attendanceStatus} />}
+        <ApplicationStatusChip status={displayStatus} />
+        {displayStatus === 'accepted' && <AttendanceChip status={application.attendanceStatus} />}
+        <SeenByClubLabel application={application} />
       </View>
     </Card>
   );

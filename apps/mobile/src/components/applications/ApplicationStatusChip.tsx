@@ -1,4 +1,4 @@
-import type { ApplicationStanding } from '@lucarne/contracts';
+import type { DisplayStatus } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -6,7 +6,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { STATUS_STYLES } from './statusStyles';
 
 interface ApplicationStatusChipProps {
-  status: ApplicationStanding;
+  status: DisplayStatus;
   /** Replaces the word that the player sees for `status`. */
   label?: string;
 }
@@ -14,6 +14,6 @@ interface ApplicationStatusChipProps {
 export function ApplicationStatusChip({ status, label }: ApplicationStatusChipProps) {
   const { t } = useTranslation();
   return (
-    <StatusChip {...STATUS_STYLES[status]} label={label ?? t(`applications.standings.${status}`)} />
+    <StatusChip {...STATUS_STYLES[status]} label={label ?? t(`applications.statuses.${status}`)} />
   );
 }

@@ -21,9 +21,10 @@ interface HistoryEntryProps {
 function HistoryEntry({ applicationId, entry, isOldest }: HistoryEntryProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const status = entry.outcome ?? entry.status;
   const { tone, icon, title } = entry.changes
     ? { ...CHANGE_STYLE, title: t('applications.changes.title') }
-    : { ...STATUS_STYLES[entry.status], title: t(`football.applicationStatuses.${entry.status}`) };
+    : { ...STATUS_STYLES[status], title: t(`applications.statuses.${status}`) };
   const { color, boxClasses } = TONES[tone];
 
   return (

@@ -9,6 +9,7 @@ import { DateTile } from '@/components/opportunities/DateTile';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function OpportunityOverview({ opportunity }: { opportunity: ApplicationOpportunity }) {
@@ -19,7 +20,11 @@ export function OpportunityOverview({ opportunity }: { opportunity: ApplicationO
   return (
     <>
       <CardHeading
-        opportunity={opportunity}
+        opportunity={
+          opportunity.isRemoved
+            ? { ...opportunity, title: t('applications.statuses.removed') }
+            : opportunity
+        }
         leading={
           club ? (
             <Avatar variant="logo" name={club.name} uri={club.logoUrl} />
@@ -27,8 +32,10 @@ export function OpportunityOverview({ opportunity }: { opportunity: ApplicationO
             <DateTile date={eventDate} />
           )
         }
-        subtitle={club?.name ?? t('applications.standings.club_unavailable')}
-      />
+        subtitle={club?.name ?? t('applications.statuses.club_unavailable')}
+      >
+        {club && <VerificationLabel isVerified={club.isVerified} />}
+      </CardHeading>
       <View className="flex-row items-center gap-2">
         <Icon icon={CalendarDays} size={16} />
         <Text className="shrink font-medium">

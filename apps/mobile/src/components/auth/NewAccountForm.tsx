@@ -1,5 +1,5 @@
 import { type CreateAccountInput, createAccountInputSchema } from '@lucarne/contracts';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +8,14 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useShowError } from '@/components/form/useShowError';
 import { useZodForm } from '@/components/form/useZodForm';
 import { FormLocationField } from '@/components/geo/FormLocationField';
+import { AccountDeletionDialog } from '@/components/settings/AccountDeletionDialog';
+import { LanguageSwitch } from '@/components/settings/LanguageSwitch';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAccountCreation } from '@/services/account/accountApi';
+import { useDeleteAccountMutation } from '@/services/account/personalDataApi';
 
 import { RoleCards } from './RoleCards';
 
@@ -21,13 +24,15 @@ export function NewAccountForm({ header }: { header: ReactNode }) {
   const language = useLanguage();
   const showError = useShowError();
   const [createAccount, { isLoading }] = useAccountCreation();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   const form = useZodForm(createAccountInputSchema, {
     defaultValues: { displayName: '', language },
   });
   const isClub = useWatch({ control: form.control, name: 'role' }) === 'club';
 
   async function submitAccount(input: CreateAccountInput): Promise<void> {
-    const { error } = await createAccount(input);
+    const { error } = await createAccount({ ...input, language });
     if (error) showError(error, form);
   }
 
@@ -42,6 +47,7 @@ export function NewAccountForm({ header }: { header: ReactNode }) {
         />
       }
     >
+      <LanguageSwitch />
       <Section
         title={t('auth.rolePicker.roleLabel')}
         description={t('auth.rolePicker.permanentRole')}
@@ -59,6 +65,16 @@ export function NewAccountForm({ header }: { header: ReactNode }) {
         autoCorrect={false}
       />
       <FormLocationField control={form.control} name="cityId" />
+      <Button
+        variant="tertiary"
+        label={t('settings.deletion.action')}
+        onPress={() => setIsDeletionOpen(true)}
+      />
+      <AccountDeletionDialog
+        visible={isDeletionOpen}
+        onDelete={() => deleteAccount().unwrap()}
+        onClose={() => setIsDeletionOpen(false)}
+      />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { getCityName } from '@lucarne/geo';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useCities } from '@/hooks/useCities';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Cv } from '@/services/cv/cvContent';
 
@@ -24,7 +26,13 @@ export function CvPreview({ header, notice, player, shareUrl, fetchShareUrl }: C
   const { t } = useTranslation();
   const [language, setLanguage] = useState(useLanguage());
   const { exportCv, isExporting } = useCvExport(fetchShareUrl);
-  const cv = { player, language, shareUrl };
+  // The server named the city in the app's language, which can differ from the CV's.
+  const city = useCities(player.country).cities.find(({ id }) => id === player.cityId);
+  const cv = {
+    player: city ? { ...player, city: getCityName(city, language) } : player,
+    language,
+    shareUrl,
+  };
 
   return (
     <ScrollScreen

@@ -2,10 +2,10 @@ import omit from 'lodash/omit';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLanguage } from '@/i18n/useLanguage';
 import { removeEmptyFilters, type SearchFilters, type UpdateFilters } from '@/utils/searchFilters';
@@ -24,7 +24,7 @@ interface FilterBarProps {
   /** Adds a search field for `displayName`. */
   searchLabel?: string;
   onChange: UpdateFilters;
-  /** Other chips, shown before those of the filters. */
+  /** Chips beside the Filters button of a bar with no search field. */
   children?: ReactNode;
 }
 
@@ -79,17 +79,14 @@ export function FilterBar({
           />
         </View>
       )}
-      {(!hasSearchField || chips.length > 0) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-4"
-        >
-          {!hasSearchField && (
-            <Chip icon={SlidersHorizontal} label={t('filters.title')} onPress={openModal} />
-          )}
+      {!hasSearchField && (
+        <ChipRow>
+          <Chip icon={SlidersHorizontal} label={t('filters.title')} onPress={openModal} />
           {children}
+        </ChipRow>
+      )}
+      {chips.length > 0 && (
+        <ChipRow>
           {chips.map(({ label, names }) => (
             <RemovableChip
               key={names.join()}
@@ -105,7 +102,7 @@ export function FilterBar({
               onPress={() => applyFilters({})}
             />
           )}
-        </ScrollView>
+        </ChipRow>
       )}
       <FilterModal
         visible={isModalOpen}

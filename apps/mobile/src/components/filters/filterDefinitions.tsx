@@ -5,9 +5,11 @@ import {
   LEVELS,
   OPPORTUNITY_TYPES,
   PLAYER_GENDER_CATEGORIES,
+  RADIUS_OPTIONS_KM,
   STRONG_FEET,
 } from '@lucarne/contracts';
 
+import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
 import { PositionPicker } from '@/components/profile/PositionPicker';
 
@@ -54,6 +56,24 @@ const RADIUS_FILTER: FilterDefinition = {
   renderField: ({ origin }) => origin && <RadiusFilter origin={origin} />,
 };
 
+const VENUE_DISTANCE_FILTER: FilterDefinition = {
+  emptyValues: { radiusKm: null },
+  formatChip: ({ radiusKm }, { t }) =>
+    radiusKm !== undefined && t('filters.radius.venueChip', { radiusKm }),
+  renderField: ({ t, control }) => (
+    <FormChipGroup
+      optional
+      control={control}
+      name="radiusKm"
+      label={t('filters.radius.venueLabel')}
+      options={RADIUS_OPTIONS_KM.map((value) => ({
+        value,
+        label: t('common.units.kilometres', { value }),
+      }))}
+    />
+  ),
+};
+
 const AGE_FILTER = defineRangeFilter('age', 'minAge', 'maxAge');
 const BIRTH_YEAR_FILTER = defineRangeFilter(
   'birthYear',
@@ -95,6 +115,11 @@ export const PLAYER_FILTER_LAYOUT: FilterLayout = {
     defineDateFilter('contractEndsByDate'),
     defineCountriesFilter('relocationCountry', 'relocationCountry'),
   ],
+};
+
+export const APPLICANT_FILTER_LAYOUT: FilterLayout = {
+  main: [...PLAYER_FILTER_LAYOUT.main, VENUE_DISTANCE_FILTER],
+  more: PLAYER_FILTER_LAYOUT.more.filter((filter) => filter !== RADIUS_FILTER),
 };
 
 export const OPPORTUNITY_FILTER_LAYOUT: FilterLayout = {

@@ -16,6 +16,7 @@ interface FormDialogProps<Input extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
+  submitDisabled?: boolean;
   destructive?: boolean;
   /** Replaces the submit button. */
   footer?: ReactNode;
@@ -29,6 +30,7 @@ interface FormDialogProps<Input extends FieldValues, Output> {
 export function FormDialog<Input extends FieldValues, Output>({
   form,
   submitLabel,
+  submitDisabled,
   destructive,
   footer,
   onSubmit,
@@ -70,6 +72,7 @@ export function FormDialog<Input extends FieldValues, Output>({
               variant={destructive ? 'destructive' : 'primary'}
               label={submitLabel}
               busy={isSubmitting}
+              disabled={submitDisabled}
               onPress={form.handleSubmit(submitValues)}
             />
           </>

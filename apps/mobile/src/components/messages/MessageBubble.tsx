@@ -33,7 +33,8 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
 
   const content = (
     <>
-      <Text>{body}</Text>
+      {/* Selection would take the long press that opens the menu of a received message. */}
+      <Text selectable={senderId === account.id}>{body}</Text>
       {!unsentEntry && (
         <Text variant="caption" color="foreground-secondary" className="self-end">
           {formatTime(sentAt)}

@@ -1,5 +1,7 @@
 import type { Message } from '@lucarne/contracts';
 import dayjs from 'dayjs';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import { type Ref, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +14,7 @@ import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/useToast';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { MessageBubble } from './MessageBubble';
@@ -28,6 +31,7 @@ interface MessageListProps {
 export function MessageList({ ref, messages, query }: MessageListProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const toast = useToast();
   const requestNextPage = useNextPageRequest(query);
   const [openModal, setOpenModal] = useState<'menu' | 'report' | null>(null);
   const [selectedMessageId, setSelectedMessageId] = useState('');
@@ -63,6 +67,12 @@ export function MessageList({ ref, messages, query }: MessageListProps) {
       onPress={() => query.fetchNextPage()}
     />
   );
+  async function copySelectedMessage(): Promise<void> {
+    await setStringAsync(messages.find(({ id }) => id === selectedMessageId)?.body ?? '');
+    toast.showSuccess(t('network.thread.copied'));
+  }
+
+  const copyAction = { label: t('network.thread.copy'), icon: Copy, onPress: copySelectedMessage };
   const reportAction = {
     label: t('safety.report.targets.message'),
     icon: Flag,
@@ -86,7 +96,7 @@ export function MessageList({ ref, messages, query }: MessageListProps) {
       <ActionMenu
         visible={openModal === 'menu'}
         title={t('network.thread.input')}
-        actions={[reportAction]}
+        actions={[copyAction, reportAction]}
         onClose={() => setOpenModal(null)}
       />
       <ReportDialog

@@ -4,11 +4,11 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DebouncedSearchField } from '@/components/filters/DebouncedSearchField';
 import { CountriesPicker } from '@/components/geo/CountriesPicker';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { DirectoryFilters } from '@/services/network/professionalsApi';
 
@@ -30,17 +30,19 @@ export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProp
         className="mx-4"
         onChange={(displayName) => onChange({ displayName })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
+      <ChipRow>
         <Chip
           label={formatCountries(filters.country, language) || t('geo.allCountries')}
           selected={filters.country.length > 0}
           trailingIcon={ChevronDown}
           onPress={() => setIsPickerOpen(true)}
+        />
+        <Chip
+          role="checkbox"
+          label={t('verification.directoryFilter')}
+          selected={filters.isVerified}
+          icon={filters.isVerified && Check}
+          onPress={() => onChange({ isVerified: filters.isVerified ? undefined : true })}
         />
         {PROFESSIONAL_ROLES.map((role) => (
           <Chip
@@ -52,7 +54,7 @@ export function DirectoryFilterBar({ filters, onChange }: DirectoryFilterBarProp
             onPress={() => onChange({ role: xor(filters.role, [role]) })}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       <CountriesPicker
         visible={isPickerOpen}
         title={t('geo.countries')}

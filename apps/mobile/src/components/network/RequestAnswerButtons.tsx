@@ -11,7 +11,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAnswerConnectionMutation } from '@/services/network/connectionsApi';
 import { useMarkNotificationsReadMutation } from '@/services/notifications/notificationsApi';
 
-export function RequestAnswerButtons({ connectionId }: { connectionId: string }) {
+interface RequestAnswerButtonsProps {
+  connectionId: string;
+  /** Called at the tap, before the response. */
+  onAnswer?: () => void;
+}
+
+export function RequestAnswerButtons({ connectionId, onAnswer }: RequestAnswerButtonsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const confirm = useConfirm();
@@ -22,6 +28,7 @@ export function RequestAnswerButtons({ connectionId }: { connectionId: string })
   const pendingStatus = isLoading ? originalArgs?.status : undefined;
 
   async function sendAnswer(status: ConnectionAnswerInput['status']): Promise<void> {
+    onAnswer?.();
     const { data, error } = await answerConnection({ connectionId, status });
     if (!data) return showError(error);
     void markRead({ connectionId });

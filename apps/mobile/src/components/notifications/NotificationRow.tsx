@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
+import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatNotification } from '@/services/notifications/notificationText';
 
@@ -24,7 +25,8 @@ export const NotificationRow = memo(function NotificationRow({
 }: NotificationRowProps) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
-  const { type, status, isRead, opportunityTitle, createdAt } = notification;
+  const { type, status, isRead, opportunityTitle, senderRole, isSenderVerified, createdAt } =
+    notification;
   const { tone, icon } =
     type === 'application_status_changed' && status
       ? STATUS_STYLES[status]
@@ -38,6 +40,9 @@ export const NotificationRow = memo(function NotificationRow({
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant={isRead ? 'body' : 'strong'}>{formatNotification(notification, t)}</Text>
+        {senderRole && senderRole !== 'player' && (
+          <VerificationLabel userRole={senderRole} isVerified={Boolean(isSenderVerified)} />
+        )}
         {opportunityTitle !== null && (
           <Text color="foreground-secondary" numberOfLines={2}>
             {opportunityTitle}

@@ -27,6 +27,9 @@ export interface NotificationView extends StatusStyle {
   openScreen?: (navigation: ReturnType<typeof useAppNavigation>) => void;
 }
 
+const openVerification: NotificationView['openScreen'] = (navigation) =>
+  navigation.push('Verification');
+
 export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   application_status_changed: STATUS_STYLES.submitted,
   announcement_received: { tone: 'info', icon: Megaphone },
@@ -39,6 +42,13 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
   opportunity_invitation: { tone: 'success', icon: MailPlus },
   opportunity_ended: { tone: 'warning', icon: Flag },
   place_released: ATTENDANCE_STYLES.declined,
+  applied_opportunity_removed: STATUS_STYLES.removed,
+  profile_removed: STATUS_STYLES.removed,
+  video_removed: STATUS_STYLES.removed,
+  opportunity_removed: STATUS_STYLES.removed,
+  message_removed: STATUS_STYLES.removed,
+  application_removed: STATUS_STYLES.removed,
+  contact_suspended: STATUS_STYLES.removed,
   video_failed: { tone: 'error', icon: VideoOff },
   application_submitted: STATUS_STYLES.submitted,
   application_withdrawn: STATUS_STYLES.withdrawn,
@@ -50,8 +60,8 @@ export const NOTIFICATION_VIEWS: Record<NotificationType, NotificationView> = {
     openScreen: (navigation) => navigation.push('Network', { tab: 'incoming' }),
   },
   connection_accepted: { tone: 'success', icon: UserRoundCheck },
-  verification_approved: { tone: 'success', icon: BadgeCheck },
-  verification_refused: { tone: 'error', icon: BadgeX },
-  verification_revoked: { tone: 'error', icon: BadgeX },
+  verification_approved: { tone: 'success', icon: BadgeCheck, openScreen: openVerification },
+  verification_refused: { tone: 'error', icon: BadgeX, openScreen: openVerification },
+  verification_revoked: { tone: 'error', icon: BadgeX, openScreen: openVerification },
   message_received: { tone: 'info', icon: MessageSquare },
 };

@@ -10,9 +10,10 @@ interface CardHeadingProps {
   opportunity: Pick<OpportunitySummary, 'type' | 'startTime' | 'title'>;
   leading: ReactNode;
   subtitle?: string | null;
+  children?: ReactNode;
 }
 
-export function CardHeading({ opportunity, leading, subtitle }: CardHeadingProps) {
+export function CardHeading({ opportunity, leading, subtitle, children }: CardHeadingProps) {
   const { t } = useTranslation();
   const { type, startTime, title } = opportunity;
 
@@ -20,7 +21,7 @@ export function CardHeading({ opportunity, leading, subtitle }: CardHeadingProps
     <View className="flex-row gap-3">
       {leading}
       <View className="flex-1">
-        <Text variant="label" color="primary" className="font-semibold uppercase">
+        <Text variant="label" color="foreground-secondary" className="font-semibold uppercase">
           {compact([t(`football.opportunityTypes.${type}`), startTime]).join(' · ')}
         </Text>
         <Text variant="heading" numberOfLines={3}>
@@ -31,6 +32,7 @@ export function CardHeading({ opportunity, leading, subtitle }: CardHeadingProps
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </View>
     </View>
   );

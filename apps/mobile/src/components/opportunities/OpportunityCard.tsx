@@ -1,7 +1,7 @@
 import {
   compareCriteria,
   formatCriteriaSummary,
-  getApplicationStanding,
+  getDisplayStatus,
   type OpportunitySummary,
   type PlayerProfile,
 } from '@lucarne/contracts';
@@ -40,12 +40,12 @@ function PlayerStatus({ opportunity, profile }: OpportunityCardProps) {
   const { t } = useTranslation();
 
   if (opportunity.application !== null) {
-    const standing = getApplicationStanding({ ...opportunity.application, opportunity });
+    const displayStatus = getDisplayStatus({ ...opportunity.application, opportunity });
     const label =
-      standing === 'submitted'
+      displayStatus === 'submitted'
         ? t('opportunities.card.applied')
-        : t(`applications.standings.${standing}`);
-    return <StatusLabel {...STATUS_STYLES[standing]} label={label} />;
+        : t(`applications.statuses.${displayStatus}`);
+    return <StatusLabel {...STATUS_STYLES[displayStatus]} label={label} />;
   }
   if (profile === undefined || opportunity.isDeadlinePassed) return null;
 

@@ -6,6 +6,7 @@ import {
 } from '@lucarne/contracts';
 import compact from 'lodash/compact';
 import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -58,8 +59,14 @@ function VideoBadge() {
   );
 }
 
+interface PlayerOverviewProps {
+  player: ListedPlayer;
+  /** Shown at the end of the last line. */
+  status?: ReactNode;
+}
+
 /** The portrait and the facts that a professional compares down a list. */
-export function PlayerOverview({ player }: { player: ListedPlayer }) {
+export function PlayerOverview({ player, status }: PlayerOverviewProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDistance } = useFormatters();
@@ -98,9 +105,17 @@ export function PlayerOverview({ player }: { player: ListedPlayer }) {
         <Text variant="label" numberOfLines={1}>
           {club.join(' · ')}
         </Text>
-        <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
-          {location.join(' · ')}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text
+            variant="caption"
+            color="foreground-secondary"
+            numberOfLines={1}
+            className="min-w-20 flex-1"
+          >
+            {location.join(' · ')}
+          </Text>
+          {status}
+        </View>
       </View>
     </View>
   );

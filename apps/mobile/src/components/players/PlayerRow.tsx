@@ -6,21 +6,22 @@ import { type ListedPlayer, PlayerOverview } from './PlayerOverview';
 interface PlayerRowProps {
   player: ListedPlayer;
   onPress: (profileId: string) => void;
-  /** Shown under the player, outside the pressable area, so it can contain controls. */
-  footer?: ReactNode;
+  /** Outside the pressable area, so it can be a control. */
+  trailing?: ReactNode;
 }
 
-export const PlayerRow = memo(function PlayerRow({ player, onPress, footer }: PlayerRowProps) {
+/** A row of a `divided` list. */
+export const PlayerRow = memo(function PlayerRow({ player, onPress, trailing }: PlayerRowProps) {
   return (
-    <View className="border border-border bg-surface">
+    <View className="flex-row items-center bg-surface pr-1">
       <Pressable
         role="button"
-        className="flex-row p-3 active:bg-foreground/10"
+        className="flex-1 flex-row py-2 pl-4 pr-1 active:opacity-60"
         onPress={() => onPress(player.id)}
       >
         <PlayerOverview player={player} />
       </Pressable>
-      {footer}
+      {trailing}
     </View>
   );
 });

@@ -10,22 +10,27 @@ import { PlayerSections } from './PlayerSections';
 
 interface PlayerProfileViewProps {
   player: PlayerDetail;
-  /** The viewer's own actions and notices, shown under the header. */
+  /** One line under the header. */
+  headerNote?: ReactNode;
+  /** The viewer's own actions and notices, shown under the highlights. */
   children?: ReactNode;
 }
 
 /** A whole profile, for the inside of a scrolling screen. */
-export function PlayerProfileView({ player, children }: PlayerProfileViewProps) {
+export function PlayerProfileView({ player, headerNote, children }: PlayerProfileViewProps) {
   const navigation = useAppNavigation();
 
   return (
     <View className="gap-5">
-      <PlayerHeader
-        player={player}
-        onPressPhoto={() => navigation.navigate('MediaGallery', { player })}
-      />
-      {children}
-      <HighlightsSection player={player} />
+      <View className="gap-2">
+        <PlayerHeader
+          player={player}
+          onPressPhoto={() => navigation.navigate('MediaGallery', { player })}
+        />
+        {headerNote}
+        <HighlightsSection player={player} />
+        {children}
+      </View>
       <PlayerSections player={player} />
     </View>
   );

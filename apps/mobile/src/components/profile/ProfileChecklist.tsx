@@ -1,13 +1,15 @@
 import type { PlayerDetail } from '@lucarne/contracts';
 import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListCell, ListGroup, ListRow } from '@/components/ui/ListRow';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ActionMenu } from '@/components/ui/ActionMenu';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 function listSteps(player: PlayerDetail) {
@@ -25,10 +27,11 @@ function listSteps(player: PlayerDetail) {
   ] as const;
 }
 
-/** Lists what the profile still lacks. Renders nothing for a complete profile. */
+/** One line that opens the list of what the profile lacks. Renders nothing for a complete profile. */
 export function ProfileChecklist({ player }: { player: PlayerDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
   const steps = listSteps(player);
   const missingSteps = steps.filter((step) => !step.isDone);
   if (missingSteps.length === 0) return null;
@@ -37,28 +40,31 @@ export function ProfileChecklist({ player }: { player: PlayerDetail }) {
   const totalCount = steps.length + 1;
   const doneCount = totalCount - missingSteps.length;
 
+  const actions = missingSteps.map(({ name, icon, field }) => ({
+    icon,
+    label: t(`profile.completion.${name}.title`),
+    description: t(`profile.completion.${name}.description`),
+    onPress: () =>
+      field === null
+        ? navigation.navigate('VideoManager')
+        : navigation.navigate('ProfileEditor', { field }),
+  }));
+  const title = t('profile.completion.title');
+
   return (
     <ListGroup>
-      <ListCell>
-        <ProgressBar
-          label={t('profile.completion.title')}
-          progress={doneCount / totalCount}
-          valueText={t('profile.completion.progress', { doneCount, totalCount })}
-        />
-      </ListCell>
-      {missingSteps.map(({ name, icon, field }) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          title={t(`profile.completion.${name}.title`)}
-          description={t(`profile.completion.${name}.description`)}
-          onPress={() =>
-            field === null
-              ? navigation.navigate('VideoManager')
-              : navigation.navigate('ProfileEditor', { field })
-          }
-        />
-      ))}
+      <ListRow
+        icon={ListChecks}
+        title={title}
+        value={t('profile.completion.progress', { doneCount, totalCount })}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionMenu
+        visible={isOpen}
+        title={title}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
     </ListGroup>
   );
 }

@@ -36,12 +36,15 @@ function useCsvExport({ opportunity, entries }: RosterMenuProps) {
 
   async function exportCsv(): Promise<void> {
     // The server writes the file, from what it has received.
-    if (entries.some((entry) => entry.outboxEntry)) return toast.showInfo(t('roster.export.csvUnsent'));
+    if (entries.some((entry) => entry.outboxEntry))
+      return toast.showInfo(t('roster.export.csvUnsent'));
     setIsDownloading(true);
     try {
       const dialogTitle = `${t('roster.title')} - ${opportunity.title}`;
-      const uri = await dispatch(downloadApiFile(`/opportunities/${opportunity.id}/roster.csv`, `${dialogTitle}.csv`));
-      await share.shareFile({ uri, mimeType: 'text/csv', dialogTitle });
+      const uri = await dispatch(
+        downloadApiFile(`/opportunities/${opportunity.id}/roster.csv`, `${dialogTitle}.csv`),
+      );
+      if (uri !== null) await share.shareFile({ uri, mimeType: 'text/csv', dialogTitle });
     } catch {
       toast.showError(t('roster.export.csvError'));
     } finally {
@@ -67,8 +70,17 @@ export function RosterMenu({ opportunity, entries }: RosterMenuProps) {
       icon: FileDown,
       onPress: () => exportPdf(() => createRosterDocument(opportunity, entries, language)),
     },
-    { label: t('roster.export.csv'), description: t('roster.export.csvHint'), icon: FileSpreadsheet, onPress: exportCsv },
-    { label: t('roster.announcement.sent'), icon: Megaphone, onPress: () => setOpenModal('announcements') },
+    {
+      label: t('roster.export.csv'),
+      description: t('roster.export.csvHint'),
+      icon: FileSpreadsheet,
+      onPress: exportCsv,
+    },
+    {
+      label: t('roster.announcement.sent'),
+      icon: Megaphone,
+      onPress: () => setOpenModal('announcements'),
+    },
   ];
 
   return (
@@ -76,10 +88,23 @@ export function RosterMenu({ opportunity, entries }: RosterMenuProps) {
       {isExporting || isDownloading ? (
         <Spinner className="h-11 w-11" />
       ) : (
-        <IconButton icon={EllipsisVertical} label={t('common.actions.more')} onPress={() => setOpenModal('menu')} />
+        <IconButton
+          icon={EllipsisVertical}
+          label={t('common.actions.more')}
+          onPress={() => setOpenModal('menu')}
+        />
       )}
-      <ActionMenu visible={openModal === 'menu'} title={t('roster.title')} actions={actions} onClose={() => setOpenModal(null)} />
-      <FullScreenModal visible={openModal === 'announcements'} title={t('roster.announcement.sent')} onClose={() => setOpenModal(null)}>
+      <ActionMenu
+        visible={openModal === 'menu'}
+        title={t('roster.title')}
+        actions={actions}
+        onClose={() => setOpenModal(null)}
+      />
+      <FullScreenModal
+        visible={openModal === 'announcements'}
+        title={t('roster.announcement.sent')}
+        onClose={() => setOpenModal(null)}
+      >
         <Screen>
           <SentAnnouncementList opportunityId={opportunity.id} />
         </Screen>

@@ -9,12 +9,18 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
+import { useAccount } from '@/context/AccountContext';
+import { useReplaceShareLinkMutation } from '@/services/profile/profileApi';
 import { useBlockUserMutation, useCreateReportMutation } from '@/services/safety/safetyApi';
 
 import { ReportReasonGroup } from './ReportReasonGroup';
 
 const blockFormSchema = z
-  .object({ shouldReport: z.boolean(), reason: reportInputSchema.shape.reason.optional() })
+  .object({
+    shouldReport: z.boolean(),
+    shouldReplaceLink: z.boolean(),
+    reason: reportInputSchema.shape.reason.optional(),
+  })
   .refine(({ shouldReport, reason }) => !shouldReport || reason !== undefined, {
     ...withMessage({ key: 'required' }),
     path: ['reason'],
@@ -28,19 +34,38 @@ interface BlockDialogProps {
   onClose: () => void;
 }
 
-export function BlockDialog({ userId, displayName: name, onBlocked, ...dialogProps }: BlockDialogProps) {
+export function BlockDialog({
+  userId,
+  displayName: name,
+  onBlocked,
+  ...dialogProps
+}: BlockDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const [blockUser] = useBlockUserMutation();
   const [createReport] = useCreateReportMutation();
-  const form = useZodForm(blockFormSchema, { defaultValues: { shouldReport: false, reason: undefined } });
+  const [replaceShareLink] = useReplaceShareLinkMutation();
+  const { role } = useAccount();
+  const form = useZodForm(blockFormSchema, {
+    defaultValues: { shouldReport: false, shouldReplaceLink: false, reason: undefined },
+  });
   const isReasonShown = useWatch({ control: form.control, name: 'shouldReport' });
 
   /** The block protects the user, so a failed report does not prevent it. */
-  async function submitBlock({ shouldReport, reason }: z.output<typeof blockFormSchema>, id: string): Promise<void> {
+  async function submitBlock(
+    { shouldReport, shouldReplaceLink, reason }: z.output<typeof blockFormSchema>,
+    id: string,
+  ): Promise<void> {
+    if (shouldReplaceLink) await replaceShareLink().unwrap();
     await blockUser(userId).unwrap();
     if (shouldReport && reason) {
-      const { error } = await createReport({ id, targetType: 'user', targetId: userId, reason, details: null });
+      const { error } = await createReport({
+        id,
+        targetType: 'user',
+        targetId: userId,
+        reason,
+        details: null,
+      });
       if (error) toast.showError(t('safety.block.reportFailure', { name }));
       else toast.showSuccess(t('safety.block.reportSuccess', { name }));
     } else {
@@ -59,9 +84,24 @@ export function BlockDialog({ userId, displayName: name, onBlocked, ...dialogPro
       onSubmit={submitBlock}
     >
       <Text>{t('safety.block.message')}</Text>
+      {role === 'player' && (
+        <FormField control={form.control} name="shouldReplaceLink">
+          {(field) => (
+            <Checkbox
+              {...field}
+              label={t('safety.block.replaceLink')}
+              description={t('safety.block.replaceLinkHint')}
+            />
+          )}
+        </FormField>
+      )}
       <FormField control={form.control} name="shouldReport">
         {(field) => (
-          <Checkbox {...field} label={t('safety.block.report')} description={t('safety.block.reportHint')} />
+          <Checkbox
+            {...field}
+            label={t('safety.block.report')}
+            description={t('safety.block.reportHint')}
+          />
         )}
       </FormField>
       {isReasonShown && (

@@ -4,12 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { useShowError } from '@/components/form/useShowError';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { openHostedPage } from '@/services/account/openHostedPage';
-import { useAppDispatch } from '@/store/hooks';
+import { useOpenHostedPage } from './useOpenHostedPage';
 
 const LEGAL_PAGES = [
   { name: 'childSafety', path: '/child-safety', icon: ShieldCheck },
@@ -19,9 +17,8 @@ const LEGAL_PAGES = [
 
 export function AboutSection() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const showError = useShowError();
+  const openPage = useOpenHostedPage();
 
   return (
     <Section title={t('settings.about')}>
@@ -31,7 +28,7 @@ export function AboutSection() {
             key={name}
             icon={icon}
             title={t(`settings.legal.${name}`)}
-            onPress={() => dispatch(openHostedPage(path)).catch(showError)}
+            onPress={() => openPage(path)}
           />
         ))}
         <ListRow

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -6,7 +7,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/useToast';
-import { useAccount } from '@/context/AccountContext';
+import { AccountContext } from '@/context/AccountContext';
 import { signOut } from '@/services/session/signOut';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -19,7 +20,8 @@ interface AccountDeletionDialogProps {
 
 export function AccountDeletionDialog({ onDelete, ...dialogProps }: AccountDeletionDialogProps) {
   const { t } = useTranslation();
-  const { role } = useAccount();
+  // Null before a role is selected.
+  const account = use(AccountContext);
   const dispatch = useAppDispatch();
   const toast = useToast();
   const word = t('settings.deletion.word');
@@ -47,7 +49,7 @@ export function AccountDeletionDialog({ onDelete, ...dialogProps }: AccountDelet
       onSubmit={deleteAndSignOut}
     >
       <Text>{t('settings.deletion.consequences')}</Text>
-      {role === 'club' && <Text>{t('settings.deletion.clubConsequences')}</Text>}
+      {account?.role === 'club' && <Text>{t('settings.deletion.clubConsequences')}</Text>}
       <FormTextField
         control={form.control}
         name="confirmation"

@@ -9,17 +9,20 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { useAccount } from '@/context/AccountContext';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useGetOwnClubQuery } from '@/services/club/clubApi';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
   const account = useAccount();
-  const { displayName, email, role } = account;
+  const { email, role } = account;
+  const { currentData: club } = useGetOwnClubQuery(undefined, { skip: role !== 'club' });
+  const name = club?.name ?? account.displayName;
 
   return (
     <ListGroup>
-      <ListRow leading={<Avatar name={displayName} />} title={displayName} description={email} />
+      <ListRow leading={<Avatar name={name} />} title={name} description={email} />
       <ListRow
         icon={UserRoundPen}
         title={t('settings.account.title')}

@@ -5,6 +5,7 @@ import { ListCell, ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { WifiOnlySwitch } from '@/components/videos/WifiOnlySwitch';
+import { useAccount } from '@/context/AccountContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { preferencesChanged, selectPreferences } from '@/store/preferencesSlice';
 
@@ -12,14 +13,17 @@ export function DataUseSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { playbackQuality } = useAppSelector(selectPreferences);
+  const { role } = useAccount();
   const label = t('settings.quality.label');
 
   return (
     <Section title={t('settings.dataUse')}>
       <ListGroup>
-        <ListCell>
-          <WifiOnlySwitch />
-        </ListCell>
+        {role === 'player' && (
+          <ListCell>
+            <WifiOnlySwitch />
+          </ListCell>
+        )}
         <ListCell>
           <Field label={label} hint={t(`settings.quality.hints.${playbackQuality}`)}>
             <SegmentedControl

@@ -1,4 +1,5 @@
 import type { PersonalDataRequest } from '@lucarne/contracts';
+import dayjs from 'dayjs';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { downloadApiFile } from '@/services/account/downloadApiFile';
+import { api } from '@/services/http/api';
 import { isApiError } from '@/services/http/apiError';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -22,6 +24,11 @@ export function ExportDownloadButton({ request }: { request: PersonalDataRequest
   const getErrorMessage = useErrorMessage();
   const [isDownloading, setIsDownloading] = useState(false);
 
+  function describeFailure(error: unknown): string {
+    if (dayjs().isAfter(request.expiresAt)) return t('settings.export.expired');
+    return isApiError(error) ? getErrorMessage(error) : t('settings.export.error');
+  }
+
   async function downloadAndShare(): Promise<void> {
     setIsDownloading(true);
     try {
@@ -31,7 +38,8 @@ export function ExportDownloadButton({ request }: { request: PersonalDataRequest
       const dialogTitle = t('settings.export.title');
       await share.shareFile({ uri, mimeType: 'application/zip', dialogTitle });
     } catch (error) {
-      toast.showError(isApiError(error) ? getErrorMessage(error) : t('settings.export.error'));
+      toast.showError(describeFailure(error));
+      dispatch(api.util.invalidateTags(['PersonalDataRequest']));
     } finally {
       setIsDownloading(false);
     }

@@ -5,19 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { selectShortlists } from '@/services/shortlists/ownShortlists';
-import { useListPlayerShortlistsInfiniteQuery } from '@/services/shortlists/shortlistsApi';
-import { useAppSelector } from '@/store/hooks';
 
 import { SaveToShortlistDialog } from './SaveToShortlistDialog';
+import { usePlayerShortlists } from './usePlayerShortlists';
 
 export function SaveToShortlistButton({ player }: { player: PlayerSummary }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const query = useListPlayerShortlistsInfiniteQuery(player.id);
-  const shortlists = useAppSelector((state) =>
-    selectShortlists(state, query.currentData, player.id),
-  );
+  const { shortlists } = usePlayerShortlists(player.id);
   const savedCount = shortlists.filter(({ playerItemId }) => playerItemId !== null).length;
 
   return (
@@ -31,13 +26,7 @@ export function SaveToShortlistButton({ player }: { player: PlayerSummary }) {
         }
         onPress={() => setIsOpen(true)}
       />
-      <SaveToShortlistDialog
-        visible={isOpen}
-        player={player}
-        shortlists={shortlists}
-        query={query}
-        onClose={() => setIsOpen(false)}
-      />
+      <SaveToShortlistDialog visible={isOpen} player={player} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -21,6 +21,7 @@ import { createShortlist } from '@/services/shortlists/ownShortlists';
 import { useAppDispatch } from '@/store/hooks';
 
 import { ShortlistCheckbox } from './ShortlistCheckbox';
+import { usePlayerShortlists } from './usePlayerShortlists';
 
 interface ShortlistOptionsProps {
   player: PlayerSummary;
@@ -58,21 +59,17 @@ function ShortlistOptions({ player, shortlists, query }: ShortlistOptionsProps) 
   );
 }
 
-interface SaveToShortlistDialogProps extends ShortlistOptionsProps {
+interface SaveToShortlistDialogProps {
+  player: PlayerSummary;
   visible: boolean;
   onClose: () => void;
 }
 
-export function SaveToShortlistDialog({
-  visible,
-  player,
-  shortlists,
-  query,
-  onClose,
-}: SaveToShortlistDialogProps) {
+export function SaveToShortlistDialog({ visible, player, onClose }: SaveToShortlistDialogProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const dispatch = useAppDispatch();
+  const { query, shortlists } = usePlayerShortlists(player.id);
   const form = useZodForm(shortlistInputSchema, { defaultValues: { name: '' } });
   const isCreating = form.formState.isDirty || shortlists.length === 0;
 

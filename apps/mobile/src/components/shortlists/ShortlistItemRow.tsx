@@ -44,27 +44,24 @@ function RemoveButton({ item }: { item: ShortlistItem }) {
   );
 }
 
-function ItemFooter({ item, onEditNote }: ShortlistItemRowProps) {
+function NoteButton({ item, onEditNote }: ShortlistItemRowProps) {
   const { t } = useTranslation();
   const hasNote = item.note !== null;
 
   return (
-    <View className="flex-row border-t border-border bg-surface-inset">
-      <Pressable
-        role="button"
-        accessibilityHint={hasNote ? t('shortlists.note.edit') : undefined}
-        className="min-h-11 flex-1 flex-row gap-2 py-3 pl-3 active:bg-foreground/10"
-        onPress={() => onEditNote(item)}
-      >
-        <View className="pt-0.5">
-          <Icon icon={Pencil} color="primary" size={16} />
-        </View>
-        <Text color={hasNote ? 'foreground' : 'primary'} numberOfLines={4} className="flex-1">
-          {item.note ?? t('shortlists.note.add')}
-        </Text>
-      </Pressable>
-      <RemoveButton item={item} />
-    </View>
+    <Pressable
+      role="button"
+      accessibilityHint={hasNote ? t('shortlists.note.edit') : undefined}
+      className="-mt-1 min-h-11 flex-row gap-2 px-4 py-3 active:bg-foreground/10"
+      onPress={() => onEditNote(item)}
+    >
+      <View className="pt-0.5">
+        <Icon icon={Pencil} color="primary" size={16} />
+      </View>
+      <Text color={hasNote ? 'foreground' : 'primary'} numberOfLines={4} className="flex-1">
+        {item.note ?? t('shortlists.note.add')}
+      </Text>
+    </Pressable>
   );
 }
 
@@ -75,28 +72,27 @@ export const ShortlistItemRow = memo(function ShortlistItemRow(props: ShortlistI
   const entry = useAppSelector((state) =>
     shortlistItemWrite.selectEntry(state, getItemKey(props.item)),
   );
-  const footer = (
-    <>
-      <ItemFooter {...props} />
-      <OutboxStatus
-        write={shortlistItemWrite}
-        entry={entry}
-        className="bg-surface-inset px-3 pb-3"
-      />
-    </>
-  );
 
-  if (player !== null) return <PlayerRow player={player} footer={footer} onPress={openPlayer} />;
   return (
-    <View className="border border-border bg-surface">
-      <View className="flex-row items-center gap-3 p-3">
-        <Icon icon={EyeOff} />
-        <RowText
-          title={t('shortlists.unavailable.title')}
-          description={t('shortlists.unavailable.message')}
+    <View className="bg-surface">
+      {player ? (
+        <PlayerRow
+          player={player}
+          trailing={<RemoveButton item={props.item} />}
+          onPress={openPlayer}
         />
-      </View>
-      {footer}
+      ) : (
+        <View className="flex-row items-center gap-3 py-2 pl-4 pr-1">
+          <Icon icon={EyeOff} />
+          <RowText
+            title={t('shortlists.unavailable.title')}
+            description={t('shortlists.unavailable.message')}
+          />
+          <RemoveButton item={props.item} />
+        </View>
+      )}
+      <NoteButton {...props} />
+      <OutboxStatus write={shortlistItemWrite} entry={entry} className="px-4 pb-3" />
     </View>
   );
 });

@@ -31,7 +31,7 @@ function TicketHeader({ pass }: { pass: TrialPass }) {
         </Text>
         <Text color="pitch-foreground">{pass.title}</Text>
       </View>
-      <StatisticsRow statistics={pass.keyFigures} />
+      <StatisticsRow statistics={pass.headerStatistics} />
     </StripedHeader>
   );
 }
@@ -79,7 +79,11 @@ export function TrialPassTicket({ pass }: { pass: TrialPass }) {
   return (
     <View>
       {!pass.isClubVerified && (
-        <Notice tone="warning" title={t('verification.label.unverified')} message={t('trialPass.unverifiedHint')} />
+        <Notice
+          tone="warning"
+          title={t('verification.label.unverified')}
+          message={t('trialPass.unverifiedHint')}
+        />
       )}
       <TicketHeader pass={pass} />
       <View className="gap-2.5 border-x border-border bg-surface px-4 pb-1 pt-3">

@@ -1,6 +1,7 @@
 import { tva } from '@gluestack-ui/nativewind-utils/tva';
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable, type PressableProps } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { Pressable, type PressableProps, ScrollView } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -48,5 +49,19 @@ export function Chip({
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}
     </Pressable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {children}
+    </ScrollView>
   );
 }

@@ -1,10 +1,22 @@
+import chunk from 'lodash/chunk';
 import xor from 'lodash/xor';
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from './Chip';
 import { Field, type FieldProps } from './Field';
 import type { Option } from './options';
+
+// Estimates, in points. The padding of a cell includes its tick and the gap that follows it.
+const CHARACTER_WIDTH = 7.5;
+const CELL_PADDING = 40;
+const SCREEN_PADDING = 24;
+
+/** The lengths of the rows differ by one at most, so four options never split into three and one. */
+function splitIntoRows<Item>(items: readonly Item[], rowCapacity: number): Item[][] {
+  const rowCount = Math.ceil(items.length / rowCapacity);
+  return chunk(items, Math.ceil(items.length / rowCount));
+}
 
 export interface ChipOptionsProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
@@ -25,23 +37,33 @@ function ChipList<Value extends string | number>({
   onPress,
   ...fieldProps
 }: ChipListProps<Value>) {
+  const { width, fontScale } = useWindowDimensions();
+  const labelLength = Math.max(...options.map(({ label }) => label.length));
+  const cellWidth = labelLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
+  const rowCapacity = Math.max(1, Math.floor((width - SCREEN_PADDING) / cellWidth));
+
   return (
     <Field {...fieldProps}>
       <View
         role={chipRole === 'radio' ? 'radiogroup' : 'group'}
         aria-label={fieldProps.label}
-        className="flex-row flex-wrap gap-2"
+        className="gap-2"
       >
-        {options.map(({ value, label }) => (
-          <Chip
-            key={value}
-            role={chipRole}
-            label={label}
-            selected={isSelected(value)}
-            disabled={disabled}
-            icon={isSelected(value) ? Check : undefined}
-            onPress={() => onPress(value)}
-          />
+        {splitIntoRows(options, rowCapacity).map((rowOptions, rowIndex) => (
+          <View key={rowIndex} className="flex-row gap-2">
+            {rowOptions.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role={chipRole}
+                label={label}
+                selected={isSelected(value)}
+                disabled={disabled}
+                icon={isSelected(value) ? Check : undefined}
+                className="flex-1 px-1"
+                onPress={() => onPress(value)}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </Field>

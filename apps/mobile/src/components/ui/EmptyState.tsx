@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, type Action } from './Button';
@@ -13,15 +14,18 @@ export interface EmptyStateProps {
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
 export function EmptyState({
   icon,
   title,
   message,
-  tone = 'success',
+  tone = 'neutral',
   action,
   secondaryAction,
+  children,
 }: EmptyStateProps) {
   const { color, boxClasses } = TONES[tone];
   return (
@@ -39,6 +43,7 @@ export function EmptyState({
       )}
       {action && <Button className="mt-3 min-w-40 max-w-full" {...action} />}
       {secondaryAction && <Button variant="tertiary" className="max-w-full" {...secondaryAction} />}
+      {children}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, type PressableProps, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { listReadyVideos } from './readyVideos';
@@ -32,39 +31,41 @@ function GalleryLink({ player, video, className = '', ...props }: GalleryLinkPro
 
 /** A player's ready videos, the featured one first. Renders nothing when there is none. */
 export function HighlightsSection({ player }: { player: PlayerDetail }) {
-  const { t } = useTranslation();
   const [featuredVideo, ...otherVideos] = listReadyVideos(player.videos);
   if (featuredVideo === undefined) return null;
 
   return (
-    <Section title={t('videos.highlights')}>
-      <View className="border border-border bg-surface">
-        <GalleryLink player={player} video={featuredVideo}>
+    <View className="border border-border bg-surface">
+      <GalleryLink player={player} video={featuredVideo}>
+        <VideoThumbnail
+          uri={featuredVideo.thumbUrl}
+          durationSec={featuredVideo.durationSec}
+          renditions={featuredVideo.renditions}
+          className="w-full"
+        >
+          <PlayBadge />
+        </VideoThumbnail>
+        <View className="flex-row p-3">
+          <VideoCaption video={featuredVideo} />
+        </View>
+      </GalleryLink>
+      {otherVideos.map((video) => (
+        <GalleryLink
+          key={video.id}
+          player={player}
+          video={video}
+          className="flex-row items-center gap-3 border-t border-border p-3"
+        >
           <VideoThumbnail
-            uri={featuredVideo.thumbUrl}
-            durationSec={featuredVideo.durationSec}
-            renditions={featuredVideo.renditions}
-            className="w-full"
-          >
-            <PlayBadge />
-          </VideoThumbnail>
-          <View className="flex-row p-3">
-            <VideoCaption video={featuredVideo} />
-          </View>
+            uri={video.thumbUrl}
+            durationSec={video.durationSec}
+            renditions={video.renditions}
+            className="w-28"
+          />
+          <VideoCaption video={video} />
+          <Icon icon={ChevronRight} />
         </GalleryLink>
-        {otherVideos.map((video) => (
-          <GalleryLink
-            key={video.id}
-            player={player}
-            video={video}
-            className="flex-row items-center gap-3 border-t border-border p-3"
-          >
-            <VideoThumbnail uri={video.thumbUrl} durationSec={video.durationSec} renditions={video.renditions} className="w-28" />
-            <VideoCaption video={video} />
-            <Icon icon={ChevronRight} />
-          </GalleryLink>
-        ))}
-      </View>
-    </Section>
+      ))}
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 
 interface SharedFile {
   uri: string;
-  mimeType: 'application/pdf' | 'application/zip' | 'image/png';
+  mimeType: 'application/pdf' | 'application/zip' | 'image/png' | 'text/csv';
   /** Title of the share sheet on Android. */
   dialogTitle: string;
 }

@@ -1,6 +1,18 @@
 export const applicants = {
   count_one: '{{count}} applicant',
   count_other: '{{count}} applicants',
+  places_one: '{{filledCount}}/{{count}} place',
+  places_other: '{{filledCount}}/{{count}} places',
+  sort: {
+    title: 'Sort applicants',
+    label: 'Show first',
+    newest: 'Newest',
+    oldest: 'Earliest',
+    name: 'A to Z',
+    youngest: 'Youngest',
+    distance: 'Nearest',
+  },
+  undoTooLate: 'This decision has already been sent.',
   detailTitle: 'Applicant',
   new: 'New',
   position: '{{position}} of {{total}}',
@@ -39,6 +51,9 @@ export const applicants = {
     count_other: '{{count}} selected',
     dialogTitle_one: '{{count}} applicant selected',
     dialogTitle_other: '{{count}} applicants selected',
+    includeAccepted_one: 'Also reject the accepted player',
+    includeAccepted_other: 'Also reject the {{count}} accepted players',
+    includeAcceptedHint: 'Otherwise they keep their place.',
     excluded_one: '{{count}} applicant will be skipped: their status doesn’t allow this change.',
     excluded_other: '{{count}} applicants will be skipped: their status doesn’t allow this change.',
     skipped_one: '{{outcome}}. {{count}} skipped: already decided or withdrawn.',
@@ -46,6 +61,7 @@ export const applicants = {
   },
   decisions: {
     in_review: {
+      result: '{{name}}: in review',
       action: 'Review',
       confirm_one: 'Mark as in review',
       confirm_other: 'Mark {{count}} as in review',
@@ -54,6 +70,7 @@ export const applicants = {
       placeholder: 'e.g. We’ll answer by Friday.',
     },
     shortlisted: {
+      result: '{{name}}: shortlisted',
       action: 'Shortlist',
       confirm_one: 'Shortlist applicant',
       confirm_other: 'Shortlist {{count}} applicants',
@@ -62,6 +79,7 @@ export const applicants = {
       placeholder: 'e.g. The final list comes out on Monday.',
     },
     accepted: {
+      result: '{{name}}: accepted',
       action: 'Accept',
       confirm_one: 'Accept applicant',
       confirm_other: 'Accept {{count}} applicants',
@@ -70,6 +88,7 @@ export const applicants = {
       placeholder: 'e.g. Arrive 30 minutes early, with boots and ID.',
     },
     rejected: {
+      result: '{{name}}: rejected',
       action: 'Reject',
       confirm_one: 'Reject applicant',
       confirm_other: 'Reject {{count}} applicants',
@@ -79,13 +98,14 @@ export const applicants = {
     },
   },
   note: {
+    add: 'Add a note',
     label_one: 'Note to the player',
     label_other: 'Note to the players',
     hint_one: 'The player is notified of your decision.',
     hint_other: 'Each player is notified of your decision.',
   },
-  overbooking_one: 'That is {{count}} more player than you have places for.',
-  overbooking_other: 'That is {{count}} more players than you have places for.',
+  overbooking_one: 'Accepting leaves you {{count}} place short.',
+  overbooking_other: 'Accepting leaves you {{count}} places short.',
   filled: {
     title: 'All places are filled. Close applications?',
     notice: 'All places are filled, and applications are still open.',
@@ -93,7 +113,7 @@ export const applicants = {
   remaining: {
     action: 'Reject the remaining',
     title: 'Reject the remaining applicants?',
-    message: 'Everyone who is still new or in review gets an answer, so nobody is left waiting.',
+    message: 'Everyone who is still waiting gets an answer.',
     notice_one: '{{count}} applicant is still waiting for your answer.',
     notice_other: '{{count}} applicants are still waiting for your answer.',
     shortlisted_one: 'Your shortlisted applicant isn’t affected.',

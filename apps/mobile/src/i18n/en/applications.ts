@@ -7,8 +7,11 @@ export const applications = {
     title: 'No applications yet',
     message: 'Apply to a trial, then follow the club’s answer here.',
   },
-  standings: {
+  statuses: {
     ...football.applicationStatuses,
+    called_back: 'Called back',
+    not_retained: 'Not retained',
+    removed: 'Opportunity removed',
     cancelled: 'Event cancelled',
     closed_undecided: 'Closed without a decision',
     ended: 'Event over',
@@ -22,6 +25,9 @@ export const applications = {
     accepted: 'The club wants to see you. Taking part is free: never pay anyone.',
     rejected: 'The club didn’t select you this time. Other clubs are looking for players.',
     withdrawn: 'You withdrew this application, and can’t apply to this opportunity again.',
+    called_back: 'The club wants to see you again. It stays free: never pay anyone.',
+    not_retained: 'The club isn’t going further this time. Other clubs are looking for players.',
+    removed: 'Lucarne removed this opportunity. Don’t travel, and don’t pay anyone.',
     cancelled: 'This event won’t take place. Don’t travel to the venue.',
     closed_undecided:
       'Applications have closed and the club hasn’t answered yours. You’ll be notified if it does.',
@@ -31,6 +37,7 @@ export const applications = {
     ended_undecided:
       'This event has taken place, and the club didn’t invite you. Other clubs are looking for players.',
   },
+  seenByClub: 'Seen by the club',
   cancellationReason: 'Reason: {{reason}}',
   viewOpportunity: 'View the opportunity',
   history: 'History',

@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    tagline: 'Where players, clubs, scouts and agents find each other.',
+    tagline: 'Show your highlights to clubs and scouts. Trials here are always free.',
     signUp: 'Create an account',
     signIn: 'Sign in',
     sessionExpired: 'Your session has ended. Sign in again to continue.',

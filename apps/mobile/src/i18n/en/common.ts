@@ -14,6 +14,7 @@ export const common = {
     openSettings: 'Open settings',
     remove: 'Remove',
     removeItem: 'Remove {{label}}',
+    undo: 'Undo',
     retry: 'Retry',
     save: 'Save',
     select: 'Select',

@@ -61,6 +61,8 @@ export const filters = {
   radius: {
     label: 'Radius',
     chip: 'Within {{radiusKm}}\u00a0km',
+    venueLabel: 'Distance from the venue',
+    venueChip: 'Within {{radiusKm}} km of the venue',
     cityChip: 'Within {{radiusKm}}\u00a0km of {{city}}',
     widen: 'Widen to {{radiusKm}}\u00a0km',
     permissionHint: 'Lucarne will ask for your location to measure distances. It is never stored.',

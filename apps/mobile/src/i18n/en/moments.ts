@@ -35,7 +35,6 @@ export const moments = {
     full: 'You have {{maxCount}} moments, the maximum. Tap one to adjust or remove it.',
   },
   removed: 'Moment removed',
-  undo: 'Undo',
   tile: 'Moment {{number}}, {{duration}}',
   markedTile: 'Moment {{number}}, {{duration}}, with a spotlight',
   preview: 'Preview',
@@ -45,7 +44,8 @@ export const moments = {
   wholeVideo: 'Whole video',
   tooLong: 'The limit is 3 minutes, spotlights included. Shorten or remove a moment.',
   tooLarge: 'The limit is 300\u00a0MB. Shorten or remove a moment.',
-  sentWhole: 'Your phone can’t cut this file, so all {{size}} are sent. Only your moments are published.',
+  sentWhole:
+    'Your phone can’t cut this file, so all {{size}} are sent. Only your moments are published.',
   preparing: 'Preparing your video',
   cutFailed:
     'Lucarne couldn’t cut this video. Check that it is still on your phone and that you have free space.',
@@ -54,7 +54,8 @@ export const moments = {
     reasons: {
       container: 'Your phone can only cut MP4 and MOV files, and this one is neither.',
       codec: 'This video uses an old encoding that your phone can’t cut.',
-      edit_list: 'This video was joined or slowed down by another app. Export a new copy from that app.',
+      edit_list:
+        'This video was joined or slowed down by another app. Export a new copy from that app.',
       damaged: 'This file is incomplete, or is no longer on your phone.',
       unplayable: 'Your phone can’t play this video.',
     },

@@ -36,6 +36,15 @@ export const notifications = {
     opportunity_ended: 'Your event is over, and some applicants are still waiting for an answer',
     place_released_one: 'A place is free again',
     place_released_other: '{{count}} places are free again',
+    applied_opportunity_removed:
+      'Lucarne removed an opportunity that you applied to. Don’t travel, and don’t pay anyone',
+    profile_removed: 'Lucarne removed the photo and text of your profile: {{detail}}',
+    video_removed: 'Lucarne removed one of your videos: {{detail}}',
+    opportunity_removed: 'Lucarne removed one of your opportunities: {{detail}}',
+    message_removed: 'Lucarne removed one of your messages: {{detail}}',
+    application_removed: 'Lucarne removed what you wrote to an applicant: {{detail}}',
+    contact_suspended:
+      'Lucarne suspended the account “{{detail}}”. Don’t pay or meet anyone in its name',
     video_failed: 'Your video “{{detail}}” couldn’t be published',
     application_submitted: '{{name}} applied',
     application_withdrawn: '{{name}} withdrew their application',

@@ -20,6 +20,7 @@ export const outbox = {
   labels: {
     message: 'Message: “{{text}}”',
     note: 'Note: “{{text}}”',
+    rosterChange: 'Check-in, rating or note of {{name}}',
     upload: 'Video “{{name}}”',
     videoDetails: 'Details of “{{name}}”',
     videoOrder: 'New order of your videos',

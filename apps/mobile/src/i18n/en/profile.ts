@@ -24,10 +24,15 @@ export const profile = {
   },
   openPhoto: 'View the photo',
   attributes: 'Details',
-  age: 'Age',
-  birthYear: 'Year of birth',
-  available: 'Available',
-  notAvailable: 'Not available',
+  views: {
+    summary: 'Seen by {{counts}} in {{dayCount}}\u00a0days',
+    club_one: '{{count}}\u00a0club',
+    club_other: '{{count}}\u00a0clubs',
+    scout_one: '{{count}}\u00a0scout',
+    scout_other: '{{count}}\u00a0scouts',
+    agent_one: '{{count}}\u00a0agent',
+    agent_other: '{{count}}\u00a0agents',
+  },
   positionPicker: {
     hint: 'Choose up to {{max}}, starting with your best position.',
     limitHint: 'You have chosen {{max}}. Tap one to remove it.',
@@ -65,6 +70,8 @@ export const profile = {
     photoError: 'This photo could not be opened. Choose another one.',
     birthDateHint: 'Others see only your age and year of birth.',
     objectivesHint: 'The club, level or country you are aiming for, and what you bring.',
+    savedValue: 'Saved as {{value}}',
+    relocationHint: 'Recruiters in these countries can search for you.',
     availableDescription: 'Recruiters can search for available players.',
     visibilities: { public: 'Public', hidden: 'Hidden' },
     saved: 'Profile saved',
@@ -79,7 +86,7 @@ export const profile = {
   status: {
     public: {
       title: 'Your profile is public',
-      message: 'Scouts, clubs and agents can find you. Anyone with your link can open it.',
+      message: 'Recruiters can find you. Anyone with your link can open it.',
     },
     hidden: {
       title: 'Your profile is hidden',

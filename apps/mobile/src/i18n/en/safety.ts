@@ -17,7 +17,8 @@ export const safety = {
     },
     reason: 'What is the problem?',
     details: 'What happened',
-    confidentiality: 'They won’t know who reported them. Your conversation with them goes with the report.',
+    confidentiality:
+      'They won’t know who reported them. Your conversation with them goes with the report.',
     emergency: 'If a child is in danger right now, call the police first.',
     submit: 'Send report',
     success: 'Report sent. Thank you.',
@@ -37,11 +38,14 @@ export const safety = {
     message:
       'You will no longer see or message each other. They won’t be notified, and you can unblock them in Settings.',
     report: 'Also report this account',
+    replaceLink: 'Replace my profile link',
+    replaceLinkHint: 'Signed out, they could still open the current one. Your QR codes change too.',
     reportHint: 'Lucarne will review their profile and your conversation.',
     confirm: 'Block',
     confirmWithReport: 'Block and report',
     reportSuccess: 'You blocked and reported {{name}}.',
-    reportFailure: 'You blocked {{name}}, but the report wasn’t sent. Send it from Blocked users, in Settings.',
+    reportFailure:
+      'You blocked {{name}}, but the report wasn’t sent. Send it from Blocked users, in Settings.',
     success: 'You blocked {{name}}.',
   },
   blockedUsers: {

@@ -32,6 +32,8 @@ export const settings = {
     },
   },
   privacy: 'Privacy',
+  changePassword: 'Change password',
+  changeEmail: 'Change email',
   personalData: 'Your data',
   personalDataHint: 'Request an export or a deletion',
   export: {
@@ -43,6 +45,7 @@ export const settings = {
     pending: 'Your export is being prepared. You can leave this screen and come back later.',
     ready: 'Your export is available until {{date}}.',
     download: 'Download ({{size}})',
+    expired: 'This export has expired. Request a new one.',
     fileName: 'lucarne-my-data.zip',
     error: 'The download failed. Check your connection and free storage, then try again.',
   },

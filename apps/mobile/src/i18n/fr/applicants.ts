@@ -3,6 +3,18 @@ import type { applicants as english } from '../en/applicants';
 export const applicants: typeof english = {
   count_one: '{{count}} candidature',
   count_other: '{{count}} candidatures',
+  places_one: '{{filledCount}}/{{count}}\u00a0place',
+  places_other: '{{filledCount}}/{{count}}\u00a0places',
+  sort: {
+    title: 'Trier les candidatures',
+    label: 'Afficher d’abord',
+    newest: 'Récentes',
+    oldest: 'Anciennes',
+    name: 'De A à Z',
+    youngest: 'Plus jeunes',
+    distance: 'Plus proches',
+  },
+  undoTooLate: 'Cette décision a déjà été envoyée.',
   detailTitle: 'Candidature',
   new: 'Nouvelle',
   position: '{{position}} sur {{total}}',
@@ -41,6 +53,9 @@ export const applicants: typeof english = {
     count_other: '{{count}} cochées',
     dialogTitle_one: '{{count}} candidature cochée',
     dialogTitle_other: '{{count}} candidatures cochées',
+    includeAccepted_one: 'Refuser aussi la candidature acceptée',
+    includeAccepted_other: 'Refuser aussi les {{count}} candidatures acceptées',
+    includeAcceptedHint: 'Sinon, leur place est conservée.',
     excluded_one:
       '{{count}} candidature sera ignorée\u00a0: son statut ne permet pas ce changement.',
     excluded_other:
@@ -50,6 +65,7 @@ export const applicants: typeof english = {
   },
   decisions: {
     in_review: {
+      result: '{{name}}\u00a0: à l’étude',
       action: 'Étudier',
       confirm_one: 'Mettre à l’étude',
       confirm_other: 'Mettre les {{count}} à l’étude',
@@ -58,6 +74,7 @@ export const applicants: typeof english = {
       placeholder: 'Ex.\u00a0: nous répondrons d’ici vendredi.',
     },
     shortlisted: {
+      result: '{{name}}\u00a0: en présélection',
       action: 'Présélectionner',
       confirm_one: 'Confirmer la présélection',
       confirm_other: 'Présélectionner les {{count}}',
@@ -66,6 +83,7 @@ export const applicants: typeof english = {
       placeholder: 'Ex.\u00a0: la liste finale sera connue lundi.',
     },
     accepted: {
+      result: '{{name}}\u00a0: candidature acceptée',
       action: 'Accepter',
       confirm_one: 'Accepter la candidature',
       confirm_other: 'Accepter {{count}} candidatures',
@@ -74,6 +92,7 @@ export const applicants: typeof english = {
       placeholder: 'Ex.\u00a0: venez 30 minutes avant, avec crampons et pièce d’identité.',
     },
     rejected: {
+      result: '{{name}}\u00a0: candidature refusée',
       action: 'Refuser',
       confirm_one: 'Refuser la candidature',
       confirm_other: 'Refuser {{count}} candidatures',
@@ -83,13 +102,14 @@ export const applicants: typeof english = {
     },
   },
   note: {
+    add: 'Ajouter un mot',
     label_one: 'Mot au joueur',
     label_other: 'Mot aux joueurs',
     hint_one: 'Le joueur est prévenu de votre décision.',
     hint_other: 'Chaque joueur est prévenu de votre décision.',
   },
-  overbooking_one: 'Il vous manquera {{count}}\u00a0place.',
-  overbooking_other: 'Il vous manquera {{count}}\u00a0places.',
+  overbooking_one: 'En acceptant, il vous manquera {{count}}\u00a0place.',
+  overbooking_other: 'En acceptant, il vous manquera {{count}}\u00a0places.',
   filled: {
     title: 'Toutes les places sont prises. Clôturer\u00a0?',
     notice: 'Toutes les places sont prises, et les candidatures restent ouvertes.',
@@ -97,8 +117,7 @@ export const applicants: typeof english = {
   remaining: {
     action: 'Refuser les autres',
     title: 'Refuser les candidatures restantes\u00a0?',
-    message:
-      'Toutes les candidatures nouvelles ou à l’étude reçoivent une réponse\u00a0: personne ne reste dans l’attente.',
+    message: 'Toutes les candidatures encore en attente reçoivent une réponse.',
     notice_one: '{{count}} candidature attend encore votre réponse.',
     notice_other: '{{count}} candidatures attendent encore votre réponse.',
     shortlisted_one: 'La candidature présélectionnée n’est pas concernée.',

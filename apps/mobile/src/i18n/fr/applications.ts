@@ -8,8 +8,11 @@ export const applications: typeof english = {
     title: 'Aucune candidature',
     message: 'Postulez à un essai, puis suivez ici la réponse du club.',
   },
-  standings: {
+  statuses: {
     ...football.applicationStatuses,
+    called_back: 'À revoir',
+    not_retained: 'Profil non retenu',
+    removed: 'Opportunité retirée',
     cancelled: 'Événement annulé',
     closed_undecided: 'Clôturée sans décision',
     ended: 'Événement terminé',
@@ -24,6 +27,9 @@ export const applications: typeof english = {
       'Le club veut vous voir jouer. La participation est gratuite\u00a0: ne payez personne.',
     rejected: 'Le club n’a pas retenu votre candidature cette fois. D’autres clubs recrutent.',
     withdrawn: 'Vous avez retiré cette candidature et ne pouvez plus postuler à cette opportunité.',
+    called_back: 'Le club veut vous revoir. Cela reste gratuit\u00a0: ne payez personne.',
+    not_retained: 'Le club ne donne pas suite cette fois. D’autres clubs recrutent.',
+    removed: 'Lucarne a retiré cette opportunité. Ne vous déplacez pas et ne payez personne.',
     cancelled: 'Cet événement n’aura pas lieu. Ne vous déplacez pas.',
     closed_undecided:
       'Les candidatures sont clôturées et le club n’a pas répondu à la vôtre. S’il le fait, vous recevrez une notification.',
@@ -33,6 +39,7 @@ export const applications: typeof english = {
     ended_undecided:
       'Cet événement a eu lieu sans que le club vous convoque. D’autres clubs recrutent.',
   },
+  seenByClub: 'Vue par le club',
   cancellationReason: 'Motif\u00a0: {{reason}}',
   viewOpportunity: 'Voir l’opportunité',
   history: 'Historique',

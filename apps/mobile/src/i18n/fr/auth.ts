@@ -2,7 +2,8 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   welcome: {
-    tagline: 'Le terrain où joueurs, clubs, recruteurs et agents se rencontrent.',
+    tagline:
+      'Montrez vos vidéos aux clubs et aux recruteurs. Ici, les essais sont toujours gratuits.',
     signUp: 'Créer un compte',
     signIn: 'Se connecter',
     sessionExpired: 'Votre session a pris fin. Reconnectez-vous pour continuer.',

@@ -16,6 +16,7 @@ export const common: typeof english = {
     openSettings: 'Ouvrir les réglages',
     remove: 'Retirer',
     removeItem: 'Retirer\u00a0: {{label}}',
+    undo: 'Annuler',
     retry: 'Réessayer',
     save: 'Enregistrer',
     select: 'Choisir',

@@ -63,6 +63,8 @@ export const filters: typeof english = {
   radius: {
     label: 'Rayon',
     chip: 'À moins de {{radiusKm}}\u00a0km',
+    venueLabel: 'Distance du lieu',
+    venueChip: 'À moins de {{radiusKm}}\u00a0km du lieu',
     cityChip: '{{city}} +\u00a0{{radiusKm}}\u00a0km',
     widen: 'Élargir à {{radiusKm}}\u00a0km',
     permissionHint:

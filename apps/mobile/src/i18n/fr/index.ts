@@ -8,6 +8,7 @@ import { documents } from './documents';
 import { filters } from './filters';
 import { football } from './football';
 import { geo } from './geo';
+import { moments } from './moments';
 import { navigation } from './navigation';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -36,6 +37,7 @@ export const fr = {
   filters,
   football,
   geo,
+  moments,
   navigation,
   network,
   notifications,

@@ -37,7 +37,6 @@ export const moments: typeof english = {
     full: 'Vous avez {{maxCount}} actions, le maximum. Touchez-en une pour l’ajuster ou la retirer.',
   },
   removed: 'Action retirée',
-  undo: 'Annuler',
   tile: 'Action {{number}}, {{duration}}',
   markedTile: 'Action {{number}}, {{duration}}, avec un repère',
   preview: 'Aperçu',

@@ -38,6 +38,15 @@ export const notifications: typeof english = {
     opportunity_ended: 'Votre événement est terminé, et des candidats attendent encore une réponse',
     place_released_one: 'Une place s’est libérée',
     place_released_other: '{{count}} places se sont libérées',
+    applied_opportunity_removed:
+      'Lucarne a retiré une opportunité à laquelle vous avez postulé. Ne vous déplacez pas et ne payez personne',
+    profile_removed: 'Lucarne a retiré la photo et le texte de votre profil\u00a0: {{detail}}',
+    video_removed: 'Lucarne a retiré une de vos vidéos\u00a0: {{detail}}',
+    opportunity_removed: 'Lucarne a retiré une de vos opportunités\u00a0: {{detail}}',
+    message_removed: 'Lucarne a retiré un de vos messages\u00a0: {{detail}}',
+    application_removed: 'Lucarne a retiré ce que vous avez écrit à un candidat\u00a0: {{detail}}',
+    contact_suspended:
+      'Lucarne a suspendu le compte «\u00a0{{detail}}\u00a0». Ne payez et ne rencontrez personne en son nom',
     video_failed: 'Votre vidéo «\u00a0{{detail}}\u00a0» n’a pas pu être publiée',
     application_submitted: '{{name}} a postulé',
     application_withdrawn: '{{name}} a retiré sa candidature',

@@ -22,6 +22,7 @@ export const outbox: typeof english = {
   labels: {
     message: 'Message\u00a0: «\u00a0{{text}}\u00a0»',
     note: 'Note\u00a0: «\u00a0{{text}}\u00a0»',
+    rosterChange: 'Pointage, évaluation ou note de {{name}}',
     upload: 'Vidéo «\u00a0{{name}}\u00a0»',
     videoDetails: 'Détails de «\u00a0{{name}}\u00a0»',
     videoOrder: 'Nouvel ordre de vos vidéos',

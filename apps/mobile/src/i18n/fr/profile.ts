@@ -26,10 +26,15 @@ export const profile: typeof english = {
   },
   openPhoto: 'Voir la photo',
   attributes: 'Informations',
-  age: 'Âge',
-  birthYear: 'Génération',
-  available: 'Disponible',
-  notAvailable: 'Indisponible',
+  views: {
+    summary: 'Vu par {{counts}} en {{dayCount}}\u00a0jours',
+    club_one: '{{count}}\u00a0club',
+    club_other: '{{count}}\u00a0clubs',
+    scout_one: '{{count}}\u00a0recruteur',
+    scout_other: '{{count}}\u00a0recruteurs',
+    agent_one: '{{count}}\u00a0agent',
+    agent_other: '{{count}}\u00a0agents',
+  },
   positionPicker: {
     hint: 'Choisissez-en jusqu’à {{max}}, en commençant par votre meilleur poste.',
     limitHint: 'Vous en avez choisi {{max}}. Touchez un poste pour le retirer.',
@@ -67,6 +72,8 @@ export const profile: typeof english = {
     photoError: 'Impossible d’ouvrir cette photo. Choisissez-en une autre.',
     birthDateHint: 'Les autres ne voient que votre âge et votre année de naissance.',
     objectivesHint: 'Le club, le niveau ou le pays que vous visez, et vos atouts.',
+    savedValue: 'Valeur retenue\u00a0: {{value}}',
+    relocationHint: 'Les recruteurs de ces pays peuvent vous rechercher.',
     availableDescription: 'Les recruteurs peuvent filtrer sur la disponibilité.',
     visibilities: { public: 'Public', hidden: 'Masqué' },
     saved: 'Profil enregistré',
@@ -81,7 +88,7 @@ export const profile: typeof english = {
   status: {
     public: {
       title: 'Votre profil est public',
-      message: 'Visible des recruteurs, clubs et agents, et de quiconque a votre lien.',
+      message: 'Les recruteurs peuvent vous trouver.',
     },
     hidden: {
       title: 'Votre profil est masqué',

@@ -19,7 +19,8 @@ export const safety: typeof english = {
     },
     reason: 'Quel est le problème\u00a0?',
     details: 'Ce qui s’est passé',
-    confidentiality: 'La personne concernée ne saura pas qui l’a signalée. Vos échanges avec elle sont joints au signalement.',
+    confidentiality:
+      'La personne concernée ne saura pas qui l’a signalée. Vos échanges avec elle sont joints au signalement.',
     emergency: 'Si un enfant est en danger immédiat, appelez d’abord la police.',
     submit: 'Envoyer le signalement',
     success: 'Signalement envoyé. Merci.',
@@ -39,11 +40,15 @@ export const safety: typeof english = {
     message:
       'Vous ne pourrez plus vous voir ni vous écrire. Ce compte n’en sera pas averti, et vous pourrez le débloquer dans les réglages.',
     report: 'Signaler aussi ce compte',
+    replaceLink: 'Remplacer le lien de mon profil',
+    replaceLinkHint:
+      'Sans se connecter, ce compte pourrait encore ouvrir le lien actuel. Vos QR codes changent aussi.',
     reportHint: 'Lucarne examinera son profil et votre conversation.',
     confirm: 'Bloquer',
     confirmWithReport: 'Bloquer et signaler',
     reportSuccess: 'Vous avez bloqué et signalé {{name}}.',
-    reportFailure: 'Vous avez bloqué {{name}}, mais le signalement n’est pas parti. Envoyez-le depuis Comptes bloqués, dans les réglages.',
+    reportFailure:
+      'Vous avez bloqué {{name}}, mais le signalement n’est pas parti. Envoyez-le depuis Comptes bloqués, dans les réglages.',
     success: 'Vous avez bloqué {{name}}.',
   },
   blockedUsers: {

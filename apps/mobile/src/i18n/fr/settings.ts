@@ -35,6 +35,8 @@ export const settings: typeof english = {
     },
   },
   privacy: 'Confidentialité',
+  changePassword: 'Changer de mot de passe',
+  changeEmail: 'Changer d’adresse e-mail',
   personalData: 'Vos données',
   personalDataHint: 'Demander un export ou une suppression',
   export: {
@@ -46,6 +48,7 @@ export const settings: typeof english = {
     pending: 'Votre export est en préparation. Vous pouvez quitter cet écran et revenir plus tard.',
     ready: 'Votre export est disponible jusqu’au {{date}}.',
     download: 'Télécharger ({{size}})',
+    expired: 'Cet export a expiré. Demandez-en un autre.',
     fileName: 'lucarne-mes-donnees.zip',
     error:
       'Le téléchargement a échoué. Vérifiez votre connexion et l’espace libre, puis réessayez.',

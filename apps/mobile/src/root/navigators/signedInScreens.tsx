@@ -15,6 +15,7 @@ import { PlayerDetailScreen } from '@/screens/players/PlayerDetailScreen';
 import { CvPreviewScreen } from '@/screens/profile/CvPreviewScreen';
 import { ProfileEditorScreen } from '@/screens/profile/ProfileEditorScreen';
 import { ShareProfileScreen } from '@/screens/profile/ShareProfileScreen';
+import { RosterScreen } from '@/screens/roster/RosterScreen';
 import { AccountEditorScreen } from '@/screens/settings/AccountEditorScreen';
 import { BlockedUsersScreen } from '@/screens/settings/BlockedUsersScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
@@ -23,6 +24,8 @@ import { ScoutAgentProfileEditorScreen } from '@/screens/settings/ScoutAgentProf
 import { VerificationScreen } from '@/screens/settings/VerificationScreen';
 import { ShortlistDetailScreen } from '@/screens/shortlists/ShortlistDetailScreen';
 import { ShortlistsScreen } from '@/screens/shortlists/ShortlistsScreen';
+import { MomentEditorScreen } from '@/screens/videos/MomentEditorScreen';
+import { NewVideoScreen } from '@/screens/videos/NewVideoScreen';
 import { VideoManagerScreen } from '@/screens/videos/VideoManagerScreen';
 import { VideoRecorderScreen } from '@/screens/videos/VideoRecorderScreen';
 
@@ -38,6 +41,8 @@ export const signedInScreens = (
     <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
     <Stack.Screen name="VideoManager" component={VideoManagerScreen} />
     <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} />
+    <Stack.Screen name="MomentEditor" component={MomentEditorScreen} />
+    <Stack.Screen name="NewVideo" component={NewVideoScreen} />
     <Stack.Screen name="ClubEditor" component={ClubEditorScreen} />
     <Stack.Screen name="ClubPage" component={ClubPageScreen} />
     <Stack.Screen name="OpportunityDetail" component={OpportunityDetailScreen} />
@@ -46,6 +51,7 @@ export const signedInScreens = (
     <Stack.Screen name="ApplicationDetail" component={ApplicationDetailScreen} />
     <Stack.Screen name="OpportunityApplicants" component={OpportunityApplicantsScreen} />
     <Stack.Screen name="ApplicantDetail" component={ApplicantDetailScreen} />
+    <Stack.Screen name="Roster" component={RosterScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="Shortlists" component={ShortlistsScreen} />
     <Stack.Screen name="ShortlistDetail" component={ShortlistDetailScreen} />

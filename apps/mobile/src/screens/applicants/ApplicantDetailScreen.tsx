@@ -1,30 +1,62 @@
+import type { Application, DecisionStatus } from '@lucarne/contracts';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { View } from 'react-native';
 
 import { ApplicantView } from '@/components/applicants/ApplicantView';
 import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
 import { DecisionFooter } from '@/components/applicants/DecisionFooter';
 import { SequenceHeader } from '@/components/applicants/SequenceHeader';
 import { useApplicantSequence } from '@/components/applicants/useApplicantSequence';
+import { useUndoableDecision } from '@/components/applicants/useUndoableDecision';
 import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useGetApplicationQuery } from '@/services/applications/applicationsApi';
 import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 import { useGetPlayerQuery } from '@/services/profile/profileApi';
 
+/** The next applicant is loaded ahead, and is not requested again if opened within this many seconds. */
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: 60 };
+
 export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDetail'>) {
   const { applicationId, listParams, totalCount } = route.params;
   const sequence = useApplicantSequence(applicationId, listParams);
-  const query = useGetApplicationQuery(sequence.applicationId);
+  const query = useGetApplicationQuery(sequence.applicationId, QUERY_OPTIONS);
   const playerQuery = useGetPlayerQuery(
     query.currentData?.player?.id ?? sequence.listedProfileId ?? skipToken,
+    QUERY_OPTIONS,
   );
+  useGetApplicationQuery(sequence.nextId ?? skipToken, QUERY_OPTIONS);
+  useGetPlayerQuery(sequence.nextProfileId ?? skipToken, QUERY_OPTIONS);
   const { currentData: opportunity } = useGetClubOpportunityQuery(
     listParams?.opportunityId ?? query.currentData?.opportunityId ?? skipToken,
   );
   useMarkApplicationRead(query);
+  const queueDecision = useUndoableDecision(sequence.showApplicant);
+  const { guardStyle, blockTaps } = useDoubleTapGuard();
   const player = query.currentData?.player;
+
+  function renderFooter(application: Application) {
+    if (application.opportunity.isCancelled) return null;
+
+    function decideAndAdvance(status: DecisionStatus, note: string | null): void {
+      queueDecision(application, status, note);
+      blockTaps();
+      if (sequence.hasNext) void sequence.showNext();
+    }
+
+    return (
+      <View style={guardStyle}>
+        <DecisionFooter
+          application={application}
+          opportunity={opportunity}
+          onDecide={decideAndAdvance}
+        />
+      </View>
+    );
+  }
 
   return (
     <>
@@ -39,9 +71,7 @@ export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDeta
         key={sequence.applicationId}
         header={null}
         query={query}
-        renderFooter={(application) => (
-          <DecisionFooter application={application} opportunity={opportunity} />
-        )}
+        renderFooter={renderFooter}
       >
         {(application) => <ApplicantView application={application} playerQuery={playerQuery} />}
       </QueryScreen>

@@ -7,6 +7,7 @@ import { useCreateOpportunityAction } from '@/components/opportunities/owner/use
 import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { VerificationHint } from '@/components/verification/VerificationHint';
 import { useListClubOpportunitiesInfiniteQuery } from '@/services/opportunities/opportunitiesApi';
 
 export function ApplicantsScreen() {
@@ -16,6 +17,7 @@ export function ApplicantsScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('navigation.tabs.Applicants')} />}>
+      <VerificationHint list="applicants" />
       <PagedList
         query={query}
         renderItem={({ item }) => <ApplicantCountsCard opportunity={item} />}

@@ -1,4 +1,4 @@
-import type { ApplicationStatus } from '@lucarne/contracts';
+import type { ApplicationSort, ApplicationStatus } from '@lucarne/contracts';
 import isEmpty from 'lodash/isEmpty';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, useState } from 'react';
@@ -12,7 +12,7 @@ import { SelectionHeader } from '@/components/applicants/SelectionHeader';
 import { useApplicantSelection } from '@/components/applicants/useApplicantSelection';
 import { useDecisionDialog } from '@/components/applicants/useDecisionDialog';
 import { FilterBar } from '@/components/filters/FilterBar';
-import { PLAYER_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
+import { APPLICANT_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { OpportunityMenu } from '@/components/opportunities/owner/OpportunityMenu';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,9 +29,12 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
   });
   const [status, setStatus] = useState(route.params.status);
   const [filters, setFilters] = useState<SearchFilters>({});
+  const [sort, setSort] = useState<ApplicationSort>();
+  const usesDistance = sort === 'distance' || filters.radiusKm !== undefined;
+  const venue = usesDistance ? opportunity?.geo : undefined;
   const params = useMemo(
-    () => ({ ...createFilterParams(filters), opportunityId, status }),
-    [filters, opportunityId, status],
+    () => ({ ...createFilterParams(filters), ...venue, opportunityId, status, sort }),
+    [filters, opportunityId, sort, status, venue],
   );
   const selection = useApplicantSelection(params);
   const { isSelecting, applications } = selection;
@@ -54,7 +57,7 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
 
   const actions = opportunity && (
     <>
-      {opportunity.applicantCounts.totalCount > 0 && (
+      {opportunity.applicantCounts.totalCount > 0 && !opportunity.isCancelled && (
         <IconButton
           icon={ListChecks}
           label={t('applicants.selection.start')}
@@ -75,7 +78,7 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
   );
   const footer = isSelecting && (
     <DecisionButtons
-      applications={applications}
+      statuses={applications.map((application) => application.status)}
       onPress={(nextStatus) => openDialog({ status: nextStatus, applications })}
     />
   );
@@ -88,7 +91,7 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
         onChange={changeStatus}
       />
       <FilterBar
-        layout={PLAYER_FILTER_LAYOUT}
+        layout={APPLICANT_FILTER_LAYOUT}
         filters={filters}
         searchLabel={t('filters.searchByName')}
         onChange={changeFilters}
@@ -100,6 +103,7 @@ export function OpportunityApplicantsScreen({ route }: StackScreenProps<'Opportu
         hasPlayerFilters={!isEmpty(filters)}
         opportunity={opportunity}
         selection={selection}
+        onSort={setSort}
         onShowAll={showAllApplicants}
         onRefreshCounts={refetch}
       />

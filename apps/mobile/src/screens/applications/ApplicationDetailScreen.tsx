@@ -1,7 +1,7 @@
 import {
   type Application,
-  type ApplicationStanding,
-  getApplicationStanding,
+  type DisplayStatus,
+  getDisplayStatus,
   isWithdrawable,
 } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
@@ -9,22 +9,42 @@ import { useTranslation } from 'react-i18next';
 import { AttendanceSection } from '@/components/applications/AttendanceSection';
 import { HistorySection } from '@/components/applications/HistorySection';
 import { OpportunityLink } from '@/components/applications/OpportunityLink';
-import { StandingPanel } from '@/components/applications/StandingPanel';
+import { StatusPanel } from '@/components/applications/StatusPanel';
 import { WithdrawButton } from '@/components/applications/WithdrawButton';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { AnnouncementsSection } from '@/components/trialPass/AnnouncementsSection';
+import { TrialPassSection } from '@/components/trialPass/TrialPassSection';
 import { Button } from '@/components/ui/Button';
 import { TextSection } from '@/components/ui/TextSection';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useGetApplicationQuery } from '@/services/applications/applicationsApi';
 
-const ACTIVE_STANDINGS: ApplicationStanding[] = [
+const ACTIVE_STATUSES: DisplayStatus[] = [
   'submitted',
   'in_review',
   'shortlisted',
   'accepted',
+  'called_back',
 ];
+
+/** The pass replaces the status while it is valid. */
+function ApplicationSummary({ application }: { application: Application }) {
+  const isAccepted = getDisplayStatus(application) === 'accepted';
+  const hasPass = isAccepted && Boolean(application.trialPassUrl);
+
+  return (
+    <>
+      {hasPass ? (
+        <TrialPassSection application={application} />
+      ) : (
+        <StatusPanel application={application} />
+      )}
+      {isAccepted && <AttendanceSection application={application} />}
+    </>
+  );
+}
 
 export function ApplicationDetailScreen({
   navigation,
@@ -35,7 +55,7 @@ export function ApplicationDetailScreen({
   useMarkApplicationRead(query);
 
   function renderFooter(application: Application) {
-    if (ACTIVE_STANDINGS.includes(getApplicationStanding(application))) return null;
+    if (ACTIVE_STATUSES.includes(getDisplayStatus(application))) return null;
     return (
       <Button
         label={t('applications.browse')}
@@ -52,10 +72,8 @@ export function ApplicationDetailScreen({
     >
       {(application) => (
         <>
-          <StandingPanel application={application} />
-          {getApplicationStanding(application) === 'accepted' && (
-            <AttendanceSection application={application} />
-          )}
+          <ApplicationSummary application={application} />
+          <AnnouncementsSection application={application} />
           <OpportunityLink opportunity={application.opportunity} />
           <HistorySection application={application} />
           <TextSection title={t('applications.ownMessage')} text={application.message} />

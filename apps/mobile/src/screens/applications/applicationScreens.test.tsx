@@ -1,20 +1,18 @@
 import type { Application, OpportunityChange } from '@lucarne/contracts';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import {
-  NOTIFICATION_POLL_INTERVAL_MS,
-  notificationService,
-} from '@/services/notifications/notificationService';
+import { notificationService } from '@/services/notifications/notificationService';
 
 import { createDeferredHandler, createProblemReply } from '../../../testing/fakeServer';
 import {
   createTestApplication,
+  createTestApplicationOpportunity,
   createTestNotification,
 } from '../../../testing/fixtures/application';
-import { createTestOpportunity } from '../../../testing/fixtures/opportunity';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
+import { MAX_RETRY_DELAY_MS } from '@/services/notifications/unreadSummaryWatcher';
 import { ApplicationDetailScreen } from './ApplicationDetailScreen';
 import { ApplicationsScreen } from './ApplicationsScreen';
 
@@ -75,7 +73,7 @@ it('leaves a decision unread until the open application has been refetched', asy
     'GET /applications/application': handler,
   });
 
-  await act(() => jest.advanceTimersByTimeAsync(NOTIFICATION_POLL_INTERVAL_MS));
+  await act(() => jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS));
   expect(server.getRequests('POST /notifications/read')).toHaveLength(0);
   sendResponse(createTestApplication({ status: 'accepted' }));
 
@@ -84,7 +82,7 @@ it('leaves a decision unread until the open application has been refetched', asy
 });
 
 it('replaces the attendance question with the reason of a cancellation', async () => {
-  const opportunity = createTestOpportunity({
+  const opportunity = createTestApplicationOpportunity({
     isCancelled: true,
     cancellationReason: 'Flooded pitch',
   });
@@ -96,7 +94,7 @@ it('replaces the attendance question with the reason of a cancellation', async (
 
 it('keeps the title of a deleted club’s opportunity, without a link', async () => {
   await renderDetail({
-    opportunity: { ...createTestOpportunity({ title: 'U19 trial' }), club: null },
+    opportunity: { ...createTestApplicationOpportunity({ title: 'U19 trial' }), club: null },
   });
 
   expect(await screen.findByText('U19 trial')).toBeOnTheScreen();
@@ -107,7 +105,10 @@ it.each([
   ['accepted', 'Event over'],
   ['shortlisted', 'Over, without an answer'],
 ] as const)('tells a player who is %s that the event is over', async (status, expectedHeading) => {
-  await renderDetail({ status, opportunity: createTestOpportunity({ isEventPast: true }) });
+  await renderDetail({
+    status,
+    opportunity: createTestApplicationOpportunity({ isEventPast: true }),
+  });
 
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   expect(screen.queryByText('Will you be there?')).toBeNull();

@@ -19,7 +19,7 @@ const OPPORTUNITY = createTestOpportunity({
 function renderApplication(overrides: Partial<Application> = {}, isVerified = true) {
   const application = createTestApplication({
     status: 'accepted',
-    opportunity: { ...OPPORTUNITY, club: { ...OPPORTUNITY.club, isVerified } },
+    opportunity: { ...OPPORTUNITY, isRemoved: false, club: { ...OPPORTUNITY.club, isVerified } },
     arrivalTime: '14:30',
     trialPassUrl: 'https://lucarne.test/pass/abc',
     trialPassCode: 'KXT-BHR',
@@ -42,7 +42,14 @@ it('shows the date, own time, venue, requirements, contact and code on the pass'
   await renderApplication();
   await screen.findByRole('img', { name: 'QR code of the pass' });
 
-  const texts = ['20 Jul 2090', '14:30', /^Stade de Gerland, /, 'Boots & <shin pads>', /Coach Martin\s\+33/, 'KXT-BHR'];
+  const texts = [
+    '20 Jul 2090',
+    '14:30',
+    /^Stade de Gerland, /,
+    'Boots & <shin pads>',
+    /Coach Martin\s\+33/,
+    'KXT-BHR',
+  ];
 
   expect(texts.filter((text) => screen.queryByText(text) === null)).toEqual([]);
 });
@@ -67,7 +74,11 @@ it('prints the requirements as text', async () => {
 });
 
 it('shows no pass to a player who declined', async () => {
-  await renderApplication({ attendanceStatus: 'declined', trialPassUrl: null, trialPassCode: null });
+  await renderApplication({
+    attendanceStatus: 'declined',
+    trialPassUrl: null,
+    trialPassCode: null,
+  });
   await screen.findByText('Not attending');
 
   expect(screen.queryByText('Trial pass')).toBeNull();
@@ -81,7 +92,12 @@ it('replaces the pass with the outcome', async () => {
 });
 
 it('offers to report a flagged announcement', async () => {
-  const announcement = { id: '1', body: 'Send 200 euros', hasSafetyWarning: true, createdAt: '2026-02-04T10:00:00.000Z' };
+  const announcement = {
+    id: '1',
+    body: 'Send 200 euros',
+    hasSafetyWarning: true,
+    createdAt: '2026-02-04T10:00:00.000Z',
+  };
 
   await renderApplication({ announcements: [announcement] });
 

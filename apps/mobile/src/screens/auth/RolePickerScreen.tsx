@@ -1,4 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewAccountForm } from '@/components/auth/NewAccountForm';
@@ -16,13 +17,14 @@ import { useAppSelector } from '@/store/hooks';
 export function RolePickerScreen() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  // A failed refetch would replace the form and lose its input.
-  const accountQuery = useGetAccountQuery(undefined, { refetchOnReconnect: false });
+  const accountQuery = useGetAccountQuery();
   const unsentWorkOwnerId = useAppSelector((state) =>
     selectHasUnsentWork(state) ? state.session.dataOwnerId : null,
   );
   const account = accountQuery.currentData;
-  const isNewUser = hasErrorCode(accountQuery.error, 'not_found');
+  // It stays true, because a failed refetch would otherwise replace the form and lose its input.
+  const [isNewUser, setIsNewUser] = useState(false);
+  if (!isNewUser && hasErrorCode(accountQuery.error, 'not_found')) setIsNewUser(true);
   const isOtherAccount = isNewUser || (account !== undefined && account.id !== unsentWorkOwnerId);
   const header = (
     <Header

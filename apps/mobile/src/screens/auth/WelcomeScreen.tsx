@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MownPitch } from '@/components/auth/MownPitch';
+import { PitchBackground } from '@/components/auth/PitchBackground';
 import { LanguageSwitch } from '@/components/settings/LanguageSwitch';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
@@ -65,7 +65,7 @@ export function WelcomeScreen() {
       <View className="w-52 self-end">
         <LanguageSwitch />
       </View>
-      <MownPitch>
+      <PitchBackground>
         <View className="items-center gap-1">
           <BrandMark size={96} />
           <Text role="heading" variant="wordmark" maxFontSizeMultiplier={1.2}>
@@ -76,7 +76,7 @@ export function WelcomeScreen() {
           </Text>
         </View>
         <SignInActions />
-      </MownPitch>
+      </PitchBackground>
     </ScrollScreen>
   );
 }

@@ -10,17 +10,23 @@ import { ProfessionalRow } from '@/components/network/ProfessionalRow';
 import { PagedList } from '@/components/query/PagedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
 import {
   type DirectoryFilters,
   useListProfessionalsInfiniteQuery,
 } from '@/services/network/professionalsApi';
 
-const NO_FILTERS: DirectoryFilters = { displayName: '', role: [], country: [] };
+const NO_FILTERS: DirectoryFilters = {
+  displayName: '',
+  role: [],
+  country: [],
+  isVerified: undefined,
+};
 
-export function DirectoryScreen() {
+export function DirectoryScreen({ route }: StackScreenProps<'Directory'>) {
   const { t } = useTranslation();
   const backAction = useBackAction();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...route.params });
   const params = { ...filters, displayName: filters.displayName.trim() };
   const query = useListProfessionalsInfiniteQuery(params);
 
@@ -47,6 +53,7 @@ export function DirectoryScreen() {
         onChange={(changes) => setFilters((currentFilters) => ({ ...currentFilters, ...changes }))}
       />
       <PagedList
+        divided
         query={query}
         renderItem={({ item }) => <ProfessionalRow user={item} />}
         emptyState={emptyState}

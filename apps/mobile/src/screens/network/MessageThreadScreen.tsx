@@ -64,7 +64,9 @@ function MessageThread({ connectionId }: { connectionId: string }) {
       style={{ flex: 1 }}
     >
       <Screen
-        header={otherUser ? <ThreadHeader user={otherUser} /> : defaultHeader}
+        header={
+          otherUser ? <ThreadHeader connectionId={connectionId} user={otherUser} /> : defaultHeader
+        }
         footer={<MessageComposer onSend={sendAndScroll} />}
       >
         {history.length > 0 && connectionQuery.error !== undefined && (

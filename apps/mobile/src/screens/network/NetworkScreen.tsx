@@ -2,6 +2,7 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ContactRow } from '@/components/network/ContactRow';
@@ -13,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { VerificationHint } from '@/components/verification/VerificationHint';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { StackParamList } from '@/navigation/routes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getPagedItems } from '@/services/http/pagedQuery';
@@ -32,7 +34,7 @@ export function NetworkScreen() {
   const incomingQuery = useListConnectionsInfiniteQuery(TAB_FILTERS.incoming);
   useRefetchOnScreenFocus(incomingQuery);
   const incomingCount = getPagedItems(incomingQuery.currentData).length;
-  const Row = tab === 'contacts' ? ContactRow : RequestRow;
+  const { guardStyle, blockTaps } = useDoubleTapGuard();
 
   const directoryAction = {
     icon: UserRoundSearch,
@@ -58,19 +60,27 @@ export function NetworkScreen() {
         onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
       />
       <VerificationHint list="contacts" />
-      <PagedList
-        key={tab}
-        query={query}
-        renderItem={({ item }) => <Row connection={item} />}
-        emptyState={
-          <EmptyState
-            icon={UsersRound}
-            title={t(`network.empty.${tab}.title`)}
-            message={t(`network.empty.${tab}.message`)}
-            action={directoryAction}
-          />
-        }
-      />
+      <View className="flex-1" style={guardStyle}>
+        <PagedList
+          key={tab}
+          query={query}
+          renderItem={({ item }) =>
+            tab === 'contacts' ? (
+              <ContactRow connection={item} />
+            ) : (
+              <RequestRow connection={item} onAnswer={blockTaps} />
+            )
+          }
+          emptyState={
+            <EmptyState
+              icon={UsersRound}
+              title={t(`network.empty.${tab}.title`)}
+              message={t(`network.empty.${tab}.message`)}
+              action={directoryAction}
+            />
+          }
+        />
+      </View>
     </Screen>
   );
 }

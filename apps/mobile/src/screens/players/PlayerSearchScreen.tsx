@@ -5,15 +5,13 @@ import { PLAYER_FILTER_LAYOUT } from '@/components/filters/filterDefinitions';
 import { useSavedSearch } from '@/components/filters/useSavedSearch';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { NoPlayersState } from '@/components/players/NoPlayersState';
-import { PlayerRow } from '@/components/players/PlayerRow';
-import { useOpenPlayer } from '@/components/players/useOpenPlayer';
-import { PagedList } from '@/components/query/PagedList';
+import { PlayerSearchResults } from '@/components/players/PlayerSearchResults';
 import { Screen } from '@/components/ui/Screen';
+import { VerificationHint } from '@/components/verification/VerificationHint';
 import { useSearchPlayersInfiniteQuery } from '@/services/players/playerSearchApi';
 
 export function PlayerSearchScreen() {
   const { t } = useTranslation();
-  const openPlayer = useOpenPlayer();
   const { filters, updateFilters, origin, params, isLocating } = useSavedSearch('players');
   const query = useSearchPlayersInfiniteQuery(params, { skip: isLocating });
 
@@ -26,11 +24,12 @@ export function PlayerSearchScreen() {
         searchLabel={t('filters.searchByName')}
         onChange={updateFilters}
       />
-      <PagedList
+      <VerificationHint list="search" />
+      <PlayerSearchResults
         // A new search starts at the top of the list.
         key={JSON.stringify(params)}
         query={query}
-        renderItem={({ item }) => <PlayerRow player={item} onPress={openPlayer} />}
+        unmatchedName={query.currentData?.pages[0]?.isCloseMatch ? params.displayName : undefined}
         emptyState={
           <NoPlayersState filters={filters} onChange={updateFilters} onRefresh={query.refetch} />
         }

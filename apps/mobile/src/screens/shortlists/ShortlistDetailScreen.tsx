@@ -43,14 +43,14 @@ export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'S
       <OutboxEntryList
         writes={[shortlistWrite]}
         isListed={({ payload }) => payload.shortlist.id === shortlistId}
-        cardClassName="mb-3"
+        cardClassName="m-3"
       />
       <OutboxEntryList
         writes={[shortlistItemWrite]}
         isListed={({ payload }) =>
           payload.item.shortlistId === shortlistId && payload.isSaved === false
         }
-        cardClassName="mb-3"
+        cardClassName="m-3"
       />
     </>
   );
@@ -58,6 +58,7 @@ export function ShortlistDetailScreen({ navigation, route }: StackScreenProps<'S
   return (
     <Screen header={header}>
       <PagedRowList
+        divided
         query={itemsQuery}
         rows={items}
         keyExtractor={({ id }) => id}

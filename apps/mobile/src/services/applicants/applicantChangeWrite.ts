@@ -1,3 +1,5 @@
+import { rosterFieldsSchema } from '@lucarne/contracts';
+import omit from 'lodash/omit';
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
@@ -5,15 +7,23 @@ import { QueuedWrite } from '@/services/offline/QueuedWrite';
 
 import { applicantsApi } from './applicantsApi';
 
-/** The fields of an application that only its club sees. */
+/** The fields of an application that only its club sees. An entry has only those that changed. */
 export const applicantChangeWrite = new QueuedWrite({
   type: 'applicantChange',
-  schema: z.object({ id: z.string(), privateNote: z.string() }),
+  schema: rosterFieldsSchema
+    .extend({ playerName: z.string(), privateNote: z.string() })
+    .partial()
+    .extend({ id: z.string() }),
   tab: 'Applicants',
   getKey: ({ id }) => id,
-  getLabel: ({ privateNote }) => i18n.t('outbox.labels.note', { text: privateNote }),
+  getLabel: ({ privateNote, playerName = '' }) =>
+    privateNote
+      ? i18n.t('outbox.labels.note', { text: privateNote })
+      : i18n.t('outbox.labels.rosterChange', { name: playerName }),
   async send(change, { store }) {
     const { updateApplicant } = applicantsApi.endpoints;
-    await store.dispatch(updateApplicant.initiate(change, { track: false })).unwrap();
+    await store
+      .dispatch(updateApplicant.initiate(omit(change, 'playerName'), { track: false }))
+      .unwrap();
   },
 });

@@ -1,5 +1,6 @@
 import {
   type Application,
+  type ApplicationCount,
   type ApplicationState,
   type ApplicationSummary,
   applicationSummarySchema,
@@ -11,6 +12,7 @@ import {
   UNDECIDED_STATUSES,
   type UpdateApplicationInput,
 } from '@lucarne/contracts';
+import pick from 'lodash/pick';
 
 import { applicationsApi } from '@/services/applications/applicationsApi';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
@@ -20,6 +22,7 @@ import {
   setCachedResponse,
   updateCachedRows,
 } from '@/services/offline/cacheUpdates';
+import { updateCachedRoster } from '@/services/roster/rosterApi';
 import type { AppThunk } from '@/store/AppThunk';
 import type { ApplicantParams } from '@/utils/searchFilters';
 
@@ -44,6 +47,12 @@ function cacheApplicant(application: Application): AppThunk<void> {
     dispatch(setCachedResponse(applicationsApi.endpoints.getApplication, id, application));
     dispatch(
       updateCachedApplicants((row) => row.id === id, { status, attendanceStatus, privateNote }),
+    );
+    dispatch(
+      updateCachedRoster(
+        [id],
+        pick(application, 'isCheckedIn', 'bibNumber', 'rating', 'privateNote'),
+      ),
     );
   };
 }
@@ -83,6 +92,10 @@ export const applicantsApi = applicationsApi.injectEndpoints({
       extraOptions: storeRecent(createPageSchema(applicationSummarySchema), redactListPlayer),
       providesTags: ['Application', 'Player'],
     }),
+    countApplicants: build.query<ApplicationCount, ApplicantParams>({
+      query: (params) => ({ url: '/applications/count', params }),
+      providesTags: ['Application', 'Opportunity'],
+    }),
     listApplicantStates: build.query<{ items: ApplicationState[] }, ApplicantParams>({
       query: (params) => ({ url: '/applications/states', params }),
       providesTags: ['Applicant'],
@@ -112,6 +125,7 @@ export const applicantsApi = applicationsApi.injectEndpoints({
 });
 
 export const {
+  useCountApplicantsQuery,
   useDecideApplicantsMutation,
   useListApplicantsInfiniteQuery,
   useRejectRemainingApplicantsMutation,

@@ -3,7 +3,7 @@ import { createPitchSvg, getInitials } from '@lucarne/contracts';
 import { i18n } from '@/i18n';
 import { DOCUMENT_COLORS } from '@/services/documents/documentStyles';
 import { html, Markup } from '@/services/documents/html';
-import { renderKeyFigures } from '@/services/documents/pdfDocument';
+import { renderHeaderStatistics } from '@/services/documents/pdfDocument';
 
 import { type Cv, formatCvPlayer, getProfileUrl } from './cvContent';
 import { renderFlag } from './cvFlag';
@@ -36,7 +36,7 @@ export function renderHeader(cv: Cv, photoUri: string | null, qrCode: Markup): M
       </div>
       <a class="qr-code" href="${getProfileUrl(cv)}">${qrCode}${t('cv.scanCode')}</a>
     </header>
-    ${renderKeyFigures(headerStatistics)}`;
+    ${renderHeaderStatistics(headerStatistics)}`;
 }
 
 export function renderAttributesAndPitch(cv: Cv): Markup {

@@ -21,7 +21,7 @@ export async function renderQrCode(url: string): Promise<Markup> {
   return new Markup(await QRCode.toString(url, { type: 'svg', margin: 0 }));
 }
 
-export function renderKeyFigures(figures: { label: string; value: string }[]): Markup {
+export function renderHeaderStatistics(figures: { label: string; value: string }[]): Markup {
   return html`<div class="figures">
     ${figures.map(
       ({ label, value }) =>

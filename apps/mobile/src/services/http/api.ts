@@ -14,6 +14,7 @@ export const TAG_TYPES = [
   'Message',
   'Notification',
   'Opportunity',
+  'OpportunityAlert',
   'OwnClub',
   'OwnProfile',
   'OwnVideos',

@@ -51,6 +51,10 @@ export const connectionsApi = api.injectEndpoints({
       }),
       invalidatesTags: getChangedTags,
     }),
+    endConnection: build.mutation<void, string>({
+      query: (connectionId) => ({ url: `/connections/${connectionId}`, method: 'DELETE' }),
+      invalidatesTags: ['Connection', 'Notification'],
+    }),
   }),
 });
 
@@ -60,4 +64,5 @@ export const {
   useGetConnectionStateQuery,
   useRequestConnectionMutation,
   useAnswerConnectionMutation,
+  useEndConnectionMutation,
 } = connectionsApi;

@@ -20,7 +20,7 @@ import type { AppThunk } from '@/store/AppThunk';
 
 export type DirectoryFilters = Required<
   Pick<ProfessionalQuery, 'displayName' | 'role' | 'country'>
->;
+> & { isVerified: true | undefined };
 
 function cacheOwnProfile(profile: ScoutAgentProfile): AppThunk<void> {
   return setCachedResponse(professionalsApi.endpoints.getOwnScoutAgentProfile, undefined, profile);

@@ -1,9 +1,4 @@
-import {
-  createPageSchema,
-  type Page,
-  type PlayerSearchResult,
-  playerSearchResultSchema,
-} from '@lucarne/contracts';
+import { type PlayerSearchPage, playerSearchPageSchema } from '@lucarne/contracts';
 
 import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
@@ -12,9 +7,9 @@ import type { FilterParams } from '@/utils/searchFilters';
 
 export const playerSearchApi = api.injectEndpoints({
   endpoints: (build) => ({
-    searchPlayers: build.infiniteQuery<Page<PlayerSearchResult>, FilterParams, Cursor>({
+    searchPlayers: build.infiniteQuery<PlayerSearchPage, FilterParams, Cursor>({
       ...createPagedQuery((params: FilterParams) => ({ url: '/players', params })),
-      extraOptions: storeRecent(createPageSchema(playerSearchResultSchema), (page, id) => ({
+      extraOptions: storeRecent(playerSearchPageSchema, (page, id) => ({
         ...page,
         items: page.items.filter((player) => !hasPlayerId(player, id)),
       })),

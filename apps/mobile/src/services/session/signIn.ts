@@ -1,6 +1,7 @@
-import { OAUTH_CLIENT_ID } from '@lucarne/contracts';
+import { languageSchema, OAUTH_CLIENT_ID } from '@lucarne/contracts';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 
+import { changeLanguage } from '@/services/account/changeLanguage';
 import type { AppThunk } from '@/store/AppThunk';
 import { sessionStarted } from '@/store/sessionSlice';
 
@@ -58,6 +59,9 @@ export function completeSignIn(callbackUrl: string): AppThunk {
 
     await tokens.exchangeCode({ code, codeVerifier, redirectUri: device.browser.redirectUri });
     await device.secureStore.deleteItem(AUTHORIZATION_KEY);
+    // The hosted page has its own language switch.
+    const { data: language } = languageSchema.safeParse(searchParams.get('ui_locales'));
+    if (language) await dispatch(changeLanguage(language));
     dispatch(sessionStarted());
   };
 }

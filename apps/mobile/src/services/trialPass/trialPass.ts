@@ -19,7 +19,7 @@ export interface TrialPass {
   clubName: string;
   isClubVerified: boolean;
   title: string;
-  keyFigures: PassFact[];
+  headerStatistics: PassFact[];
   facts: PassFact[];
 }
 
@@ -42,7 +42,7 @@ export function createTrialPass(
     clubName: club.name,
     isClubVerified: club.isVerified,
     title: opportunity.title,
-    keyFigures: compact([
+    headerStatistics: compact([
       { label: upperFirst(formatDate(eventDate, 'weekday')), value: formatDate(eventDate) },
       arrivalTime !== null && { label: t('trialPass.arrivalTime'), value: arrivalTime },
     ]),

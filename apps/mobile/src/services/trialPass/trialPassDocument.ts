@@ -1,6 +1,11 @@
 import { i18n } from '@/i18n';
 import { html } from '@/services/documents/html';
-import { type PdfDocument, renderFooter, renderKeyFigures, renderQrCode } from '@/services/documents/pdfDocument';
+import {
+  type PdfDocument,
+  renderFooter,
+  renderHeaderStatistics,
+  renderQrCode,
+} from '@/services/documents/pdfDocument';
 import { PALETTES } from '@/theme/colors';
 
 import type { TrialPass } from './trialPass';
@@ -30,14 +35,20 @@ export async function createTrialPassDocument(pass: TrialPass): Promise<PdfDocum
   </p>`;
   const details = html`<header>
       <div class="identity">
-        <p class="kind">${t('trialPass.title')}${pass.isClubVerified && ` · ${t('verification.label.verified')}`}</p>
+        <p class="kind">
+          ${t('trialPass.title')}${pass.isClubVerified && ` · ${t('verification.label.verified')}`}
+        </p>
         <h1><bdi>${pass.clubName}</bdi></h1>
         <p class="subtitle"><bdi>${pass.title}</bdi></p>
       </div>
     </header>
-    ${renderKeyFigures(pass.keyFigures)}
+    ${renderHeaderStatistics(pass.headerStatistics)}
     <dl>
-      ${pass.facts.map(({ label, value }) => html`<dt class="secondary">${label}</dt><dd class="multiline">${value}</dd>`)}
+      ${pass.facts.map(
+        ({ label, value }) =>
+          html`<dt class="secondary">${label}</dt>
+            <dd class="multiline">${value}</dd>`,
+      )}
     </dl>`;
   const stub = html`<a href="${pass.url}">${await renderQrCode(pass.url)}</a>
     <p class="secondary">${t('trialPass.code')}</p>
@@ -50,7 +61,12 @@ export async function createTrialPassDocument(pass: TrialPass): Promise<PdfDocum
     styles: PASS_STYLES,
     sections: [
       pass.isClubVerified ? null : warning,
-      html`<table class="ticket"><tr><td>${details}</td><td class="stub">${stub}</td></tr></table>`,
+      html`<table class="ticket">
+        <tr>
+          <td>${details}</td>
+          <td class="stub">${stub}</td>
+        </tr>
+      </table>`,
       html`<p class="terms">${t('trialPass.terms')}</p>`,
       renderFooter(t('trialPass.footer'), pass.url),
     ],

@@ -18,6 +18,7 @@ import * as trials from './0015-trials';
 import * as trialDay from './0016-trial-day';
 import * as playerSearch from './0017-player-search';
 import * as viewsAndAlerts from './0018-views-and-alerts';
+import * as notificationTrigger from './0019-notification-trigger';
 
 /** Forward-only. A released migration is never edited. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0016-trial-day': trialDay,
   '0017-player-search': playerSearch,
   '0018-views-and-alerts': viewsAndAlerts,
+  '0019-notification-trigger': notificationTrigger,
 };

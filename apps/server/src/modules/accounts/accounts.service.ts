@@ -4,11 +4,12 @@ import type { Selectable } from 'kysely';
 
 import type { Caller } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import type { Database } from '../../database/client';
 import type { Users } from '../../database/schema.generated';
 import { AppError, createNotFoundError } from '../../errors';
 import { getTimestamp } from '../../infrastructure/clock';
-import { getCity, getCityNameColumn } from '../cities/cities.service';
+import { getCity } from '../cities/cities.service';
 import { endVerificationAfterRename } from '../verification/verification.service';
 
 export async function getAccount(context: AppContext, caller: Caller): Promise<Account> {

@@ -1,7 +1,7 @@
 import type { ApplicationHistoryEntry, Language, OpportunityChange } from '@lucarne/contracts';
 
+import { getCityNameColumn } from '../../database/city-names';
 import type { Database } from '../../database/client';
-import { getCityNameColumn } from '../cities/cities.service';
 import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 
 /** A stored `city` change holds city IDs, so that each reader gets the names in their language. */

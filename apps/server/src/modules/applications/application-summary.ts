@@ -6,9 +6,9 @@ import { selectVisibleApplicant } from '../../access/application-visibility';
 import { selectVisibleContact } from '../../access/opportunity-contact';
 import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { getCityNameColumn } from '../cities/cities.service';
 import { createClubSummary, selectClubSummary } from '../clubs/club-summary';
 import { hasDateEnded } from '../opportunities/venue-date';
 import { createPlayerSummary, selectPlayerSummary } from '../players/player-summary';
@@ -71,6 +71,7 @@ export function selectApplicationSummaries(context: AppContext, actor: Applicati
         eventDate: eb.ref('opportunities.eventDate'),
         isEventPast: hasDateEnded(context.clock, 'eventDate'),
         isCancelled: eb.ref('opportunities.isCancelled'),
+        isRemoved: eb.ref('opportunities.isRemoved'),
       }).as('opportunity'),
       selectVisibleClubFields(actor, currentDate).as('clubFields'),
     ])

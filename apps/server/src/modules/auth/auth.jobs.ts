@@ -8,8 +8,11 @@ import { REFRESH_TOKEN_LIFETIME_MS } from './sessions.service';
 
 const EXPIRING_TABLES = [
   'authorizationCodes',
+  'bannedEmails',
   'deletedAccountTokens',
   'emailConfirmations',
+  'formReceipts',
+  'operatorSessions',
   'passwordResetTokens',
   'rateLimitCounters',
   'refreshTokens',

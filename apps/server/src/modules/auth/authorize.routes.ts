@@ -9,6 +9,7 @@ import { convertToFormState, createFormState, type FormState } from '../../http/
 import { createPageQuery, getPageLanguage, sendFormPage, sendMessagePage } from '../../http/pages';
 import { AUTH_TEXT } from '../../locales/auth';
 import { createAuthorizationCode } from './authorization-codes.service';
+import { isEmailBanned } from './banned-emails';
 import {
   createIdentity,
   credentialsSchema,
@@ -49,6 +50,14 @@ function redirectToClient(reply: FastifyReply, query: ClientQuery, result: Recor
   return reply.redirect(`${query.redirect_uri}?${searchParams.toString()}`, 303);
 }
 
+export function sendSuspensionPage(context: AppContext, reply: FastifyReply) {
+  const { supportEmail } = context.config;
+  return sendMessagePage(context, reply.code(403), {
+    ...AUTH_TEXT[getPageLanguage(reply.request)].suspended,
+    link: { label: supportEmail, url: `mailto:${supportEmail}` },
+  });
+}
+
 export function registerAuthorizeRoutes(app: App, context: AppContext): void {
   function sendForm(reply: FastifyReply, query: AuthorizationQuery, form: FormState) {
     const { request } = reply;
@@ -71,25 +80,22 @@ export function registerAuthorizeRoutes(app: App, context: AppContext): void {
     query: AuthorizationQuery,
     identity: Identity,
   ) {
-    if (identity.suspendedAt !== null) {
-      const { supportEmail } = context.config;
-      return sendMessagePage(context, reply.code(403), {
-        ...AUTH_TEXT[getPageLanguage(reply.request)].suspended,
-        link: { label: supportEmail, url: `mailto:${supportEmail}` },
-      });
-    }
+    if (identity.suspendedAt !== null) return sendSuspensionPage(context, reply);
     const code = await createAuthorizationCode(context, identity, {
       codeChallenge: query.code_challenge,
       redirectUri: query.redirect_uri,
     });
-    return redirectToClient(reply, query, { code });
+    return redirectToClient(reply, query, { code, ui_locales: getPageLanguage(reply.request) });
   }
 
   async function submitForm(reply: FastifyReply, query: AuthorizationQuery) {
     const { body, ip } = reply.request;
     const text = AUTH_TEXT[getPageLanguage(reply.request)];
     if (query.prompt === 'create') {
-      const identity = await createIdentity(context, parseInput(signUpSchema, body), ip);
+      const credentials = parseInput(signUpSchema, body);
+      if (await isEmailBanned(context, credentials.email))
+        return sendSuspensionPage(context, reply);
+      const identity = await createIdentity(context, credentials, ip);
       if (identity !== null) return authorizeIdentity(reply, query, identity);
       return sendForm(reply, query, createFormState(reply.code(409), text.signUp.emailTaken));
     }

@@ -1,9 +1,12 @@
 import { trimmedStringSchema } from '@lucarne/contracts';
 import { z } from 'zod';
 
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
+import type { Database } from '../../database/client';
+import { isUniqueViolation } from '../../database/errors';
 import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit, resetRateLimit } from '../../infrastructure/rate-limiter';
+import { isEmailBanned } from './banned-emails';
 import { hashPassword, verifyPassword } from './passwords';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -88,4 +91,53 @@ export async function createIdentity(
     .executeTakeFirst();
   if (createdRow === undefined) return verifyCredentials(context, credentials, ipAddress);
   return { identityId: createdRow.id, passwordHash, userId: null, suspendedAt: null };
+}
+
+/** Also revokes every session and link that the previous password could have produced. */
+export async function savePasswordHash(
+  transaction: Database,
+  identityId: string,
+  passwordHash: string,
+): Promise<void> {
+  await transaction
+    .updateTable('identities')
+    .set({ passwordHash })
+    .where('id', '=', identityId)
+    .execute();
+  await transaction
+    .deleteFrom('passwordResetTokens')
+    .where('identityId', '=', identityId)
+    .execute();
+  await transaction.deleteFrom('emailConfirmations').where('identityId', '=', identityId).execute();
+  // Deleting codes before sessions waits for an exchange in progress, which creates a session.
+  await transaction.deleteFrom('authorizationCodes').where('identityId', '=', identityId).execute();
+  await transaction.deleteFrom('sessions').where('identityId', '=', identityId).execute();
+}
+
+/** Returns false when another identity has `email`, or it is banned. */
+export async function saveEmail(
+  context: AppContext,
+  identityId: string,
+  changes: { email: string; emailConfirmedAt: string | null },
+): Promise<boolean> {
+  if (await isEmailBanned(context, changes.email)) return false;
+  try {
+    await runInTransaction(context, async ({ database }) => {
+      await database.updateTable('identities').set(changes).where('id', '=', identityId).execute();
+      // Whoever reads another address of this account must not be able to take it back.
+      await database
+        .deleteFrom('passwordResetTokens')
+        .where('identityId', '=', identityId)
+        .execute();
+      await database
+        .deleteFrom('emailConfirmations')
+        .where('identityId', '=', identityId)
+        .where('email', '!=', changes.email)
+        .execute();
+    });
+    return true;
+  } catch (error) {
+    if (isUniqueViolation(error)) return false;
+    throw error;
+  }
 }

@@ -2,11 +2,11 @@ import type { Language } from '@lucarne/contracts';
 
 import type { Caller } from '../../access/actor';
 import { runInTransaction, type AppContext } from '../../context';
-import { isUniqueViolation } from '../../database/errors';
 import { AppError } from '../../errors';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { EMAIL_CONFIRMATION_TEXT } from '../../locales/email-confirmation';
+import { saveEmail } from './credentials.service';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
 
 const LINK_LIFETIME_MS = DAY_MS;
@@ -80,24 +80,6 @@ export function findEmailConfirmation(context: AppContext, token: string) {
     .executeTakeFirst();
 }
 
-async function saveConfirmedEmail(
-  { database, clock }: AppContext,
-  { identityId, email }: { identityId: string; email: string },
-): Promise<void> {
-  await database
-    .updateTable('identities')
-    .set({ email, emailConfirmedAt: getTimestamp(clock) })
-    .where('id', '=', identityId)
-    .execute();
-  // Whoever reads another address of this account must not be able to take it back.
-  await database.deleteFrom('passwordResetTokens').where('identityId', '=', identityId).execute();
-  await database
-    .deleteFrom('emailConfirmations')
-    .where('identityId', '=', identityId)
-    .where('email', '!=', email)
-    .execute();
-}
-
 /** The link stays valid, so a form that is submitted twice gets the same answer twice. */
 export async function confirmEmail(
   context: AppContext,
@@ -105,13 +87,8 @@ export async function confirmEmail(
 ): Promise<'confirmed' | 'invalidLink' | 'emailTaken'> {
   const confirmation = await findEmailConfirmation(context, token);
   if (confirmation === undefined) return 'invalidLink';
-  try {
-    await runInTransaction(context, (transactionContext) =>
-      saveConfirmedEmail(transactionContext, confirmation),
-    );
-    return 'confirmed';
-  } catch (error) {
-    if (isUniqueViolation(error)) return 'emailTaken';
-    throw error;
-  }
+  const { identityId, email } = confirmation;
+  const emailConfirmedAt = getTimestamp(context.clock);
+  const isSaved = await saveEmail(context, identityId, { email, emailConfirmedAt });
+  return isSaved ? 'confirmed' : 'emailTaken';
 }

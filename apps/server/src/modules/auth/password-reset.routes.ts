@@ -8,6 +8,7 @@ import { convertToFormState, createFormState, type FormState } from '../../http/
 import { createPageQuery, getPageLanguage, sendFormPage, sendMessagePage } from '../../http/pages';
 import { AUTH_TEXT } from '../../locales/auth';
 import { emailSchema } from './credentials.service';
+import { hasFormReceipt, saveFormReceipt } from './form-receipts';
 import { findResetEmail, requestPasswordReset, resetPassword } from './password-reset.service';
 import { newPasswordSchema } from './passwords';
 
@@ -95,7 +96,10 @@ export function registerPasswordResetRoutes(app: App, context: AppContext): void
       const { token } = request.query;
       try {
         const { password } = parseInput(z.object({ password: newPasswordSchema }), request.body);
-        const isReset = await resetPassword(context, token, password, request.ip);
+        if (await findResetEmail(context, token)) await saveFormReceipt(context, request);
+        const isReset =
+          (await resetPassword(context, token, password, request.ip)) ||
+          (await hasFormReceipt(context, request));
         if (!isReset) return sendInvalidLinkPage(context, reply);
       } catch (error) {
         return sendResetPage(context, reply, token, convertToFormState(reply, error));

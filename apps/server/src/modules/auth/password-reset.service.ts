@@ -4,7 +4,12 @@ import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp, HOUR_MS } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { AUTH_TEXT } from '../../locales/auth';
-import { emailSchema, findIdentity, resetPasswordFailures } from './credentials.service';
+import {
+  emailSchema,
+  findIdentity,
+  resetPasswordFailures,
+  savePasswordHash,
+} from './credentials.service';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
 import { hashPassword } from './passwords';
 
@@ -104,18 +109,12 @@ export async function resetPassword(
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   const email = await runInTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
     const identity = await selectResetIdentity(transactionContext, token)
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (identity === undefined) return null;
 
-    const { id } = identity;
-    await database.updateTable('identities').set({ passwordHash }).where('id', '=', id).execute();
-    await database.deleteFrom('passwordResetTokens').where('identityId', '=', id).execute();
-    // Deleting codes before sessions waits for an exchange in progress, which creates a session.
-    await database.deleteFrom('authorizationCodes').where('identityId', '=', id).execute();
-    await database.deleteFrom('sessions').where('identityId', '=', id).execute();
+    await savePasswordHash(transactionContext.database, identity.id, passwordHash);
     return identity.email;
   });
   if (email === null) return false;

@@ -11,7 +11,7 @@ import {
 } from '../../../testing/oauth';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
-import { setSuspension } from '../moderation/account-moderation';
+import { suspendAccount } from '../moderation/account-moderation';
 
 const server = await setUpTestServer();
 
@@ -21,7 +21,7 @@ async function createSuspendedUser() {
   const redirect = await submitSignInForm(server, user.credentials);
   const input = { role: 'scout', displayName: 'Sam', cityId: CITY_IDS.lyon, language: 'en' };
   const { id } = await requireSuccess(user.client.post<Account>('/account', input));
-  await setSuspension(server, id, true);
+  await suspendAccount(server, id);
   return { ...user, redirect };
 }
 

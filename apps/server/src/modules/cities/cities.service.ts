@@ -14,10 +14,6 @@ export function getCity(database: Database, cityId: number): Promise<Selectable<
     .executeTakeFirstOrThrow(() => new ValidationError({ cityId: { key: 'city' } }));
 }
 
-export function getCityNameColumn(language: Language): 'cities.nameFr' | 'cities.nameEn' {
-  return language === 'fr' ? 'cities.nameFr' : 'cities.nameEn';
-}
-
 /** The origin of a distance: the query's `lat` and `lng`, or else the city `fallbackCityId`. */
 export async function resolveOrigin(
   database: Database,

@@ -15,7 +15,7 @@ import { getActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getConnection, listConnections } from './connection-queries';
 import { getConnectionState } from './connection-state';
-import { answerConnection, requestConnection } from './connections.service';
+import { answerConnection, endConnection, requestConnection } from './connections.service';
 
 export function registerConnectionRoutes(app: App, context: AppContext): void {
   app.get('/connections', {
@@ -71,5 +71,14 @@ export function registerConnectionRoutes(app: App, context: AppContext): void {
     },
     handler: (request) =>
       answerConnection(context, getActor(request), request.params.id, request.body),
+  });
+
+  app.delete('/connections/:id', {
+    config: { access: ROLES },
+    schema: { summary: 'Withdraw a sent request, or remove a contact', params: idParamsSchema },
+    handler: async (request, reply) => {
+      await endConnection(context, getActor(request), request.params.id);
+      return reply.code(204).send();
+    },
   });
 }

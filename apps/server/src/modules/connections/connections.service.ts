@@ -141,3 +141,22 @@ export function answerConnection(
     return getConnection(transactionContext, actor, connectionId);
   });
 }
+
+/** Withdraws a request that `actor` sent, or removes a contact. The messages stay stored. */
+export async function endConnection(
+  context: AppContext,
+  actor: Actor,
+  connectionId: string,
+): Promise<void> {
+  await context.database
+    .updateTable('connections')
+    .set({ isEnded: true })
+    .where('id', '=', connectionId)
+    .where((eb) =>
+      eb('fromUserId', '=', actor.userId).or(
+        eb.and({ toUserId: actor.userId, status: 'accepted' }),
+      ),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(createNotFoundError);
+}

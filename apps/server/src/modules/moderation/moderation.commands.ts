@@ -1,13 +1,17 @@
-import { calendarDateSchema, idSchema } from '@lucarne/contracts';
+import { calendarDateSchema, createLineSchema, idSchema } from '@lucarne/contracts';
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
 
 import type { AppContext } from '../../context';
-import { createPasswordResetLink } from '../auth/password-reset.service';
-import { correctBirthDate, setSuspension } from './account-moderation';
-import { CommandError } from './command-error';
+import {
+  correctBirthDate,
+  createResetLink,
+  restoreAccount,
+  suspendAccount,
+} from './account-moderation';
 import { CONTENT_TYPES, removeContent, type ContentType } from './content-removal';
-import { listReports, resolveReport } from './report-review';
+import { createOperatorLink, revokeOperator } from './operator-sessions';
+import { resolveReport, selectReportQueue } from './report-review';
 import { formatRecord } from './terminal-text';
 import { revokeVerification, verifyAccount } from './verification-review';
 
@@ -24,6 +28,7 @@ function createArgumentParser(schema: z.ZodType<string>, expectedFormat: string)
 
 const parseId = createArgumentParser(idSchema, 'a UUID');
 const parseDate = createArgumentParser(calendarDateSchema, 'a date as YYYY-MM-DD');
+const parseName = createArgumentParser(createLineSchema(80), 'a name of 1 to 80 characters');
 
 function addContentCommands(program: Command, runAction: RunAction): void {
   program
@@ -32,31 +37,36 @@ function addContentCommands(program: Command, runAction: RunAction): void {
     .option('--all', 'include resolved reports', false)
     .action((options: { all: boolean }) =>
       runAction(async (context) => {
-        const reports = await listReports(context, options.all);
+        const reports = await selectReportQueue(context)
+          .$if(!options.all, (query) => query.where('resolvedAt', 'is', null))
+          .execute();
         return reports.length === 0 ? 'No reports.' : reports.map(formatRecord).join('\n\n');
       }),
     );
 
   program
     .command('resolve-report')
-    .description('mark a report as resolved')
+    .description('uphold a report, which keeps its evidence')
     .argument('<id>', 'report ID', parseId)
     .argument('[resolution]', 'a note on the action taken')
-    .action((reportId: string, resolution: string | undefined) =>
+    .option('--dismiss', 'dismiss it instead, which deletes its thread, video and photo', false)
+    .action((reportId: string, resolution: string | undefined, options: { dismiss: boolean }) =>
       runAction(async (context) => {
-        await resolveReport(context, reportId, resolution);
+        const outcome = options.dismiss ? 'dismissed' : 'upheld';
+        await resolveReport(context, reportId, outcome, resolution ?? null);
         return `Resolved report ${reportId}.`;
       }),
     );
 
   program
     .command('remove-content')
-    .description('remove a video, an opportunity, a message, or a profile’s images and free text')
+    .description('remove content, or only the text and images of a profile or an application')
     .addArgument(new Argument('<type>', 'content type').choices(CONTENT_TYPES))
     .argument('<id>', 'the targetId of the report; for a profile, the user ID', parseId)
-    .action((type: ContentType, id: string) =>
+    .argument('[reason]', 'shown to the author')
+    .action((type: ContentType, id: string, reason: string | undefined) =>
       runAction(async (context) => {
-        await removeContent(context, type, id);
+        await removeContent(context, type, id, reason);
         return `Removed ${type} ${id}.`;
       }),
     );
@@ -69,7 +79,7 @@ function addAccountCommands(program: Command, runAction: RunAction): void {
     .argument('<user>', 'email or user ID')
     .action((emailOrId: string) =>
       runAction(async (context) => {
-        await setSuspension(context, emailOrId, true);
+        await suspendAccount(context, emailOrId);
         return `Suspended ${emailOrId}.`;
       }),
     );
@@ -80,7 +90,7 @@ function addAccountCommands(program: Command, runAction: RunAction): void {
     .argument('<user>', 'email or user ID')
     .action((emailOrId: string) =>
       runAction(async (context) => {
-        await setSuspension(context, emailOrId, false);
+        await restoreAccount(context, emailOrId);
         return `Restored ${emailOrId}.`;
       }),
     );
@@ -89,13 +99,7 @@ function addAccountCommands(program: Command, runAction: RunAction): void {
     .command('create-reset-link')
     .description('print a single-use password reset link, valid for 24 hours')
     .argument('<email>', 'the account’s email')
-    .action((email: string) =>
-      runAction(async (context) => {
-        const link = await createPasswordResetLink(context, email);
-        if (link === null) throw new CommandError(`No account has the email ${email}.`);
-        return link;
-      }),
-    );
+    .action((email: string) => runAction((context) => createResetLink(context, email)));
 
   program
     .command('correct-birth-date')
@@ -135,10 +139,30 @@ function addVerificationCommands(program: Command, runAction: RunAction): void {
     );
 }
 
+function addOperatorCommands(program: Command, runAction: RunAction): void {
+  program
+    .command('create-operator-link')
+    .description('print a single-use link to the operator’s pages, valid for 24 hours')
+    .argument('<name>', 'the name under which actions are logged', parseName)
+    .action((name: string) => runAction((context) => createOperatorLink(context, name)));
+
+  program
+    .command('revoke-operator')
+    .description('end the sessions and unused links of an operator')
+    .argument('<name>', 'the name given to create-operator-link', parseName)
+    .action((name: string) =>
+      runAction(async (context) => {
+        await revokeOperator(context, name);
+        return `Revoked ${name}.`;
+      }),
+    );
+}
+
 export function createAdminProgram(runAction: RunAction): Command {
   const program = new Command('admin').description('Lucarne operator commands');
   addContentCommands(program, runAction);
   addAccountCommands(program, runAction);
   addVerificationCommands(program, runAction);
+  addOperatorCommands(program, runAction);
   return program;
 }

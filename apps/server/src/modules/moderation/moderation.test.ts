@@ -4,7 +4,11 @@ import type { ReportInput } from '@lucarne/contracts';
 import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
-import { createTestApplication } from '../../../testing/applications';
+import {
+  createTestApplication,
+  getTestApplication,
+  updateTestApplication,
+} from '../../../testing/applications';
 import { connectTestUsers, createTestPair, sendTestMessage } from '../../../testing/connections';
 import { downloadTestExport, requestTestExport } from '../../../testing/exports';
 import { openPage } from '../../../testing/hosted-pages';
@@ -110,12 +114,50 @@ describe('remove-content', () => {
     expect((await player.client.get(`/opportunities/${opportunity.id}`)).status).toBe(404);
   });
 
-  it('notifies an applicant that a removed opportunity is cancelled', async () => {
+  it('tells an applicant that an opportunity was removed, without its title', async () => {
     const { player, opportunity } = await createTestApplication(server);
 
     await runCommand('remove-content', 'opportunity', opportunity.id);
 
-    expect(await listTestNotifications(player, 'opportunity_cancelled')).toHaveLength(1);
+    expect(await listTestNotifications(player)).toMatchObject([
+      { type: 'applied_opportunity_removed', opportunityTitle: null },
+    ]);
+    expect(await listAllItems(player.client, '/applications')).toMatchObject([
+      { opportunity: { title: '', isRemoved: true } },
+    ]);
+  });
+
+  it('tells the author why', async () => {
+    const { club, opportunity } = await createTestApplication(server);
+
+    await runCommand('remove-content', 'opportunity', opportunity.id, 'Trials must be free');
+
+    expect(await listTestNotifications(club, 'opportunity_removed')).toMatchObject([
+      { detail: 'Trials must be free' },
+    ]);
+  });
+
+  it('removes a club’s note to an applicant', async () => {
+    const { club, player, application } = await createTestApplication(server);
+    await updateTestApplication(club, application.id, {
+      status: 'accepted',
+      note: 'Bring 200 euros',
+    });
+
+    await runCommand('remove-content', 'application', application.id);
+
+    expect(JSON.stringify(await getTestApplication(player, application.id))).not.toContain(
+      '200 euros',
+    );
+  });
+
+  it('removes the career of a profile', async () => {
+    const careerEntries = [{ clubName: 'Spam', fromYear: 2025, toYear: null, positions: [] }];
+    const { client, account } = await createTestPlayer(server, { careerEntries });
+
+    await runCommand('remove-content', 'profile', account.id);
+
+    expect(JSON.stringify((await client.get('/profile')).body)).not.toContain('Spam');
   });
 
   it('clears the photo and free text of a profile', async () => {
@@ -137,6 +179,34 @@ describe('accounts', () => {
     await runCommand('suspend-account', email.toUpperCase());
 
     expect((await client.get('/account')).status).toBe(401);
+  });
+
+  it('warns the contacts of a suspended professional', async () => {
+    const { scout, player } = await createTestPair(server);
+    await connectTestUsers(scout, player);
+
+    await runCommand('suspend-account', scout.email);
+
+    expect(await listTestNotifications(player, 'contact_suspended')).toMatchObject([
+      { detail: scout.account.displayName },
+    ]);
+  });
+
+  it('warns the applicants of a suspended club', async () => {
+    const { club, player } = await createTestApplication(server);
+
+    await runCommand('suspend-account', club.email);
+
+    expect(await listTestNotifications(player, 'contact_suspended')).toHaveLength(1);
+  });
+
+  it('withdraws the warning when the account is restored', async () => {
+    const { club, player } = await createTestApplication(server);
+    await runCommand('suspend-account', club.email);
+
+    await runCommand('restore-account', club.email);
+
+    expect(await listTestNotifications(player, 'contact_suspended')).toEqual([]);
   });
 
   it('restores a suspended account by user ID', async () => {

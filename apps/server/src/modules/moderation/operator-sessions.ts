@@ -1,15 +1,16 @@
-import { createHmac } from 'node:crypto';
-
 import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
-import { createOpaqueToken, hashToken } from '../auth/opaque-tokens';
+import { createKeyedHash, createOpaqueToken, hashToken } from '../auth/opaque-tokens';
 import { CommandError } from './command-error';
 import { recordOperatorAction } from './operator-log';
 
 const LINK_LIFETIME_MS = DAY_MS;
 export const OPERATOR_SESSION_LIFETIME_MS = 7 * DAY_MS;
 
-export async function createOperatorLink(context: AppContext, operatorName: string): Promise<string> {
+export async function createOperatorLink(
+  context: AppContext,
+  operatorName: string,
+): Promise<string> {
   const token = createOpaqueToken();
   await context.database
     .insertInto('operatorSessions')
@@ -23,11 +24,17 @@ export async function createOperatorLink(context: AppContext, operatorName: stri
 }
 
 function selectUnexpiredSessions({ database, clock }: AppContext) {
-  return database.selectFrom('operatorSessions').selectAll().where('expiresAt', '>', getTimestamp(clock));
+  return database
+    .selectFrom('operatorSessions')
+    .selectAll()
+    .where('expiresAt', '>', getTimestamp(clock));
 }
 
 /** Returns undefined when `linkToken` is unknown, expired, revoked or already used. */
-export async function findLinkOperatorName(context: AppContext, linkToken: string): Promise<string | undefined> {
+export async function findLinkOperatorName(
+  context: AppContext,
+  linkToken: string,
+): Promise<string | undefined> {
   const link = await selectUnexpiredSessions(context)
     .where('linkTokenHash', '=', hashToken(linkToken))
     .where('sessionTokenHash', 'is', null)
@@ -44,9 +51,7 @@ export function exchangeOperatorLink(
   linkToken: string,
   browserSecret: string,
 ): Promise<string | null> {
-  const sessionToken = createHmac('sha256', context.config.secretKey)
-    .update(`operator-session:${linkToken}:${browserSecret}`)
-    .digest('base64url');
+  const sessionToken = createKeyedHash(context, `operator-session:${linkToken}:${browserSecret}`);
   const sessionTokenHash = hashToken(sessionToken);
 
   return runInTransaction(context, async (transactionContext) => {
@@ -59,15 +64,24 @@ export function exchangeOperatorLink(
 
     await transactionContext.database
       .updateTable('operatorSessions')
-      .set({ sessionTokenHash, expiresAt: getTimestamp(context.clock, OPERATOR_SESSION_LIFETIME_MS) })
+      .set({
+        sessionTokenHash,
+        expiresAt: getTimestamp(context.clock, OPERATOR_SESSION_LIFETIME_MS),
+      })
       .where('linkTokenHash', '=', link.linkTokenHash)
       .execute();
-    await recordOperatorAction({ ...transactionContext, operatorName: link.operatorName }, 'sign_in');
+    await recordOperatorAction(
+      { ...transactionContext, operatorName: link.operatorName },
+      'sign_in',
+    );
     return sessionToken;
   });
 }
 
-export async function findSessionOperatorName(context: AppContext, sessionToken: string): Promise<string | undefined> {
+export async function findSessionOperatorName(
+  context: AppContext,
+  sessionToken: string,
+): Promise<string | undefined> {
   const session = await selectUnexpiredSessions(context)
     .where('sessionTokenHash', '=', hashToken(sessionToken))
     .executeTakeFirst();
@@ -75,7 +89,10 @@ export async function findSessionOperatorName(context: AppContext, sessionToken:
 }
 
 export async function endOperatorSession(context: AppContext, sessionToken: string): Promise<void> {
-  await context.database.deleteFrom('operatorSessions').where('sessionTokenHash', '=', hashToken(sessionToken)).execute();
+  await context.database
+    .deleteFrom('operatorSessions')
+    .where('sessionTokenHash', '=', hashToken(sessionToken))
+    .execute();
 }
 
 /** Ends every session and unused link of `operatorName`. */

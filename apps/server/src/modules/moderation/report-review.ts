@@ -1,29 +1,57 @@
-import type { AppContext } from '../../context';
+import { runInTransaction, type AppContext } from '../../context';
+import type { ReportOutcome } from '../../database/schema.generated';
 import { getTimestamp } from '../../infrastructure/clock';
+import { copyReportThread, removeUnusedEvidence } from '../reports/report-evidence';
 import { CommandError } from './command-error';
+import { recordOperatorAction, type OperatorContext } from './operator-log';
+
+export const OUTCOME_ACTIONS = { upheld: 'uphold_report', dismissed: 'dismiss_report' } as const;
 
 /** Child safety reports first, then the oldest. */
-export function listReports(context: AppContext, shouldIncludeResolved: boolean) {
-  return context.database
+export function selectReportQueue({ database }: AppContext) {
+  return database
     .selectFrom('reports')
-    .leftJoin('users', 'users.id', 'reports.reportedUserId')
-    .selectAll('reports')
-    .select(['users.displayName as reportedUserName', 'users.role as reportedUserRole'])
-    .$if(!shouldIncludeResolved, (query) => query.where('reports.resolvedAt', 'is', null))
-    .orderBy((eb) => eb('reports.reason', '=', 'child_safety'), 'desc')
-    .orderBy('reports.createdAt')
-    .execute();
+    .selectAll()
+    .orderBy((eb) => eb('reason', '=', 'child_safety'), 'desc')
+    .orderBy('createdAt');
 }
 
+/** An upheld report keeps its thread and its video or photo. A dismissed one loses them. */
 export async function resolveReport(
-  context: AppContext,
+  context: OperatorContext,
   reportId: string,
-  resolution: string | undefined,
+  outcome: ReportOutcome,
+  resolution: string | null,
 ): Promise<void> {
-  await context.database
-    .updateTable('reports')
-    .set({ resolution, resolvedAt: getTimestamp(context.clock) })
-    .where('id', '=', reportId)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new CommandError(`No report has the ID ${reportId}.`));
+  const { evidenceMediaId } = await runInTransaction(context, async (transactionContext) => {
+    const { database, clock } = transactionContext;
+    const report = await database
+      .selectFrom('reports')
+      .selectAll()
+      .where('id', '=', reportId)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => new CommandError(`No report has the ID ${reportId}.`));
+
+    if (outcome === 'upheld') await copyReportThread(database, reportId);
+    else await database.deleteFrom('reportMessages').where('reportId', '=', reportId).execute();
+    await database
+      .updateTable('reports')
+      .set({
+        outcome,
+        resolution: resolution ?? report.resolution,
+        resolvedAt: getTimestamp(clock),
+        ...(outcome === 'dismissed' && { connectionId: null, evidenceMediaId: null }),
+      })
+      .where('id', '=', reportId)
+      .execute();
+    if (report.outcome !== outcome) {
+      await recordOperatorAction(transactionContext, OUTCOME_ACTIONS[outcome], {
+        userId: report.reportedUserId,
+        targetId: reportId,
+        note: resolution,
+      });
+    }
+    return report;
+  });
+  await removeUnusedEvidence(context, [evidenceMediaId]);
 }

@@ -7,6 +7,7 @@ import { notifyUsers } from '../notifications/notification-creation';
 import { enqueueExportRebuilds } from '../personal-data/related-exports';
 import { resolveUserId } from './account-moderation';
 import { CommandError } from './command-error';
+import { isActionRecorded, recordOperatorAction, type OperatorContext } from './operator-log';
 
 interface Decision {
   status: 'verified' | 'refused' | 'revoked';
@@ -19,6 +20,12 @@ const NOTIFICATION_TYPES = {
   verified: 'verification_approved',
   refused: 'verification_refused',
   revoked: 'verification_revoked',
+} as const;
+
+const OPERATOR_ACTIONS = {
+  verified: 'verify_account',
+  refused: 'refuse_verification',
+  revoked: 'revoke_verification',
 } as const;
 
 /** The pending requests, oldest first. `reason` is that of an earlier refusal or revocation. */
@@ -43,7 +50,7 @@ export function selectVerificationRequests(context: AppContext) {
 
 /** `context.database` must be a transaction that has locked `userId`. */
 async function recordDecision(
-  context: AppContext,
+  context: OperatorContext,
   userId: string,
   decision: Decision,
 ): Promise<void> {
@@ -54,61 +61,69 @@ async function recordDecision(
     .set({ isVerified: decision.status === 'verified' })
     .where('id', '=', userId)
     .execute();
-  await database
+  const { requestId } = await database
     .insertInto('verifications')
     .values({ ...changes, userId })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(changes))
-    .execute();
+    .returning('requestId')
+    .executeTakeFirstOrThrow();
   await notifyUsers(database, [userId], {
     type: NOTIFICATION_TYPES[decision.status],
     senderUserId: null,
     detail: decision.reason ?? undefined,
     createdAt: changes.updatedAt,
   });
-}
-
-function decideRequest(
-  context: AppContext,
-  requestId: string,
-  decision: Decision,
-): Promise<string> {
-  return runInTransaction(context, async (transactionContext) => {
-    const getPendingRequest = () =>
-      selectVerificationRequests(transactionContext)
-        .where('verifications.requestId', '=', requestId)
-        .executeTakeFirstOrThrow(
-          () =>
-            new CommandError(`Request ${requestId} has been decided, or changed by its author.`),
-        );
-    const { userId } = await getPendingRequest();
-    await lockUsers(transactionContext.database, [userId]);
-    // A change of name can commit while the lock is awaited.
-    await getPendingRequest();
-    await recordDecision(transactionContext, userId, decision);
-    return userId;
+  await recordOperatorAction(context, OPERATOR_ACTIONS[decision.status], {
+    userId,
+    targetId: requestId,
+    note: decision.reason,
   });
 }
 
-/** Returns the ID of the user. */
-export function approveVerificationRequest(
-  context: AppContext,
+/** Repeating a decision changes nothing. */
+async function decideRequest(
+  context: OperatorContext,
   requestId: string,
-): Promise<string> {
+  decision: Decision,
+): Promise<void> {
+  const isDecided = await runInTransaction(context, async (transactionContext) => {
+    const pendingRequest = selectVerificationRequests(transactionContext).where(
+      'verifications.requestId',
+      '=',
+      requestId,
+    );
+    const request = await pendingRequest.executeTakeFirst();
+    if (request === undefined) return false;
+    await lockUsers(transactionContext.database, [request.userId]);
+    // A change of name or another decision can commit while the lock is awaited.
+    if ((await pendingRequest.executeTakeFirst()) === undefined) return false;
+    await recordDecision(transactionContext, request.userId, decision);
+    return true;
+  });
+  if (isDecided || (await isActionRecorded(context, OPERATOR_ACTIONS[decision.status], requestId)))
+    return;
+  throw new CommandError(`Request ${requestId} has been decided, or changed by its author.`);
+}
+
+export function approveVerificationRequest(
+  context: OperatorContext,
+  requestId: string,
+): Promise<void> {
   return decideRequest(context, requestId, APPROVAL);
 }
 
-/** Returns the ID of the user, who reads `reason` and can send a new request. */
+/** The user reads `reason`, and can send a new request. */
 export function refuseVerificationRequest(
-  context: AppContext,
+  context: OperatorContext,
   requestId: string,
   reason: string,
-): Promise<string> {
+): Promise<void> {
   return decideRequest(context, requestId, { status: 'refused', reason });
 }
 
-/** Changes nothing when the account is already in the requested state. */
+/** Changes nothing when the account is already in the requested state. Returns its user ID. */
 async function decideAccount(
-  context: AppContext,
+  context: OperatorContext,
   emailOrId: string,
   decision: Decision,
 ): Promise<string> {
@@ -127,19 +142,17 @@ async function decideAccount(
   return userId;
 }
 
-/** Needs no request, and approves a pending one. Returns the ID of the user. */
-export function verifyAccount(context: AppContext, emailOrId: string): Promise<string> {
-  return decideAccount(context, emailOrId, APPROVAL);
+/** Needs no request, and approves a pending one. */
+export async function verifyAccount(context: OperatorContext, emailOrId: string): Promise<void> {
+  await decideAccount(context, emailOrId, APPROVAL);
 }
 
-/** Returns the ID of the user. */
 export async function revokeVerification(
-  context: AppContext,
+  context: OperatorContext,
   emailOrId: string,
   reason: string | null = null,
-): Promise<string> {
+): Promise<void> {
   const userId = await decideAccount(context, emailOrId, { status: 'revoked', reason });
   // A finished archive can hold messages and applications of minors.
   await enqueueExportRebuilds(context, userId);
-  return userId;
 }

@@ -6,7 +6,7 @@ import {
   type Page,
   type UnreadSummary,
 } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
 import type { Actor } from '../../access/actor';
 import { selectVisibleNotifications } from '../../access/notification-visibility';
@@ -43,7 +43,7 @@ export async function listNotifications(
       'notifications.isRead',
       'notifications.createdAt',
       'opportunities.id as opportunityId',
-      'opportunities.title as opportunityTitle',
+      sql<string | null>`nullif(opportunities.title, '')`.as('opportunityTitle'),
       selectPublicName().as('senderName'),
       'users.role as senderRole',
       'users.isVerified as isSenderVerified',

@@ -5,7 +5,7 @@ import type { OperatorActionName } from '../../locales/operator';
 import { correctBirthDate, restoreAccount, suspendAccount } from '../moderation/account-moderation';
 import { CONTENT_TYPES, removeContent } from '../moderation/content-removal';
 import { operatorNoteSchema, type OperatorContext } from '../moderation/operator-log';
-import { OUTCOME_ACTIONS, REPORT_OUTCOMES, resolveReport } from '../moderation/report-review';
+import { OUTCOME_ACTIONS, resolveReport } from '../moderation/report-review';
 import {
   approveVerificationRequest,
   refuseVerificationRequest,
@@ -18,15 +18,30 @@ const baseFormSchema = z.object({ id: idSchema, note: makeOptional(operatorNoteS
 
 export const commandFormSchema = z.discriminatedUnion('command', [
   baseFormSchema.extend({
-    command: z.enum(['suspend-account', 'restore-account', 'verify-account', 'revoke-verification', 'approve-request']),
+    command: z.enum([
+      'suspend-account',
+      'restore-account',
+      'verify-account',
+      'revoke-verification',
+      'approve-request',
+    ]),
   }),
   baseFormSchema.extend({ command: z.literal('refuse-request'), note: operatorNoteSchema }),
-  baseFormSchema.extend({ command: z.literal('resolve-report'), outcome: z.enum(REPORT_OUTCOMES).optional() }),
+  baseFormSchema.extend({
+    command: z.literal('resolve-report'),
+    outcome: z.enum(['upheld', 'dismissed']).default('upheld'),
+  }),
   baseFormSchema.extend({ command: z.literal('remove-content'), type: z.enum(CONTENT_TYPES) }),
-  baseFormSchema.extend({ command: z.literal('correct-birth-date'), birthDate: calendarDateSchema }),
+  baseFormSchema.extend({
+    command: z.literal('correct-birth-date'),
+    birthDate: calendarDateSchema,
+  }),
 ]);
 
-export const resetLinkFormSchema = z.object({ command: z.literal('create-reset-link'), email: z.string() });
+export const resetLinkFormSchema = z.object({
+  command: z.literal('create-reset-link'),
+  email: z.string(),
+});
 
 /** Each command is idempotent, so a form can be submitted twice. Returns the action to confirm. */
 export async function runFormCommand(
@@ -53,7 +68,8 @@ export async function runFormCommand(
       await refuseVerificationRequest(context, form.id, form.note);
       return 'refuse_verification';
     case 'resolve-report':
-      return OUTCOME_ACTIONS[await resolveReport(context, form.id, form.note, form.outcome)];
+      await resolveReport(context, form.id, form.outcome, form.note);
+      return OUTCOME_ACTIONS[form.outcome];
     case 'remove-content':
       await removeContent(context, form.type, form.id, form.note);
       return `remove_${form.type}`;

@@ -1,4 +1,4 @@
-import { ADULT_AGE, calculateAge, emailSchema, getLatestBirthDate, idSchema } from '@lucarne/contracts';
+import { ADULT_AGE, calculateAge, getLatestBirthDate, idSchema } from '@lucarne/contracts';
 
 import { selectPublicName, selectUsersWithProfiles } from '../../access/user-summary';
 import type { AppContext } from '../../context';
@@ -6,6 +6,7 @@ import { matchesName } from '../../database/filters';
 import { createPage, paginateByRecency } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
+import { emailSchema } from '../auth/credentials.service';
 import { REPORTED_CONTENT_TYPES } from '../moderation/content-removal';
 import { isActionRecorded } from '../moderation/operator-log';
 import { selectReportQueue } from '../moderation/report-review';
@@ -29,11 +30,16 @@ function selectAccounts({ database }: AppContext) {
       'playerProfiles.birthDate',
       'proProfiles.organisation',
       selectPublicName().as('name'),
-      eb.fn.coalesce('playerProfiles.objectives', 'proProfiles.bio', 'clubs.description').as('profileText'),
+      eb.fn
+        .coalesce('playerProfiles.objectives', 'proProfiles.bio', 'clubs.description')
+        .as('profileText'),
     ]);
 }
 
-function addAge<Account extends { birthDate: string | null }>(context: AppContext, account: Account) {
+function addAge<Account extends { birthDate: string | null }>(
+  context: AppContext,
+  account: Account,
+) {
   const { birthDate } = account;
   const age = birthDate === null ? null : calculateAge(birthDate, getCurrentDate(context.clock));
   return { ...account, age, isMinor: age !== null && age < ADULT_AGE };
@@ -97,11 +103,19 @@ function selectUserReports({ database }: AppContext, userId: string | null) {
 export function listReports(context: AppContext, isResolved: boolean) {
   const reports = selectReportQueue(context).limit(MAX_ROW_COUNT);
   if (!isResolved) return reports.where('resolvedAt', 'is', null).execute();
-  return reports.where('resolvedAt', 'is not', null).clearOrderBy().orderBy('resolvedAt', 'desc').execute();
+  return reports
+    .where('resolvedAt', 'is not', null)
+    .clearOrderBy()
+    .orderBy('resolvedAt', 'desc')
+    .execute();
 }
 
 function getReport({ database }: AppContext, reportId: string) {
-  return database.selectFrom('reports').selectAll().where('id', '=', reportId).executeTakeFirstOrThrow(createNotFoundError);
+  return database
+    .selectFrom('reports')
+    .selectAll()
+    .where('id', '=', reportId)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 export async function getReportContext(context: AppContext, reportId: string) {
@@ -112,11 +126,14 @@ export async function getReportContext(context: AppContext, reportId: string) {
   return {
     report,
     contentType,
-    isContentRemoved: isRemovalFinal && (await isActionRecorded(context, `remove_${contentType}`, report.targetId)),
+    isContentRemoved:
+      isRemovalFinal && (await isActionRecorded(context, `remove_${contentType}`, report.targetId)),
     account: await findAccount(context, report.reportedUserId),
     otherAccount: await findAccount(context, report.reporterUserId ?? report.recipientUserId),
     thread: await listReportThread(context.database, report.id),
-    reports: await selectUserReports(context, report.reportedUserId).where('id', '!=', report.id).execute(),
+    reports: await selectUserReports(context, report.reportedUserId)
+      .where('id', '!=', report.id)
+      .execute(),
   };
 }
 
@@ -136,12 +153,19 @@ export async function listLogEntries(
 ) {
   const rows = await database
     .selectFrom('operatorActions')
-    .leftJoin('users', (join) => join.onRef('users.id', '=', 'operatorActions.userId').on('users.deletedAt', 'is', null))
+    .leftJoin('users', (join) =>
+      join.onRef('users.id', '=', 'operatorActions.userId').on('users.deletedAt', 'is', null),
+    )
     .leftJoin('clubs', 'clubs.ownerUserId', 'users.id')
     .selectAll('operatorActions')
     .select(selectPublicName().as('userName'))
     .where((eb) => eb.and({ 'operatorActions.userId': userId }))
-    .$call(paginateByRecency('operatorActions.createdAt', 'operatorActions.id', { cursor, limit: MAX_ROW_COUNT }))
+    .$call(
+      paginateByRecency('operatorActions.createdAt', 'operatorActions.id', {
+        cursor,
+        limit: MAX_ROW_COUNT,
+      }),
+    )
     .execute();
   return createPage(rows, MAX_ROW_COUNT, (row) => [row.createdAt, row.id]);
 }

@@ -1,3 +1,5 @@
+import type { PlayerNotificationType } from '@lucarne/contracts';
+
 import type { Database } from '../../database/client';
 import { notifyApplicants, type NotificationEvent } from '../notifications/notification-creation';
 
@@ -12,7 +14,7 @@ export function selectActiveApplications(database: Database, opportunityId: stri
 export async function notifyActiveApplicants(
   transaction: Database,
   opportunityId: string,
-  event: NotificationEvent<'opportunity_changed' | 'opportunity_cancelled'>,
+  event: NotificationEvent<PlayerNotificationType>,
 ): Promise<void> {
   const applications = await selectActiveApplications(transaction, opportunityId)
     .select('id')

@@ -1,3 +1,4 @@
+import type { PlayerNotificationType } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
 import { runInTransaction, type AppContext } from '../../context';
@@ -46,6 +47,7 @@ function belongsToOwner(ownerUserId: string): Condition {
 async function cancelOpportunities(
   { database, clock }: AppContext,
   condition: Condition,
+  notificationType: PlayerNotificationType,
 ): Promise<void> {
   const timestamp = getTimestamp(clock);
   const opportunities = await database
@@ -60,7 +62,7 @@ async function cancelOpportunities(
 
   for (const { id } of opportunities) {
     await notifyActiveApplicants(database, id, {
-      type: 'opportunity_cancelled',
+      type: notificationType,
       senderUserId: null,
       createdAt: timestamp,
     });
@@ -124,7 +126,7 @@ async function eraseOpportunities(transaction: Database, condition: Condition): 
 
 /** Runs in the transaction that deletes an account. It does nothing for a user with no club. */
 export function cancelClubOpportunities(context: AppContext, ownerUserId: string): Promise<void> {
-  return cancelOpportunities(context, belongsToOwner(ownerUserId));
+  return cancelOpportunities(context, belongsToOwner(ownerUserId), 'opportunity_cancelled');
 }
 
 /** Runs in the purge transaction, before the `users` row is deleted. */
@@ -132,13 +134,16 @@ export function eraseClubData(transaction: Database, ownerUserId: string): Promi
   return eraseOpportunities(transaction, belongsToOwner(ownerUserId));
 }
 
-/** For the operator: treats one opportunity as the deletion of its club would. */
-export function removeOpportunity(context: AppContext, opportunityId: string): Promise<void> {
+/** Runs in the operator's transaction. Unlike the deletion of a club, it erases the title too. */
+export async function removeOpportunity(context: AppContext, opportunityId: string): Promise<void> {
   const condition = eb('opportunities.id', '=', opportunityId);
-  return runInTransaction(context, async (transactionContext) => {
-    await cancelOpportunities(transactionContext, condition);
-    await eraseOpportunities(transactionContext.database, condition);
-  });
+  await cancelOpportunities(context, condition, 'applied_opportunity_removed');
+  await eraseOpportunities(context.database, condition);
+  await context.database
+    .updateTable('opportunities')
+    .set({ title: '', isRemoved: true })
+    .where(condition)
+    .execute();
 }
 
 /** Deletes what `eraseClubData` kept, once the last applicant has been purged too. */

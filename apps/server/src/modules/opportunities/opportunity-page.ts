@@ -11,8 +11,8 @@ import type { InferResult, NotNull } from 'kysely';
 
 import { isUserActive } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import { OPPORTUNITY_PAGE_TEXT } from '../../locales/opportunity-page';
-import { getCityNameColumn } from '../cities/cities.service';
 import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 import { getOpportunityPageUrl } from './opportunity-detail';
 import { hasDateEnded } from './venue-date';

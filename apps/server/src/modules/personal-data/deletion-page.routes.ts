@@ -10,6 +10,7 @@ import { getPageLanguage, sendFormPage, sendMessagePage } from '../../http/pages
 import { ACCOUNT_DELETION_TEXT } from '../../locales/account-deletion';
 import { AUTH_TEXT } from '../../locales/auth';
 import { credentialsSchema, verifyCredentials } from '../auth/credentials.service';
+import { hasFormReceipt, saveFormReceipt } from '../auth/form-receipts';
 import { deleteAccount } from './account-deletion';
 
 const deletionFormSchema = credentialsSchema.extend({ confirmation: z.string().optional() });
@@ -31,10 +32,13 @@ async function handleDeletionForm(context: AppContext, reply: FastifyReply) {
   const { confirmation, ...credentials } = parseInput(deletionFormSchema, reply.request.body);
   if (confirmation === undefined) return sendFormError(text.confirmationRequired);
   const identity = await verifyCredentials(context, credentials, reply.request.ip);
-  if (identity === null) return sendFormError(text.signIn.wrongCredentials);
-
-  // A suspended user keeps the right to erasure.
-  await deleteAccount(context, identity.identityId);
+  if (identity !== null) {
+    await saveFormReceipt(context, reply.request);
+    // A suspended user keeps the right to erasure.
+    await deleteAccount(context, identity.identityId);
+  } else if (!(await hasFormReceipt(context, reply.request))) {
+    return sendFormError(text.signIn.wrongCredentials);
+  }
   return sendMessagePage(context, reply, text.deleted);
 }
 

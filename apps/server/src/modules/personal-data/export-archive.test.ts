@@ -1,4 +1,4 @@
-import { ROLES } from '@lucarne/contracts';
+import { LANGUAGES, ROLES } from '@lucarne/contracts';
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
@@ -11,6 +11,7 @@ import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
 import { type TestUser } from '../../../testing/users';
 import { getViewer } from '../../access/viewer';
+import { EXPORT_README } from '../../locales/export-readme';
 import { createExportQueries } from './export-records';
 
 const server = await setUpTestServer();
@@ -105,11 +106,30 @@ describe('the content of an export', async () => {
     const fileNames = Object.keys(archives.player).filter((name) => !name.startsWith('records/'));
 
     expect(fileNames).toEqual([
+      'README.txt',
       `images/${image.id}/small.webp`,
       `images/${image.id}/large.webp`,
       `videos/${videoId}/thumbnail.jpg`,
       `videos/${videoId}/720p.mp4`,
     ]);
+  });
+
+  it.each([
+    ['users', { cityName: 'Lyon' }],
+    ['applications', { clubName: accounts.club.profile.name }],
+    ['messages', { senderName: accounts.scout.account.displayName }],
+  ])('names what the IDs of %s stand for', (table, expectedFields) => {
+    const records: unknown = JSON.parse(strFromU8(archives.player[`records/${table}.json`]!));
+
+    expect(records).toContainEqual(expect.objectContaining(expectedFields));
+  });
+
+  it.each(LANGUAGES)('describes every file in the readme of the language %s', (language) => {
+    const tables = Object.keys(archives.player).flatMap(
+      (name) => /^records\/(\w+)/.exec(name)?.[1] ?? [],
+    );
+
+    expect(tables.filter((table) => !EXPORT_README[language].text.includes(table))).toEqual([]);
   });
 
   it.each(['Private note', 'Shortlist note', 'passwordHash'])('omits "%s" for a player', (text) => {
@@ -155,4 +175,11 @@ it('omits the note of a club that the player has blocked', async () => {
   await blockTestUser(player, club);
 
   expect(await readTestExport(server, player)).not.toContain('Call me');
+});
+
+it('does not name an applicant who has blocked the club', async () => {
+  const { club, player } = await createTestApplication(server);
+  await blockTestUser(player, club);
+
+  expect(await readTestExport(server, club)).not.toContain(player.account.displayName);
 });

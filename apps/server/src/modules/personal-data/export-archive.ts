@@ -11,9 +11,11 @@ import type { AppContext } from '../../context';
 import type { Condition } from '../../database/filters';
 import { DAY_MS, getTimestamp } from '../../infrastructure/clock';
 import { getFileSize, isFilePresent } from '../../infrastructure/file-store';
+import { EXPORT_README } from '../../locales/export-readme';
 import { getImageFilePath } from '../media/media.service';
 import { assertStorageAvailable, limitToFreeSpace } from '../storage/free-space';
 import { ORIGINAL_FILE_NAME, SERVED_FILE_NAMES } from '../videos/video-files';
+import { addNames } from './export-names';
 import { createExportQueries } from './export-records';
 import { selectUserImages, selectUserVideos } from './user-files';
 
@@ -58,11 +60,18 @@ export async function deleteExports(context: AppContext, condition: Condition): 
 async function* generateArchive(context: AppContext, userId: string): AsyncGenerator<Buffer> {
   const mediaPaths = await listMediaPaths(context, userId);
   const viewer = await getViewer(context.database, userId);
+  const { language } = await context.database
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const readme = EXPORT_README[language];
   const archive = new ZipFile();
+  archive.addBuffer(Buffer.from(readme.text), readme.fileName);
   for (const [table, query] of Object.entries(createExportQueries(context, viewer))) {
     if (query === null) continue;
-    const json = JSON.stringify(await query.execute(), null, 2);
-    archive.addBuffer(Buffer.from(json), `records/${table}.json`);
+    const records = await addNames(context, viewer, language, await query.execute());
+    archive.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), `records/${table}.json`);
   }
   for (const filePath of mediaPaths) {
     const entryName = path.relative(context.config.mediaDirectory, filePath);

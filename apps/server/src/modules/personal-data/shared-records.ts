@@ -45,7 +45,6 @@ export function createApplicationQueries({ database, clock }: AppContext, viewer
       .select([
         'applications.id',
         'applications.opportunityId',
-        'opportunities.title as opportunityTitle',
         'applications.playerProfileId',
         'applications.status',
         'applications.attendanceStatus',
@@ -109,6 +108,7 @@ export function createContactQueries(context: AppContext, viewer: UserViewer) {
     messages: connections
       .innerJoin('messages', 'messages.connectionId', 'connections.id')
       .selectAll('messages')
+      .select(sql`coalesce(nullif(from_user_id, sender_id), to_user_id)`.as('recipientId'))
       .where((eb) => eb('senderId', '=', viewer.userId).or(isContactAllowed))
       .orderBy('sequenceNumber'),
     notifications: selectVisibleNotifications(context, viewer).selectAll('notifications'),

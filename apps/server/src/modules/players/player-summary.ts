@@ -11,9 +11,9 @@ import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import { createImageUrl } from '../../access/image-urls';
 import type { Viewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import type { DB } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { getCityNameColumn } from '../cities/cities.service';
 
 export type PlayerSummaryRow = Omit<
   PlayerSummary,

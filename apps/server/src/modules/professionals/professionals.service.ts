@@ -9,11 +9,11 @@ import {
 } from '../../access/user-summary';
 import { isUserVisible } from '../../access/user-visibility';
 import type { AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import { applyFilter, combineFilters, matchesName } from '../../database/filters';
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
-import { getCityNameColumn } from '../cities/cities.service';
 
 const eb = expressionBuilder<DB, 'users' | 'cities'>();
 

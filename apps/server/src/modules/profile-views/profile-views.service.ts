@@ -49,7 +49,7 @@ export async function recordApplicationView(
   club: ClubActor,
   applicationId: string,
 ): Promise<void> {
-  const { playerProfileId } = await selectOwnApplications(context.database, club)
+  const { playerProfileId } = await selectOwnApplications(context, club)
     .select('applications.playerProfileId')
     .where('applications.id', '=', applicationId)
     .executeTakeFirstOrThrow(createNotFoundError);

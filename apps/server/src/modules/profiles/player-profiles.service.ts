@@ -4,7 +4,7 @@ import {
   createPlausibleDatesCheck,
   createPlayerProfileInputSchema,
   findCurrentClubName,
-  liftsAgeRestriction,
+  isBirthDateChangeAllowed,
   type PlayerProfile,
   type PlayerProfileInput,
 } from '@lucarne/contracts';
@@ -103,7 +103,10 @@ export function savePlayerProfile(
     if (expectedUpdatedAt && Date.parse(expectedUpdatedAt) !== Date.parse(stored.updatedAt)) {
       throw new AppError('profile_modified', { updatedAt: stored.updatedAt });
     }
-    if (stored.birthDate && liftsAgeRestriction(stored.birthDate, fields.birthDate, currentDate)) {
+    if (
+      stored.birthDate &&
+      !isBirthDateChangeAllowed(stored.birthDate, fields.birthDate, currentDate)
+    ) {
       throw new ValidationError({ birthDate: { key: 'birthDateLocked' } });
     }
     await lockOwnImage(database, player.userId, fields.photoId, 'photoId');

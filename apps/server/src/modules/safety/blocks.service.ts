@@ -2,7 +2,7 @@ import type { BlockedUser, Page, PageQuery } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
 import { isConnectionBetween } from '../../access/connection-visibility';
-import { isBlockedUserNameVisible, selectKnownUser } from '../../access/known-users';
+import { isBlockedUserNameVisible, selectReportableUser } from '../../access/related-users';
 import { selectPublicName, selectUsersWithProfiles } from '../../access/user-summary';
 import { isUserActive } from '../../access/user-visibility';
 import { runInTransaction, type AppContext } from '../../context';
@@ -18,7 +18,9 @@ export async function blockUser(
   actor: Actor,
   blockedUserId: string,
 ): Promise<void> {
-  await selectKnownUser(context, actor, blockedUserId).executeTakeFirstOrThrow(createNotFoundError);
+  await selectReportableUser(context, actor, blockedUserId).executeTakeFirstOrThrow(
+    createNotFoundError,
+  );
   await consumeRateLimit(context, 'block', actor.userId);
   const createdAt = getTimestamp(context.clock);
   await runInTransaction(context, async (transactionContext) => {

@@ -1,7 +1,7 @@
 import type { ReportTargetType } from '@lucarne/contracts';
 
 import type { Actor } from '../../access/actor';
-import { selectKnownUser } from '../../access/known-users';
+import { selectReportableUser } from '../../access/related-users';
 import { selectPublicName } from '../../access/user-summary';
 import type { AppContext } from '../../context';
 import { createNotFoundError } from '../../errors';
@@ -21,7 +21,7 @@ interface ReportTarget {
 type GetTarget = (context: AppContext, actor: Actor, targetId: string) => Promise<ReportTarget>;
 
 const getUserTarget: GetTarget = async (context, actor, userId) => {
-  const { id, photoId, logoId, ...texts } = await selectKnownUser(context, actor, userId)
+  const { id, photoId, logoId, ...texts } = await selectReportableUser(context, actor, userId)
     .select([
       'playerProfiles.photoId',
       'clubs.logoId',

@@ -57,6 +57,7 @@ export async function createReport(
 export async function deleteExpiredReports(context: AppContext): Promise<void> {
   await quarantineOrphanDirectories(context, 'evidence');
   const cutoff = sql<string>`${getTimestamp(context.clock)}::timestamptz - interval '12 months'`;
+  await context.database.deleteFrom('operatorActions').where('createdAt', '<', cutoff).execute();
   const reports = await context.database
     .deleteFrom('reports')
     .where('createdAt', '<', cutoff)

@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import type { AppContext } from '../../context';
 import { AppError } from '../../errors';
-import { getPlayerActor } from '../../http/access-policy';
+import { findOptionalActor, getPlayerActor } from '../../http/access-policy';
 import type { App } from '../../http/app-type';
 import { getRequestLanguage } from '../../http/language';
 import { registerPages } from '../../http/page-routes';
@@ -59,8 +59,10 @@ export async function registerSharingRoutes(app: App, context: AppContext): Prom
       params: tokenParamsSchema,
       response: { 200: playerDetailSchema },
     },
-    handler: (request) =>
-      getSharedProfile(context, request.params.token, getRequestLanguage(request)),
+    handler: async (request) => {
+      const actor = await findOptionalActor(context, request);
+      return getSharedProfile(context, request.params.token, getRequestLanguage(request), actor);
+    },
   });
 
   await registerPages(app, context, (pages) => {

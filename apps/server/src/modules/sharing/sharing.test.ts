@@ -3,6 +3,8 @@ import { parse } from 'node-html-parser';
 import { describe, expect, it } from 'vitest';
 
 import { CITY_IDS } from '../../../testing/cities';
+import { blockTestUser, createTestPair } from '../../../testing/connections';
+import { openPage } from '../../../testing/hosted-pages';
 import { uploadTestImage } from '../../../testing/images';
 import {
   createTestPlayer,
@@ -165,4 +167,19 @@ describe.each([
       (await anonymousClient.get(`/shared-profiles/${UNKNOWN_TOKEN}`)).body,
     );
   });
+});
+
+it('refuses the link to a signed-in user whom the player has blocked', async () => {
+  const { scout, player } = await createTestPair(server);
+  const shareToken = await createTestShareToken(player.client);
+
+  await blockTestUser(player, scout);
+
+  expect((await scout.client.get(`/shared-profiles/${shareToken}`)).status).toBe(404);
+});
+
+it('opens a link that ends with a slash', async () => {
+  const shareToken = await createTestShareToken((await createTestPlayer(server)).client);
+
+  expect((await openPage(`${server.config.publicUrl}/p/${shareToken}/`)).status).toBe(200);
 });

@@ -17,7 +17,13 @@ const ITEM: RosterItem = {
   rating: 4,
   privateNote: 'Quick',
   outcome: 'called_back',
-  player: { id: 'player-1', displayName: 'Émile Ba', birthYear: 2010, positions: ['ST', 'W'] },
+  player: {
+    userId: 'user',
+    id: 'player-1',
+    displayName: 'Émile Ba',
+    birthYear: 2010,
+    positions: ['ST', 'W'],
+  },
 };
 
 function createCsvRow(fields: Partial<RosterItem>): string | undefined {

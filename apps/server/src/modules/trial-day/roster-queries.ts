@@ -59,6 +59,7 @@ export async function listRosterItems(
       'applications.playerProfileId',
       'playerProfiles.birthDate',
       'playerProfiles.positions',
+      'playerProfiles.userId',
       'users.displayName',
     ])
     .$narrowType<{ birthDate: string }>()
@@ -66,15 +67,18 @@ export async function listRosterItems(
     .orderBy('applications.id')
     .execute();
 
-  return rows.map(({ playerProfileId, displayName, birthDate, positions, ...application }) => ({
-    ...application,
-    arrivalTime: application.arrivalTime ?? startTime,
-    trialPassCode: createPassCode(application.trialPassToken),
-    player: {
-      id: playerProfileId,
-      displayName,
-      positions,
-      birthYear: Number(birthDate.slice(0, 4)),
-    },
-  }));
+  return rows.map(
+    ({ playerProfileId, userId, displayName, birthDate, positions, ...application }) => ({
+      ...application,
+      arrivalTime: application.arrivalTime ?? startTime,
+      trialPassCode: createPassCode(application.trialPassToken),
+      player: {
+        id: playerProfileId,
+        userId,
+        displayName,
+        positions,
+        birthYear: Number(birthDate.slice(0, 4)),
+      },
+    }),
+  );
 }

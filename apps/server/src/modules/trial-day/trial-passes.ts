@@ -3,8 +3,8 @@ import { ADULT_AGE, calculateAge, type Application, type Language } from '@lucar
 import { isUserActive } from '../../access/user-visibility';
 import { createViewer, VIEWER_COLUMNS, type UserViewer } from '../../access/viewer';
 import type { AppContext } from '../../context';
+import { getCityNameColumn } from '../../database/city-names';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { getCityNameColumn } from '../cities/cities.service';
 import { selectVenueDate } from '../opportunities/venue-date';
 import { createPassCode } from './pass-code';
 import { selectRoster } from './roster-queries';

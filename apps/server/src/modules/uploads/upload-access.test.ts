@@ -5,7 +5,7 @@ import { createTestUser } from '../../../testing/users';
 import { createTestUpload, getUploadState, sendChunk } from '../../../testing/videos';
 import { createAccessToken } from '../../access/access-tokens';
 import { DAY_MS } from '../../infrastructure/clock';
-import { setSuspension } from '../moderation/account-moderation';
+import { suspendAccount } from '../moderation/account-moderation';
 
 const server = await setUpTestServer();
 
@@ -45,7 +45,7 @@ describe('upload token', () => {
   it('is refused once the owner is suspended', async () => {
     const { client, account } = await createTestUser(server, { role: 'player' });
     const upload = await createTestUpload(client);
-    await setSuspension(server, account.id, true);
+    await suspendAccount(server, account.id);
 
     const response = await sendChunk(upload, 0, 'abc');
 

@@ -1,8 +1,4 @@
-import {
-  getApplicationStanding,
-  type IneligibilityReason,
-  type Opportunity,
-} from '@lucarne/contracts';
+import { getDisplayStatus, type IneligibilityReason, type Opportunity } from '@lucarne/contracts';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +64,7 @@ function OwnApplication({ application, opportunity }: OwnApplicationProps) {
         <Text variant="label" color="foreground-secondary">
           {t('opportunities.apply.ownApplication')}
         </Text>
-        <ApplicationStatusChip status={getApplicationStanding({ ...application, opportunity })} />
+        <ApplicationStatusChip status={getDisplayStatus({ ...application, opportunity })} />
       </View>
       <Button
         variant="secondary"

@@ -13,6 +13,7 @@ import { getPagedItems } from '@/services/http/pagedQuery';
 import { OpportunityCard } from '../OpportunityCard';
 import { usePlayerProfileQuery } from '../usePlayerProfileQuery';
 import { createOpportunityRows, type OpportunityRow } from './opportunityRows';
+import { useNewOpportunityCheck } from './useNewOpportunityCheck';
 
 // FlashList draws a sticky heading outside the content's padding, so each row has its own margins.
 const CONTENT_STYLE = { paddingBottom: 4 };
@@ -38,16 +39,22 @@ interface OpportunityListProps {
 export function OpportunityList({ query, emptyState }: OpportunityListProps) {
   const { data: profile } = usePlayerProfileQuery();
   const { currentData } = query;
+  const opportunities = useMemo(() => getPagedItems(currentData), [currentData]);
   const { rows, headingIndices } = useMemo(
-    () => createOpportunityRows(getPagedItems(currentData)),
-    [currentData],
+    () => createOpportunityRows(opportunities),
+    [opportunities],
   );
+  const isNew = useNewOpportunityCheck(opportunities);
 
   function renderRow({ item }: { item: OpportunityRow }) {
     if (item.type === 'heading') return <DateHeading date={item.date} />;
     return (
       <View className="px-4 pb-3">
-        <OpportunityCard opportunity={item.opportunity} profile={profile} />
+        <OpportunityCard
+          opportunity={item.opportunity}
+          profile={profile}
+          isNew={isNew(item.opportunity)}
+        />
       </View>
     );
   }

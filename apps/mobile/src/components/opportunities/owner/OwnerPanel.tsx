@@ -2,10 +2,11 @@ import type { Opportunity } from '@lucarne/contracts';
 import { View } from 'react-native';
 
 import { ClosingPrompt } from '@/components/applicants/ClosingPrompt';
+import { RosterButton } from '@/components/roster/RosterButton';
 import { Button } from '@/components/ui/Button';
 import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 
-import { ApplicantFigures } from './ApplicantFigures';
+import { ApplicantStatistics } from './ApplicantStatistics';
 import { useOpportunityActions } from './useOpportunityActions';
 
 const BUTTON_COUNT = 2;
@@ -20,12 +21,13 @@ export function OwnerPanel({ opportunity }: { opportunity: Opportunity }) {
     <View className="gap-2">
       {clubOpportunity && (
         <View className="border border-border bg-surface">
-          <ApplicantFigures opportunity={clubOpportunity} />
+          <ApplicantStatistics opportunity={clubOpportunity} />
         </View>
       )}
       {clubOpportunity && (
         <ClosingPrompt opportunity={clubOpportunity} noticeHidden={status === 'open'} />
       )}
+      {clubOpportunity && <RosterButton opportunity={clubOpportunity} />}
       <View className="flex-row flex-wrap gap-2">
         {actions.slice(0, BUTTON_COUNT).map(({ label, icon, onPress }) => (
           <Button

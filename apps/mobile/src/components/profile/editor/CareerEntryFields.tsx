@@ -4,7 +4,7 @@ import {
   type createCareerEntryInputSchema,
   MAX_CAREER_NOTES_LENGTH,
 } from '@lucarne/contracts';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
@@ -22,10 +22,19 @@ type CareerEntryValues = z.input<ReturnType<typeof createCareerEntryInputSchema>
 
 interface CareerEntryFieldsProps {
   control: Control<CareerEntryValues, unknown, CareerEntryInput>;
+  isGoalkeeper: boolean;
 }
 
-export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
+export function CareerEntryFields({ control, isGoalkeeper }: CareerEntryFieldsProps) {
   const { t } = useTranslation();
+  const [positions, cleanSheetCount] = useWatch({
+    control,
+    name: ['positions', 'cleanSheetCount'],
+  });
+  const hasCleanSheets = isGoalkeeper || Boolean(positions?.includes('GK') || cleanSheetCount);
+  const statisticNames = CAREER_STATISTICS.filter(
+    (name) => hasCleanSheets || name !== 'cleanSheetCount',
+  );
 
   return (
     <>
@@ -66,14 +75,14 @@ export function CareerEntryFields({ control }: CareerEntryFieldsProps) {
         title={t('profile.career.statisticsTitle')}
         description={t('profile.career.statisticsDescription')}
       >
-        <View className="flex-row gap-3">
-          {CAREER_STATISTICS.map((name) => (
+        <View className="flex-row flex-wrap gap-3">
+          {statisticNames.map((name) => (
             <FormNumberField
               key={name}
               control={control}
               name={name}
               label={t(`football.statistics.${name}`)}
-              className="flex-1"
+              className={hasCleanSheets ? 'min-w-[40%] flex-1' : 'flex-1'}
             />
           ))}
         </View>

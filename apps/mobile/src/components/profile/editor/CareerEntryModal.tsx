@@ -1,7 +1,9 @@
 import {
   type CareerEntryInput,
   createCareerEntryInputSchema,
+  createCareerYearsCheck,
   getUtcDate,
+  type PlayerProfile,
 } from '@lucarne/contracts';
 import cloneDeep from 'lodash/cloneDeep';
 import Trash from 'lucide-react-native/icons/trash';
@@ -30,10 +32,14 @@ const EMPTY_VALUES = {
   appearanceCount: '',
   goalCount: '',
   assistCount: '',
+  cleanSheetCount: '',
   notes: '',
 };
 
-interface CareerEntryModalProps {
+/** The values of the profile form that an entry depends on. */
+export type CareerOwner = Pick<PlayerProfile, 'birthDate' | 'positions'>;
+
+interface CareerEntryModalProps extends CareerOwner {
   visible: boolean;
   /** Undefined for a new entry. */
   entry: CareerEntryInput | undefined;
@@ -45,6 +51,8 @@ interface CareerEntryModalProps {
 export function CareerEntryModal({
   visible,
   entry,
+  birthDate,
+  positions,
   onSubmit,
   onRemove,
   onClose,
@@ -52,7 +60,14 @@ export function CareerEntryModal({
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
-  const schema = useMemo(() => createCareerEntryInputSchema(getUtcDate(new Date())), []);
+  const schema = useMemo(() => {
+    const currentDate = getUtcDate(new Date());
+    const yearsCheck = createCareerYearsCheck(
+      { birthDate, careerEntries: entry ? [entry] : [] },
+      currentDate,
+    );
+    return createCareerEntryInputSchema(currentDate).check(yearsCheck);
+  }, [birthDate, entry]);
   const { control, formState, handleSubmit, reset, subscribe } = useZodForm(schema, {
     defaultValues: EMPTY_VALUES,
   });
@@ -103,7 +118,7 @@ export function CareerEntryModal({
       <FormScreen
         footer={<Button label={t('common.actions.done')} onPress={handleSubmit(onSubmit)} />}
       >
-        <CareerEntryFields control={control} />
+        <CareerEntryFields control={control} isGoalkeeper={positions.includes('GK')} />
       </FormScreen>
     </FullScreenModal>
   );

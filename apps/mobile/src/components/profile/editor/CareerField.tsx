@@ -18,15 +18,16 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { careerFormChanged, fieldEntered } from '@/services/profile/profileInputSlice';
 import { useAppDispatch } from '@/store/hooks';
 
-import { CareerEntryModal } from './CareerEntryModal';
+import { CareerEntryModal, type CareerOwner } from './CareerEntryModal';
 
 interface CareerFieldProps {
+  owner: CareerOwner;
   value: CareerEntry[];
   error?: string;
   onChange: (entries: CareerEntry[]) => void;
 }
 
-export function CareerField({ value: entries, error, onChange }: CareerFieldProps) {
+export function CareerField({ owner, value: entries, error, onChange }: CareerFieldProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -87,6 +88,7 @@ export function CareerField({ value: entries, error, onChange }: CareerFieldProp
           />
         )}
         <CareerEntryModal
+          {...owner}
           visible={isModalVisible}
           entry={selectedEntry}
           onSubmit={(entry) => replaceSelectedEntry([{ ...entry, id: entry.id ?? randomUUID() }])}

@@ -1,6 +1,8 @@
-import { STRONG_FEET } from '@lucarne/contracts';
+import { heightCmSchema, STRONG_FEET, weightKgSchema } from '@lucarne/contracts';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { z } from 'zod';
 
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormField } from '@/components/form/FormField';
@@ -13,6 +15,18 @@ import type { ProfileFieldsProps } from './useProfileForm';
 
 export function GameFields({ control }: ProfileFieldsProps) {
   const { t } = useTranslation();
+  const [typedHeight, typedWeight] = useWatch({ control, name: ['heightCm', 'weightKg'] });
+
+  /** Shows what will be saved, unless it is what was typed. */
+  function getSavedValueHint(
+    schema: z.ZodType<number>,
+    typedValue: unknown,
+    unit: 'centimetres' | 'kilograms',
+  ) {
+    const { data: value } = schema.safeParse(typedValue);
+    if (value === undefined || value === Number(typedValue)) return undefined;
+    return t('profile.editor.savedValue', { value: t(`common.units.${unit}`, { value }) });
+  }
 
   return (
     <Section title={t('profile.editor.game')}>
@@ -32,6 +46,7 @@ export function GameFields({ control }: ProfileFieldsProps) {
           name="heightCm"
           label={t('profile.fields.heightCm')}
           unit="cm"
+          hint={getSavedValueHint(heightCmSchema, typedHeight, 'centimetres')}
           className="flex-1"
           optional
         />
@@ -40,6 +55,7 @@ export function GameFields({ control }: ProfileFieldsProps) {
           name="weightKg"
           label={t('profile.fields.weightKg')}
           unit="kg"
+          hint={getSavedValueHint(weightKgSchema, typedWeight, 'kilograms')}
           className="flex-1"
           decimal
           optional

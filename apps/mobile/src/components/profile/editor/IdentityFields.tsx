@@ -3,14 +3,18 @@ import {
   formatLocation,
   getLatestBirthDate,
   getUtcDate,
+  isBirthDateChangeAllowed,
   PLAYER_GENDER_CATEGORIES,
   type PlayerProfile,
 } from '@lucarne/contracts';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChipGroup } from '@/components/form/FormChipGroup';
 import { FormDateField } from '@/components/form/FormDateField';
 import { FormCountryField } from '@/components/geo/FormCountryField';
+import { useOpenHostedPage } from '@/components/settings/useOpenHostedPage';
+import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -26,7 +30,12 @@ export function IdentityFields({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const openPage = useOpenHostedPage();
   const currentDate = getUtcDate(new Date());
+  const birthDate = useWatch({ control, name: 'birthDate' });
+  const isBirthDateLocked =
+    profile.isSaved &&
+    !isBirthDateChangeAllowed(profile.birthDate ?? birthDate, birthDate, currentDate);
 
   return (
     <Section title={t('profile.editor.identity')}>
@@ -47,6 +56,13 @@ export function IdentityFields({
         maximumDate={currentDate}
         startsWithYear
       />
+      {isBirthDateLocked && (
+        <Button
+          variant="secondary"
+          label={t('verification.birthDate.contactSupport')}
+          onPress={() => openPage('/support')}
+        />
+      )}
       <GuardianConsentField control={control} />
       <FormCountryField
         control={control}

@@ -1,5 +1,6 @@
 import type { PlayerProfile } from '@lucarne/contracts';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { applyFieldErrors } from '@/components/form/applyFieldErrors';
@@ -51,7 +52,8 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
   const { isSaving, submitForm, discardRefusedEdits } = useProfileSubmission(form, profile);
   const refusal = useRefusal(form);
 
-  const { setFocus } = form;
+  const { control, setFocus } = form;
+  const [birthDate, positions] = useWatch({ control, name: ['birthDate', 'positions'] });
   useEffect(() => {
     if (initialField) setFocus(initialField);
   }, [initialField, setFocus]);
@@ -61,7 +63,7 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
       header={header}
       footer={<Button label={t('common.actions.save')} busy={isSaving} onPress={submitForm} />}
     >
-      <FormField control={form.control} name="photoId" className="gap-5">
+      <FormField control={control} name="photoId" className="gap-5">
         {() => (
           <>
             {refusal && (
@@ -74,12 +76,12 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
           </>
         )}
       </FormField>
-      <IdentityFields control={form.control} profile={profile} />
-      <GameFields control={form.control} />
-      <FormField control={form.control} name="careerEntries">
-        {(field) => <CareerField {...field} />}
+      <IdentityFields control={control} profile={profile} />
+      <GameFields control={control} />
+      <FormField control={control} name="careerEntries">
+        {(field) => <CareerField {...field} owner={{ birthDate, positions }} />}
       </FormField>
-      <RecruitmentFields control={form.control} />
+      <RecruitmentFields control={control} />
     </FormScreen>
   );
 }

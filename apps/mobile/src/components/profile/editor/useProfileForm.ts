@@ -3,7 +3,7 @@ import {
   createPlausibleDatesCheck,
   createPlayerProfileInputSchema,
   getUtcDate,
-  liftsAgeRestriction,
+  isBirthDateChangeAllowed,
   type PlayerProfile,
   withMessage,
 } from '@lucarne/contracts';
@@ -28,7 +28,7 @@ function createFormSchema(savedProfile: PlayerProfile) {
     .extend({
       birthDate: inputSchema.shape.birthDate.refine(
         (birthDate) =>
-          !savedBirthDate || !liftsAgeRestriction(savedBirthDate, birthDate, currentDate),
+          !savedBirthDate || isBirthDateChangeAllowed(savedBirthDate, birthDate, currentDate),
         withMessage({ key: 'birthDateLocked' }),
       ),
       // The form of each entry has already validated and converted it.
@@ -45,8 +45,9 @@ export function useProfileForm(profile: PlayerProfile, savedProfile: PlayerProfi
   const schema = useMemo(() => createFormSchema(savedProfile), [savedProfile]);
   const values = useMemo(() => {
     const enteredValues = mapValues(store.getState().profileInput.fields, 'value');
+    const nationality = profile.nationality ?? profile.country;
     // A required field is null until it is first filled in.
-    return { ...pickProfileValues(profile), ...enteredValues } as FormValues;
+    return { ...pickProfileValues(profile), nationality, ...enteredValues } as FormValues;
   }, [profile, store]);
   const form = useZodForm(schema, {
     values,

@@ -1,10 +1,11 @@
-import type { PlayerProfile } from '@lucarne/contracts';
+import { ADULT_AGE, calculateAge, getUtcDate, type PlayerProfile } from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useConfirmDiscard } from '@/components/ui/useConfirm';
+import { useConfirm, useConfirmDiscard } from '@/components/ui/useConfirm';
 import { useToast } from '@/components/ui/useToast';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import {
   discardProfileInput,
@@ -46,12 +47,28 @@ export function useProfileSubmission(form: ProfileForm, profile: PlayerProfile) 
   const store = useAppStore();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const { formatDate } = useFormatters();
+  const confirm = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const discardInput = () => store.dispatch(discardProfileInput());
   const disableGuard = useDiscardGuard(useAppSelector(selectHasProfileInput), discardInput);
   const [isSaving, setIsSaving] = useState(false);
 
+  /** A minor cannot make a saved birth date earlier. */
+  async function confirmBirthDate(birthDate = profile.birthDate): Promise<boolean> {
+    if (birthDate === null || birthDate === profile.birthDate) return true;
+    const age = calculateAge(birthDate, getUtcDate(new Date()));
+    if (age >= ADULT_AGE) return true;
+    return confirm({
+      title: t('verification.birthDate.title', { age }),
+      message: t('verification.birthDate.message', { date: formatDate(birthDate, 'long') }),
+      confirmLabel: t('verification.birthDate.confirm'),
+      cancelLabel: t('verification.birthDate.cancel'),
+    });
+  }
+
   async function saveValues(values: Partial<ProfileValues>): Promise<void> {
+    if (!(await confirmBirthDate(values.birthDate))) return form.setFocus('birthDate');
     setIsSaving(true);
     await store.dispatch(saveProfileInput(profile, values));
     await waitForFirstAttempt(store);

@@ -28,7 +28,8 @@ export function useMomentEditing(moments: Moment[], playback: Playback) {
   const { positionMs, durationMs } = playback;
   const [selectedId, setSelectedId] = useState<string>();
   const momentsAtPosition = moments.filter((moment) => containsTime(moment, positionMs));
-  const activeMoment = momentsAtPosition.find(({ id }) => id === selectedId) ?? momentsAtPosition[0];
+  const activeMoment =
+    momentsAtPosition.find(({ id }) => id === selectedId) ?? momentsAtPosition[0];
 
   const storedPositionMs = positionMs - (positionMs % STORED_POSITION_STEP_MS);
   useEffect(() => {
@@ -79,7 +80,7 @@ export function useMomentEditing(moments: Moment[], playback: Playback) {
     removeMoment: (moment: Moment): void => {
       saveMoments(moments.filter(({ id }) => id !== moment.id));
       toast.showSuccess(t('moments.removed'), {
-        action: { label: t('moments.undo'), onPress: () => saveMoments(moments) },
+        action: { label: t('common.actions.undo'), onPress: () => saveMoments(moments) },
       });
     },
   };

@@ -33,7 +33,7 @@ function GoalEnd({ side }: { side: 'top' | 'bottom' }) {
 }
 
 /** A striped pitch with `children` in midfield. */
-export function MownPitch({ children }: PropsWithChildren) {
+export function PitchBackground({ children }: PropsWithChildren) {
   return (
     <View className="grow border border-border">
       <View className="absolute inset-0">

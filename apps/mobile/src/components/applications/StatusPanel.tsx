@@ -1,4 +1,4 @@
-import { type Application, getApplicationStanding } from '@lucarne/contracts';
+import { type Application, getDisplayStatus } from '@lucarne/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,13 +6,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TONES } from '@/components/ui/tones';
 
+import { SeenByClubLabel } from './SeenByClubLabel';
 import { STATUS_STYLES } from './statusStyles';
 
 /** Tells the player where the application stands and what comes next. */
-export function StandingPanel({ application }: { application: Application }) {
+export function StatusPanel({ application }: { application: Application }) {
   const { t } = useTranslation();
-  const standing = getApplicationStanding(application);
-  const { tone, icon } = STATUS_STYLES[standing];
+  const displayStatus = getDisplayStatus(application);
+  const { tone, icon } = STATUS_STYLES[displayStatus];
   const { color, boxClasses } = TONES[tone];
   const reason = application.opportunity.cancellationReason;
 
@@ -21,11 +22,12 @@ export function StandingPanel({ application }: { application: Application }) {
       <View className="flex-row items-center gap-2.5">
         <Icon icon={icon} color={color} size={26} />
         <Text role="heading" variant="name" color={color} className="flex-1">
-          {t(`applications.standings.${standing}`)}
+          {t(`applications.statuses.${displayStatus}`)}
         </Text>
       </View>
-      <Text>{t(`applications.explanations.${standing}`)}</Text>
-      {standing === 'cancelled' && reason !== null && (
+      <Text>{t(`applications.explanations.${displayStatus}`)}</Text>
+      <SeenByClubLabel application={application} />
+      {displayStatus === 'cancelled' && reason !== null && (
         <Text selectable className="font-medium">
           {t('applications.cancellationReason', { reason })}
         </Text>

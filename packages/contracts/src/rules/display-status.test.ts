@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { getApplicationStanding } from './application-standing';
+import { getDisplayStatus } from './display-status';
 
 const club = { id: 'club', name: 'AS Confluence', isVerified: false, logoUrl: null };
 const OPPORTUNITIES = {
@@ -34,8 +34,6 @@ it.each([
 ] as const)(
   'maps the status %s, when the opportunity is %s, to %s',
   (status, state, expectedStanding) => {
-    expect(getApplicationStanding({ status, opportunity: OPPORTUNITIES[state] })).toBe(
-      expectedStanding,
-    );
+    expect(getDisplayStatus({ status, opportunity: OPPORTUNITIES[state] })).toBe(expectedStanding);
   },
 );
