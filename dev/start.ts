@@ -1,3 +1,4 @@
+import { createOperatorLink } from '@lucarne/server/modules/moderation/operator-sessions';
 import { runEntryPoint } from '@lucarne/server/startup';
 
 import { DATA_DIRECTORY, prepareDataDirectory, saveAdminSettings } from './data-directory';
@@ -12,6 +13,7 @@ import {
 } from './environment';
 import { checkFfmpegInstallation, checkPostgres } from './prerequisites';
 import { runProcesses, type ProcessDefinition } from './processes';
+import { createDevelopmentContext } from './server/context';
 
 const WATCH_COMMAND = 'tsx watch --clear-screen=false --include "apps/server/src/views/**"';
 
@@ -36,13 +38,22 @@ function defineProcesses(ports: Ports, environment: NodeJS.ProcessEnv): ProcessD
   ];
 }
 
-function printAddresses(ports: Ports): void {
+async function createOperatorUrl(environment: NodeJS.ProcessEnv, ports: Ports): Promise<string> {
+  const context = createDevelopmentContext({
+    ...environment,
+    PUBLIC_URL: `http://localhost:${ports.api}`,
+  });
+  return createOperatorLink(context, 'Developer').finally(() => context.database.destroy());
+}
+
+function printAddresses(ports: Ports, operatorUrl: string): void {
   console.log(`
 Lucarne is running. Ctrl-C stops it.
 
   Browser preview    http://localhost:${ports.preview}
   Metro, for phones  http://${networkAddress}:${ports.metro}
   API                http://${networkAddress}:${ports.api}
+  Operator pages     ${operatorUrl}
   Test logins        dev/README.md
 `);
 }
@@ -58,9 +69,10 @@ await runEntryPoint(async () => {
     const ports = await selectPorts();
     const environment = createServerEnvironment(settings, ports);
     await saveAdminSettings(DATA_DIRECTORY, environment);
+    const operatorUrl = await createOperatorUrl(environment, ports);
     return {
       definitions: defineProcesses(ports, environment),
-      onReady: () => printAddresses(ports),
+      onReady: () => printAddresses(ports, operatorUrl),
     };
   });
   if (!isSuccess) process.exitCode = 1;

@@ -3,7 +3,7 @@ import { closeTestOpportunity } from '@lucarne/server/testing/opportunities';
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton } from './support/actions';
-import { decideApplicant, openApplicantList } from './support/applicants';
+import { decideWithNote, openApplicantList } from './support/applicants';
 import { expect, test } from './support/fixtures';
 
 async function openApplication(page: Page): Promise<void> {
@@ -22,7 +22,7 @@ test('a rejection reaches the player with its note, and cannot be withdrawn', as
   await openApplicantList(clubPage);
   await pressButton(clubPage, /Awa Koné/);
 
-  await decideApplicant(clubPage, 'Reject', 'We already have three strikers.');
+  await decideWithNote(clubPage, 'Reject', 'We already have three strikers.');
 
   const page = await openApp({ user: player });
   await openApplication(page);

@@ -38,7 +38,7 @@ function createProject(platform) {
 }
 
 // Only components and device adapters differ by platform, so the other tests run once, on Android.
-const PLATFORM_TEST_PATTERNS = ['**/*.test.tsx', '**/device/**/*.test.ts'];
+const PLATFORM_TEST_PATTERNS = ['**/*.test.tsx', '**/adapters/**/*.test.ts'];
 
 /** @type {import('jest').Config} */
 module.exports = {

@@ -5,11 +5,13 @@ import { CITIES } from './cities';
 export type DemoOpportunity = Partial<OpportunityInput> & { daysUntilEvent: number };
 
 export interface DemoClub extends Omit<ClubInput, 'logoId'> {
+  isVerified?: boolean;
   opportunities: DemoOpportunity[];
 }
 
 export const LOGIN_CLUB: DemoClub = {
   name: 'FC Confluence',
+  isVerified: true,
   kind: 'club',
   cityId: CITIES.lyon,
   level: 'semi-pro',
@@ -48,6 +50,7 @@ export const OPEN_TRIAL: DemoOpportunity = {
 export const OTHER_CLUBS: DemoClub[] = [
   {
     name: 'Académie du Baobab',
+    isVerified: true,
     kind: 'academy',
     cityId: CITIES.dakar,
     level: 'academy',

@@ -7,9 +7,11 @@ import {
   requestTestConnection,
   sendTestMessage,
 } from '@lucarne/server/testing/connections';
+import { postReport } from '@lucarne/server/testing/reports';
 import { addTestShortlistItem, createTestShortlist } from '@lucarne/server/testing/shortlists';
 import { requireSuccess } from '@lucarne/server/testing/test-client';
 import { createTestUser, type TestUser } from '@lucarne/server/testing/users';
+import { requestTestVerification } from '@lucarne/server/testing/verification';
 
 import { createDevelopmentContext } from '../server/context';
 import { CITIES } from './cities';
@@ -21,7 +23,7 @@ import { createDemoClub, createDemoPlayer, publishDemoOpportunity } from './reco
 const LOGIN_PASSWORD = 'top-corner-demo';
 
 const SCOUT = {
-  account: { role: 'scout', displayName: 'Claire Vasseur', cityId: CITIES.paris },
+  account: { role: 'scout', displayName: 'Claire Vasseur', cityId: CITIES.paris, isVerified: true },
   profile: {
     organisation: 'Horizon Scouting',
     regions: ['FR', 'SN', 'ML'],
@@ -30,7 +32,7 @@ const SCOUT = {
 } as const;
 
 const AGENT = {
-  account: { role: 'agent', displayName: 'Daniel Owusu', cityId: CITIES.london },
+  account: { role: 'agent', displayName: 'Daniel Owusu', cityId: CITIES.london, isVerified: true },
   profile: {
     organisation: 'Touchline Partners',
     regions: ['GB', 'GH', 'NG'],
@@ -38,21 +40,30 @@ const AGENT = {
   },
 } as const;
 
+const UNVERIFIED_SCOUT = {
+  account: { role: 'scout', displayName: 'Marc Delorme', cityId: CITIES.marseille },
+  profile: {
+    organisation: 'Olympique des Calanques',
+    regions: ['FR'],
+    bio: 'I find trials for young strikers.',
+  },
+} as const;
+
 async function createProfessional(
   context: AppContext,
-  { account, profile }: typeof SCOUT | typeof AGENT,
+  { account, profile }: typeof SCOUT | typeof AGENT | typeof UNVERIFIED_SCOUT,
 ): Promise<TestUser> {
   const user = await createTestUser(context, account);
   await requireSuccess(user.client.put('/profile', profile));
   return user;
 }
 
-/** Gives the user the test login of its role, as listed in dev/README.md. */
-async function assignLogin(context: AppContext, user: TestUser): Promise<void> {
+/** Gives the user a test login, as listed in dev/README.md. */
+async function assignLogin(context: AppContext, user: TestUser, name: string): Promise<void> {
   await context.database
     .updateTable('identities')
     .set({
-      email: `${user.account.role}@lucarne.example`,
+      email: `${name}@lucarne.example`,
       passwordHash: await hashPassword(LOGIN_PASSWORD),
     })
     .where('id', '=', user.identityId)
@@ -65,7 +76,10 @@ async function createDemoRecords(context: AppContext): Promise<void> {
   const club = await createDemoClub(context, LOGIN_CLUB);
   const scout = await createProfessional(context, SCOUT);
   const agent = await createProfessional(context, AGENT);
-  for (const user of [player, club, scout, agent]) await assignLogin(context, user);
+  const unverified = await createProfessional(context, UNVERIFIED_SCOUT);
+  for (const [name, user] of Object.entries({ player, club, scout, agent, unverified })) {
+    await assignLogin(context, user, name);
+  }
 
   for (const otherClub of OTHER_CLUBS) await createDemoClub(context, otherClub);
 
@@ -92,6 +106,15 @@ async function createDemoRecords(context: AppContext): Promise<void> {
   await sendTestMessage(scout, connection.id, 'Hello Ibrahima. When is your next match?');
   await sendTestMessage(player, connection.id, 'Saturday at 3 pm, at home. I wear number 9.');
   await requestTestConnection(agent, scout);
+
+  await requestTestVerification(context, unverified);
+  const scamConnection = await connectTestUsers(unverified, player);
+  const scam = await sendTestMessage(
+    unverified,
+    scamConnection.id,
+    'I have a trial for you. Send 300 € to book it.',
+  );
+  await requireSuccess(postReport(player, 'message', scam.id, { reason: 'asked_for_money' }));
 }
 
 /** Loads the demo data through a temporary instance of the API, unless the database has users. */

@@ -1,5 +1,6 @@
 import type {
   CareerEntryInput,
+  ContractStatus,
   Level,
   PlayerGenderCategory,
   Position,
@@ -20,6 +21,8 @@ export interface DemoPlayer {
   heightCm: number;
   weightKg: number;
   level: Level;
+  contractStatus?: ContractStatus;
+  relocationCountries?: string[];
   objectives?: string;
   /** Most recent first. */
   clubNames: string[];
@@ -37,6 +40,8 @@ export const LOGIN_PLAYER: DemoPlayer = {
   heightCm: 183,
   weightKg: 75,
   level: 'academy',
+  contractStatus: 'free_agent',
+  relocationCountries: ['BE', 'CH', 'PT'],
   objectives:
     'Earn a place in a senior squad this season. I attack the space behind the defence and press from the front.',
   clubNames: ['Académie des Deux Fleuves', 'AS Croix-Rousse Nord', 'Étoile de Médina'],
@@ -49,7 +54,7 @@ export const OTHER_PLAYERS: DemoPlayer[] = [
   { displayName: 'Sékou Dembélé', age: 18, cityId: CITIES.bamako, nationality: 'ML', genderCategory: 'men', positions: ['CB', 'FB'], strongFoot: 'left', heightCm: 186, weightKg: 78, level: 'amateur', clubNames: ['US Badalabougou'] },
   { displayName: 'Théo Marchal', age: 18, cityId: CITIES.grenoble, nationality: 'FR', genderCategory: 'men', positions: ['CB'], strongFoot: 'left', heightCm: 191, weightKg: 84, level: 'semi-pro', clubNames: ['Alpes Sud FC', 'ES Chartreuse'] },
   { displayName: 'Yao N’Guessan', age: 17, cityId: CITIES.abidjan, nationality: 'CI', genderCategory: 'men', positions: ['W', 'ST'], strongFoot: 'right', heightCm: 174, weightKg: 66, level: 'amateur', clubNames: ['Espoirs de la Lagune'], objectives: 'Être repéré par une académie à Abidjan.' },
-  { displayName: 'Kwame Boadu', age: 21, cityId: CITIES.accra, nationality: 'GH', genderCategory: 'men', positions: ['DM', 'CM'], strongFoot: 'right', heightCm: 180, weightKg: 76, level: 'pro', clubNames: ['Osu Mariners', 'Labadi Youth'], objectives: 'Out of contract in June and open to a move abroad.' },
+  { displayName: 'Kwame Boadu', age: 21, cityId: CITIES.accra, nationality: 'GH', genderCategory: 'men', positions: ['DM', 'CM'], strongFoot: 'right', heightCm: 180, weightKg: 76, level: 'pro', contractStatus: 'under_contract', relocationCountries: ['FR', 'SE'], clubNames: ['Osu Mariners', 'Labadi Youth'], objectives: 'Out of contract in June and open to a move abroad.' },
   { displayName: 'Yassine El Fassi', age: 22, cityId: CITIES.casablanca, nationality: 'MA', genderCategory: 'men', positions: ['AM', 'W'], strongFoot: 'both', heightCm: 176, weightKg: 70, level: 'semi-pro', clubNames: ['Atlas Océan SC', 'Jeunesse de Maârif'] },
   { displayName: 'Tiago Valente', age: 23, cityId: CITIES.porto, nationality: 'PT', genderCategory: 'men', positions: ['GK'], strongFoot: 'right', heightCm: 193, weightKg: 87, level: 'pro', clubNames: ['Ribeira Atlético', 'União da Foz'] },
   { displayName: 'Noah Verlinden', age: 19, cityId: CITIES.brussels, nationality: 'BE', secondNationality: 'CD', genderCategory: 'men', positions: ['FB', 'W'], strongFoot: 'right', heightCm: 178, weightKg: 72, level: 'academy', clubNames: ['Royal Canal Bruxelles'] },

@@ -10,15 +10,16 @@ export async function openApplicantList(
   await pressButton(page, new RegExp(opportunityTitle));
 }
 
-/** Decides from Applicant Detail, in English, and resolves once the server has the decision. */
-export async function decideApplicant(
+/** Decides from Applicant Detail, in English. */
+export async function decideWithNote(
   page: Page,
   action: 'Accept' | 'Reject',
-  note = '',
+  note: string,
 ): Promise<void> {
-  const noteField = page.getByRole('textbox', { name: 'Note to the player' });
-  await pressButton(page, action);
-  await noteField.fill(note);
-  await pressButton(page, `${action} applicant`);
-  await noteField.waitFor({ state: 'detached' });
+  const dialog = page.getByRole('dialog');
+  await pressButton(page, 'Add a note');
+  await dialog.getByRole('textbox', { name: 'Note to the player' }).fill(note);
+  await dialog.getByRole('button', { name: action }).click();
+  // Leaving the screen ends the delay for Undo.
+  await pressButton(page, 'Back');
 }

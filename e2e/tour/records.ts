@@ -1,6 +1,14 @@
 import type { AppContext } from '@lucarne/server/context';
-import { submitTestApplication, updateTestApplication } from '@lucarne/server/testing/applications';
+import { getCurrentDate } from '@lucarne/server/infrastructure/clock';
+import { insertTestApplicants } from '@lucarne/server/testing/applicants';
+import {
+  getTestApplication,
+  submitTestApplication,
+  updateTestApplication,
+} from '@lucarne/server/testing/applications';
+import { CITY_IDS } from '@lucarne/server/testing/cities';
 import { connectTestUsers, sendTestMessage } from '@lucarne/server/testing/connections';
+import { closeTestOpportunity, createTestOpportunity } from '@lucarne/server/testing/opportunities';
 import { createTestShareToken, type TestPlayer } from '@lucarne/server/testing/players';
 import { restrictTestUser } from '@lucarne/server/testing/restrictions';
 import { addTestShortlistItem, createTestShortlist } from '@lucarne/server/testing/shortlists';
@@ -18,11 +26,12 @@ export const LONG_NAMES = {
   scout: 'Marie-Charlotte de La Rochefoucauld',
   agent: 'Oluwaseun Chukwuemeka Adeyemi-Johnson',
   trial: 'Essai ouvert pour l’équipe première et la réserve régionale',
+  currentTrial: 'Détection des gardiens et des défenseurs',
   shortlist: 'Attaquants gauchers à revoir au printemps',
 };
 
-export async function createPlayerWithVideo(server: AppContext): Promise<TestPlayer> {
-  const fields = { ...LOGIN_PLAYER, displayName: LONG_NAMES.player };
+async function createPlayerWithVideo(server: AppContext): Promise<TestPlayer> {
+  const fields = { ...LOGIN_PLAYER, displayName: LONG_NAMES.player, objectives: '' };
   const player = await createDemoPlayer(server, fields, await createDemoClip(server.config));
   await expect
     .poll(() => server.database.selectFrom('videos').select('status').execute())
@@ -44,6 +53,20 @@ export async function createTourRecords(server: AppContext) {
     note: 'Well played.',
   });
 
+  const eventDate = getCurrentDate(server.clock);
+  const currentTrial = await createTestOpportunity(club, {
+    ...OPEN_TRIAL,
+    title: LONG_NAMES.currentTrial,
+    // Its date is the UTC date.
+    cityId: CITY_IDS.dakar,
+    eventDate,
+    deadline: eventDate,
+  });
+  const { id: acceptedId } = await submitTestApplication(player, currentTrial.id);
+  await updateTestApplication(club, acceptedId, { status: 'accepted' });
+  await insertTestApplicants(server, currentTrial.id, 1);
+  await closeTestOpportunity(club, currentTrial.id);
+
   const shortlist = await createTestShortlist(scout, LONG_NAMES.shortlist);
   await addTestShortlistItem(scout, shortlist.id, player, 'Quick over the first ten metres.');
   const connection = await connectTestUsers(scout, player);
@@ -54,5 +77,7 @@ export async function createTourRecords(server: AppContext) {
   return {
     users: { player, club, scout, newUser: await createTestIdentity(server), guest: undefined },
     shareToken: await createTestShareToken(player.client),
+    trial,
+    acceptedApplication: await getTestApplication(player, acceptedId),
   };
 }

@@ -158,7 +158,7 @@ const EXPECTED_ACCESS: Record<string, readonly CallerType[]> = {
   'DELETE /account': SIGNED_IN,
 };
 
-const ACCESS_ERROR_CODES = ['unauthenticated', 'account_required', 'role_forbidden'];
+const ACCESS_ERROR_CODES = ['account_required', 'role_forbidden'];
 
 async function createCallerClient(callerType: CallerType): Promise<TestClient> {
   if (callerType === 'anonymous') return server.anonymousClient;
@@ -178,7 +178,7 @@ function sendEmptyRequest(client: TestClient, route: string) {
 async function isAuthorized(client: TestClient, route: string): Promise<boolean> {
   const { status, body } = await sendEmptyRequest(client, route);
   if (status >= 500) throw new Error(`${route} returned status ${status}`);
-  return !ACCESS_ERROR_CODES.includes(body.code);
+  return status !== 401 && !ACCESS_ERROR_CODES.includes(body.code);
 }
 
 it('has an access table entry for every route, and no other', async () => {

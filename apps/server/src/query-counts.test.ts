@@ -7,7 +7,6 @@ import { expect, it, vi } from 'vitest';
 import { submitTestApplication } from '../testing/applications';
 import { createTestClub } from '../testing/clubs';
 import { blockTestUser, connectTestUsers, sendTestMessage } from '../testing/connections';
-import { requestTestExport } from '../testing/exports';
 import { createTestOpportunity } from '../testing/opportunities';
 import { createTestPlayer } from '../testing/players';
 import { insertReadyVideo } from '../testing/ready-videos';
@@ -15,6 +14,7 @@ import { listRoutes } from '../testing/route-table';
 import { setUpTestServer } from '../testing/set-up-test-server';
 import { addTestShortlistItem, createTestShortlist } from '../testing/shortlists';
 import { requireSuccess } from '../testing/test-client';
+import { createTrialWithRoster, postAnnouncement } from '../testing/trial-day';
 import { createTestUser, type TestUser } from '../testing/users';
 
 const ROW_COUNT = 3;
@@ -23,6 +23,7 @@ const server = await setUpTestServer();
 const club = await createTestClub(server);
 const player = await createTestPlayer(server);
 const opportunity = await createTestOpportunity(club);
+const trial = await createTrialWithRoster(server, 1, club);
 const shortlist = await createTestShortlist(club);
 const connection = await connectTestUsers(club, player);
 
@@ -36,8 +37,7 @@ async function addRowToEveryList(index: number): Promise<void> {
   await submitTestApplication(player, (await createTestOpportunity(club)).id);
   await insertReadyVideo(server, player.profile.id);
   await blockTestUser(player, await createTestUser(server, { role: 'scout' }));
-  await requestTestExport(player);
-  await server.runJobs();
+  await requireSuccess(postAnnouncement(trial));
 }
 
 for (let index = 0; index < ROW_COUNT; index++) await addRowToEveryList(index);
@@ -54,10 +54,10 @@ const LIST_REQUESTS: ListRequest[] = [
   { url: '/blocks', user: player },
   { url: '/club/opportunities', user: club },
   { url: '/connections', user: club },
-  { url: '/deletion-requests', user: player },
   { url: '/messages', user: player, query: { connectionId: connection.id } },
   { url: '/notifications', user: club },
   { url: '/opportunities', user: player },
+  { url: '/opportunities/:id/announcements', user: club },
   { url: '/players', user: club },
   { url: '/players', user: club, query: { radiusKm: 50, lat: 45.75, lng: 4.85 } },
   { url: '/professionals', user: club },
@@ -72,7 +72,7 @@ function describeRequest({ url, user, query }: ListRequest): string {
 }
 
 async function measurePage({ url, user, query }: ListRequest, limit: number) {
-  const path = url.replace(':shortlistId', shortlist.id);
+  const path = url.replace(':shortlistId', shortlist.id).replace(':id', trial.opportunity.id);
   const querySpy = vi.spyOn(pg.Client.prototype, 'query').mockClear();
   const page = await requireSuccess(user.client.get<Page<unknown>>(path, { ...query, limit }));
   return { itemCount: page.items.length, queryCount: querySpy.mock.calls.length };
@@ -83,7 +83,9 @@ it('has a request for every route that takes a page size', async () => {
 
   const listUrls = routes
     .filter(({ schema }) => schema.querystring?.shape.limit)
-    .map(({ url }) => url);
+    .map(({ url }) => url)
+    // A user has one export at a time.
+    .filter((url) => url !== '/deletion-requests');
 
   expect(new Set(LIST_REQUESTS.map(({ url }) => url))).toEqual(new Set(listUrls));
 });

@@ -187,6 +187,8 @@ export type ApplicationHistoryEntry = z.infer<typeof applicationHistoryEntrySche
 export const applicationSchema = applicationSummarySchema.extend({
   /** Oldest first. Notes are null, and edits left out, while the caller cannot see the other party. */
   history: z.array(applicationHistoryEntrySchema),
+  /** For the texts of `opportunity`. Each history entry and announcement has its own. */
+  hasSafetyWarning: hasSafetyWarningSchema,
   ...trialDayFieldsSchema.shape,
 });
 export type Application = z.infer<typeof applicationSchema>;

@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from './account';
 import { countryCodeSchema } from './common';
 import { professionalRoleSchema } from './enums';
 import { booleanFilterSchema, createMultiValueFilterSchema, pageQuerySchema } from './lists';
+import { hasSafetyWarningSchema } from './safety';
 import { userSummarySchema } from './user-summary';
 
 /** `GET /professionals` lists a `UserSummary` for every other scout, agent and club. */
@@ -18,6 +19,7 @@ export type ProfessionalQuery = z.output<typeof professionalQuerySchema>;
 
 /** `GET /professionals/:id`, by user ID. A club's `bio` is its description. */
 export const professionalSchema = userSummarySchema.extend({
+  hasSafetyWarning: hasSafetyWarningSchema,
   city: z.string(),
   regions: z.array(z.string()),
   bio: z.string(),

@@ -40,11 +40,12 @@ export function useMessageThread(connectionId: string) {
     if (history === undefined) void historyQuery.refetch();
     else if (isOutdated) void fetchNewMessages(connectionId);
   });
-  useEffect(() => fetchMissingMessages(), [fetchTime]);
+  useEffect(() => fetchMissingMessages(), [fetchTime, isOutdated]);
 
   // A notification arrives only once, so a refresh that fails must be repeated here.
   const { error, refetch: refetchConnection } = connectionQuery;
-  const isIncomplete = error === undefined ? isOutdated || historyQuery.isError : isTransientError(error);
+  const isIncomplete =
+    error === undefined ? isOutdated || historyQuery.isError : isTransientError(error);
   useEffect(() => {
     if (!isActive || !isIncomplete) return;
     const timer = setInterval(() => void refetchConnection(), THREAD_RETRY_INTERVAL_MS);

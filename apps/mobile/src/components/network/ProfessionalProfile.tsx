@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Flag } from '@/components/geo/Flag';
+import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -42,6 +43,7 @@ export function ProfessionalProfile({ professional }: { professional: Profession
       {!isVerified && <Notice tone="warning" message={t('verification.notChecked')} />}
       <ConnectButton userId={id} variant="primary" />
       <TextSection title={t('network.professional.bio')} text={bio} />
+      {professional.hasSafetyWarning && <SafetyWarning targetType="user" targetId={id} />}
       <TextSection
         title={t('network.professional.regions')}
         text={formatCountries(regions, language, regions.length)}

@@ -14,6 +14,7 @@ import { WithdrawButton } from '@/components/applications/WithdrawButton';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { useMarkApplicationRead } from '@/components/notifications/useMarkApplicationRead';
 import { QueryScreen } from '@/components/query/QueryScreen';
+import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { AnnouncementsSection } from '@/components/trialPass/AnnouncementsSection';
 import { TrialPassSection } from '@/components/trialPass/TrialPassSection';
 import { Button } from '@/components/ui/Button';
@@ -40,6 +41,9 @@ function ApplicationSummary({ application }: { application: Application }) {
         <TrialPassSection application={application} />
       ) : (
         <StatusPanel application={application} />
+      )}
+      {application.hasSafetyWarning && (
+        <SafetyWarning targetType="application" targetId={application.id} />
       )}
       {isAccepted && <AttendanceSection application={application} />}
     </>

@@ -101,3 +101,17 @@ it('returns to Welcome on sign-out', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('keeps the input and sends the language after a change of language', async () => {
+  const { server } = await renderRolePicker();
+  await fillForm('Agent');
+  server.setHandlers({ 'GET /account': failWithTimeout });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Français' }));
+  await pressButtons('Continuer');
+
+  expect(server.getRequests('POST /account')[0]?.body).toMatchObject({
+    displayName: 'Awa Koné',
+    language: 'fr',
+  });
+});

@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { ConnectButton } from '@/components/network/ConnectButton';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { SafetyWarning } from '@/components/safety/SafetyWarning';
 import { Text } from '@/components/ui/Text';
 import { TextSection } from '@/components/ui/TextSection';
 import { useAccount } from '@/context/AccountContext';
@@ -27,6 +28,7 @@ export function ClubPageScreen({ route }: StackScreenProps<'ClubPage'>) {
           <ClubHeader club={club} />
           {club.ownerUserId !== account.id && <ConnectButton userId={club.ownerUserId} />}
           <TextSection title={t('club.about')} text={club.description} />
+          {club.hasSafetyWarning && <SafetyWarning targetType="user" targetId={club.ownerUserId} />}
           <OpenOpportunities
             clubId={club.id}
             emptyState={<Text color="foreground-secondary">{t('club.opportunities.empty')}</Text>}

@@ -40,6 +40,44 @@ describe('Network', () => {
     expect(await screen.findByText('Inès Diallo')).toBeOnTheScreen();
   });
 
+  it('does not accept the next request with the second tap of a double tap', async () => {
+    const requests = ['Awa', 'Binta'].map((id) =>
+      createTestConnection({
+        id,
+        status: 'pending',
+        otherUser: createTestUserSummary({ displayName: id }),
+      }),
+    );
+    const { server } = await renderScreen(NetworkScreen, {
+      params: { tab: 'incoming' },
+      handlers: {
+        'GET /connections': () => createTestPage([...requests]),
+        'PATCH /connections/Awa': () => requests.shift(),
+      },
+    });
+    await fireEventAsync.press((await screen.findAllByRole('button', { name: 'Accept' }))[0]!);
+    await waitFor(() => expect(screen.queryByText('Awa')).toBeNull());
+
+    await pressButtons('Accept');
+
+    expect(server.getRequests('PATCH /connections/Binta')).toEqual([]);
+  });
+
+  it('withdraws a sent request', async () => {
+    const connection = createTestConnection({ status: 'pending', fromUserId: 'own-user' });
+    await renderScreen(NetworkScreen, {
+      params: { tab: 'outgoing' },
+      handlers: {
+        'GET /connections': createTestPage([connection]),
+        'DELETE /connections/connection-1': {},
+      },
+    });
+
+    await pressButtons('Withdraw request', 'Withdraw');
+
+    expect(await screen.findByText('Request withdrawn')).toBeOnTheScreen();
+  });
+
   it('declines a request after a confirmation', async () => {
     const { server } = await renderIncomingRequest();
 
@@ -72,7 +110,7 @@ describe('Directory', () => {
   it('searches for a name without its surrounding spaces', async () => {
     const { server } = await renderScreen(DirectoryScreen);
 
-    await userEvent.type(screen.getByLabelText('Search by name'), ' Diallo\u00a0', {
+    await userEvent.type(screen.getByLabelText('Name or organisation'), ' Diallo\u00a0', {
       submitEditing: true,
     });
 

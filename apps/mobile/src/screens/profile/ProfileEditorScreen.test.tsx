@@ -116,7 +116,7 @@ it('refuses a birth date that would make a minor an adult, without a request', a
   fireEvent(screen.getByLabelText('Birth date'), 'change', '2000-01-01');
   await pressControl('button', 'Save');
 
-  expect(await screen.findByText(/would lift the protections/)).toBeOnTheScreen();
+  expect(await screen.findByText(/make your birth date earlier/)).toBeOnTheScreen();
   expect(server.getRequests('PUT /profile')).toEqual([]);
 });
 
@@ -256,4 +256,56 @@ it.each([
 
   await waitFor(() => expect(store.getState().outbox).toEqual([]));
   expect(context.remote.profile.heightCm).toBe(expectedHeightCm);
+});
+
+it('links a minor who needs an earlier birth date to support', async () => {
+  const { device } = await renderEditor({ birthDate: BIRTH_DATE_AT_14 });
+  await fireEventAsync(screen.getByLabelText('Birth date'), 'change', '2000-01-01');
+
+  await pressButtons('Contact support');
+
+  expect(device.browser.openPage).toHaveBeenCalledWith(expect.stringContaining('/support'));
+});
+
+it('saves the new birth date of a minor only after a confirmation', async () => {
+  const { server } = await renderEditor();
+  await fireEventAsync(screen.getByLabelText('Birth date'), 'change', BIRTH_DATE_AT_14);
+  await pressButtons('Save');
+  await screen.findByText('Are you 14 years old?');
+  expect(server.getRequests('PUT /profile')).toEqual([]);
+
+  await pressButtons('Yes, save');
+
+  expect(await screen.findByText('Profile saved')).toBeOnTheScreen();
+});
+
+it('shows the rounded weight before it is saved', async () => {
+  await renderEditor();
+
+  await fireEventAsync.changeText(screen.getByLabelText(/^Weight/), '72,5');
+
+  expect(screen.getByText(/^Saved as 73\skg/)).toBeOnTheScreen();
+});
+
+it('saves a contract with its end date', async () => {
+  const { server } = await renderEditor();
+
+  await pressControl('radio', 'Under contract');
+  await fireEventAsync(screen.getByLabelText('End of contract'), 'change', '2030-06-30');
+
+  expect(await saveProfile(server)).toMatchObject({
+    contractStatus: 'under_contract',
+    contractEndDate: '2030-06-30',
+  });
+});
+
+it.each([
+  ['GK', 1],
+  ['ST', 0],
+] as const)('gives a %s %i field for clean sheets', async (position, expectedCount) => {
+  await renderEditor({ positions: [position] });
+
+  await pressButtons(/^Add a club/);
+
+  expect(screen.queryAllByLabelText('Clean sheets')).toHaveLength(expectedCount);
 });

@@ -2,9 +2,12 @@ import type { PlayerProfile } from '@lucarne/contracts';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { readCityAsset } from '../../../testing/cityAssets';
+import { createTestStore } from '../../../testing/createTestStore';
 import { createProblemReply, failWithTimeout } from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestPlayer, createTestProfile } from '../../../testing/fixtures/player';
+import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { PlayerDetailScreen } from '../players/PlayerDetailScreen';
 import { CvPreviewScreen } from './CvPreviewScreen';
@@ -14,6 +17,7 @@ import { ShareProfileScreen } from './ShareProfileScreen';
 
 jest.mock('expo-clipboard');
 
+const BRUSSELS_CITY_ID = 2800866;
 const SHARE_URL = 'https://lucarne.test/p/token';
 
 function createOwnerOptions(overrides: Partial<PlayerProfile> = {}) {
@@ -43,9 +47,20 @@ describe('Profile', () => {
       createOwnerOptions({ careerEntries: [] }),
     );
 
-    await userEvent.press(await screen.findByText('Add your clubs'));
+    await pressButtons(/^Complete your profile/, /^Add your clubs/);
 
-    expect(getRoute()).toEqual({ name: 'ProfileEditor', params: { field: 'careerEntries' } });
+    await waitFor(() =>
+      expect(getRoute()).toEqual({ name: 'ProfileEditor', params: { field: 'careerEntries' } }),
+    );
+  });
+
+  it('counts the professionals who opened it', async () => {
+    const { handlers } = createOwnerOptions();
+    const counts = { clubCount: 2, scoutCount: 1, agentCount: 0 };
+
+    await renderScreen(ProfileScreen, { handlers: { ...handlers, 'GET /profile/views': counts } });
+
+    expect(await screen.findByText('Seen by 1 scout, 2 clubs in 30 days')).toBeOnTheScreen();
   });
 });
 
@@ -61,6 +76,18 @@ describe('CV Preview', () => {
     expect(device.print.createPdf).toHaveBeenCalledWith(
       expect.objectContaining({ html: expect.not.stringMatching(/Mariam|2012-03-14|14 Mar/) }),
     );
+  });
+
+  it('names the city in the language of the CV', async () => {
+    const context = await createTestStore(
+      createOwnerOptions({ city: 'Brussels', cityId: BRUSSELS_CITY_ID, country: 'BE' }),
+    );
+    jest.mocked(context.device.assets.readText).mockResolvedValue(readCityAsset('BE'));
+    await renderScreen(CvPreviewScreen, { context });
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Français' }));
+
+    expect(await screen.findByText(/Bruxelles, Belgique/)).toBeOnTheScreen();
   });
 
   it('opens without the network, although it was never opened before', async () => {

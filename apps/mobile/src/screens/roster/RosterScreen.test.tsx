@@ -1,13 +1,21 @@
 import type { ClubOpportunity, RosterItem } from '@lucarne/contracts';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Switch } from 'react-native';
 
 import { outboxService } from '@/root/queuedWrites';
 
 import { restartTestStore, type TestContext } from '../../../testing/createTestStore';
-import { createProblemReply, failWithTimeout, type RecordedRequest } from '../../../testing/fakeServer';
+import {
+  createProblemReply,
+  failWithTimeout,
+  type RecordedRequest,
+} from '../../../testing/fakeServer';
 import { createTestAccount } from '../../../testing/fixtures/account';
-import { createTestApplicant, createTestClubOpportunity } from '../../../testing/fixtures/application';
+import {
+  createTestApplicant,
+  createTestClubOpportunity,
+} from '../../../testing/fixtures/application';
 import { createTestRosterItem } from '../../../testing/fixtures/roster';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -22,7 +30,11 @@ function createPatchHandler(item: RosterItem) {
 }
 
 async function renderRoster(items: RosterItem[], fields: Partial<ClubOpportunity> = {}) {
-  const opportunity = { ...createTestClubOpportunity(), eventDate: dayjs().format('YYYY-MM-DD'), ...fields };
+  const opportunity = {
+    ...createTestClubOpportunity(),
+    eventDate: dayjs().format('YYYY-MM-DD'),
+    ...fields,
+  };
   const context = await renderScreen(RosterScreen, {
     ...SCREEN_OPTIONS,
     account: createTestAccount({ role: 'club' }),
@@ -67,7 +79,9 @@ describe('check-in', () => {
 
     await pressButtons('Check in Awa');
 
-    await waitFor(() => expect(listPatches(context, 'Awa')).toEqual([{ isCheckedIn: true, bibNumber: 2 }]));
+    await waitFor(() =>
+      expect(listPatches(context, 'Awa')).toEqual([{ isCheckedIn: true, bibNumber: 2 }]),
+    );
   });
 
   it('gives different bibs to two taps that precede the next render', async () => {
@@ -95,7 +109,10 @@ describe('check-in', () => {
     await pressButtons('Check in Awa');
 
     await screen.unmountAsync();
-    await renderScreen(RosterScreen, { ...SCREEN_OPTIONS, context: await restartTestStore(context) });
+    await renderScreen(RosterScreen, {
+      ...SCREEN_OPTIONS,
+      context: await restartTestStore(context),
+    });
 
     expect(await screen.findByRole('img', { name: 'Bib 1' })).toBeOnTheScreen();
   });
@@ -103,7 +120,10 @@ describe('check-in', () => {
   it('points out a bib that another phone gave too', async () => {
     const bib = { isCheckedIn: true, bibNumber: 7 };
     const { server } = await renderRoster([{ ...AWA, ...bib }, BINTA]);
-    const items = [{ ...AWA, ...bib }, { ...BINTA, ...bib }];
+    const items = [
+      { ...AWA, ...bib },
+      { ...BINTA, ...bib },
+    ];
     server.setHandlers({ 'GET /opportunities/trial/roster': { items } });
 
     await act(() => jest.advanceTimersByTimeAsync(ROSTER_POLL_INTERVAL_MS));
@@ -112,7 +132,9 @@ describe('check-in', () => {
   });
 
   it('sends only the rating when nothing else changed', async () => {
-    const context = await renderRoster([{ ...AWA, isCheckedIn: true, bibNumber: 7, privateNote: 'Quick' }]);
+    const context = await renderRoster([
+      { ...AWA, isCheckedIn: true, bibNumber: 7, privateNote: 'Quick' },
+    ]);
     await pressButtons('Rate Awa');
 
     await fireEventAsync.press(screen.getByRole('radio', { name: '4 out of 5' }));
@@ -122,7 +144,10 @@ describe('check-in', () => {
   });
 
   it('does not carry a rating over to the next player', async () => {
-    await renderRoster([{ ...AWA, isCheckedIn: true }, { ...BINTA, isCheckedIn: true }]);
+    await renderRoster([
+      { ...AWA, isCheckedIn: true },
+      { ...BINTA, isCheckedIn: true },
+    ]);
     await pressButtons('Rate Awa');
     await fireEventAsync.press(screen.getByRole('radio', { name: '4 out of 5' }));
 
@@ -135,10 +160,12 @@ describe('check-in', () => {
     const context = await renderRoster([{ ...AWA, isCheckedIn: true, bibNumber: 7 }]);
     await pressButtons('Rate Awa');
 
-    await fireEventAsync(screen.getByRole('switch', { name: 'Checked in' }), 'valueChange', false);
+    await fireEventAsync(screen.UNSAFE_getByType(Switch), 'valueChange', false);
     await pressButtons('Save');
 
-    await waitFor(() => expect(listPatches(context, 'Awa')).toEqual([{ isCheckedIn: false, bibNumber: null }]));
+    await waitFor(() =>
+      expect(listPatches(context, 'Awa')).toEqual([{ isCheckedIn: false, bibNumber: null }]),
+    );
   });
 });
 
@@ -172,23 +199,30 @@ describe('invitations', () => {
 
     await sendMessage('Gate B');
 
-    expect(server.getRequests(ANNOUNCEMENT_ROUTE)).toMatchObject([{ body: { body: 'Gate B', applicationIds } }]);
+    expect(server.getRequests(ANNOUNCEMENT_ROUTE)).toMatchObject([
+      { body: { body: 'Gate B', applicationIds } },
+    ]);
   });
 
   it.each([
     ['Gate B', 1],
     ['Gate C', 2],
-  ])('after a lost response to "Gate B", sends "%s" with %i IDs in all', async (secondBody, expectedIdCount) => {
-    const { server } = await renderRoster([AWA], UPCOMING);
-    server.setHandlers({ [ANNOUNCEMENT_ROUTE]: failWithTimeout });
-    await pressButtons('Write');
-    await sendMessage('Gate B');
+  ])(
+    'after a lost response to "Gate B", sends "%s" with %i IDs in all',
+    async (secondBody, expectedIdCount) => {
+      const { server } = await renderRoster([AWA], UPCOMING);
+      server.setHandlers({ [ANNOUNCEMENT_ROUTE]: failWithTimeout });
+      await pressButtons('Write');
+      await sendMessage('Gate B');
 
-    await sendMessage(secondBody);
+      await sendMessage(secondBody);
 
-    const ids = server.getRequests(ANNOUNCEMENT_ROUTE).map(({ body }) => (body as { id: string }).id);
-    expect([ids.length, new Set(ids).size]).toEqual([2, expectedIdCount]);
-  });
+      const ids = server
+        .getRequests(ANNOUNCEMENT_ROUTE)
+        .map(({ body }) => (body as { id: string }).id);
+      expect([ids.length, new Set(ids).size]).toEqual([2, expectedIdCount]);
+    },
+  );
 
   it('keeps a refused message, with the reason', async () => {
     const { server } = await renderRoster([AWA], UPCOMING);
@@ -223,7 +257,9 @@ describe('results', () => {
 
     await pressButtons('Not retained');
 
-    expect(screen.getByText('1 of them has already received the opposite result.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 of them has already received the opposite result.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -237,7 +273,9 @@ describe('exports', () => {
     await pressButtons('Save', 'More actions', /^Export PDF/);
 
     await waitFor(() => expect(context.device.print.createPdf).toHaveBeenCalled());
-    expect(jest.mocked(context.device.print.createPdf).mock.lastCall?.[0].html).toContain('&lt;b&gt;Quick&lt;/b&gt;');
+    expect(jest.mocked(context.device.print.createPdf).mock.lastCall?.[0].html).toContain(
+      '&lt;b&gt;Quick&lt;/b&gt;',
+    );
   });
 
   it('downloads the spreadsheet in the language of the app', async () => {

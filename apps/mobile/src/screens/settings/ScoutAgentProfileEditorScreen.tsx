@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { QueryScreen } from '@/components/query/QueryScreen';
 import { Text } from '@/components/ui/Text';
 import { useConfirmRename } from '@/components/verification/useConfirmRename';
+import { useAccount } from '@/context/AccountContext';
 import {
   useGetOwnScoutAgentProfileQuery,
   useSaveOwnScoutAgentProfileMutation,
@@ -27,9 +28,11 @@ function ScoutAgentProfileEditor({
   const { t } = useTranslation();
   const [saveProfile] = useSaveOwnScoutAgentProfileMutation();
   const confirmRename = useConfirmRename();
+  const { country } = useAccount();
+  const isBlank = organisation === null && regions.length === 0 && bio === '';
   const form = useEditorForm(scoutAgentProfileInputSchema, {
     organisation: organisation ?? '',
-    regions,
+    regions: isBlank ? [country] : regions,
     bio,
   });
 
@@ -39,7 +42,12 @@ function ScoutAgentProfileEditor({
       successMessage={t('network.editor.success')}
       form={form}
       confirmSubmit={(values) => values.organisation === organisation || confirmRename()}
-      onSubmit={(values) => saveProfile(form.getChanges(values)).unwrap()}
+      onSubmit={(values) =>
+        saveProfile({
+          ...(isBlank && { regions: values.regions }),
+          ...form.getChanges(values),
+        }).unwrap()
+      }
     >
       <Text color="foreground-secondary">{t('network.editor.introduction')}</Text>
       <FormTextField

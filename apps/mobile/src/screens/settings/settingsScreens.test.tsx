@@ -2,6 +2,7 @@ import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-librar
 
 import { createFakeAdapters } from '../../../testing/fakeAdapters';
 import { createTestAccount } from '../../../testing/fixtures/account';
+import { createTestClub } from '../../../testing/fixtures/opportunity';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -142,21 +143,54 @@ it('saves a new account name', async () => {
   });
 });
 
-it('saves the organisation of a scout with the unedited fields', async () => {
-  const profile = { organisation: null, regions: ['SN', 'ML'], bio: 'Youth scout' };
-  const { server } = await renderScreen(ScoutAgentProfileEditorScreen, {
-    account: createTestAccount({ role: 'scout' }),
-    handlers: { 'GET /profile': profile, 'PUT /profile': profile },
+it.each([
+  [{ regions: ['ML'], bio: 'Youth scout' }, { organisation: 'AS Pikine' }],
+  [
+    { regions: [], bio: '' },
+    { organisation: 'AS Pikine', regions: ['SN'] },
+  ],
+])(
+  'from the profile %j, saves the organisation of a scout in Senegal as %j',
+  async (fields, expectedBody) => {
+    const profile = { organisation: null, ...fields };
+    const { server } = await renderScreen(ScoutAgentProfileEditorScreen, {
+      account: createTestAccount({ role: 'scout', country: 'SN' }),
+      handlers: { 'GET /profile': profile, 'PUT /profile': profile },
+    });
+
+    await fireEventAsync.changeText(await screen.findByLabelText('Organisation'), 'AS Pikine');
+    await pressButtons('Save');
+
+    await screen.findByText('Profile saved');
+    expect(server.getRequests('PUT /profile')[0]?.body).toEqual(expectedBody);
+  },
+);
+
+describe('the settings of a club', () => {
+  beforeEach(() =>
+    renderScreen(SettingsScreen, {
+      account: createTestAccount({ role: 'club', displayName: 'Old name' }),
+      handlers: { 'GET /club': createTestClub({ name: 'New name' }) },
+    }),
+  );
+
+  it('show its current name', async () => {
+    expect(await screen.findByText('New name')).toBeOnTheScreen();
   });
 
-  await fireEventAsync.changeText(await screen.findByLabelText('Organisation'), 'AS Pikine');
-  await pressButtons('Save');
-
-  await screen.findByText('Profile saved');
-  expect(server.getRequests('PUT /profile')[0]?.body).toEqual({
-    ...profile,
-    organisation: 'AS Pikine',
+  it('have no upload setting', () => {
+    expect(screen.queryByText(/Wi-Fi only|only on Wi-Fi/)).toBeNull();
   });
+});
+
+it('opens the page that changes the password', async () => {
+  const { device } = await renderScreen(SettingsScreen);
+
+  await pressButtons('Change password');
+
+  expect(device.browser.openPage).toHaveBeenCalledWith(
+    expect.stringContaining('/auth/change-password'),
+  );
 });
 
 it('removes an unblocked user from the list', async () => {

@@ -15,7 +15,12 @@ import { renderVideoScreens } from '../../../testing/renderVideoScreens';
 
 jest.mock('@/services/videos/drafts/loadCutter');
 
-const MATCH = { uri: 'content://match', sizeBytes: 4_000_000_000, durationSec: 5400, isDocument: true };
+const MATCH = {
+  uri: 'content://match',
+  sizeBytes: 4_000_000_000,
+  durationSec: 5400,
+  isDocument: true,
+};
 const CUT = { sizeBytes: 7_000_000, durationSec: 9, segments: [{ startMs: 1000, endMs: 9000 }] };
 const FIRST = { id: 'first', startMs: 0, endMs: 8000 };
 const SECOND = { id: 'second', startMs: 60_000, endMs: 64_000 };
@@ -32,7 +37,9 @@ async function pickMatch({ match, unsupportedReason }: EditorOptions) {
     estimateSizeBytes: jest.fn((segments) => Promise.resolve(segments.length * CUT.sizeBytes)),
     cutSegments: jest.fn(() => Promise.resolve(CUT)),
   });
-  jest.mocked(loadCutter).mockResolvedValue({ openVideoCutter: () => Promise.resolve(unsupportedReason ?? cutter) });
+  jest
+    .mocked(loadCutter)
+    .mockResolvedValue({ openVideoCutter: () => Promise.resolve(unsupportedReason ?? cutter) });
   const context = await renderVideoScreens();
   jest.mocked(context.device.videoPicker.pickMatch).mockResolvedValue({ ...MATCH, ...match });
   await pressButtons('Add a highlight', /^Cut moments from a match/);
@@ -79,7 +86,7 @@ it('marks a tap as fractions of the letterboxed picture', async () => {
   const { getDraft } = await openEditor({ moments: [FIRST] });
   await pressButtons('Forward 5 s');
 
-  await fireGesture('pictureTap', [{ x: 100, y: 150 }]);
+  await fireGesture('pictureTap', [{ state: State.ACTIVE, x: 100, y: 150 }]);
 
   expect(getDraft()?.moments).toMatchObject([{ marker: { timeMs: 5000, x: 0.25, y: 0.75 } }]);
 });
@@ -125,7 +132,9 @@ it('restores a removed moment on Undo', async () => {
 });
 
 it('keeps no thirteenth moment', async () => {
-  await openEditor({ moments: Array.from({ length: 12 }, (_, index) => ({ ...SECOND, id: `${index}` })) });
+  await openEditor({
+    moments: Array.from({ length: 12 }, (_, index) => ({ ...SECOND, id: `${index}` })),
+  });
 
   expect(screen.getByRole('button', { name: 'Keep this moment' })).toBeDisabled();
   expect(screen.getByText(/You have 12 moments/)).toBeOnTheScreen();
@@ -173,7 +182,9 @@ it('deletes the partial file on Cancel', async () => {
   const { cutter, device } = await openEditor({ moments: [FIRST] });
   cutter.cutSegments.mockImplementation(
     (_segments, { signal }) =>
-      new Promise((_resolve, reject) => signal?.addEventListener('abort', () => reject(new Error('Aborted')))),
+      new Promise((_resolve, reject) =>
+        signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+      ),
   );
 
   await pressButtons('Next', 'Cancel');
@@ -185,17 +196,23 @@ it('deletes the partial file on Cancel', async () => {
 describe('a file that cannot be cut', () => {
   it('is sent whole with its moments, after its size is shown', async () => {
     const match = { sizeBytes: 2_000_000 };
-    const { getUploads } = await openEditor({ match, unsupportedReason: 'codec', moments: [SECOND] });
+    const { getUploads } = await openEditor({
+      match,
+      unsupportedReason: 'codec',
+      moments: [SECOND],
+    });
     expect(screen.getByText(/all 2 MB are sent/)).toBeOnTheScreen();
 
     await pressButtons('Next');
     await submitDetails();
 
-    expect(getUploads()).toMatchObject([{ ...match, segments: [{ startMs: 60_000, endMs: 64_000 }] }]);
+    expect(getUploads()).toMatchObject([
+      { ...match, segments: [{ startMs: 60_000, endMs: 64_000 }] },
+    ]);
   });
 
   it('is refused with the cause when it is over 300 MB', async () => {
-    await pickMatch({ unsupportedReason: 'container' });
+    await pickMatch({ match: { durationSec: null }, unsupportedReason: 'container' });
 
     expect(await screen.findByText(/only cut MP4 and MOV.*over the 300 MB/)).toBeOnTheScreen();
   });

@@ -15,6 +15,8 @@ import { createPage, mapPage, paginateByKey } from '../../database/pagination';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { resolveOrigin } from '../cities/cities.service';
+import { joinOpportunityTexts } from '../opportunities/opportunity-texts';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 import { getTrialDayFields, HIDDEN_TRIAL_DAY_FIELDS } from '../trial-day/application-fields';
 import { selectOwnApplications, type ApplicationActor } from './application-access';
 import { createFilterCondition } from './application-filters';
@@ -91,7 +93,11 @@ export async function getApplication(
     .executeTakeFirstOrThrow(createNotFoundError);
   const history = await listHistoryEntries(context.database, applicationId, actor.language);
 
-  const application = createApplicationSummary(context, actor, row);
+  const summary = createApplicationSummary(context, actor, row);
+  const application = {
+    ...summary,
+    hasSafetyWarning: hasSafetyWarning(joinOpportunityTexts(summary.opportunity)),
+  };
   if (!row.isTextVisible)
     return { ...application, ...HIDDEN_TRIAL_DAY_FIELDS, history: redactHistory(history) };
   return { ...application, ...(await getTrialDayFields(context, actor, applicationId)), history };

@@ -65,7 +65,7 @@ export async function updateApplication(
         throw new AppError('opportunity_cancelled');
       assertTransitionAllowed(actor, application.status, status);
       await consumeRateLimit(transactionContext, 'decisionPerApplication', application.id);
-      await changeStatuses(database, actor, [applicationId], { status, note, createdAt });
+      await changeStatuses(transactionContext, actor, [applicationId], { status, note, createdAt });
     }
     if (attendanceStatus && attendanceStatus !== application.attendanceStatus) {
       await consumeRateLimit(transactionContext, 'attendancePerApplication', application.id);

@@ -56,7 +56,7 @@ async function applyDecision(
   const updatedIds = applications.filter(isEligible).map((application) => application.id);
   await consumeRateLimit(context, 'decisionPerApplication', updatedIds);
   const createdAt = getTimestamp(clock);
-  await changeStatuses(database, club, updatedIds, { status, note, createdAt, decisionId });
+  await changeStatuses(context, club, updatedIds, { status, note, createdAt, decisionId });
   return updatedIds;
 }
 

@@ -1,9 +1,11 @@
 import type { ApplicationStatus } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
 import { notifyApplicants, notifyClub } from '../notifications/notification-creation';
+import { reportScamToApplicants } from '../safety-warnings/automatic-reports';
 import type { ApplicationActor } from './application-access';
 import { clearSubmissionNotifications, notifySubmission } from './submission-notifications';
 
@@ -41,15 +43,21 @@ export async function recordStatusChanges(
 
 /** The same statements for any number of applications, which the caller has locked and validated. */
 export async function changeStatuses(
-  transaction: Database,
+  transactionContext: AppContext,
   actor: ApplicationActor,
   applicationIds: string[],
   change: StatusChange,
 ): Promise<void> {
-  await transaction
+  await transactionContext.database
     .updateTable('applications')
     .set({ status: change.status, attendanceStatus: null, outcome: null })
     .where(matchesAnyId('id', applicationIds))
     .execute();
-  await recordStatusChanges(transaction, actor, applicationIds, change);
+  await recordStatusChanges(transactionContext.database, actor, applicationIds, change);
+  if (actor.role === 'club') {
+    await reportScamToApplicants(transactionContext, applicationIds, {
+      authorUserId: actor.userId,
+      text: change.note,
+    });
+  }
 }

@@ -12,7 +12,7 @@ import { createTestPlayer } from '../../../testing/players';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 
 const server = await setUpTestServer();
-const club = await createTestClub(server);
+const club = await createTestClub(server, { isVerified: true });
 const player = await createTestPlayer(server);
 
 /** The HTTP status by current status (rows) and requested status (columns, in the same order). */

@@ -8,7 +8,6 @@ import { convertToFormState, createFormState, type FormState } from '../../http/
 import { createPageQuery, getPageLanguage, sendFormPage, sendMessagePage } from '../../http/pages';
 import { AUTH_TEXT } from '../../locales/auth';
 import { emailSchema } from './credentials.service';
-import { hasFormReceipt, saveFormReceipt } from './form-receipts';
 import { findResetEmail, requestPasswordReset, resetPassword } from './password-reset.service';
 import { newPasswordSchema } from './passwords';
 
@@ -96,10 +95,7 @@ export function registerPasswordResetRoutes(app: App, context: AppContext): void
       const { token } = request.query;
       try {
         const { password } = parseInput(z.object({ password: newPasswordSchema }), request.body);
-        if (await findResetEmail(context, token)) await saveFormReceipt(context, request);
-        const isReset =
-          (await resetPassword(context, token, password, request.ip)) ||
-          (await hasFormReceipt(context, request));
+        const isReset = await resetPassword(context, request, token, password);
         if (!isReset) return sendInvalidLinkPage(context, reply);
       } catch (error) {
         return sendResetPage(context, reply, token, convertToFormState(reply, error));

@@ -1,4 +1,5 @@
 import type { Language } from '@lucarne/contracts';
+import type { FastifyRequest } from 'fastify';
 
 import { runInTransaction, type AppContext } from '../../context';
 import { DAY_MS, getTimestamp, HOUR_MS } from '../../infrastructure/clock';
@@ -10,6 +11,7 @@ import {
   resetPasswordFailures,
   savePasswordHash,
 } from './credentials.service';
+import { hasFormReceipt, saveFormReceipt } from './form-receipts';
 import { createOpaqueToken, hashToken } from './opaque-tokens';
 import { hashPassword } from './passwords';
 
@@ -100,12 +102,12 @@ export async function findResetEmail(
   return identity?.email;
 }
 
-/** Returns false when `token` is unknown, expired or already used. */
+/** Returns false when `token` is unknown, expired or used by another submission. */
 export async function resetPassword(
   context: AppContext,
+  request: FastifyRequest,
   token: string,
   password: string,
-  ipAddress: string,
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
   const email = await runInTransaction(context, async (transactionContext) => {
@@ -115,10 +117,11 @@ export async function resetPassword(
     if (identity === undefined) return null;
 
     await savePasswordHash(transactionContext.database, identity.id, passwordHash);
+    await saveFormReceipt(transactionContext, request);
     return identity.email;
   });
-  if (email === null) return false;
+  if (email === null) return hasFormReceipt(context, request);
 
-  await resetPasswordFailures(context, email, ipAddress);
+  await resetPasswordFailures(context, email, request.ip);
   return true;
 }

@@ -13,6 +13,7 @@ import { notifyUsers } from '../notifications/notification-creation';
 import { notifyActiveApplicants } from './applicant-notifications';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity } from './opportunity-lock';
+import { reportScamOpportunity } from './opportunity-texts';
 import { assertEventNotPast, hasDateEnded } from './venue-date';
 
 /** A closed opportunity can be cancelled until its date. A repeated request changes nothing. */
@@ -44,6 +45,7 @@ export async function closeOpportunity(
       .execute();
 
     if (isCancelled) {
+      await reportScamOpportunity(transactionContext, club, { ...stored, cancellationReason });
       await notifyActiveApplicants(database, opportunityId, {
         type: 'opportunity_cancelled',
         senderUserId: club.userId,

@@ -19,6 +19,7 @@ import { recordOpportunityChanges } from './opportunity-changes';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
 import { assertPublishable } from './opportunity-publication';
+import { reportScamOpportunity } from './opportunity-texts';
 import { assertEventNotPast } from './venue-date';
 
 /** To about 1 cm. PostgreSQL raises an underflow error on a distance from a subnormal value. */
@@ -106,6 +107,7 @@ export async function updateOpportunity(
       .returningAll()
       .executeTakeFirstOrThrow();
     await recordOpportunityChanges(transactionContext, club, stored, updated);
+    if (stored.status !== 'draft') await reportScamOpportunity(transactionContext, club, updated);
   });
   return getOpportunity(context, club, opportunityId);
 }

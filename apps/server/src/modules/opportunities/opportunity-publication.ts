@@ -14,6 +14,7 @@ import { getTimestamp } from '../../infrastructure/clock';
 import { consumeRateLimit } from '../../infrastructure/rate-limiter';
 import { getOpportunity } from './opportunity-detail';
 import { lockOwnOpportunity, type StoredOpportunity } from './opportunity-lock';
+import { reportScamOpportunity } from './opportunity-texts';
 import { getVenueDate } from './venue-date';
 
 /** Throws a validation error that names each field of `opportunity` that prevents publication. */
@@ -89,6 +90,7 @@ export async function publishOpportunity(
       .set({ closedAt: null, status: 'open' })
       .where('id', '=', opportunityId)
       .execute();
+    await reportScamOpportunity(transactionContext, club, stored);
     if (stored.status === 'draft') await recordFirstPublication(transactionContext, opportunityId);
   });
   return getOpportunity(context, club, opportunityId);

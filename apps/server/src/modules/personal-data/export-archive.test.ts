@@ -116,8 +116,8 @@ describe('the content of an export', async () => {
 
   it.each([
     ['users', { cityName: 'Lyon' }],
-    ['applications', { clubName: accounts.club.profile.name }],
-    ['messages', { senderName: accounts.scout.account.displayName }],
+    ['applications', { clubName: accounts.club.displayName }],
+    ['messages', { senderName: accounts.scout.displayName }],
   ])('names what the IDs of %s stand for', (table, expectedFields) => {
     const records: unknown = JSON.parse(strFromU8(archives.player[`records/${table}.json`]!));
 

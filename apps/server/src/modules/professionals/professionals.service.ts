@@ -14,6 +14,7 @@ import { applyFilter, combineFilters, matchesName } from '../../database/filters
 import { createPage, mapPage, paginateByRecency } from '../../database/pagination';
 import type { DB } from '../../database/schema.generated';
 import { createNotFoundError } from '../../errors';
+import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 
 const eb = expressionBuilder<DB, 'users' | 'cities'>();
 
@@ -67,6 +68,12 @@ export async function getProfessional(
   return {
     ...createUserSummary(context, actor, row.summary),
     city: row.city,
+    hasSafetyWarning: hasSafetyWarning(
+      row.summary.displayName,
+      row.summary.organisation,
+      row.bio,
+      row.description,
+    ),
     regions: row.regions ?? [],
     bio: row.bio ?? row.description ?? '',
   };

@@ -12,12 +12,13 @@ describe.each([
 ])('a server in the time zone $timeZone', async ({ timeZone, utcOffsetHours }) => {
   const server = await setUpTestServer();
 
-  // The pool connects on first use, so all of its sessions start with the database's new setting.
   beforeAll(async () => {
     vi.stubEnv('TZ', timeZone);
     await runWithConnection(server.config.databaseUrl, (client) =>
       client.query(`alter database ${client.database} set timezone = '${timeZone}'`),
     );
+    // The pool has opened one session before this setting.
+    await sql`select set_config('timezone', ${timeZone}, false)`.execute(server.database);
   });
   afterAll(() => {
     vi.unstubAllEnvs();

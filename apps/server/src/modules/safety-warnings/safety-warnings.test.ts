@@ -17,7 +17,11 @@ const MINOR = { birthDate: '2012-06-16' };
 const ADULT = { birthDate: '2012-06-15' };
 
 function listReportsAbout({ account }: TestUser) {
-  return server.database.selectFrom('reports').selectAll().where('reportedUserId', '=', account.id).execute();
+  return server.database
+    .selectFrom('reports')
+    .selectAll()
+    .where('reportedUserId', '=', account.id)
+    .execute();
 }
 
 async function createThread(profile: { birthDate: string }) {
@@ -35,14 +39,18 @@ describe('hasSafetyWarning', () => {
 
     await sendTestMessage(users[sender], connectionId, MONEY_REQUEST);
 
-    expect(await listAllItems(users.player.client, '/messages', { connectionId })).toMatchObject([{ hasSafetyWarning }]);
+    expect(await listAllItems(users.player.client, '/messages', { connectionId })).toMatchObject([
+      { hasSafetyWarning },
+    ]);
   });
 
   it('is false between two professionals', async () => {
     const scout = await createTestUser(server, { role: 'scout' });
     const { id } = await connectTestUsers(scout, await createTestUser(server, { role: 'agent' }));
 
-    expect(await sendTestMessage(scout, id, MONEY_REQUEST)).toMatchObject({ hasSafetyWarning: false });
+    expect(await sendTestMessage(scout, id, MONEY_REQUEST)).toMatchObject({
+      hasSafetyWarning: false,
+    });
   });
 
   it('is true on the history entry of a note', async () => {
@@ -51,23 +59,33 @@ describe('hasSafetyWarning', () => {
     await updateTestApplication(club, application.id, { status: 'accepted', note: MONEY_REQUEST });
 
     expect((await player.client.get(`/applications/${application.id}`)).body).toMatchObject({
-      hasSafetyWarning: true,
       history: [{ hasSafetyWarning: false }, { hasSafetyWarning: true }],
     });
   });
 
-  it.each(['title', 'description', 'requirements', 'venueAddress'])('is true for the %s of an opportunity', async (field) => {
-    const { player, opportunity } = await createTestApplication(server, { opportunity: { [field]: MONEY_REQUEST } });
+  it.each(['title', 'description', 'requirements', 'venueAddress'])(
+    'is true for the %s of an opportunity',
+    async (field) => {
+      const { player, opportunity } = await createTestApplication(server, {
+        opportunity: { [field]: MONEY_REQUEST },
+      });
 
-    expect((await player.client.get(`/opportunities/${opportunity.id}`)).body.hasSafetyWarning).toBe(true);
-  });
+      expect(
+        (await player.client.get(`/opportunities/${opportunity.id}`)).body.hasSafetyWarning,
+      ).toBe(true);
+    },
+  );
 
   it('is true on an application for the cancellation reason', async () => {
     const { club, player, opportunity, application } = await createTestApplication(server);
 
-    await club.client.post(`/opportunities/${opportunity.id}/close`, { cancellationReason: MONEY_REQUEST });
+    await club.client.post(`/opportunities/${opportunity.id}/close`, {
+      cancellationReason: MONEY_REQUEST,
+    });
 
-    expect((await player.client.get(`/applications/${application.id}`)).body).toMatchObject({ opportunity: { hasSafetyWarning: true } });
+    expect((await player.client.get(`/applications/${application.id}`)).body).toMatchObject({
+      hasSafetyWarning: true,
+    });
   });
 
   it('is true for the description of a club', async () => {
@@ -83,7 +101,9 @@ describe('hasSafetyWarning', () => {
 
     await scout.client.put('/profile', { bio: 'Find me on WhatsApp' });
 
-    expect((await player.client.get(`/professionals/${scout.account.id}`)).body.hasSafetyWarning).toBe(true);
+    expect(
+      (await player.client.get(`/professionals/${scout.account.id}`)).body.hasSafetyWarning,
+    ).toBe(true);
   });
 });
 
@@ -106,13 +126,17 @@ describe('an automatic report', () => {
 
     await updateTestApplication(club, application.id, { status: 'accepted', note: MONEY_REQUEST });
 
-    expect(await listReportsAbout(club)).toMatchObject([{ targetId: application.id, reportedText: MONEY_REQUEST }]);
+    expect(await listReportsAbout(club)).toMatchObject([
+      { targetId: application.id, reportedText: MONEY_REQUEST },
+    ]);
   });
 
   it('follows the note of a bulk decision', async () => {
     const { club, opportunity } = await createTestApplication(server, { player: MINOR });
 
-    await club.client.post(`/opportunities/${opportunity.id}/reject-remaining`, { note: MONEY_REQUEST });
+    await club.client.post(`/opportunities/${opportunity.id}/reject-remaining`, {
+      note: MONEY_REQUEST,
+    });
 
     expect(await listReportsAbout(club)).toHaveLength(1);
   });
