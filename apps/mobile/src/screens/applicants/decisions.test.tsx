@@ -73,10 +73,10 @@ it('sends nothing after Undo, and returns to the applicant', async () => {
   expect(screen.getByText('Objectives of Awa')).toBeOnTheScreen();
 });
 
-it('sends a decision at once when another screen opens', async () => {
+it('sends a decision at once on leaving the screen', async () => {
   const context = await renderFirstApplicant();
 
-  await pressButtons('Accept', /^Binta/);
+  await pressButtons('Accept', 'Back');
 
   await waitFor(() => expect(listDecisions(context)).toHaveLength(1));
 });
