@@ -131,7 +131,8 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
 
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The default search for strongly connected components takes longer than the rule itself.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: WORKSPACE_ZONES }],
     },
   },

@@ -44,7 +44,7 @@ test('an alert appears once across a restart, and its tap opens the application'
   await expect(alerts).toHaveText([/FC Confluence accepted your application/]);
 
   await alerts.click();
-  await expect(page.getByRole('heading', { name: 'Accepted' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code of the pass' })).toBeVisible();
 });
 
 test('a club opens a new applicant from its inbox, which resets the unread count', async ({

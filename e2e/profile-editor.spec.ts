@@ -52,6 +52,7 @@ test('a height of 250 shows an inline error and saves nothing', async ({ server,
 test('a step of the checklist opens the editor at its field', async ({ server, openApp }) => {
   const page = await openApp({ user: await createTestPlayer(server, { careerEntries: [] }) });
 
+  await pressButton(page, /^Complete your profile/);
   await pressButton(page, /^Add your clubs/);
 
   await expect(page.getByRole('button', { name: 'Add a club' })).toBeInViewport();

@@ -74,7 +74,7 @@ test('an uncached list shows its offline state', async ({ server, openApp }) => 
   await expect(page.getByText('Your profile is public')).toBeVisible();
   await goOffline(page);
 
-  await openTab(page, 'Applications');
+  await openTab(page, 'Opportunities');
 
   await expect(page.getByRole('heading', { name: 'Not saved on this phone yet' })).toBeVisible();
 });

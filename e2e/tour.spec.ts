@@ -28,7 +28,7 @@ const VIEWPORT_HEIGHT = 1200;
 
 async function runSteps(page: Page, server: Backend, steps: Step[] = []): Promise<void> {
   for (const step of steps) {
-    if (typeof step === 'string') {
+    if (typeof step === 'string' || step instanceof RegExp) {
       await page.getByRole('button', { name: step }).first().click();
     } else if ('role' in step) {
       await page.getByRole(step.role, { name: step.name }).click();

@@ -33,7 +33,7 @@ function selectGroup(page: Page, name: string): Promise<void> {
 
 async function submitDialog(page: Page, buttonName: string | RegExp): Promise<void> {
   await pressButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.locator('[aria-modal]')).toHaveCount(0);
 }
 
 async function openRoster(page: Page): Promise<void> {
@@ -87,15 +87,22 @@ async function groupNamesByOutcome({ database }: Backend): Promise<Record<string
   for (const { id, status, userId, displayName } of applications) {
     const description = [
       status,
-      ...entries.filter((entry) => entry.applicationId === id).map(({ outcome, note }) => `${outcome} (${note})`),
-      ...notifications.filter((row) => row.userId === userId).map(({ eventCount }) => `${eventCount} notification`),
+      ...entries
+        .filter((entry) => entry.applicationId === id)
+        .map(({ outcome, note }) => `${outcome} (${note})`),
+      ...notifications
+        .filter((row) => row.userId === userId)
+        .map(({ eventCount }) => `${eventCount} notification`),
     ].join(', ');
     (groups[description] ??= []).push(displayName);
   }
   return groups;
 }
 
-test('a club takes 150 applicants to 40 invited and five called back', async ({ server, openApp }) => {
+test('a club takes 150 applicants to 40 invited and five called back', async ({
+  server,
+  openApp,
+}) => {
   test.slow();
   const trial = await createTrial(server);
   const clubPage = await openApp({ user: trial.club, timeZone: TIME_ZONE });
@@ -120,7 +127,10 @@ test('a club takes 150 applicants to 40 invited and five called back', async ({ 
     await submitDialog(clubPage, 'Send');
 
     const arrivalTimes = (await listTestRoster(trial)).map((item) => item.arrivalTime);
-    expect(arrivalTimes).toEqual([...Array<string>(20).fill('09:00'), ...Array<string>(20).fill('14:00')]);
+    expect(arrivalTimes).toEqual([
+      ...Array<string>(20).fill('09:00'),
+      ...Array<string>(20).fill('14:00'),
+    ]);
   });
 
   const playerPage = await openApp({ user: trial.player, timeZone: TIME_ZONE });
@@ -147,7 +157,9 @@ test('a club takes 150 applicants to 40 invited and five called back', async ({ 
 
     await expect
       .poll(async () => (await listTestRoster(trial)).filter((item) => item.isCheckedIn))
-      .toMatchObject([5, 5, 5, 5, 5, 2, 2].map((rating, index) => ({ rating, bibNumber: index + 1 })));
+      .toMatchObject(
+        [5, 5, 5, 5, 5, 2, 2].map((rating, index) => ({ rating, bibNumber: index + 1 })),
+      );
   });
 
   await test.step('calls five back, and answers the others', async () => {

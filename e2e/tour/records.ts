@@ -46,7 +46,11 @@ export async function createTourRecords(server: AppContext) {
   const scout = await createTestUser(server, { role: 'scout', displayName: LONG_NAMES.scout });
   const agent = await createTestUser(server, { role: 'agent', displayName: LONG_NAMES.agent });
 
-  const trial = await publishDemoOpportunity(club, { ...OPEN_TRIAL, title: LONG_NAMES.trial });
+  const trial = await publishDemoOpportunity(club, {
+    ...OPEN_TRIAL,
+    title: LONG_NAMES.trial,
+    geo: { lat: 45.73, lng: 4.83 },
+  });
   const application = await submitTestApplication(player, trial.id, 'I can train every evening.');
   await updateTestApplication(club, application.id, {
     status: 'shortlisted',

@@ -5,7 +5,8 @@ import type { Translation } from './translations';
 export const USER_TYPES = ['player', 'club', 'scout', 'newUser', 'guest'] as const;
 
 /** Part of the name of a button, another control to press, or a button that asks for a video. */
-export type Step = string | { role: 'tab' | 'checkbox'; name: string } | { videoButton: string };
+export type Step =
+  string | RegExp | { role: 'tab' | 'checkbox'; name: string } | { videoButton: string };
 
 export interface ScreenRoute {
   userType: (typeof USER_TYPES)[number];
@@ -32,6 +33,7 @@ export function listScreenRoutes(
 > {
   const { player, club, agent, trial, currentTrial, shortlist } = LONG_NAMES;
   const { shortcuts } = text.profile;
+  const videos = new RegExp(`^${shortcuts.videos}`);
 
   // One route per line reads as a table.
   // prettier-ignore
@@ -44,8 +46,8 @@ export function listScreenRoutes(
     ProfileEditor: { userType: 'player', tab: 'Profile', steps: [text.profile.editor.editTitle] },
     CvPreview: { userType: 'player', tab: 'Profile', steps: [shortcuts.cv] },
     ShareProfile: { userType: 'player', tab: 'Profile', steps: [shortcuts.share] },
-    VideoManager: { userType: 'player', tab: 'Profile', steps: [shortcuts.videos] },
-    VideoRecorder: { userType: 'player', tab: 'Profile', steps: [shortcuts.videos, text.videos.manager.add, text.videos.manager.record] },
+    VideoManager: { userType: 'player', tab: 'Profile', steps: [videos] },
+    VideoRecorder: { userType: 'player', tab: 'Profile', steps: [videos, text.videos.manager.add, text.videos.manager.record] },
     MediaGallery: { userType: 'player', tab: 'Profile', steps: ['Season highlights'] },
     Opportunities: { userType: 'player', tab: 'Opportunities' },
     OpportunityDetail: { userType: 'player', tab: 'Opportunities', steps: [trial] },
@@ -56,7 +58,7 @@ export function listScreenRoutes(
     ApplicationDetail: { userType: 'player', tab: 'Applications', steps: [trial] },
     TrialPass: { userType: 'player', tab: 'Applications', steps: [currentTrial] },
     BlockedUsers: { userType: 'player', tab: 'Settings', steps: [text.safety.blockedUsers.title] },
-    MomentEditor: { userType: 'player', tab: 'Profile', steps: [shortcuts.videos, text.videos.manager.add, { videoButton: text.videos.manager.cut }, text.moments.keep] },
+    MomentEditor: { userType: 'player', tab: 'Profile', steps: [videos, text.videos.manager.add, { videoButton: text.videos.manager.cut }, text.moments.keep] },
     NewVideo: { userType: 'player', steps: [text.moments.next] },
 
     Club: { userType: 'club', tab: 'Club' },

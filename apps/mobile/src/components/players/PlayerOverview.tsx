@@ -102,7 +102,7 @@ export function PlayerOverview({ player, status }: PlayerOverviewProps) {
             {attributes.join(' · ')}
           </Text>
         </View>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2} className="text-left">
           {club.join(' · ')}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -12,10 +12,11 @@ const CHARACTER_WIDTH = 7.5;
 const CELL_PADDING = 40;
 const SCREEN_PADDING = 24;
 
-/** The lengths of the rows differ by one at most, so four options never split into three and one. */
+/** Balances the rows. Where that would leave one item alone, every item gets its own row. */
 function splitIntoRows<Item>(items: readonly Item[], rowCapacity: number): Item[][] {
   const rowCount = Math.ceil(items.length / rowCapacity);
-  return chunk(items, Math.ceil(items.length / rowCount));
+  const rows = chunk(items, Math.ceil(items.length / rowCount));
+  return rows.at(-1)?.length === 1 ? chunk(items, 1) : rows;
 }
 
 export interface ChipOptionsProps<Value> extends FieldProps {
@@ -38,8 +39,9 @@ function ChipList<Value extends string | number>({
   ...fieldProps
 }: ChipListProps<Value>) {
   const { width, fontScale } = useWindowDimensions();
-  const labelLength = Math.max(...options.map(({ label }) => label.length));
-  const cellWidth = labelLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
+  const words = options.flatMap(({ label }) => label.split(' '));
+  const wordLength = Math.max(...words.map(({ length }) => length));
+  const cellWidth = wordLength * CHARACTER_WIDTH * fontScale + CELL_PADDING;
   const rowCapacity = Math.max(1, Math.floor((width - SCREEN_PADDING) / cellWidth));
 
   return (

@@ -8,7 +8,7 @@ import { createTestAccount } from '../../../testing/fixtures/account';
 import { createTestApplicant } from '../../../testing/fixtures/application';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { createTestPlayer } from '../../../testing/fixtures/player';
-import { pressButtons } from '../../../testing/pressButtons';
+import { pressButtonAtIndex, pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ApplicantDetailScreen } from './ApplicantDetailScreen';
 
@@ -112,7 +112,7 @@ it('sends the note that was added beforehand', async () => {
   await pressButtons('Add a note');
   await fireEventAsync.changeText(screen.getByLabelText('Note to the player'), 'Bring boots');
 
-  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Accept' }).at(-1)!);
+  await pressButtonAtIndex('Accept', -1);
   await advancePastUndoDelay();
 
   expect(listDecisions(context)).toEqual([{ status: 'accepted', note: 'Bring boots' }]);

@@ -10,7 +10,7 @@ import {
 import { createProblemReply, type RecordedRequest } from '../../../testing/fakeServer';
 import { createTestConnection, createTestUserSummary } from '../../../testing/fixtures/network';
 import { createTestPage } from '../../../testing/fixtures/page';
-import { pressButtons } from '../../../testing/pressButtons';
+import { pressButtonAtIndex, pressButtons } from '../../../testing/pressButtons';
 import { renderScreen } from '../../../testing/renderScreen';
 import { DirectoryScreen } from './DirectoryScreen';
 import { NetworkScreen } from './NetworkScreen';
@@ -55,7 +55,7 @@ describe('Network', () => {
         'PATCH /connections/Awa': () => requests.shift(),
       },
     });
-    await fireEventAsync.press((await screen.findAllByRole('button', { name: 'Accept' }))[0]!);
+    await pressButtonAtIndex('Accept', 0);
     await waitFor(() => expect(screen.queryByText('Awa')).toBeNull());
 
     await pressButtons('Accept');

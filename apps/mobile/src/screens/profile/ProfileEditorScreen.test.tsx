@@ -66,6 +66,17 @@ it('closes after a save', async () => {
   expect(getRoute().name).toBe('Previous');
 });
 
+it('does not take a newer version for unsaved input', async () => {
+  const context = await renderEditor();
+  context.remote.saveChanges({ heightCm: 191 });
+  await refetchProfile(context);
+  await screen.findByDisplayValue('191');
+
+  await pressControl('button', 'Back');
+
+  expect(context.getRoute().name).toBe('Previous');
+});
+
 it('keeps text that is typed during a slow save', async () => {
   const { server, getRoute } = await renderEditor();
   const { handler, sendResponse } = createDeferredHandler();

@@ -76,9 +76,11 @@ export function saveProfileInput(
     const { fields, photoPath } = getState().profileInput;
     const shownValues = pickProfileValues(profile);
     const values = { ...shownValues, ...formValues };
-    // The first save also sends the values that the form proposed.
-    const uneditedValues = profile.isSaved ? values : shownValues;
-    const allEdits = listEdits({ ...uneditedValues, ...mapValues(fields, 'startValue') }, values);
+    // The form of an unsaved profile starts from proposed values, which the server does not have.
+    const startValues = profile.isSaved
+      ? { ...values, ...mapValues(fields, 'startValue') }
+      : shownValues;
+    const allEdits = listEdits(startValues, values);
     if (photoPath !== undefined) {
       allEdits.push({ name: 'photoId', value: null, baseValues: [profile.photoId] });
     }

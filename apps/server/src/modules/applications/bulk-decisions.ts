@@ -66,7 +66,6 @@ export function decideApplications(
   { applicationIds, ...input }: BulkDecisionInput,
 ): Promise<BulkDecisionResult> {
   return runInTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
     await lockApplicationOpportunities(transactionContext, club, applicationIds);
     const applications = await selectOwnApplicationsForUpdate(transactionContext, club)
       .where('applications.id', 'in', applicationIds)

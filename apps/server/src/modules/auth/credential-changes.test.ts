@@ -83,10 +83,10 @@ describe('a change of email', () => {
   it('waits for the link sent to the new address with SMTP_URL', async () => {
     const { newCredentials } = await changeEmail(mailServer);
     await mailServer.runJobs();
-    const { text } = mailer.sentEmails.find(({ to }) => to === newCredentials.email)!;
+    const email = mailer.sentEmails.find(({ to }) => to === newCredentials.email);
     expect(await canSignIn(mailServer, newCredentials)).toBe(false);
 
-    await submitForm(await openPage(/http\S+/.exec(text)![0]), {});
+    await submitForm(await openPage(String(email?.text.match(/http\S+/))), {});
 
     expect(await canSignIn(mailServer, newCredentials)).toBe(true);
   });
@@ -109,7 +109,7 @@ describe('a form that is submitted twice', () => {
 
   it('reports the success of a password reset', async () => {
     const { credentials } = await signUpThroughForm(server);
-    const form = await openPage((await createPasswordResetLink(server, credentials.email))!);
+    const form = await openPage(String(await createPasswordResetLink(server, credentials.email)));
     await submitForm(form, { password: NEW_PASSWORD });
 
     const page = await submitForm(form, { password: NEW_PASSWORD });

@@ -1,4 +1,4 @@
-import type { Geo, Language } from '@lucarne/contracts';
+import type { Geo } from '@lucarne/contracts';
 import type { Selectable } from 'kysely';
 
 import type { Database } from '../../database/client';

@@ -1,7 +1,7 @@
 import type { PlayerNotificationType } from '@lucarne/contracts';
 import { expressionBuilder } from 'kysely';
 
-import { runInTransaction, type AppContext } from '../../context';
+import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import type { Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';

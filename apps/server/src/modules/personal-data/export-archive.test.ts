@@ -119,7 +119,9 @@ describe('the content of an export', async () => {
     ['applications', { clubName: accounts.club.displayName }],
     ['messages', { senderName: accounts.scout.displayName }],
   ])('names what the IDs of %s stand for', (table, expectedFields) => {
-    const records: unknown = JSON.parse(strFromU8(archives.player[`records/${table}.json`]!));
+    const records: unknown = JSON.parse(
+      strFromU8(archives.player[`records/${table}.json`] ?? new Uint8Array()),
+    );
 
     expect(records).toContainEqual(expect.objectContaining(expectedFields));
   });

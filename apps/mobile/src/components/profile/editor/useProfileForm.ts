@@ -54,13 +54,13 @@ export function useProfileForm(profile: PlayerProfile, savedProfile: PlayerProfi
     resetOptions: { keepErrors: true, keepIsSubmitted: true },
   });
 
-  const { getValues, subscribe } = form;
+  // The form reports new `values` like input. The subscription is renewed after it has done so.
+  const { subscribe } = form;
   useEffect(() => {
-    let previousValues = getValues();
+    let previousValues = values;
     return subscribe({
       formState: { values: true },
       callback({ name, values: currentValues }) {
-        // A reset has no `name`.
         if (name !== undefined) {
           const value: unknown = get(currentValues, name);
           store.dispatch(fieldEntered({ name, value, startValue: get(previousValues, name) }));
@@ -68,7 +68,7 @@ export function useProfileForm(profile: PlayerProfile, savedProfile: PlayerProfi
         previousValues = { ...currentValues };
       },
     });
-  }, [getValues, store, subscribe]);
+  }, [store, subscribe, values]);
 
   return form;
 }

@@ -1,4 +1,4 @@
-import { type Marker, MARKER_HOLD_MS, type Segment } from '@lucarne/contracts';
+import { MARKER_HOLD_MS, type Segment } from '@lucarne/contracts';
 import type { VideoPlayer } from 'expo-video';
 
 /** Footage that plays, or with `marker`, one frame that is held. */
