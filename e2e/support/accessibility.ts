@@ -7,12 +7,12 @@ const AXE_OPTIONS: axe.RunOptions = {
   rules: { 'label-content-name-mismatch': { enabled: false } },
 };
 
-/** Returns one line for each element of the current screen that breaks a WCAG A or AA rule. */
+/** Returns one line for each element of the top screen or dialog that breaks a WCAG A or AA rule. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(
-    (options) => (window as unknown as { axe: typeof axe }).axe.run(options),
-    AXE_OPTIONS,
-  );
+  const { violations } = await page.evaluate((options) => {
+    const topModal = [...document.querySelectorAll('[aria-modal]')].at(-1);
+    return (window as unknown as { axe: typeof axe }).axe.run(topModal ?? document, options);
+  }, AXE_OPTIONS);
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }

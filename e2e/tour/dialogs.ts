@@ -17,7 +17,7 @@ export function listDialogSteps(
     Profile: { Checklist: [profile.completion.title] },
     ProfileEditor: { CareerEntry: [profile.career.add], CountriesPicker: [profile.fields.relocationCountries] },
     VideoManager: { AddVideo: [videos.manager.add], VideoMenu: [videoMenu], VideoDetails: [videoMenu, videos.manager.edit] },
-    NewVideo: { LeaveDraft: [back, back] },
+    NewVideo: { LeaveDraft: [back] },
     Opportunities: { OpportunityFilters: [filters.title] },
     OpportunityDetail: { VenueMap: [opportunities.detail.viewMap] },
     ClubPage: { Apply: ['midfielders', opportunities.apply.action] },

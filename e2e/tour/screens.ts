@@ -6,7 +6,10 @@ export const USER_TYPES = ['player', 'club', 'scout', 'newUser', 'guest'] as con
 
 /** Part of the name of a button, another control to press, or a button that asks for a video. */
 export type Step =
-  string | RegExp | { role: 'tab' | 'checkbox'; name: string } | { videoButton: string };
+  | string
+  | RegExp
+  | { role: 'tab' | 'checkbox' | 'textbox'; name: string }
+  | { videoButton: string };
 
 export interface ScreenRoute {
   userType: (typeof USER_TYPES)[number];
@@ -58,8 +61,8 @@ export function listScreenRoutes(
     ApplicationDetail: { userType: 'player', tab: 'Applications', steps: [trial] },
     TrialPass: { userType: 'player', tab: 'Applications', steps: [currentTrial] },
     BlockedUsers: { userType: 'player', tab: 'Settings', steps: [text.safety.blockedUsers.title] },
-    MomentEditor: { userType: 'player', tab: 'Profile', steps: [videos, text.videos.manager.add, { videoButton: text.videos.manager.cut }, text.moments.keep] },
-    NewVideo: { userType: 'player', steps: [text.moments.next] },
+    NewVideo: { userType: 'player', tab: 'Profile', steps: [videos, text.videos.manager.add, { videoButton: text.videos.manager.pick }, { role: 'textbox', name: text.videos.details.title }] },
+    MomentEditor: { userType: 'player', steps: [text.moments.choose, text.moments.keep] },
 
     Club: { userType: 'club', tab: 'Club' },
     ClubEditor: { userType: 'club', tab: 'Club', steps: [text.club.edit] },

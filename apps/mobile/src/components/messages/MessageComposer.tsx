@@ -47,10 +47,10 @@ export function MessageComposer({ onSend }: { onSend: (body: string) => void }) 
         <IconButton
           outlined
           icon={SendHorizontal}
-          color="primary"
+          color="surface"
           label={t('common.actions.send')}
           disabled={!body.success}
-          className="border-primary bg-primary-tint"
+          className="border-primary bg-primary"
           onPress={sendText}
         />
       </View>

@@ -34,7 +34,7 @@ function CheckInRow({ entry, hasDuplicateBib, onCheckIn, onEdit }: CheckInRowPro
     <View className="flex-row items-center bg-surface pr-4">
       <Pressable
         role="button"
-        className="min-h-[72px] flex-1 flex-row items-center gap-3 py-1 pl-4 pr-2 active:opacity-60"
+        className="min-h-[72px] flex-1 flex-row items-center gap-3 py-2 pl-4 pr-2 active:opacity-60"
         onPress={onEdit}
       >
         <BibTile entry={entry} />
@@ -51,7 +51,11 @@ function CheckInRow({ entry, hasDuplicateBib, onCheckIn, onEdit }: CheckInRowPro
           variant="tertiary"
           icon={Star}
           label={rating === null ? t('roster.rating.action') : String(rating)}
-          aria-label={rating === null ? t('roster.rating.actionFor', { name }) : t('roster.rating.valueFor', { name, rating })}
+          aria-label={
+            rating === null
+              ? t('roster.rating.actionFor', { name })
+              : t('roster.rating.valueFor', { name, rating })
+          }
           className="min-w-[88px]"
           onPress={onEdit}
         />
@@ -99,7 +103,10 @@ export function CheckInTab({ opportunity, ...listProps }: RosterTabProps) {
         <Notice
           tone="warning"
           message={t('roster.bib.duplicateNotice', { number: duplicateNumber })}
-          action={{ label: t('roster.bib.showDuplicate'), onPress: () => onSearch(String(duplicateNumber)) }}
+          action={{
+            label: t('roster.bib.showDuplicate'),
+            onPress: () => onSearch(String(duplicateNumber)),
+          }}
         />
       )}
     </View>
@@ -120,7 +127,11 @@ export function CheckInTab({ opportunity, ...listProps }: RosterTabProps) {
         )}
       />
       {dialog && (
-        <RosterEntryDialog {...dialog} entries={entries} onClose={() => setDialog({ ...dialog, visible: false })} />
+        <RosterEntryDialog
+          {...dialog}
+          entries={entries}
+          onClose={() => setDialog({ ...dialog, visible: false })}
+        />
       )}
     </Screen>
   );

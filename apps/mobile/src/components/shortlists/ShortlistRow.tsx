@@ -23,7 +23,7 @@ export const ShortlistRow = memo(function ShortlistRow({ shortlist }: { shortlis
       className="flex-row items-center p-3"
       onPress={() => navigation.navigate('ShortlistDetail', { shortlistId: shortlist.id })}
     >
-      <View className="h-12 w-12 items-center justify-center border border-border bg-primary-tint">
+      <View className="h-12 w-12 items-center justify-center border border-border bg-background">
         <Icon icon={Bookmark} color="primary" />
       </View>
       <View className="flex-1">

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { VerificationLabel } from '@/components/verification/VerificationLabel';
 import type { TrialPass } from '@/services/trialPass/trialPass';
 
-const QR_CODE_SIZE = 124;
+const QR_CODE_SIZE = 112;
 const PERFORATION_DASH_COUNT = 22;
 const NOTCH_CLASSES = 'h-4 w-4 rotate-45 border border-border bg-background';
 

@@ -25,13 +25,13 @@ export function Avatar({ name, uri, size = 48, variant = 'square' }: AvatarProps
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden border border-border bg-primary-tint"
+      className="items-center justify-center overflow-hidden border border-border bg-background"
       style={{ width: size, height: variant === 'portrait' ? size * PORTRAIT_HEIGHT_RATIO : size }}
     >
       {!isLoaded && (
         <Text
           variant="name"
-          color="primary"
+          color="foreground-secondary"
           allowFontScaling={false}
           style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
         >

@@ -44,7 +44,7 @@ export function Chip({
       {...props}
     >
       {icon && <Icon icon={icon} color={color} size={16} />}
-      <Text color={color} className="shrink font-medium">
+      <Text color={color} className="shrink text-center font-medium">
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

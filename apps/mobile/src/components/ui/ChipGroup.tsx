@@ -9,7 +9,7 @@ import type { Option } from './options';
 
 // Estimates, in points. The padding of a cell includes its tick and the gap that follows it.
 const CHARACTER_WIDTH = 7.5;
-const CELL_PADDING = 40;
+const CELL_PADDING = 42;
 const SCREEN_PADDING = 24;
 
 /** Balances the rows. Where that would leave one item alone, every item gets its own row. */

@@ -20,7 +20,7 @@ export function VideoDescription({ video }: { video: Video }) {
             accessible
             role="img"
             aria-label={t('videos.gallery.shirtNumber', { number: video.shirtNumber })}
-            className="flex-row items-center gap-1.5 self-start border border-primary bg-primary-tint px-2.5 py-2"
+            className="flex-row items-center gap-1.5 self-start border border-border bg-surface px-2.5 py-2"
           >
             <Icon icon={Shirt} color="primary" />
             <Text variant="name" color="primary">

@@ -17,7 +17,7 @@ import { findRendition, selectPreferredResolution } from './renditions';
 /** In a corner, because the player's spotlight is usually near the centre. */
 export function PlayBadge() {
   return (
-    <View className="absolute bottom-0 left-0 h-12 w-12 items-center justify-center bg-primary-tint">
+    <View className="absolute bottom-0 left-0 h-12 w-12 items-center justify-center bg-surface">
       <Icon icon={Play} color="primary" size={24} />
     </View>
   );
@@ -34,7 +34,13 @@ interface VideoThumbnailProps {
   children?: ReactNode;
 }
 
-export function VideoThumbnail({ uri, durationSec, renditions = [], className, children }: VideoThumbnailProps) {
+export function VideoThumbnail({
+  uri,
+  durationSec,
+  renditions = [],
+  className,
+  children,
+}: VideoThumbnailProps) {
   const { formatMegabytes } = useFormatters();
   const rendition = findRendition(renditions, useAppSelector(selectPreferredResolution));
   const facts = compact([
@@ -43,7 +49,9 @@ export function VideoThumbnail({ uri, durationSec, renditions = [], className, c
   ]);
 
   return (
-    <View className={`aspect-video items-center justify-center overflow-hidden bg-pitch ${className}`}>
+    <View
+      className={`aspect-video items-center justify-center overflow-hidden bg-pitch ${className}`}
+    >
       <Icon icon={Film} color="pitch-accent" />
       {/* Cropping a portrait frame could cut off its spotlight. */}
       {uri !== null && <CachedImage uri={uri} contentFit="contain" />}

@@ -11,7 +11,8 @@ export const PRIVACY_POLICY: LegalDocument = {
         items: [
           'Your account: email, a one-way fingerprint of your password, role, name, city and language.',
           'Your profile. For a player: birth date, nationality, physical and football details, career, photo, videos and, under 16, the guardian’s name and the time of consent.',
-          'Your activity: opportunities, applications, shortlists, contacts, messages, notifications, blocks and reports.',
+          'Your activity: opportunities, applications, shortlists, contacts, messages, notifications, alerts, blocks and reports, and a club’s attendance list and ratings for a trial.',
+          'For a club, scout or agent: the evidence sent for verification, and the profiles opened in the last 30 days. A player sees only how many opened theirs.',
           'A short-lived fingerprint of your IP address when you send a form, to limit abuse. Our forms use one cookie, for security only.',
         ],
       },
@@ -24,12 +25,12 @@ export const PRIVACY_POLICY: LegalDocument = {
       {
         heading: 'Who sees what',
         items: [
-          'A public player profile is visible to scouts, clubs and agents, and to anyone who has its share link. You can replace that link.',
+          'A public player profile is visible to scouts, clubs and agents (under 16, to verified clubs and scouts only), and to anyone who has its share link. You can replace that link.',
           'A hidden profile is visible only to clubs you have applied to, unless you withdraw. Your contacts, and anyone you send a request to, still see your name and country.',
           'Others see your birth year and your age, which changes on your birthday. Your birth date, email and guardian’s name are never shown.',
           'Club, scout and agent profiles are visible to signed-in users.',
           'A message is shown only to the two people in the conversation, and to us if one of them reports the other. Messages are not end-to-end encrypted.',
-'What a club, scout or agent writes to players is checked automatically for signs of a scam. A request for money or secrecy sent to a player under 18 is reported to us, with the conversation.',
+          'What a club, scout or agent writes to players is checked automatically for signs of a scam. A request for money or secrecy sent to a player under 18 is reported to us, with the conversation.',
           'We give data to the authorities when the law requires it.',
         ],
       },
@@ -66,7 +67,8 @@ export const PRIVACY_POLICY: LegalDocument = {
         items: [
           'Votre compte : adresse e-mail, empreinte irréversible du mot de passe, rôle, nom, ville et langue.',
           'Votre profil. Pour un joueur : date de naissance, nationalité, caractéristiques physiques et sportives, parcours, photo, vidéos et, avant 16 ans, le nom du parent ou tuteur et la date de son accord.',
-          'Votre activité : opportunités, candidatures, listes, contacts, messages, notifications, blocages et signalements.',
+          'Votre activité : opportunités, candidatures, listes, contacts, messages, notifications, alertes, blocages et signalements, ainsi que la feuille de présence et les évaluations d’un club pour un essai.',
+          'Pour un club, un recruteur ou un agent : les justificatifs envoyés pour la vérification, et les profils ouverts ces 30 derniers jours. Un joueur ne voit que le nombre de visites du sien.',
           'Une empreinte temporaire de votre adresse IP à l’envoi d’un formulaire, pour limiter les abus. Nos formulaires utilisent un seul cookie, à des fins de sécurité.',
         ],
       },
@@ -79,12 +81,12 @@ export const PRIVACY_POLICY: LegalDocument = {
       {
         heading: 'Qui voit quoi',
         items: [
-          'Un profil de joueur public est visible des recruteurs, des clubs et des agents, et de toute personne qui a son lien de partage. Vous pouvez remplacer ce lien.',
+          'Un profil de joueur public est visible des recruteurs, des clubs et des agents (avant 16 ans, des seuls clubs et recruteurs vérifiés), et de toute personne qui a son lien de partage. Vous pouvez remplacer ce lien.',
           'Un profil masqué n’est visible que des clubs auprès desquels vous avez postulé, sauf si vous retirez votre candidature. Vos contacts, et les personnes à qui vous envoyez une demande, voient toujours votre nom et votre pays.',
           'Les autres voient votre année de naissance et votre âge, qui change le jour de votre anniversaire. Votre date de naissance, votre adresse e-mail et le nom de votre parent ou tuteur ne sont jamais affichés.',
           'Les profils des clubs, des recruteurs et des agents sont visibles des utilisateurs connectés.',
           'Un message n’est montré qu’aux deux personnes de la conversation, et à nous si l’une signale l’autre. Les messages ne sont pas chiffrés de bout en bout.',
-'Ce qu’un club, un recruteur ou un agent écrit aux joueurs est analysé automatiquement pour repérer les arnaques. Une demande d’argent ou de secret adressée à un joueur de moins de 18 ans nous est signalée, avec la conversation.',
+          'Ce qu’un club, un recruteur ou un agent écrit aux joueurs est analysé automatiquement pour repérer les arnaques. Une demande d’argent ou de secret adressée à un joueur de moins de 18 ans nous est signalée, avec la conversation.',
           'Nous transmettons des données aux autorités lorsque la loi l’exige.',
         ],
       },

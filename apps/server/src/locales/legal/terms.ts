@@ -19,7 +19,7 @@ export const TERMS: LegalDocument = {
         heading: 'Trials are free',
         paragraphs: [
           'Nobody may ask a player for money in return for a trial, an application, a visa or an introduction. If someone does, do not pay, and report them in the app.',
-          'A club must publish only real opportunities, and is responsible for how they are run. Lucarne does not verify users, licences or statistics, is not an agent, and does not promise a trial or a contract.',
+          'A club must publish only real opportunities, and is responsible for how they are run. “Verified” means that we checked who runs a club, scout or agent account, not what they offer. Lucarne does not verify players or statistics, is not an agent, and does not promise a trial or a contract.',
         ],
       },
       {
@@ -71,7 +71,7 @@ export const TERMS: LegalDocument = {
         heading: 'Les essais sont gratuits',
         paragraphs: [
           'Personne n’a le droit de demander de l’argent à un joueur en échange d’un essai, d’une candidature, d’un visa ou d’une mise en relation. Si cela vous arrive, ne payez pas et signalez-le dans l’application.',
-          'Un club ne doit publier que des opportunités réelles, et il est responsable de leur déroulement. Lucarne ne vérifie ni les utilisateurs, ni les licences, ni les statistiques, n’est pas un agent et ne promet ni essai ni contrat.',
+          'Un club ne doit publier que des opportunités réelles, et il est responsable de leur déroulement. « Vérifié » signifie que nous avons contrôlé qui gère un compte de club, de recruteur ou d’agent, et non ce qu’il propose. Lucarne ne vérifie ni les joueurs ni les statistiques, n’est pas un agent et ne promet ni essai ni contrat.',
         ],
       },
       {

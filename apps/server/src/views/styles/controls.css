@@ -10,10 +10,10 @@ input {
   justify-content: center;
   min-height: 48px;
   padding: 8px 16px;
-  border: 1px solid;
+  border: 1px solid var(--primary);
   border-radius: 0;
-  background: var(--primary-tint);
-  color: var(--primary);
+  background: var(--primary);
+  color: var(--surface);
   font-weight: 600;
   text-align: center;
   text-decoration: none;
@@ -28,8 +28,10 @@ input {
   margin: -8px 0;
   border: 0;
   background: none;
+  color: var(--primary);
 }
 .button-danger {
+  border-color: var(--error);
   background: none;
   color: var(--error);
 }

@@ -46,8 +46,8 @@ video {
   aspect-ratio: 4 / 5;
   place-items: center;
   border: 1px solid var(--border);
-  background: var(--primary-tint);
-  color: var(--primary);
+  background: var(--background);
+  color: var(--foreground-secondary);
   font-size: 2rem;
   font-weight: 700;
   object-fit: cover;
