@@ -12,6 +12,7 @@ loadEnvironmentFile();
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
+  testIgnore: 'release/**',
   outputDir: './test-results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -29,8 +29,8 @@ function findLayoutDefects(): string[] {
     return isLabel && element.scrollWidth > element.clientWidth;
   }
 
-  // Covered screens and inactive tabs stay in the DOM, under aria-hidden.
-  const textElements = [...document.body.querySelectorAll(':not([aria-hidden=true] *)')].filter(
+  // Covered screens and inactive tabs stay in the DOM, under aria-hidden. A map crops its labels.
+  const textElements = [...document.body.querySelectorAll(':not([aria-hidden=true] *, [role=img] *)')].filter(
     (element) =>
       element.childElementCount === 0 && element.textContent && element.checkVisibility(),
   );

@@ -52,10 +52,11 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     stream: () => createSocket(inactivityTimeoutMs),
     // PgBouncer refuses settings as start-up parameters. The pool awaits the returned promise.
-    onConnect: (client): unknown => client.on('error', logConnectionError).query(settings),
+    // It precedes the `connect` event, and its rejection reports a connection lost meanwhile.
+    onConnect: (client): unknown => client.on('error', () => undefined).query(settings),
     types,
   });
-  return pool.on('error', logConnectionError);
+  return pool.on('error', logConnectionError).on('connect', (client) => client.on('error', logConnectionError));
 }
 
 /** Keeps a `LISTEN` connection active. Resolves once the connection is closed or lost. */
