@@ -9,9 +9,24 @@ import { createVideoFile } from '@lucarne/server/testing/video-files';
 import { test as base, expect } from '../support/fixtures';
 import { listDialogSteps } from '../tour/dialogs';
 import { createTourRecords } from '../tour/records';
-import { listScreenRoutes, type ScreenRoute, type Step, type TourScreenName, USER_TYPES } from '../tour/screens';
+import {
+  listScreenRoutes,
+  type ScreenRoute,
+  type Step,
+  type TourScreenName,
+  USER_TYPES,
+} from '../tour/screens';
 import { TRANSLATIONS } from '../tour/translations';
-import { closeModals, fillTextField, hasNode, listModals, pressNode, waitForNode, waitForText, waitUntilAbsent } from './actions';
+import {
+  closeModals,
+  fillTextField,
+  hasNode,
+  listModals,
+  pressNode,
+  waitForNode,
+  waitForText,
+  waitUntilAbsent,
+} from './actions';
 import { type Platform, PLATFORMS } from './bundles';
 import { launchApp, type RunningApp } from './runtime';
 
@@ -20,24 +35,41 @@ const MATCH_DURATION_SEC = 20;
 // mediabunny defines this global when it is evaluated.
 const CUTTING_LIBRARY_SYMBOL = Symbol.for('mediabunny loaded');
 
-const test = base.extend<{ startApp: (platform: Platform, user?: TestIdentity) => Promise<RunningApp> }>({
+const test = base.extend<{
+  startApp: (platform: Platform, user?: TestIdentity) => Promise<RunningApp>;
+}>({
   /** Launches a fresh install, and signs `user` in through the hosted page. */
   startApp: async ({ server }, provide, testInfo) => {
     let app: RunningApp | undefined;
-    const galleryVideo = { filePath: testInfo.outputPath('match.mp4'), durationSec: MATCH_DURATION_SEC };
-    await writeFile(galleryVideo.filePath, await createVideoFile(server.config, { durationSec: MATCH_DURATION_SEC }));
+    const galleryVideo = {
+      filePath: testInfo.outputPath('match.mp4'),
+      durationSec: MATCH_DURATION_SEC,
+    };
+    await writeFile(
+      galleryVideo.filePath,
+      await createVideoFile(server.config, { durationSec: MATCH_DURATION_SEC }),
+    );
 
     await provide(async (platform, user) => {
       async function completeSignIn(authorizeUrl: string): Promise<string> {
         const { email, password } = createCredentials({ email: user?.email });
         const passwordHash = await hashPassword(password);
-        await server.database.updateTable('identities').set({ passwordHash }).where('email', '=', email).execute();
+        await server.database
+          .updateTable('identities')
+          .set({ passwordHash })
+          .where('email', '=', email)
+          .execute();
         const redirect = await submitForm(await openPage(authorizeUrl), { email, password });
         return String(redirect.headers.get('location'));
       }
 
       const storageDirectory = testInfo.outputDir;
-      app = await launchApp(server.config.publicUrl, { platform, storageDirectory, galleryVideo, completeSignIn });
+      app = await launchApp(server.config.publicUrl, {
+        platform,
+        storageDirectory,
+        galleryVideo,
+        completeSignIn,
+      });
       if (user) {
         await pressNode(app, 'button', 'Sign in');
         await waitForNode(app, 'account' in user ? 'tab' : 'textbox', '');
@@ -91,7 +123,10 @@ for (const platform of PLATFORMS) {
     });
   }
 
-  test(`${platform}: a marked moment is cut, uploaded and becomes ready`, async ({ server, startApp }) => {
+  test(`${platform}: a marked moment is cut, uploaded and becomes ready`, async ({
+    server,
+    startApp,
+  }) => {
     const player = await createTestPlayer(server);
     const app = await startApp(platform, player);
 
@@ -102,10 +137,15 @@ for (const platform of PLATFORMS) {
 
     await waitForText(app, 'Ready');
     // Three seconds from the start of the match, and one for the marked frame.
-    expect((await player.client.get('/videos')).body).toMatchObject({ items: [{ title: 'Derby', durationSec: expect.closeTo(4, 0) }] });
+    expect((await player.client.get('/videos')).body).toMatchObject({
+      items: [{ title: 'Derby', durationSec: expect.closeTo(4, 0) }],
+    });
   });
 
-  test(`${platform}: the cutting library is evaluated only when the editor opens`, async ({ server, startApp }) => {
+  test(`${platform}: the cutting library is evaluated only when the editor opens`, async ({
+    server,
+    startApp,
+  }) => {
     const app = await startApp(platform, await createTestPlayer(server));
     await runSteps(app, ['Highlights', text.videos.manager.add]);
     expect(CUTTING_LIBRARY_SYMBOL in app.appGlobals).toBe(false);

@@ -16,7 +16,12 @@ const API_URL_PLACEHOLDER = 'https://api.lucarne.example';
 export async function runExpo(commandArguments: string[]): Promise<string> {
   const { stdout } = await promisify(execFile)('npx', ['expo', ...commandArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: API_URL_PLACEHOLDER },
+    env: {
+      ...process.env,
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_URL: API_URL_PLACEHOLDER,
+    },
   });
   return stdout;
 }

@@ -4,6 +4,7 @@ import vm from 'node:vm';
 
 import { readBundle } from './bundles';
 import { createExpoGlobal } from './stubs/expo-modules';
+import { createGestures } from './stubs/gestures';
 import { createStub, type Host } from './stubs/host';
 import { createTurboModuleProxy } from './stubs/turbo-modules';
 import { createViewTree } from './stubs/view-tree';
@@ -11,7 +12,9 @@ import { createWorkletGlobals } from './stubs/worklets';
 
 // V8 has these, and Hermes does not. A new context already lacks Node's and the web's globals.
 const MISSING_BUILT_INS = [
-  ...['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'].map((name) => `Intl.${name}`),
+  ...['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale'].map(
+    (name) => `Intl.${name}`,
+  ),
   ...['Array.prototype.toSorted', 'Object.groupBy', 'Map.groupBy'],
   ...['WebAssembly', 'SharedArrayBuffer', 'Atomics'],
 ];
@@ -26,20 +29,26 @@ interface AppGlobals {
 
 /** Timers with numeric IDs, as on a phone, that stop when `signal` aborts. */
 function createTimers(signal: AbortSignal) {
-  const wrapScheduler = (schedule: typeof setTimeout | typeof setInterval) => (callback: () => void, delayMs?: number) =>
-    Number(schedule(() => signal.aborted || callback(), delayMs).unref());
+  const wrapScheduler =
+    (schedule: typeof setTimeout | typeof setInterval) =>
+    (callback: () => void, delayMs?: number) =>
+      Number(schedule(() => signal.aborted || callback(), delayMs).unref());
   const scheduleTimeout = wrapScheduler(setTimeout);
   return {
     setTimeout: scheduleTimeout,
     setInterval: wrapScheduler(setInterval),
-    requestAnimationFrame: (callback: (timeMs: number) => void) => scheduleTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS),
+    requestAnimationFrame: (callback: (timeMs: number) => void) =>
+      scheduleTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS),
     clearTimeout,
     clearInterval,
     cancelAnimationFrame: clearTimeout,
   };
 }
 
-type LaunchOptions = Pick<Host, 'platform' | 'storageDirectory' | 'galleryVideo' | 'completeSignIn'>;
+type LaunchOptions = Pick<
+  Host,
+  'platform' | 'storageDirectory' | 'galleryVideo' | 'completeSignIn'
+>;
 
 /** Runs a release bundle from its entry point, in a context that has only a phone's globals. */
 export async function launchApp(apiUrl: string, options: LaunchOptions) {
@@ -56,7 +65,8 @@ export async function launchApp(apiUrl: string, options: LaunchOptions) {
     copyBytes: (bytes) => new appGlobals.Uint8Array(bytes),
   };
 
-  const getTurboModule = createTurboModuleProxy(host, viewTree);
+  const gestures = createGestures(host);
+  const getTurboModule = createTurboModuleProxy(host, viewTree, gestures);
   const context = vm.createContext({
     ...createTimers(signal),
     ...{ TextEncoder, atob, btoa },
@@ -83,7 +93,7 @@ export async function launchApp(apiUrl: string, options: LaunchOptions) {
   if (errorMessages.length > 0) throw new Error(`The bundle failed to load: ${errorMessages[0]}`);
   appGlobals.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
 
-  return { viewTree, appGlobals, errorMessages, close: () => abortController.abort() };
+  return { viewTree, gestures, appGlobals, errorMessages, close: () => abortController.abort() };
 }
 
 export type RunningApp = Awaited<ReturnType<typeof launchApp>>;

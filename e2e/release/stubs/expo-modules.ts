@@ -11,7 +11,8 @@ import { SharedObject } from './shared-object';
 // Optional modules that the app does not link.
 const ABSENT_MODULE_NAMES = ['ExpoGo', 'ExpoUpdates', 'ExpoObserve', 'ExpoAppMetrics'];
 
-const getGrantedPermission = () => Promise.resolve({ status: 'granted', granted: true, canAskAgain: true });
+const getGrantedPermission = () =>
+  Promise.resolve({ status: 'granted', granted: true, canAskAgain: true });
 
 function createSecureStore() {
   const values = new Map<string, string>();
@@ -49,7 +50,10 @@ function createVideoModule({ galleryVideo }: Host) {
 /** iOS returns the redirect. Android opens a tab, and the redirect arrives as a link. */
 function createWebBrowser({ completeSignIn, emitDeviceEvent }: Host) {
   return {
-    openAuthSessionAsync: async (url: string) => ({ type: 'success', url: await completeSignIn(url) }),
+    openAuthSessionAsync: async (url: string) => ({
+      type: 'success',
+      url: await completeSignIn(url),
+    }),
     openBrowserAsync(authorizeUrl: string) {
       void completeSignIn(authorizeUrl).then((url) => emitDeviceEvent('url', { url }));
       return Promise.resolve({ type: 'opened' });
@@ -59,13 +63,16 @@ function createWebBrowser({ completeSignIn, emitDeviceEvent }: Host) {
 
 /** The `expo` global, through which Expo's packages reach their native modules. */
 export function createExpoGlobal(host: Host) {
-  const createTemporaryUrl = (extension: string) => pathToFileURL(path.join(host.storageDirectory, randomUUID() + extension));
+  const createTemporaryUrl = (extension: string) =>
+    pathToFileURL(path.join(host.storageDirectory, randomUUID() + extension));
 
   const membersByName: Record<string, object> = {
     ExpoAsset: {
       // On Android, `url` is the name of a resource.
       downloadAsync: (url: string, _hash: string, extension: string) =>
-        host.platform === 'ios' ? url : new URL(`raw/${url}.${extension}`, pathToFileURL(getBundlePath('android'))).href,
+        host.platform === 'ios'
+          ? url
+          : new URL(`raw/${url}.${extension}`, pathToFileURL(getBundlePath('android'))).href,
     },
     ExpoCamera: {
       getCameraPermissionsAsync: getGrantedPermission,
@@ -74,21 +81,31 @@ export function createExpoGlobal(host: Host) {
     ExpoCrypto: {
       randomUUID: () => randomUUID(),
       getRandomValues: randomFillSync,
-      digestStringAsync: (algorithm: string, text: string, { encoding }: { encoding: 'hex' | 'base64' }) =>
-        createHash(algorithm).update(text).digest(encoding),
+      digestStringAsync: (
+        algorithm: string,
+        text: string,
+        { encoding }: { encoding: 'hex' | 'base64' },
+      ) => createHash(algorithm).update(text).digest(encoding),
     },
     ExpoCryptoAES: { EncryptionKey: SharedObject, SealedData: SharedObject },
     ExpoFetchModule: { NativeRequest: SharedObject, NativeResponse: SharedObject },
     ExpoFontLoader: { getLoadedFonts: () => [] },
-    ExpoLocalization: { getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }] },
+    ExpoLocalization: {
+      getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+    },
     ExpoLocation: { getForegroundPermissionsAsync: getGrantedPermission },
     ExpoNotificationPermissionsModule: { getPermissionsAsync: getGrantedPermission },
     ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
     ExpoSecureStore: createSecureStore(),
     ExpoVideo: createVideoModule(host),
-    ExpoVideoThumbnails: { getThumbnail: () => ({ uri: createTemporaryUrl('.jpg').href, width: 1280, height: 720 }) },
+    ExpoVideoThumbnails: {
+      getThumbnail: () => ({ uri: createTemporaryUrl('.jpg').href, width: 1280, height: 720 }),
+    },
     ExpoWebBrowser: createWebBrowser(host),
-    ExponentConstants: { executionEnvironment: 'bare', manifest: { extra: { hasAndroidMapsKey: true } } },
+    ExponentConstants: {
+      executionEnvironment: 'bare',
+      manifest: { extra: { hasAndroidMapsKey: true } },
+    },
     ExponentImagePicker: {
       async launchImageLibraryAsync() {
         const copyUrl = createTemporaryUrl('.mp4');

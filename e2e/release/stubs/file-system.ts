@@ -31,9 +31,17 @@ class FileSystemDirectory extends FileSystemEntry {
 }
 
 class FileSystemUploadTask extends SharedObject {
-  async start(url: string, file: FileSystemEntry, options: { httpMethod: string; headers: HeadersInit }) {
+  async start(
+    url: string,
+    file: FileSystemEntry,
+    options: { httpMethod: string; headers: HeadersInit },
+  ) {
     const body = fs.readFileSync(file.filePath);
-    const response = await fetch(url, { method: options.httpMethod, headers: options.headers, body });
+    const response = await fetch(url, {
+      method: options.httpMethod,
+      headers: options.headers,
+      body,
+    });
     return { status: response.status, body: await response.text() };
   }
 }

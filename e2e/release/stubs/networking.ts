@@ -17,7 +17,12 @@ export function createNetworking({ platform, signal, emitDeviceEvent }: Host) {
       const response = await fetch(url, { method, headers, body: data.string, signal });
       const responseHeaders = Object.fromEntries(response.headers);
       const text = await response.text();
-      emitDeviceEvent('didReceiveNetworkResponse', [requestId, response.status, responseHeaders, url]);
+      emitDeviceEvent('didReceiveNetworkResponse', [
+        requestId,
+        response.status,
+        responseHeaders,
+        url,
+      ]);
       emitDeviceEvent('didReceiveNetworkData', [requestId, text]);
     } catch (error) {
       errorMessage = String(error);
@@ -30,7 +35,13 @@ export function createNetworking({ platform, signal, emitDeviceEvent }: Host) {
     void sendRequest(lastRequestId, request);
   }
 
-  function sendAndroidRequest(method: string, url: string, requestId: number, headers: HeadersInit, data: NativeRequest['data']): void {
+  function sendAndroidRequest(
+    method: string,
+    url: string,
+    requestId: number,
+    headers: HeadersInit,
+    data: NativeRequest['data'],
+  ): void {
     void sendRequest(requestId, { method, url, headers, data });
   }
 

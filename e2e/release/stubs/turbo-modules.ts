@@ -1,12 +1,18 @@
 import { pathToFileURL } from 'node:url';
 
 import { getBundlePath } from '../bundles';
+import type { Gestures } from './gestures';
 import { createStub, type Host, SCREEN } from './host';
 import { createNetworking } from './networking';
 import type { ViewTree } from './view-tree';
 
 // Optional modules that a release build does not have, or whose JavaScript fallback suffices.
-const ABSENT_MODULE_NAMES = ['EXDevLauncher', 'NativePerformanceCxx', 'PlatformLocalStorage', 'RNC_AsyncSQLiteDBStorage'];
+const ABSENT_MODULE_NAMES = [
+  'EXDevLauncher',
+  'NativePerformanceCxx',
+  'PlatformLocalStorage',
+  'RNC_AsyncSQLiteDBStorage',
+];
 
 type StorageCallback = (error: null, result?: unknown) => void;
 
@@ -14,7 +20,11 @@ function createAsyncStorage() {
   const values = new Map<string, string>();
   return {
     getAllKeys: (callback: StorageCallback) => callback(null, [...values.keys()]),
-    multiGet: (keys: string[], callback: StorageCallback) => callback(null, keys.map((key) => [key, values.get(key) ?? null])),
+    multiGet: (keys: string[], callback: StorageCallback) =>
+      callback(
+        null,
+        keys.map((key) => [key, values.get(key) ?? null]),
+      ),
     multiSet(entries: [string, string][], callback: StorageCallback) {
       for (const [key, value] of entries) values.set(key, value);
       callback(null);
@@ -31,7 +41,7 @@ function defineConstants(constants: object) {
 }
 
 /** Returns the function through which React Native looks up a native module by its name. */
-export function createTurboModuleProxy(host: Host, viewTree: ViewTree) {
+export function createTurboModuleProxy(host: Host, viewTree: ViewTree, gestures: Gestures) {
   const isIos = host.platform === 'ios';
   const membersByName: Record<string, object> = {
     AppState: defineConstants({ initialAppState: 'active' }),
@@ -47,6 +57,7 @@ export function createTurboModuleProxy(host: Host, viewTree: ViewTree) {
     }),
     RNCAsyncStorage: createAsyncStorage(),
     RNCNetInfo: { getCurrentState: () => Promise.resolve({ type: 'wifi', isConnected: true }) },
+    RNGestureHandlerModule: gestures.nativeModule,
     SourceCode: defineConstants({
       scriptURL: isIos ? pathToFileURL(getBundlePath('ios')).href : 'assets://index.android.bundle',
     }),

@@ -43,8 +43,10 @@ export function createViewTree() {
       if (mountedTags.has(node.tag)) continue;
       mountedTags.add(node.tag);
       if (isModal) dispatchEvent(node, 'topShow');
-      if (node.viewName === 'RNCSafeAreaProvider') dispatchEvent(node, 'topInsetsChange', { insets: INSETS, frame: SCREEN });
-      if (node.props.onLayout) dispatchEvent(node, 'topLayout', { layout: { ...getFrame(node), ...HOST_OBJECT_MARKER } });
+      if (node.viewName === 'RNCSafeAreaProvider')
+        dispatchEvent(node, 'topInsetsChange', { insets: INSETS, frame: SCREEN });
+      if (node.props.onLayout)
+        dispatchEvent(node, 'topLayout', { layout: { ...getFrame(node), ...HOST_OBJECT_MARKER } });
     }
   }
 
@@ -53,16 +55,28 @@ export function createViewTree() {
   }
 
   const measurements = {
-    measure: (node: ViewNode, callback: MeasureCallback) => callback(...Object.values(getFrame(node)), 0, 0),
-    measureInWindow: (node: ViewNode, callback: MeasureCallback) => callback(...Object.values(getFrame(node))),
-    measureLayout: (node: ViewNode, _parent: ViewNode, _onError: unknown, callback: MeasureCallback) =>
+    measure: (node: ViewNode, callback: MeasureCallback) =>
+      callback(...Object.values(getFrame(node)), 0, 0),
+    measureInWindow: (node: ViewNode, callback: MeasureCallback) =>
       callback(...Object.values(getFrame(node))),
+    measureLayout: (
+      node: ViewNode,
+      _parent: ViewNode,
+      _onError: unknown,
+      callback: MeasureCallback,
+    ) => callback(...Object.values(getFrame(node))),
     getBoundingClientRect: (node: ViewNode) => Object.values(getFrame(node)),
   };
 
   const uiManager = createStub({
     ...measurements,
-    createNode: (tag: number, viewName: string, _rootTag: number, props: Props, fiber: unknown) => ({ tag, viewName, props: { ...props }, children: [], fiber, ...HOST_OBJECT_MARKER }),
+    createNode: (
+      tag: number,
+      viewName: string,
+      _rootTag: number,
+      props: Props,
+      fiber: unknown,
+    ) => ({ tag, viewName, props: { ...props }, children: [], fiber, ...HOST_OBJECT_MARKER }),
     cloneNodeWithNewProps: (node: ViewNode, props: Props) => cloneNode(node, node.children, props),
     cloneNodeWithNewChildren: (node: ViewNode) => cloneNode(node, []),
     cloneNodeWithNewChildrenAndProps: (node: ViewNode, props: Props) => cloneNode(node, [], props),

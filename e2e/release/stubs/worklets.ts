@@ -7,9 +7,13 @@ import { createStub } from './host';
 export function createWorkletGlobals(createReference: () => object) {
   const isValueChanged = () => false;
   return {
-    __workletsModuleProxy: new Proxy({}, {
-      get: (_module, name) => (name === 'synchronizableGetBlocking' ? isValueChanged : createReference),
-    }),
+    __workletsModuleProxy: new Proxy(
+      {},
+      {
+        get: (_module, name) =>
+          name === 'synchronizableGetBlocking' ? isValueChanged : createReference,
+      },
+    ),
     __reanimatedModuleProxy: createStub({
       getStaticFeatureFlag: (name: string) => name === 'USE_SYNCHRONIZABLE_FOR_MUTABLES',
     }),
