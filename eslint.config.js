@@ -131,8 +131,7 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
 
-      // The default search for strongly connected components takes longer than the rule itself.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: WORKSPACE_ZONES }],
     },
   },

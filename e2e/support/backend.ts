@@ -10,15 +10,13 @@ import { openMediaDirectory } from '@lucarne/server/modules/storage/open-install
 import { createTemporaryDatabase } from '@lucarne/server/testing/databases';
 import { createTestEnvironment } from '@lucarne/server/testing/test-environment';
 
-import { createPreviewApp, getPreviewRedirectUri } from '../../dev/server/preview-app';
-import { servePreview } from './preview';
+import { createPreviewApp } from '../../dev/server/preview-app';
 
 export interface Backend extends AppContext {
-  previewUrl: string;
   stop: () => Promise<void>;
 }
 
-/** Starts the API, the job runner and the preview, with their own database and media directory. */
+/** Starts the API and the job runner, with their own database and media directory. */
 export async function startBackend(): Promise<Backend> {
   const database = await createTemporaryDatabase(process.env.E2E_TEMPLATE_DATABASE);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'lucarne-e2e-'));
@@ -28,12 +26,9 @@ export async function startBackend(): Promise<Backend> {
 
   const app = await createPreviewApp(context);
   config.publicUrl = await app.listen({ host: config.host, port: config.port });
-  const preview = await servePreview(config.publicUrl);
-  config.oauthRedirectUris.push(getPreviewRedirectUri(preview.url));
   const jobRunner = await startJobRunner(context);
 
   async function stopBackend(): Promise<void> {
-    preview.close();
     app.server.closeAllConnections();
     await Promise.all([app.close(), jobRunner.stop()]);
     await context.database.destroy();
@@ -42,5 +37,5 @@ export async function startBackend(): Promise<Backend> {
   }
 
   // Not a copy: a test can replace a dependency of the running server, such as `mailer`.
-  return Object.assign(context, { previewUrl: preview.url, stop: stopBackend });
+  return Object.assign(context, { stop: stopBackend });
 }

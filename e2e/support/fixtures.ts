@@ -2,8 +2,10 @@ import type { Language } from '@lucarne/contracts';
 import type { TestIdentity, TestUser } from '@lucarne/server/testing/users';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
+import { getPreviewRedirectUri } from '../../dev/server/preview-app';
 import { createSignedInStorage } from './app-storage';
 import { type Backend, startBackend } from './backend';
+import { servePreview } from './preview';
 
 const VIEWPORT_HEIGHTS = { 320: 568, 390: 844, 430: 932 };
 
@@ -46,6 +48,8 @@ export const test = base.extend<TestFixtures>({
   },
 
   openApp: async ({ browser, server }, provide) => {
+    const preview = await servePreview(server.config.publicUrl);
+    server.config.oauthRedirectUris.push(getPreviewRedirectUri(preview.url));
     const contexts: BrowserContext[] = [];
     const errorMessages: string[] = [];
 
@@ -53,7 +57,7 @@ export const test = base.extend<TestFixtures>({
       async ({ user, language, theme, width = 390, height, timeZone, path = '/' } = {}) => {
         const localStorage = user ? await createSignedInStorage(server, user) : [];
         const context = await browser.newContext({
-          baseURL: server.previewUrl,
+          baseURL: preview.url,
           locale: language ?? 'en',
           timezoneId: timeZone,
           colorScheme: theme ?? 'light',
@@ -70,6 +74,7 @@ export const test = base.extend<TestFixtures>({
     );
 
     await Promise.all(contexts.map((context) => context.close()));
+    preview.close();
     expect(errorMessages, 'console errors and uncaught exceptions').toEqual([]);
   },
 });

@@ -77,3 +77,20 @@ export function sampleSearchFilters(cities: City[], count: number, seed: number)
   ];
   return sampleFilters<SearchFilters>(filterGroups, count, seed);
 }
+
+/** Surnames and full names, each with a spelling that has one more letter in its last word. */
+export function sampleMisspelledNames(count: number, seed: number) {
+  const surname = selectOne(COMMON_SURNAMES);
+  const fullName = fc.tuple(selectOne(FIRST_NAMES), surname).map((names) => names.join(' '));
+  const misspelling = fc
+    .tuple(
+      fc.oneof(surname, fullName),
+      fc.constantFrom(...'aehouz'),
+      fc.integer({ min: -3, max: -1 }),
+    )
+    .map(([name, letter, index]) => ({
+      name,
+      misspelledName: name.slice(0, index) + letter + name.slice(index),
+    }));
+  return fc.sample(misspelling, { numRuns: count, seed });
+}
