@@ -62,7 +62,7 @@ export const test = base.extend<TestFixtures>({
           timezoneId: timeZone,
           colorScheme: theme ?? 'light',
           viewport: { width, height: height ?? VIEWPORT_HEIGHTS[width] },
-          storageState: { cookies: [], origins: [{ origin: server.previewUrl, localStorage }] },
+          storageState: { cookies: [], origins: [{ origin: preview.url, localStorage }] },
         });
         contexts.push(context);
         recordErrors(context, errorMessages);

@@ -46,7 +46,7 @@ describe('runBackgroundServices', () => {
 
     const task = runBackgroundServices(store, device, [failingService, otherService]);
 
-    await expect(task).rejects.toThrow('A background service failed');
+    await expect(task).rejects.toThrow('services[0] failed: Error: Disk is full');
     expect(otherService.runInBackground).toHaveBeenCalledTimes(1);
   });
 });

@@ -77,5 +77,8 @@ export async function runBackgroundServices(
   // The OS can end the process as soon as this function settles.
   await store.dispatch((_dispatch, _getState, { saveState }) => saveState());
   const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw new Error('A background service failed', { cause: failure.reason });
+  if (failure) {
+    const message = `runInBackground of services[${results.indexOf(failure)}] failed: ${failure.reason}`;
+    throw new Error(message, { cause: failure.reason });
+  }
 }

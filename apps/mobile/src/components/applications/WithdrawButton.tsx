@@ -14,7 +14,7 @@ export function WithdrawButton({ applicationId }: { applicationId: string }) {
   const showError = useShowError();
   const [updateApplication, { isLoading }] = useUpdateOwnApplicationMutation();
 
-  async function withdrawWhenConfirmed() {
+  async function confirmWithdrawal() {
     const isConfirmed = await confirm({
       title: t('applications.withdraw.title'),
       message: t('applications.withdraw.message'),
@@ -34,7 +34,7 @@ export function WithdrawButton({ applicationId }: { applicationId: string }) {
       icon={Undo2}
       label={t('applications.withdraw.action')}
       busy={isLoading}
-      onPress={withdrawWhenConfirmed}
+      onPress={confirmWithdrawal}
     />
   );
 }

@@ -42,7 +42,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   const [errorMessage, setErrorMessage] = useState<string>();
   const [submissionId, setSubmissionId] = useState(randomUUID);
   const { isSubmitting } = form.formState;
-  const closeWhenConfirmed = useGuardedClose(form.formState, onClose);
+  const requestClose = useGuardedClose(form.formState, onClose);
 
   async function submitValues(values: Output) {
     setErrorMessage(undefined);
@@ -78,7 +78,7 @@ export function FormDialog<Input extends FieldValues, Output>({
           </>
         )
       }
-      onClose={closeWhenConfirmed}
+      onClose={requestClose}
       onClosed={resetDialog}
     >
       {children}

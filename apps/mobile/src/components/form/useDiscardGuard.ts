@@ -12,14 +12,14 @@ export function useDiscardGuard(hasUnsavedEdits: boolean, onDiscard?: () => unkn
   const confirmDiscard = useConfirmDiscard();
   const isDisabledRef = useRef(false);
 
-  async function leaveWhenConfirmed(action: NavigationAction): Promise<void> {
+  async function confirmNavigation(action: NavigationAction): Promise<void> {
     if (!isDisabledRef.current) {
       if (!(await confirmDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(action);
   }
-  usePreventRemove(hasUnsavedEdits, ({ data }) => void leaveWhenConfirmed(data.action));
+  usePreventRemove(hasUnsavedEdits, ({ data }) => void confirmNavigation(data.action));
 
   return useCallback(function disableGuard() {
     isDisabledRef.current = true;

@@ -35,7 +35,7 @@ export function RequestAnswerButtons({ connectionId, onAnswer }: RequestAnswerBu
     toast.showSuccess(t(`network.answer.${status}`, { name: data.otherUser.displayName }));
   }
 
-  async function declineWhenConfirmed(): Promise<void> {
+  async function confirmDecline(): Promise<void> {
     const resendAt = dayjs().add(CONNECTION_RESEND_DELAY_DAYS, 'day').toISOString();
     const isConfirmed = await confirm({
       title: t('network.answer.declineTitle'),
@@ -54,7 +54,7 @@ export function RequestAnswerButtons({ connectionId, onAnswer }: RequestAnswerBu
         label={t('network.answer.decline')}
         busy={pendingStatus === 'declined'}
         disabled={pendingStatus === 'accepted'}
-        onPress={declineWhenConfirmed}
+        onPress={confirmDecline}
       />
       <Button
         className="min-w-[40%] grow"

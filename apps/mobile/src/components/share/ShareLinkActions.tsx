@@ -17,7 +17,7 @@ export function ShareLinkActions({ url }: { url: string }) {
   const showError = useShowError();
   const [replaceShareLink, { isLoading: isReplacing }] = useReplaceShareLinkMutation();
 
-  async function replaceLinkWhenConfirmed(): Promise<void> {
+  async function confirmLinkReplacement(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('share.replace.title'),
       message: t('share.replace.message'),
@@ -39,7 +39,7 @@ export function ShareLinkActions({ url }: { url: string }) {
         title={t('share.replace.action')}
         description={t('share.replace.description')}
         trailing={isReplacing ? <Spinner /> : null}
-        onPress={isReplacing ? undefined : replaceLinkWhenConfirmed}
+        onPress={isReplacing ? undefined : confirmLinkReplacement}
       />
     </ListGroup>
   );

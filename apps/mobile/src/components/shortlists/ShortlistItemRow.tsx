@@ -29,7 +29,7 @@ function RemoveButton({ item }: { item: ShortlistItem }) {
   const dispatch = useAppDispatch();
   const label = item.player?.displayName ?? t('shortlists.unavailable.title');
 
-  async function removeWhenConfirmed() {
+  async function removeItem() {
     if (!(await confirmRemoval())) return;
     await dispatch(shortlistItemWrite.enqueue({ item, isSaved: false }));
   }
@@ -39,7 +39,7 @@ function RemoveButton({ item }: { item: ShortlistItem }) {
       icon={BookmarkX}
       label={t('common.actions.removeItem', { label })}
       color="foreground-secondary"
-      onPress={removeWhenConfirmed}
+      onPress={removeItem}
     />
   );
 }

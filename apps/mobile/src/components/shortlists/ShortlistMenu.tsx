@@ -23,7 +23,7 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
   const dispatch = useAppDispatch();
   const [openModal, setOpenModal] = useState<'menu' | 'rename' | null>(null);
 
-  async function deleteWhenConfirmed() {
+  async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: t('shortlists.delete.title', { name: shortlist.name }),
       message: t('shortlists.delete.message'),
@@ -51,7 +51,7 @@ export function ShortlistMenu({ shortlist }: { shortlist: Shortlist }) {
             label: t('shortlists.delete.action'),
             icon: Trash,
             destructive: true,
-            onPress: deleteWhenConfirmed,
+            onPress: confirmDeletion,
           },
         ]}
         onClose={() => setOpenModal(null)}

@@ -71,7 +71,7 @@ export function CareerEntryModal({
   const { control, formState, handleSubmit, reset, subscribe } = useZodForm(schema, {
     defaultValues: EMPTY_VALUES,
   });
-  const closeWhenConfirmed = useGuardedClose(formState, onClose);
+  const requestClose = useGuardedClose(formState, onClose);
 
   // The input is stored while the modal is open, so it returns after a restart.
   useLayoutEffect(() => {
@@ -89,7 +89,7 @@ export function CareerEntryModal({
     });
   }, [entry, reset, store, subscribe, visible]);
 
-  async function removeWhenConfirmed(): Promise<void> {
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('profile.career.removeTitle'),
       message: t('profile.career.removeMessage'),
@@ -109,11 +109,11 @@ export function CareerEntryModal({
             icon={Trash}
             color="error"
             label={t('common.actions.removeItem', { label: entry.clubName })}
-            onPress={removeWhenConfirmed}
+            onPress={confirmRemoval}
           />
         )
       }
-      onClose={closeWhenConfirmed}
+      onClose={requestClose}
     >
       <FormScreen
         footer={<Button label={t('common.actions.done')} onPress={handleSubmit(onSubmit)} />}
