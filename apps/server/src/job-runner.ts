@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
 
@@ -25,6 +26,8 @@ import { createSupportTasks } from './modules/support/support-emails';
 import { createTrialDayTasks, TRIAL_DAY_CRONTAB } from './modules/trial-day/trial-day.jobs';
 import { createVideoTasks, VIDEO_CRONTAB } from './modules/videos/videos.jobs';
 import { GRACE_PERIOD_MS } from './shutdown';
+
+const DRAIN_INTERVAL_MS = 10;
 
 const CRONTAB = [
   ...AUTH_CRONTAB,
@@ -91,6 +94,8 @@ export async function startJobRunner(
     promise: Promise.race(runners.map((runner) => runner.promise)),
     async stop() {
       await Promise.all(runners.map((runner) => runner.stop()));
+      // No runner awaits the query that records a job's result, and `end` drops a queued one.
+      while (pgPool.waitingCount > 0) await delay(DRAIN_INTERVAL_MS);
       await pgPool.end();
     },
   };
