@@ -58,7 +58,7 @@ export function VideoThumbnail({
       {children}
       {facts.length > 0 && (
         <View className="absolute bottom-0 right-0 bg-black px-1.5 py-0.5">
-          <Text variant="label" className="text-white" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" className="text-white" maxFontSizeMultiplier={1.1}>
             {facts.join(' · ')}
           </Text>
         </View>

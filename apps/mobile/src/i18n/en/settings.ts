@@ -52,7 +52,7 @@ export const settings = {
   deletionRequest: {
     title: 'Delete your data',
     description:
-      'Deleting your data also deletes your account. Reports, with their copy of the reported text, are kept for 12 months.',
+      'Deleting your data also deletes your account. Reports, with their evidence, are kept for 12 months.',
     action: 'Request deletion',
   },
   deletion: {

@@ -56,7 +56,7 @@ export const settings: typeof english = {
   deletionRequest: {
     title: 'Supprimer vos données',
     description:
-      'La suppression de vos données entraîne celle de votre compte. Les signalements, avec leur copie du texte signalé, sont conservés 12\u00a0mois.',
+      'La suppression de vos données entraîne celle de votre compte. Les signalements, avec leurs preuves, sont conservés 12\u00a0mois.',
     action: 'Demander la suppression',
   },
   deletion: {
