@@ -11,10 +11,7 @@ async function openApplication(page: Page): Promise<void> {
   await pressButton(page, /Summer trial/);
 }
 
-test('a rejection reaches the player with its note, and cannot be withdrawn', async ({
-  server,
-  openApp,
-}) => {
+test('a rejection reaches the player with its note', async ({ server, openApp }) => {
   const { club, player } = await createTestApplication(server, {
     player: { displayName: 'Awa Koné' },
   });
@@ -28,6 +25,15 @@ test('a rejection reaches the player with its note, and cannot be withdrawn', as
   await openApplication(page);
   await expect(page.getByRole('heading', { name: 'Rejected' })).toBeVisible();
   await expect(page.getByText('We already have three strikers.')).toBeVisible();
+});
+
+test('a rejected application cannot be withdrawn', async ({ server, openApp }) => {
+  const { player } = await createTestApplication(server, { status: 'rejected' });
+  const page = await openApp({ user: player });
+
+  await openApplication(page);
+
+  await expect(page.getByRole('heading', { name: 'Rejected' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Withdraw/ })).toHaveCount(0);
 });
 

@@ -33,8 +33,8 @@ function listStoredMessages(server: Backend) {
   return server.database.selectFrom('applications').select('message').execute();
 }
 
-test('the status replaces Apply, and the club sees the applicant', async ({ server, openApp }) => {
-  const { club, player } = await createTrialAndPlayer(server);
+test('the status replaces Apply', async ({ server, openApp }) => {
+  const { player } = await createTrialAndPlayer(server);
   const page = await openApp({ user: player });
 
   await fillApplication(page, 'Available all summer.');
@@ -44,9 +44,19 @@ test('the status replaces Apply, and the club sees the applicant', async ({ serv
 
   await expect(getSubmittedStatus(page)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Apply', exact: true })).toBeHidden();
+});
+
+test('the club sees a player who has applied', async ({ server, openApp }) => {
+  const { club, player } = await createTrialAndPlayer(server);
+  const page = await openApp({ user: player });
+  await fillApplication(page, 'Available all summer.');
+  await pressButton(page, 'Send application');
+  await expect(getSubmittedStatus(page)).toBeVisible();
+
   const clubPage = await openApp({ user: club });
   await openTrial(clubPage);
   await pressButton(clubPage, 'View applicants');
+
   await expect(clubPage.getByRole('button', { name: /Awa Koné/ })).toBeVisible();
 });
 

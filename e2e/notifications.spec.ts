@@ -5,7 +5,8 @@ import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** A notification that is unread at the first poll after sign-in causes no alert. */
-async function waitForFirstPoll(page: Page): Promise<void> {
+async function enableAlerts(page: Page): Promise<void> {
+  await page.context().grantPermissions(['notifications']);
   await page.waitForFunction(() =>
     localStorage.getItem('lucarne.seenNotifications.v2')?.includes('"hasPolled":true'),
   );
@@ -22,15 +23,11 @@ function getNotificationsButton(page: Page, unreadCount: number) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('an alert appears once across a restart, and its tap opens the application', async ({
-  server,
-  openApp,
-}) => {
+test('an alert appears once across a restart', async ({ server, openApp }) => {
   const { club, player, application } = await createTestApplication(server);
   const page = await openApp({ user: player });
   const alerts = page.getByTestId('system-notification');
-  await page.context().grantPermissions(['notifications']);
-  await waitForFirstPoll(page);
+  await enableAlerts(page);
 
   await runWhileAppIsClosed(page, () =>
     updateTestApplication(club, application.id, { status: 'shortlisted' }),
@@ -42,15 +39,20 @@ test('an alert appears once across a restart, and its tap opens the application'
     updateTestApplication(club, application.id, { status: 'accepted' }),
   );
   await expect(alerts).toHaveText([/FC Confluence accepted your application/]);
+});
 
-  await alerts.click();
+test('a tap on an alert opens its application', async ({ server, openApp }) => {
+  const { club, player, application } = await createTestApplication(server);
+  const page = await openApp({ user: player });
+  await enableAlerts(page);
+  await updateTestApplication(club, application.id, { status: 'accepted' });
+
+  await page.getByTestId('system-notification').click();
+
   await expect(page.getByRole('img', { name: 'QR code of the pass' })).toBeVisible();
 });
 
-test('a club opens a new applicant from its inbox, which resets the unread count', async ({
-  server,
-  openApp,
-}) => {
+test('a club opens a new applicant from its inbox', async ({ server, openApp }) => {
   const { club } = await createTestApplication(server, {
     player: { displayName: 'Awa Koné' },
     message: 'Free all summer',
@@ -61,7 +63,16 @@ test('a club opens a new applicant from its inbox, which resets the unread count
   await pressButton(page, /^Awa Koné applied/);
 
   await expect(page.getByText('Free all summer')).toBeVisible();
+});
+
+test('opening a notification resets the unread count', async ({ server, openApp }) => {
+  const { club } = await createTestApplication(server);
+  const page = await openApp({ user: club });
+
+  await getNotificationsButton(page, 1).click();
+  await pressButton(page, /applied/);
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
+
   await expect(getNotificationsButton(page, 0)).toBeVisible();
 });

@@ -10,7 +10,7 @@ import {
 import { postReport } from '@lucarne/server/testing/reports';
 import { addTestShortlistItem, createTestShortlist } from '@lucarne/server/testing/shortlists';
 import { requireSuccess } from '@lucarne/server/testing/test-client';
-import { createTestUser, type TestUser } from '@lucarne/server/testing/users';
+import { createTestUser, setTestVerification, type TestUser } from '@lucarne/server/testing/users';
 import { requestTestVerification } from '@lucarne/server/testing/verification';
 
 import { createDevelopmentContext } from '../server/context';
@@ -23,7 +23,8 @@ import { createDemoClub, createDemoPlayer, publishDemoOpportunity } from './reco
 const LOGIN_PASSWORD = 'top-corner-demo';
 
 const SCOUT = {
-  account: { role: 'scout', displayName: 'Claire Vasseur', cityId: CITIES.paris, isVerified: true },
+  account: { role: 'scout', displayName: 'Claire Vasseur', cityId: CITIES.paris },
+  isVerified: true,
   profile: {
     organisation: 'Horizon Scouting',
     regions: ['FR', 'SN', 'ML'],
@@ -32,7 +33,8 @@ const SCOUT = {
 } as const;
 
 const AGENT = {
-  account: { role: 'agent', displayName: 'Daniel Owusu', cityId: CITIES.london, isVerified: true },
+  account: { role: 'agent', displayName: 'Daniel Owusu', cityId: CITIES.london },
+  isVerified: true,
   profile: {
     organisation: 'Touchline Partners',
     regions: ['GB', 'GH', 'NG'],
@@ -42,6 +44,7 @@ const AGENT = {
 
 const UNVERIFIED_SCOUT = {
   account: { role: 'scout', displayName: 'Marc Delorme', cityId: CITIES.marseille },
+  isVerified: false,
   profile: {
     organisation: 'Olympique des Calanques',
     regions: ['FR'],
@@ -51,11 +54,12 @@ const UNVERIFIED_SCOUT = {
 
 async function createProfessional(
   context: AppContext,
-  { account, profile }: typeof SCOUT | typeof AGENT | typeof UNVERIFIED_SCOUT,
+  { account, profile, isVerified }: typeof SCOUT | typeof AGENT | typeof UNVERIFIED_SCOUT,
 ): Promise<TestUser> {
   const user = await createTestUser(context, account);
   await requireSuccess(user.client.put('/profile', profile));
-  return user;
+  // A change of organisation ends a verification, so this comes last.
+  return isVerified ? setTestVerification(context, user, true) : user;
 }
 
 /** Gives the user a test login, as listed in dev/README.md. */

@@ -40,7 +40,6 @@ export type Shortlist = z.infer<typeof shortlistSchema>;
 export const shortlistNoteInputSchema = z.object({
   note: makeOptional(createTextSchema(MAX_SHORTLIST_NOTE_LENGTH)),
 });
-export type ShortlistNoteInput = z.output<typeof shortlistNoteInputSchema>;
 
 /** `POST /shortlists/:id/items`. A player who is already in the list gives 200 and that item. */
 export const shortlistItemInputSchema = shortlistNoteInputSchema.extend({

@@ -61,7 +61,6 @@ export const rosterChangesSchema = z.object({
   bibNumber: bibNumberSchema.nullish(),
   rating: ratingSchema.nullish(),
 });
-export type RosterChanges = z.output<typeof rosterChangesSchema>;
 
 /** The part of `GET /applications/:id` that concerns the day of the event. */
 export const trialDayFieldsSchema = rosterFieldsSchema.partial().extend({
