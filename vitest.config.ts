@@ -23,7 +23,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['apps/server/src/**/*.test.ts', 'dev/{,server/}*.test.ts'],
+          include: ['apps/server/src/**/*.test.ts', 'dev/{,demo/,server/}*.test.ts'],
           globalSetup: 'apps/server/testing/global-setup.ts',
         },
       },
