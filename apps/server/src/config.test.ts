@@ -10,7 +10,7 @@ const ENVIRONMENT = {
   SUPPORT_EMAIL: 'support@lucarne.example',
 };
 
-it('defaults to loopback, no trusted proxy and only the redirect URI of the app', () => {
+it('defaults to loopback, a trusted loopback proxy and only the redirect URI of the app', () => {
   expect(parseConfig(ENVIRONMENT)).toMatchObject({
     host: '127.0.0.1',
     trustProxy: 'loopback',

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createTestApplication, type TestApplication } from '../testing/applications';
@@ -26,6 +28,19 @@ interface LimitedWrite {
 }
 
 const LIMITED_WRITES: LimitedWrite[] = [
+  {
+    route: 'POST /videos',
+    limitName: 'videoCreation',
+    subject: 'player',
+    sendRequest: ({ player }) =>
+      player.client.post('/videos', { id: randomUUID(), title: 'Goals', sizeBytes: 1000 }),
+  },
+  {
+    route: 'POST /players/:id/views',
+    limitName: 'profileView',
+    subject: 'club',
+    sendRequest: ({ club, player }) => club.client.post(`/players/${player.profile.id}/views`),
+  },
   {
     route: 'POST /opportunities',
     limitName: 'opportunityCreation',
@@ -173,4 +188,11 @@ describe('open opportunities', () => {
 
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(10);
   });
+});
+
+it('lets a verified club have 100 open opportunities', async () => {
+  const club = await createTestClub(server, { isVerified: true });
+  for (let openCount = 0; openCount < 100; openCount++) await createTestOpportunity(club);
+
+  await expect(createTestOpportunity(club)).rejects.toThrow('opportunity_limit_reached');
 });

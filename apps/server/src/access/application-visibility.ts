@@ -1,5 +1,6 @@
 import { expressionBuilder, sql } from 'kysely';
 
+import type { Database } from '../database/client';
 import type { Condition } from '../database/filters';
 import type { DB } from '../database/schema.generated';
 import { meetsConsentRule, meetsPairAgeRule } from './age-rules';
@@ -65,4 +66,25 @@ export function isAnnouncementVisible(viewer: UserViewer, currentDate: string): 
       meetsPairAgeRule(viewer, 'contact', currentDate),
     ]),
   ]);
+}
+
+/**
+ * The announcements addressed to each `applications` row. One to everyone also concerns a player who
+ * was accepted after it.
+ */
+export function selectAddressedAnnouncements(database: Database) {
+  return database
+    .selectFrom('announcements')
+    .innerJoin('applications', 'applications.opportunityId', 'announcements.opportunityId')
+    .leftJoin('announcementRecipients', (join) =>
+      join
+        .onRef('announcementRecipients.announcementId', '=', 'announcements.id')
+        .onRef('announcementRecipients.applicationId', '=', 'applications.id'),
+    )
+    .where((row) =>
+      row.or([
+        row('announcementRecipients.applicationId', 'is not', null),
+        row.and({ 'announcements.isForEveryone': true, 'applications.status': 'accepted' }),
+      ]),
+    );
 }

@@ -44,6 +44,9 @@ export function OpportunityPoster({ opportunity, url, ref }: OpportunityPosterPr
               {title}
             </PosterText>
             <PosterText variant="heading">{club.name}</PosterText>
+            <PosterText variant="strong" color="pitch-accent">
+              {t(club.isVerified ? 'verification.label.verified' : 'verification.label.unverified')}
+            </PosterText>
           </View>
           <View className="gap-0.5 border-l-[3px] border-pitch-accent pl-3">
             <PosterText variant="subtitle">{schedule.join(' · ')}</PosterText>

@@ -1,4 +1,9 @@
-import { MAX_POSITION_COUNT, type Position } from '@lucarne/contracts';
+import {
+  getPositionName,
+  MAX_POSITION_COUNT,
+  type PlayerGenderCategory,
+  type Position,
+} from '@lucarne/contracts';
 import xor from 'lodash/xor';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +13,14 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n/useLanguage';
 
 /** From attack to goal, as on a team sheet. */
 const POSITION_ROWS: Position[][] = [['W', 'ST'], ['DM', 'CM', 'AM'], ['FB', 'CB'], ['GK']];
 
 interface PositionButtonProps {
   position: Position;
+  name: string;
   selected: boolean;
   disabled: boolean;
   /** Replaces the check mark of a selected position. */
@@ -21,9 +28,15 @@ interface PositionButtonProps {
   onPress: () => void;
 }
 
-function PositionButton({ position, selected, disabled, rank, onPress }: PositionButtonProps) {
+function PositionButton({
+  position,
+  name,
+  selected,
+  disabled,
+  rank,
+  onPress,
+}: PositionButtonProps) {
   const { t } = useTranslation();
-  const name = t(`football.positions.${position}`);
   const stateClasses = selected ? 'border-primary bg-primary-tint' : 'border-border bg-surface';
 
   return (
@@ -60,11 +73,19 @@ interface PositionPickerProps extends FieldProps {
   value: readonly Position[] | null | undefined;
   /** Numbers the positions in the order of their selection, and accepts three at most. */
   ordered?: boolean;
+  genderCategory?: PlayerGenderCategory | null;
   onChange: (positions: Position[]) => void;
 }
 
-export function PositionPicker({ value, ordered, onChange, ...fieldProps }: PositionPickerProps) {
+export function PositionPicker({
+  value,
+  ordered,
+  genderCategory,
+  onChange,
+  ...fieldProps
+}: PositionPickerProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const positions = value ?? [];
   const isFull = Boolean(ordered) && positions.length >= MAX_POSITION_COUNT;
   const orderHint = t(isFull ? 'profile.positionPicker.limitHint' : 'profile.positionPicker.hint', {
@@ -87,6 +108,7 @@ export function PositionPicker({ value, ordered, onChange, ...fieldProps }: Posi
               <PositionButton
                 key={position}
                 position={position}
+                name={getPositionName(position, genderCategory, language)}
                 selected={positions.includes(position)}
                 disabled={isFull && !positions.includes(position)}
                 rank={ordered ? positions.indexOf(position) + 1 : undefined}

@@ -13,7 +13,7 @@ import { QueryScreen } from '@/components/query/QueryScreen';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { StackScreenProps } from '@/navigation/routes';
-import { useGetApplicationQuery } from '@/services/applications/applicationsApi';
+import { useGetApplicantQuery } from '@/services/applicants/applicantsApi';
 import { useGetClubOpportunityQuery } from '@/services/opportunities/opportunitiesApi';
 import { useGetPlayerQuery } from '@/services/profile/profileApi';
 
@@ -23,12 +23,12 @@ const QUERY_OPTIONS = { refetchOnMountOrArgChange: 60 };
 export function ApplicantDetailScreen({ route }: StackScreenProps<'ApplicantDetail'>) {
   const { applicationId, listParams, totalCount } = route.params;
   const sequence = useApplicantSequence(applicationId, listParams);
-  const query = useGetApplicationQuery(sequence.applicationId, QUERY_OPTIONS);
+  const query = useGetApplicantQuery(sequence.applicationId, QUERY_OPTIONS);
   const playerQuery = useGetPlayerQuery(
     query.currentData?.player?.id ?? sequence.listedProfileId ?? skipToken,
     QUERY_OPTIONS,
   );
-  useGetApplicationQuery(sequence.nextId ?? skipToken, QUERY_OPTIONS);
+  useGetApplicantQuery(sequence.nextId ?? skipToken, QUERY_OPTIONS);
   useGetPlayerQuery(sequence.nextProfileId ?? skipToken, QUERY_OPTIONS);
   const { currentData: opportunity } = useGetClubOpportunityQuery(
     listParams?.opportunityId ?? query.currentData?.opportunityId ?? skipToken,

@@ -40,6 +40,24 @@ describe('Network', () => {
     expect(await screen.findByText('Inès Diallo')).toBeOnTheScreen();
   });
 
+  it('removes an accepted request although the list cannot be refetched', async () => {
+    const connection = createTestConnection({ status: 'pending' });
+    await renderScreen(NetworkScreen, {
+      params: { tab: 'incoming' },
+      handlers: {
+        'GET /connections': () =>
+          connection.status === 'pending'
+            ? createTestPage([connection])
+            : createProblemReply('service_unavailable'),
+        'PATCH /connections/connection-1': () => Object.assign(connection, { status: 'accepted' }),
+      },
+    });
+
+    await pressButtons('Accept');
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Decline' })).toBeNull());
+  });
+
   it('does not accept the next request with the second tap of a double tap', async () => {
     const requests = ['Awa', 'Binta'].map((id) =>
       createTestConnection({
@@ -52,7 +70,7 @@ describe('Network', () => {
       params: { tab: 'incoming' },
       handlers: {
         'GET /connections': () => createTestPage([...requests]),
-        'PATCH /connections/Awa': () => requests.shift(),
+        'PATCH /connections/Awa': () => ({ ...requests.shift(), status: 'accepted' }),
       },
     });
     await pressButtonAtIndex('Accept', 0);

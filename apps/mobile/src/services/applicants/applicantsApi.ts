@@ -1,5 +1,6 @@
 import {
   type Application,
+  applicationSchema,
   type ApplicationCount,
   type ApplicationState,
   type ApplicationSummary,
@@ -14,9 +15,9 @@ import {
 } from '@lucarne/contracts';
 import pick from 'lodash/pick';
 
-import { applicationsApi } from '@/services/applications/applicationsApi';
+import { api } from '@/services/http/api';
 import { createPagedQuery, type Cursor } from '@/services/http/pagedQuery';
-import { redactListPlayer, storeRecent } from '@/services/offline/cachePolicy';
+import { redactListPlayer, redactRowPlayer, storeRecent } from '@/services/offline/cachePolicy';
 import {
   createResponseHandler,
   setCachedResponse,
@@ -44,7 +45,7 @@ function updateCachedApplicants(
 function cacheApplicant(application: Application): AppThunk<void> {
   const { id, status, attendanceStatus, privateNote } = application;
   return (dispatch) => {
-    dispatch(setCachedResponse(applicationsApi.endpoints.getApplication, id, application));
+    dispatch(setCachedResponse(applicantsApi.endpoints.getApplicant, id, application));
     dispatch(
       updateCachedApplicants((row) => row.id === id, { status, attendanceStatus, privateNote }),
     );
@@ -82,8 +83,13 @@ function getDecisionTags(result: unknown): ['Application' | 'Opportunity'] {
 }
 
 /** A decision updates the cached rows, because a refetch would request every loaded page. */
-export const applicantsApi = applicationsApi.injectEndpoints({
+export const applicantsApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getApplicant: build.query<Application, string>({
+      query: (id) => ({ url: `/applications/${id}` }),
+      extraOptions: storeRecent(applicationSchema, redactRowPlayer),
+      providesTags: ['Application'],
+    }),
     listApplicants: build.infiniteQuery<Page<ApplicationSummary>, ApplicantParams, Cursor>({
       ...createPagedQuery((params: ApplicantParams) => ({
         url: '/applications',
@@ -125,6 +131,7 @@ export const applicantsApi = applicationsApi.injectEndpoints({
 });
 
 export const {
+  useGetApplicantQuery,
   useCountApplicantsQuery,
   useDecideApplicantsMutation,
   useListApplicantsInfiniteQuery,

@@ -36,7 +36,7 @@ export function cacheOwnApplication(application: Application): AppThunk<void> {
   };
 }
 
-/** The player's endpoints, and `getApplication` for both parties. */
+/** The player's endpoints. */
 export const applicationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOwnApplications: build.infiniteQuery<Page<ApplicationSummary>, void, Cursor>({

@@ -1,6 +1,7 @@
 import type { ApplicationStatus } from '@lucarne/contracts';
 import { sql } from 'kysely';
 
+import { selectAddressedAnnouncements } from '../../access/application-visibility';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { matchesAnyId } from '../../database/filters';
@@ -41,6 +42,18 @@ export async function recordStatusChanges(
   }
 }
 
+async function listAnnouncementBodies(
+  database: Database,
+  applicationIds: string[],
+): Promise<string[]> {
+  const announcements = await selectAddressedAnnouncements(database)
+    .select('body')
+    .distinct()
+    .where(matchesAnyId('applications.id', applicationIds))
+    .execute();
+  return announcements.map(({ body }) => body);
+}
+
 /** The same statements for any number of applications, which the caller has locked and validated. */
 export async function changeStatuses(
   transactionContext: AppContext,
@@ -54,10 +67,16 @@ export async function changeStatuses(
     .where(matchesAnyId('id', applicationIds))
     .execute();
   await recordStatusChanges(transactionContext.database, actor, applicationIds, change);
-  if (actor.role === 'club') {
+  if (actor.role !== 'club') return;
+
+  const announcementBodies =
+    change.status === 'accepted'
+      ? await listAnnouncementBodies(transactionContext.database, applicationIds)
+      : [];
+  for (const text of [change.note, ...announcementBodies]) {
     await reportScamToApplicants(transactionContext, applicationIds, {
       authorUserId: actor.userId,
-      text: change.note,
+      text,
     });
   }
 }

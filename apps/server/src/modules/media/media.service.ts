@@ -12,9 +12,9 @@ import { lockUsers } from '../../database/user-lock';
 import { createNotFoundError } from '../../errors';
 import { getCurrentDate, getTimestamp } from '../../infrastructure/clock';
 import { limitToFreeSpace } from '../storage/free-space';
-import type { DecodeQueue } from './decode-queue';
+import { MAX_SMALL_DECODE_BYTES, type DecodeQueue } from './decode-queue';
 import { measureDecodedBytes } from './image-header';
-import { encodeImageVariants } from './image-processing';
+import { encodeImageVariants, resizeInChildProcess } from './image-processing';
 
 const ORIGINAL_FILE_NAME = 'original';
 
@@ -60,9 +60,10 @@ async function writeImageFiles(
 
   const originalPath = fileStore.getPath('images', imageId, ORIGINAL_FILE_NAME);
   const decodedBytes = await measureDecodedBytes(originalPath);
-  const variants = await enqueueDecode({ userId, decodedBytes }, () =>
-    encodeImageVariants(originalPath),
-  );
+  const variants = await enqueueDecode({ userId, decodedBytes }, async () => {
+    const isSmall = decodedBytes <= MAX_SMALL_DECODE_BYTES;
+    return encodeImageVariants(isSmall ? originalPath : await resizeInChildProcess(originalPath));
+  });
   await fileStore.removeFile('images', imageId, ORIGINAL_FILE_NAME);
   for (const variant of IMAGE_VARIANTS) {
     await fileStore.writeFile('images', imageId, getImageFileName(variant), variants[variant]);

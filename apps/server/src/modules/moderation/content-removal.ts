@@ -1,5 +1,6 @@
 import type { ReportTargetType } from '@lucarne/contracts';
 
+import { selectAddressedAnnouncements } from '../../access/application-visibility';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { getTimestamp } from '../../infrastructure/clock';
@@ -47,6 +48,11 @@ const clearProfile: RemoveRows = async ({ database, clock }, userId) => {
     .where('userId', '=', userId)
     .execute();
   await database
+    .updateTable('users')
+    .set({ organisationSearchName: '' })
+    .where('id', '=', userId)
+    .execute();
+  await database
     .updateTable('clubs')
     .set({ description: '' })
     .where('ownerUserId', '=', userId)
@@ -76,10 +82,9 @@ const clearApplicationTexts: RemoveRows = async ({ database }, applicationId) =>
     .where('applicationId', '=', applicationId)
     .where('status', '!=', 'withdrawn')
     .execute();
-  const announcementIds = database
-    .selectFrom('announcementRecipients')
-    .select('announcementId')
-    .where('applicationId', '=', applicationId);
+  const announcementIds = selectAddressedAnnouncements(database)
+    .select('announcements.id')
+    .where('applications.id', '=', applicationId);
   await database.deleteFrom('announcements').where('id', 'in', announcementIds).execute();
 };
 

@@ -20,6 +20,7 @@ import { insertReadyVideo } from '../../../testing/ready-videos';
 import { postReport } from '../../../testing/reports';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
+import { postAnnouncement } from '../../../testing/trial-day';
 import { createTestIdentity } from '../../../testing/users';
 import { CommandError } from './command-error';
 import { createAdminProgram } from './moderation.commands';
@@ -42,7 +43,22 @@ async function createReportId(fields: Partial<ReportInput> = {}): Promise<string
   return id;
 }
 
+async function acceptAfterAnnouncement(body: string) {
+  const trial = await createTestApplication(server);
+  await requireSuccess(postAnnouncement(trial, { body }));
+  await updateTestApplication(trial.club, trial.application.id, { status: 'accepted' });
+  return trial;
+}
+
 describe('reports', () => {
+  it('shows the announcements of a reported application', async () => {
+    const { player, application } = await acceptAfterAnnouncement('Come alone.');
+
+    await requireSuccess(postReport(player, 'application', application.id));
+
+    expect(await runCommand('list-reports')).toContain('Come alone.');
+  });
+
   it('lists a child safety report before an older report', async () => {
     const spamId = await createReportId({ reason: 'spam' });
     const childSafetyId = await createReportId({ reason: 'child_safety' });
@@ -71,6 +87,25 @@ describe('reports', () => {
 });
 
 describe('remove-content', () => {
+  it('removes an announcement that preceded the acceptance', async () => {
+    const { player, application } = await acceptAfterAnnouncement('Bring cash.');
+
+    await runCommand('remove-content', 'application', application.id);
+
+    expect((await getTestApplication(player, application.id)).announcements).toEqual([]);
+  });
+
+  it('removes an organisation from the search of the directory', async () => {
+    const { scout, player } = await createTestPair(server);
+    await requireSuccess(scout.client.put('/profile', { organisation: 'Racing Zephyr' }));
+
+    await runCommand('remove-content', 'profile', scout.account.id);
+
+    expect(await listAllItems(player.client, '/professionals', { displayName: 'Zephyr' })).toEqual(
+      [],
+    );
+  });
+
   it('removes a video and its files', async () => {
     const player = await createTestPlayer(server);
     const videoId = await insertReadyVideo(server, player.profile.id);

@@ -8,6 +8,7 @@ import { listAllItems } from '../../../testing/pages';
 import { createTestPlayer } from '../../../testing/players';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { requireSuccess } from '../../../testing/test-client';
+import { postAnnouncement } from '../../../testing/trial-day';
 import { createTestUser, type TestUser } from '../../../testing/users';
 
 const server = await setUpTestServer();
@@ -150,6 +151,15 @@ describe('an automatic report', () => {
     await createTestOpportunity(club, { ...ages, description: MONEY_REQUEST });
 
     expect(await listReportsAbout(club)).toHaveLength(expectedCount);
+  });
+
+  it('is filed when a minor is accepted after an announcement to everyone', async () => {
+    const trial = await createTestApplication(server, { player: MINOR });
+    await postAnnouncement(trial, { body: MONEY_REQUEST });
+
+    await updateTestApplication(trial.club, trial.application.id, { status: 'accepted' });
+
+    expect(await listReportsAbout(trial.club)).toMatchObject([{ reportedText: MONEY_REQUEST }]);
   });
 
   it('is filed once for two edits that keep the text', async () => {

@@ -1,5 +1,6 @@
 import type { ReportTargetType } from '@lucarne/contracts';
 
+import { selectAddressedAnnouncements } from '../../access/application-visibility';
 import type { Actor } from '../../access/actor';
 import { selectReportableUser } from '../../access/related-users';
 import { selectPublicName } from '../../access/user-summary';
@@ -92,9 +93,18 @@ const getApplicationTarget: GetTarget = async ({ database }, actor, applicationI
     .where('status', '!=', 'withdrawn')
     .orderBy('id')
     .execute();
+  const announcements = await selectAddressedAnnouncements(database)
+    .select('body')
+    .where('applications.id', '=', applicationId)
+    .orderBy('announcements.createdAt')
+    .execute();
   return {
     authorUserId: opportunity.ownerUserId,
-    texts: [joinOpportunityTexts(opportunity), ...entries.map((entry) => entry.note)],
+    texts: [
+      joinOpportunityTexts(opportunity),
+      ...entries.map((entry) => entry.note),
+      ...announcements.map(({ body }) => body),
+    ],
   };
 };
 

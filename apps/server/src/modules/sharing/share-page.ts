@@ -28,7 +28,7 @@ function createCountryView(code: string, language: Language) {
 
 function createVideoView(video: Video, language: Language) {
   const { shirtNumber, matchDate } = video;
-  const [rendition] = video.renditions;
+  const [rendition, lightRendition] = video.renditions;
   const dateFormat = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
     dateStyle: 'medium',
     timeZone: 'UTC',
@@ -38,12 +38,17 @@ function createVideoView(video: Video, language: Language) {
     unit: 'megabyte',
     maximumSignificantDigits: 2,
   });
+  const formatSize = (sizeBytes: number) => sizeFormat.format(Math.max(sizeBytes / 1_000_000, 0.1));
   return {
     ...video,
+    lightVersion: lightRendition && {
+      url: lightRendition.url,
+      size: formatSize(lightRendition.sizeBytes),
+    },
     details: joinDetails([
       shirtNumber === null ? null : SHARE_PAGE_TEXT[language].formatShirtNumber(shirtNumber),
       matchDate && dateFormat.format(new Date(matchDate)),
-      rendition ? sizeFormat.format(Math.max(rendition.sizeBytes / 1_000_000, 0.1)) : null,
+      rendition ? formatSize(rendition.sizeBytes) : null,
     ]),
   };
 }

@@ -106,6 +106,19 @@ describe('the share page', () => {
     expect(page.querySelector('video')?.getAttribute('preload')).toBe('none');
   });
 
+  it('links to the 360p rendition, with its size', async () => {
+    const { profile, token } = await createSharedPlayer();
+    const videoId = await insertReadyVideo(server, profile.id);
+    await server.database
+      .insertInto('videoRenditions')
+      .values({ videoId, resolution: '360p', sizeBytes: 2_500_000 })
+      .execute();
+
+    const link = (await loadSharePage(token)).querySelector('a[href*="360p"]');
+
+    expect(link?.textContent).toBe('Use less data: watch in 360p (2.5 MB)');
+  });
+
   it('has video URLs that need no sign-in', async () => {
     const { profile, token } = await createSharedPlayer();
     await insertReadyVideo(server, profile.id);

@@ -9,7 +9,10 @@ import { sql } from 'kysely';
 
 import type { ClubActor } from '../../access/actor';
 import { meetsAgeRule } from '../../access/age-rules';
-import { isAnnouncementVisible } from '../../access/application-visibility';
+import {
+  isAnnouncementVisible,
+  selectAddressedAnnouncements,
+} from '../../access/application-visibility';
 import type { UserViewer } from '../../access/viewer';
 import { runInTransaction, type AppContext } from '../../context';
 import type { Database } from '../../database/client';
@@ -24,28 +27,16 @@ import { reportScamToApplicants } from '../safety-warnings/automatic-reports';
 import { hasSafetyWarning } from '../safety-warnings/scam-signals';
 import { getOwnOpportunity, selectRoster } from './roster-queries';
 
-/** Oldest first. An announcement to everyone also concerns a player who was accepted after it. */
+/** Oldest first. */
 export async function listReceivedAnnouncements(
   { database, clock }: AppContext,
   viewer: UserViewer,
   applicationId: string,
 ): Promise<Announcement[]> {
-  const receivedIds = database
-    .selectFrom('announcementRecipients')
-    .select('announcementId')
-    .where('applicationId', '=', applicationId);
-  const rows = await database
-    .selectFrom('announcements')
-    .innerJoin('applications', 'applications.opportunityId', 'announcements.opportunityId')
+  const rows = await selectAddressedAnnouncements(database)
     .innerJoin('users', 'users.id', 'announcements.authorUserId')
     .select(['announcements.id', 'announcements.body', 'announcements.createdAt'])
     .where('applications.id', '=', applicationId)
-    .where((eb) =>
-      eb.or([
-        eb('announcements.id', 'in', receivedIds),
-        eb.and({ 'announcements.isForEveryone': true, 'applications.status': 'accepted' }),
-      ]),
-    )
     .where(isAnnouncementVisible(viewer, getCurrentDate(clock)))
     .orderBy('announcements.createdAt')
     .execute();

@@ -6,6 +6,7 @@ import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createFfmpegWrapper, createPausedEncoder } from '../../../testing/ffmpeg-wrappers';
 import { startWorkerProcess, WORKER_ENTRY_POINT } from '../../../testing/processes';
+import { runWhileUnmounted } from '../../../testing/installations';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 import { createTestEnvironment } from '../../../testing/test-environment';
 import { createTestUser } from '../../../testing/users';
@@ -98,6 +99,15 @@ describe('encoder faults', () => {
     await wrapFfmpeg(`echo "${message}" >&2; exit 1`);
     const { getVideo } = await uploadVideo();
     await server.runJobs();
+
+    await runRecovery();
+
+    expect(await getVideo()).toMatchObject({ status: 'ready' });
+  });
+
+  it('keeps a queued video while the media directory is unmounted', async () => {
+    const { getVideo } = await uploadVideo();
+    await runWhileUnmounted(server, () => server.runJobs());
 
     await runRecovery();
 

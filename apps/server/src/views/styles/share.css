@@ -19,9 +19,14 @@ dd {
 video {
   display: block;
   width: 100%;
-  aspect-ratio: 16 / 9;
+  max-height: 80vh;
+  aspect-ratio: auto 16 / 9;
   margin-bottom: 8px;
   background: black;
+}
+.light-version {
+  display: inline-block;
+  padding: 12px 0;
 }
 .user-text {
   white-space: pre-line;

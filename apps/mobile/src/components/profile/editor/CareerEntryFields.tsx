@@ -3,6 +3,7 @@ import {
   type CareerEntryInput,
   type createCareerEntryInputSchema,
   MAX_CAREER_NOTES_LENGTH,
+  type PlayerGenderCategory,
 } from '@lucarne/contracts';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +24,14 @@ type CareerEntryValues = z.input<ReturnType<typeof createCareerEntryInputSchema>
 interface CareerEntryFieldsProps {
   control: Control<CareerEntryValues, unknown, CareerEntryInput>;
   isGoalkeeper: boolean;
+  genderCategory: PlayerGenderCategory | null;
 }
 
-export function CareerEntryFields({ control, isGoalkeeper }: CareerEntryFieldsProps) {
+export function CareerEntryFields({
+  control,
+  genderCategory,
+  isGoalkeeper,
+}: CareerEntryFieldsProps) {
   const { t } = useTranslation();
   const [positions, cleanSheetCount] = useWatch({
     control,
@@ -69,7 +75,14 @@ export function CareerEntryFields({ control, isGoalkeeper }: CareerEntryFieldsPr
       />
       <FormLevelField control={control} name="level" label={t('profile.career.level')} optional />
       <FormField control={control} name="positions">
-        {(field) => <PositionPicker optional label={t('profile.fields.positions')} {...field} />}
+        {(field) => (
+          <PositionPicker
+            optional
+            genderCategory={genderCategory}
+            label={t('profile.fields.positions')}
+            {...field}
+          />
+        )}
       </FormField>
       <Section
         title={t('profile.career.statisticsTitle')}

@@ -37,7 +37,7 @@ const EMPTY_VALUES = {
 };
 
 /** The values of the profile form that an entry depends on. */
-export type CareerOwner = Pick<PlayerProfile, 'birthDate' | 'positions'>;
+export type CareerOwner = Pick<PlayerProfile, 'birthDate' | 'positions' | 'genderCategory'>;
 
 interface CareerEntryModalProps extends CareerOwner {
   visible: boolean;
@@ -53,6 +53,7 @@ export function CareerEntryModal({
   entry,
   birthDate,
   positions,
+  genderCategory,
   onSubmit,
   onRemove,
   onClose,
@@ -118,7 +119,11 @@ export function CareerEntryModal({
       <FormScreen
         footer={<Button label={t('common.actions.done')} onPress={handleSubmit(onSubmit)} />}
       >
-        <CareerEntryFields control={control} isGoalkeeper={positions.includes('GK')} />
+        <CareerEntryFields
+          control={control}
+          genderCategory={genderCategory}
+          isGoalkeeper={positions.includes('GK')}
+        />
       </FormScreen>
     </FullScreenModal>
   );

@@ -15,7 +15,10 @@ import type { ProfileFieldsProps } from './useProfileForm';
 
 export function GameFields({ control }: ProfileFieldsProps) {
   const { t } = useTranslation();
-  const [typedHeight, typedWeight] = useWatch({ control, name: ['heightCm', 'weightKg'] });
+  const [typedHeight, typedWeight, genderCategory] = useWatch({
+    control,
+    name: ['heightCm', 'weightKg', 'genderCategory'],
+  });
 
   /** Shows what will be saved, unless it is what was typed. */
   function getSavedValueHint(
@@ -31,7 +34,14 @@ export function GameFields({ control }: ProfileFieldsProps) {
   return (
     <Section title={t('profile.editor.game')}>
       <FormField control={control} name="positions">
-        {(field) => <PositionPicker ordered label={t('profile.fields.positions')} {...field} />}
+        {(field) => (
+          <PositionPicker
+            ordered
+            genderCategory={genderCategory}
+            label={t('profile.fields.positions')}
+            {...field}
+          />
+        )}
       </FormField>
       <FormChipGroup
         control={control}

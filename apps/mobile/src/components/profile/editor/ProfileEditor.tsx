@@ -53,7 +53,10 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
   const refusal = useRefusal(form);
 
   const { control, setFocus } = form;
-  const [birthDate, positions] = useWatch({ control, name: ['birthDate', 'positions'] });
+  const [birthDate, positions, genderCategory = null] = useWatch({
+    control,
+    name: ['birthDate', 'positions', 'genderCategory'],
+  });
   useEffect(() => {
     if (initialField) setFocus(initialField);
   }, [initialField, setFocus]);
@@ -79,7 +82,7 @@ export function ProfileEditor({ header, savedProfile, initialField }: ProfileEdi
       <IdentityFields control={control} profile={profile} />
       <GameFields control={control} />
       <FormField control={control} name="careerEntries">
-        {(field) => <CareerField {...field} owner={{ birthDate, positions }} />}
+        {(field) => <CareerField {...field} owner={{ birthDate, positions, genderCategory }} />}
       </FormField>
       <RecruitmentFields control={control} />
     </FormScreen>
