@@ -55,6 +55,9 @@ async function createNameWords(database: Kysely<unknown>): Promise<void> {
       select regexp_replace(translate(word, 'aeiouy', ''), '(.)\\1+', '\\1', 'g')
     $$;
 
+    create index player_search_by_name_word on player_profiles
+      using gin (string_to_array(search_name, ' '), positions);
+
     create table player_name_words (word text primary key);
     insert into player_name_words
     select distinct word from player_profiles, list_name_words(search_name) as word;

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
 
 import { MAX_IMAGE_SIZE_BYTES } from '@lucarne/contracts';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../../testing/images';
 import { readMediaFiles } from '../../../testing/installations';
 import { createTestPlayer } from '../../../testing/players';
+import { downloadFile } from '../../../testing/processed-videos';
 import { exhaustRateLimit } from '../../../testing/rate-limits';
 import { setUpTestServer } from '../../../testing/set-up-test-server';
 
@@ -116,5 +118,30 @@ describe('POST /media', () => {
 
     await expect(uploadTestImage(uploader.client)).rejects.toThrow('status 429');
     await expect(uploadTestImage(client)).resolves.toHaveProperty('id');
+  });
+});
+
+describe('a 20-megapixel photo', async () => {
+  const photo = await createSolidImage(5000, 4000)
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+
+  it('is resized upright', async () => {
+    const { url } = await uploadTestImage((await createTestPlayer(server)).client, photo);
+
+    expect(await sharp(await downloadFile(url)).metadata()).toMatchObject({
+      width: 640,
+      height: 800,
+    });
+  });
+
+  it('is refused when it is truncated', async () => {
+    const upload = uploadTestImage(
+      (await createTestPlayer(server)).client,
+      photo.subarray(0, photo.length / 2),
+    );
+
+    await expect(upload).rejects.toThrow('image_unsupported');
   });
 });

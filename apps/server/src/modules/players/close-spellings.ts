@@ -36,7 +36,8 @@ async function listCandidates(database: Database, word: string, parts: string[])
     (select word from player_name_words
       where word % ${word} or word % ${foldedWord} or get_consonants(word) = get_consonants(${word})
       order by least(word <-> ${word}, word <-> ${foldedWord}), word limit ${MAX_CANDIDATE_COUNT})
-    union (select word from player_name_words where word like ${`%${word}%`} limit 1)
+    union (select word from player_name_words where word like ${`%${word}%`}
+      order by length(word), word limit ${MAX_SPELLING_COUNT})
     union (select word from player_name_words where word = any(${parts}))
     order by word
   `.execute(database);
@@ -44,17 +45,19 @@ async function listCandidates(database: Database, word: string, parts: string[])
 }
 
 async function listWordSpellings(database: Database, word: string): Promise<Spelling[]> {
-  const typedSpelling = { text: word, distance: 0 };
-  if (word.length < MIN_WORD_LENGTH) return [typedSpelling];
+  if (word.length < MIN_WORD_LENGTH) return [{ text: word, distance: 0 }];
 
   const splits = listSplits(word);
   const candidates = await listCandidates(database, word, splits.flat());
   const getDistance = createSpellingMatcher(word);
-  const spellings = candidates.some((text) => text.includes(word)) ? [typedSpelling] : [];
+  const completions = candidates.includes(word)
+    ? [word]
+    : candidates.filter((text) => text.includes(word));
+  const spellings = completions.map((text) => ({ text, distance: 0 }));
   for (const parts of splits.filter((split) => split.every((part) => candidates.includes(part)))) {
     spellings.push({ text: parts.join(' '), distance: 0 });
   }
-  for (const text of candidates.filter((candidate) => !candidate.includes(word))) {
+  for (const text of candidates.filter((candidate) => !completions.includes(candidate))) {
     const distance = getDistance(text);
     if (distance !== null) spellings.push({ text, distance });
   }
@@ -70,9 +73,9 @@ export async function listCloseSpellings(database: Database, name: string): Prom
   const words = typedName.split(' ');
   if (words.length > MAX_WORD_COUNT) return [];
 
+  const spellingsByWord = await Promise.all(words.map((word) => listWordSpellings(database, word)));
   let spellings: Spelling[] = [{ text: '', distance: 0 }];
-  for (const word of words) {
-    const wordSpellings = await listWordSpellings(database, word);
+  for (const wordSpellings of spellingsByWord) {
     spellings = selectClosest(
       spellings.flatMap((prefix) =>
         wordSpellings.map(({ text, distance }) => ({

@@ -1,10 +1,4 @@
-import {
-  cityIdSchema,
-  idSchema,
-  type Geo,
-  type PlayerFilters,
-  type PlayerSearchQuery,
-} from '@lucarne/contracts';
+import { cityIdSchema, idSchema, type Geo, type PlayerSearchQuery } from '@lucarne/contracts';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
@@ -14,13 +8,14 @@ import type { Condition } from '../../database/filters';
 import { createPage, cursorTimestampSchema, decodeCursor } from '../../database/pagination';
 import { getCurrentDate } from '../../infrastructure/clock';
 import { isWithinRadius, selectDistanceKm } from '../cities/distance-sql';
-import { matchesPlayerFilters } from './player-filters';
+import { hasNameFilter, matchesPlayerFilters, type PlayerConditions } from './player-filters';
 import { selectRecentPlayers, type SearchPage } from './recency-search';
 
-type RadiusQuery = PlayerSearchQuery & { origin: Geo; radiusKm: number };
+type RadiusQuery = PlayerSearchQuery & PlayerConditions & { origin: Geo; radiusKm: number };
 
 /** The largest radius can contain 30,000 cities, and this one usually fills the page already. */
 const INITIAL_RADIUS_KM = 100;
+const SECOND_RADIUS_KM = 250;
 
 const distanceCursorSchema = z.tuple([cityIdSchema, cursorTimestampSchema, idSchema]);
 
@@ -37,7 +32,7 @@ function createDistanceCursorConditions({ cursor, origin }: RadiusQuery) {
 }
 
 /** A condition on `cities`. When few players match, the planner starts from them instead. */
-function hasMatchingPlayer(context: AppContext, filters: PlayerFilters): Condition {
+function hasMatchingPlayer(context: AppContext, filters: PlayerConditions): Condition {
   const cityIds = context.database
     .selectFrom('playerProfiles')
     .select('playerProfiles.cityId')
@@ -47,10 +42,12 @@ function hasMatchingPlayer(context: AppContext, filters: PlayerFilters): Conditi
 }
 
 /** IS TRUE keeps the planner off the filters' own indexes, which it would rescan for each city. */
-function matchesFiltersInCity(context: AppContext, filters: PlayerFilters): Condition {
-  const { displayName, nationality, country, ...otherFilters } = filters;
+function matchesFiltersInCity(context: AppContext, filters: PlayerConditions): Condition {
+  const { displayName, spellings, nationality, country, relocationCountry, ...otherFilters } =
+    filters;
   const currentDate = getCurrentDate(context.clock);
-  return sql`(${matchesPlayerFilters({ displayName, nationality, country }, currentDate)}) is true
+  const indexedFilters = { displayName, spellings, nationality, country, relocationCountry };
+  return sql`(${matchesPlayerFilters(indexedFilters, currentDate)}) is true
     and ${matchesPlayerFilters(otherFilters, currentDate)}`;
 }
 
@@ -66,7 +63,7 @@ async function listNearestPlayers(
     .select(['cities.id as cityId', selectDistanceKm('cities', query.origin).as('distanceKm')])
     .where(isWithinRadius('cities', query.origin, query.radiusKm))
     .where(cursorConditions.city)
-    .$if(query.radiusKm > INITIAL_RADIUS_KM, (cities) =>
+    .$if(query.radiusKm > INITIAL_RADIUS_KM || hasNameFilter(query), (cities) =>
       cities.where(hasMatchingPlayer(context, query)),
     )
     .orderBy('distanceKm')
@@ -94,7 +91,8 @@ export async function searchByDistance(
   actor: Actor,
   query: RadiusQuery,
 ): Promise<SearchPage> {
-  if (query.radiusKm > INITIAL_RADIUS_KM) {
+  // The players of one name are few, so their search starts from the name's index.
+  if (query.radiusKm > INITIAL_RADIUS_KM && !hasNameFilter(query)) {
     const initialQuery = { ...query, radiusKm: INITIAL_RADIUS_KM };
     const page = await listNearestPlayers(context, actor, initialQuery);
     if (page.nextCursor !== null) return page;

@@ -1,5 +1,5 @@
 import { getLatestBirthDate, type PlayerFilters } from '@lucarne/contracts';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
 import { applyFilter, combineFilters, matchesName, type Condition } from '../../database/filters';
 import type { DB } from '../../database/schema.generated';
@@ -42,14 +42,23 @@ function matchesHasVideo(hasVideo: boolean): Condition {
   return hasVideo ? hasReadyVideo : eb.not(hasReadyVideo);
 }
 
+function hasAnySpelling(spellings: string[]): Condition {
+  const nameWords = sql<string[]>`string_to_array(player_profiles.search_name, ' ')`;
+  return eb.or(spellings.map((spelling) => eb(nameWords, '@>', eb.val(spelling.split(' ')))));
+}
+
+/** A name matches a spelling when it has each of its words, whole. */
 export interface PlayerConditions extends PlayerFilters {
-  /** Omits the players that a `displayName` filter with one of these values would match. */
-  excludedNames?: string[];
+  spellings?: string[];
+  excludedSpellings?: string[];
+}
+
+export function hasNameFilter({ displayName, spellings }: PlayerConditions): boolean {
+  return Boolean(displayName) || spellings !== undefined;
 }
 
 /** A condition on `playerProfiles`. Values of one filter combine with OR, and filters with AND. */
 export function matchesPlayerFilters(filters: PlayerConditions, currentDate: string): Condition {
-  const hasName = (name: string) => matchesName(eb.ref('playerProfiles.searchName'), name);
   return combineFilters([
     applyFilter(filters.minAge, (age) =>
       eb('playerProfiles.birthDate', '<=', getLatestBirthDate(age, currentDate)),
@@ -80,8 +89,11 @@ export function matchesPlayerFilters(filters: PlayerConditions, currentDate: str
     applyFilter(filters.availableByDate, isAvailableBy),
     applyFilter(filters.contractEndsByDate, isOutOfContractBy),
     // The slowest comparisons are last, because PostgreSQL keeps this order.
-    applyFilter(filters.displayName, hasName),
-    applyFilter(filters.excludedNames, (names) => eb.not(eb.or(names.map(hasName)))),
+    applyFilter(filters.displayName, (name) =>
+      matchesName(eb.ref('playerProfiles.searchName'), name),
+    ),
+    applyFilter(filters.spellings, hasAnySpelling),
+    applyFilter(filters.excludedSpellings, (spellings) => eb.not(hasAnySpelling(spellings))),
     applyFilter(filters.position, (values) => eb('playerProfiles.positions', '&&', eb.val(values))),
     applyFilter(filters.relocationCountry, (values) =>
       eb('playerProfiles.relocationCountries', '&&', eb.val(values)),

@@ -23,22 +23,32 @@ async function findSearchPage(
   return searchByDistance(context, actor, { ...query, origin, radiusKm });
 }
 
-/** Runs the search with each close spelling of `name` in turn, until the page is full. */
+/** Runs the search with each close spelling of `displayName` in turn, until the page is full. */
 async function findCloseMatchPage(
   context: AppContext,
   actor: Actor,
-  query: PlayerSearchQuery,
-  name: string,
+  { displayName = '', ...query }: PlayerSearchQuery,
 ): Promise<SearchPage> {
-  const spellings = await listCloseSpellings(context.database, name);
+  const spellings = await listCloseSpellings(context.database, displayName);
+  if (spellings.length > 1) {
+    // The other filters often exclude every spelling, which one search shows.
+    const page = await findSearchPage(context, actor, {
+      ...query,
+      spellings,
+      cursor: undefined,
+      limit: 1,
+    });
+    if (page.items.length === 0) return page;
+  }
+
   const [, startIndex = 0, startCursor] = SPELLING_CURSOR_PATTERN.exec(query.cursor ?? '') ?? [];
   const items: SearchPage['items'] = [];
   for (let index = Number(startIndex); index < spellings.length; index++) {
     if (items.length === query.limit) return { items, nextCursor: `${index}.` };
     const page = await findSearchPage(context, actor, {
       ...query,
-      displayName: spellings[index],
-      excludedNames: spellings.slice(0, index),
+      spellings: spellings.slice(index, index + 1),
+      excludedSpellings: spellings.slice(0, index),
       cursor: index === Number(startIndex) ? startCursor : undefined,
       limit: query.limit - items.length,
     });
@@ -55,7 +65,7 @@ async function findMatches(context: AppContext, actor: Actor, query: PlayerSearc
     const hasNoExactMatch = displayName !== '' && cursor === undefined && page.items.length === 0;
     if (!hasNoExactMatch) return { page, isCloseMatch: false };
   }
-  const page = await findCloseMatchPage(context, actor, query, displayName);
+  const page = await findCloseMatchPage(context, actor, query);
   return { page, isCloseMatch: page.items.length > 0 };
 }
 

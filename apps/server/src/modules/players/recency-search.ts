@@ -1,4 +1,4 @@
-import type { Page, PlayerFilters, PlayerSearchQuery } from '@lucarne/contracts';
+import type { Page, PlayerSearchQuery } from '@lucarne/contracts';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { Actor } from '../../access/actor';
@@ -7,7 +7,7 @@ import type { AppContext } from '../../context';
 import { createPage, isOlderThanCursor } from '../../database/pagination';
 import type { PlayerProfiles } from '../../database/schema.generated';
 import { getCurrentDate } from '../../infrastructure/clock';
-import { matchesPlayerFilters } from './player-filters';
+import { hasNameFilter, matchesPlayerFilters, type PlayerConditions } from './player-filters';
 import { selectPlayerSummary, type PlayerSummaryRow } from './player-summary';
 
 export type SearchPage = Page<{ summary: PlayerSummaryRow; distanceKm?: number }>;
@@ -40,14 +40,15 @@ export function selectRecentPlayers(
  * An index scan over several countries is not in recency order, so PostgreSQL would sort every
  * match. From one ordered branch per country, it merges rows only until the page is full.
  */
-function selectProfileSource({ country, displayName }: PlayerFilters): ProfileSource {
-  const branches = [...new Set(country)].map(
+function selectProfileSource(filters: PlayerConditions): ProfileSource {
+  const branches = [...new Set(filters.country)].map(
     (code) => sql`(
       select * from player_profiles where country = ${code} order by updated_at desc, id desc
     )`,
   );
   // Every branch would repeat the scan of the name index.
-  if (displayName || branches.length < 2 || branches.length > MAX_BRANCH_COUNT) return ALL_PROFILES;
+  if (hasNameFilter(filters) || branches.length < 2 || branches.length > MAX_BRANCH_COUNT)
+    return ALL_PROFILES;
   return sql`(${sql.join(branches, sql` union all `)})`;
 }
 
