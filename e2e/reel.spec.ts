@@ -6,7 +6,11 @@ import { listAllItems } from '@lucarne/server/testing/pages';
 import { createTestPlayer } from '@lucarne/server/testing/players';
 import { downloadFile } from '@lucarne/server/testing/processed-videos';
 import { createTestUser } from '@lucarne/server/testing/users';
-import { addPortraitRotation, createVideoFile, writeLoopedVideo } from '@lucarne/server/testing/video-files';
+import {
+  addPortraitRotation,
+  createVideoFile,
+  writeLoopedVideo,
+} from '@lucarne/server/testing/video-files';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -35,7 +39,10 @@ async function openEditor(page: Page, matchPath: string): Promise<void> {
 }
 
 async function keepMarkedMoment(page: Page, position: number): Promise<void> {
-  await tapAtFraction(page.getByRole('slider', { name: 'Position in the video' }), { x: position, y: 0.5 });
+  await tapAtFraction(page.getByRole('slider', { name: 'Position in the video' }), {
+    x: position,
+    y: 0.5,
+  });
   await pressButton(page, 'Keep this moment');
   await tapAtFraction(page.getByRole('button', { name: 'Mark yourself on the picture' }), MARKER);
   await expect(page.getByRole('button', { name: 'Remove the spotlight' })).toBeVisible();

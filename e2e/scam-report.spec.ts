@@ -9,7 +9,10 @@ import { openThread } from './support/messages';
 
 const SCAM_MESSAGE = 'I have a trial for you in Paris. Send 300 € for the visa.';
 
-test('a scam message leads from a block and a report to a suspension', async ({ server, openApp }) => {
+test('a scam message leads from a block and a report to a suspension', async ({
+  server,
+  openApp,
+}) => {
   const scout = await createTestUser(server, { role: 'scout', displayName: 'Max Faure' });
   const player = await createTestPlayer(server);
   await sendTestMessage(scout, (await connectTestUsers(scout, player)).id, SCAM_MESSAGE);
@@ -34,5 +37,7 @@ test('a scam message leads from a block and a report to a suspension', async ({ 
   expect((await scout.client.get('/account')).status).toBe(401);
   await playerPage.reload();
   await pressButton(playerPage, /^Notifications/);
-  await expect(playerPage.getByRole('button', { name: /suspended the account “Max Faure”/ })).toBeVisible();
+  await expect(
+    playerPage.getByRole('button', { name: /suspended the account “Max Faure”/ }),
+  ).toBeVisible();
 });

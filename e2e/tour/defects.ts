@@ -30,7 +30,9 @@ function findLayoutDefects(): string[] {
   }
 
   // Covered screens and inactive tabs stay in the DOM, under aria-hidden. A map crops its labels.
-  const textElements = [...document.body.querySelectorAll(':not([aria-hidden=true] *, [role=img] *)')].filter(
+  const textElements = [
+    ...document.body.querySelectorAll(':not([aria-hidden=true] *, [role=img] *)'),
+  ].filter(
     (element) =>
       element.childElementCount === 0 && element.textContent && element.checkVisibility(),
   );

@@ -17,7 +17,10 @@ import { type RenderOptions, renderWithStore } from './renderScreen';
 const Stack = createNativeStackNavigator();
 
 /** The Video Manager, with the screens that add a video. The outbox does not run. */
-export async function renderVideoScreens({ videos = [], ...options }: RenderOptions & { videos?: Video[] } = {}) {
+export async function renderVideoScreens({
+  videos = [],
+  ...options
+}: RenderOptions & { videos?: Video[] } = {}) {
   const context = await renderWithStore(
     <AccountContext value={createTestAccount()}>
       <NavigationContainer>
@@ -34,6 +37,7 @@ export async function renderVideoScreens({ videos = [], ...options }: RenderOpti
   return {
     ...context,
     getDraft: () => selectVideoDraft(context.store.getState()),
-    getUploads: () => uploadWrite.selectEntries(context.store.getState()).map(({ payload }) => payload),
+    getUploads: () =>
+      uploadWrite.selectEntries(context.store.getState()).map(({ payload }) => payload),
   };
 }

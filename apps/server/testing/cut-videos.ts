@@ -8,7 +8,9 @@ export function openBuffer(file: Buffer) {
   });
 }
 
-export async function requireCutter(result: ReturnType<typeof openVideoCutter>): Promise<VideoCutter> {
+export async function requireCutter(
+  result: ReturnType<typeof openVideoCutter>,
+): Promise<VideoCutter> {
   const cutter = await result;
   if (typeof cutter === 'string') throw new Error(`The file cannot be cut, with reason ${cutter}`);
   return cutter;

@@ -12,7 +12,10 @@ export interface TestOperator {
   openForm(path: string, command: string): Promise<HostedPage>;
 }
 
-export async function signInTestOperator(context: AppContext, name = 'Nadia'): Promise<TestOperator> {
+export async function signInTestOperator(
+  context: AppContext,
+  name = 'Nadia',
+): Promise<TestOperator> {
   const signInForm = await openPage(await createOperatorLink(context, name));
   const cookie = `${signInForm.cookie}; ${(await submitForm(signInForm, {})).cookie}`;
   const openOperatorPage = async (path: string) => ({

@@ -13,7 +13,12 @@ export const videoFiles: VideoFilesAdapter = {
     return {
       writeBytes(offset, bytes) {
         const padding = new Uint8Array(Math.max(0, offset - blob.size));
-        blob = new Blob([blob.slice(0, offset), padding, bytes.slice(), blob.slice(offset + bytes.length)]);
+        blob = new Blob([
+          blob.slice(0, offset),
+          padding,
+          bytes.slice(),
+          blob.slice(offset + bytes.length),
+        ]);
         return Promise.resolve();
       },
       close: () => Promise.resolve(URL.createObjectURL(blob)),

@@ -25,7 +25,10 @@ export const videoInspector: VideoInspectorAdapter = {
     canvas.getContext('2d')?.drawImage(video, 0, 0);
     // Releases the decoder now instead of at a garbage collection.
     video.src = '';
-    return { uri: await encodeCanvas(canvas, 'image/jpeg'), aspectRatio: canvas.width / canvas.height };
+    return {
+      uri: await encodeCanvas(canvas, 'image/jpeg'),
+      aspectRatio: canvas.width / canvas.height,
+    };
   },
 };
 

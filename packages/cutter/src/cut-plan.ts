@@ -36,7 +36,10 @@ function getTimeMs(packet: EncodedPacket): number {
 }
 
 function getEndSec(packets: EncodedPacket[]): number {
-  return packets.reduce((endSec, packet) => Math.max(endSec, packet.timestamp + packet.duration), 0);
+  return packets.reduce(
+    (endSec, packet) => Math.max(endSec, packet.timestamp + packet.duration),
+    0,
+  );
 }
 
 /** Groups the segments that need some of the same packets, in the order of the source. */
@@ -86,7 +89,8 @@ async function listAudioPackets(sink: EncodedPacketSink, startSec: number, endMs
 /** Returns the times that select the same frames in the output. */
 function moveSegment({ startMs, endMs, marker }: Segment, range: PacketRange): Segment {
   const frames = [...range.video].sort((first, second) => first.timestamp - second.timestamp);
-  const findFrameAt = (timeMs: number) => frames.filter((frame) => getTimeMs(frame) <= timeMs).at(-1);
+  const findFrameAt = (timeMs: number) =>
+    frames.filter((frame) => getTimeMs(frame) <= timeMs).at(-1);
   const getOutputMs = (frame: EncodedPacket) => (frame.timestamp + range.offsetSec) * 1000;
 
   const lastFrame = findFrameAt(endMs - 1);

@@ -116,7 +116,8 @@ async function* readPackets(sinks: PacketSinks, trackType: keyof PacketSinks, pl
       while (packet && packet.sequenceNumber < sequenceNumber) {
         packet = await sink.getNextPacket(packet);
       }
-      if (!packet) throw new Error(`The file ends before its ${trackType} packet at ${timestamp} s`);
+      if (!packet)
+        throw new Error(`The file ends before its ${trackType} packet at ${timestamp} s`);
       yield packet.clone({ timestamp: timestamp + offsetSec });
     }
   }

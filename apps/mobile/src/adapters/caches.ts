@@ -3,7 +3,12 @@ import { Image } from 'expo-image';
 
 import type { CachesAdapter } from '@/device/types/caches';
 
-import { CUT_VIDEOS_DIRECTORY, deleteIfExists, SHARED_FILES_DIRECTORY, UPLOAD_RANGES_DIRECTORY } from './files';
+import {
+  CUT_VIDEOS_DIRECTORY,
+  deleteIfExists,
+  SHARED_FILES_DIRECTORY,
+  UPLOAD_RANGES_DIRECTORY,
+} from './files';
 
 // The cache directory itself must stay: it holds the fonts and city lists that expo-asset loaded.
 const TEMPORARY_DIRECTORIES = [

@@ -1,6 +1,10 @@
 import { PermissionStatus } from 'expo';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, VideoExportPreset } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  VideoExportPreset,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { createCacheFile } from '../../testing/testFiles';

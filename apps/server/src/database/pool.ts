@@ -56,7 +56,9 @@ export function createPool(
     onConnect: (client): unknown => client.on('error', () => undefined).query(settings),
     types,
   });
-  return pool.on('error', logConnectionError).on('connect', (client) => client.on('error', logConnectionError));
+  return pool
+    .on('error', logConnectionError)
+    .on('connect', (client) => client.on('error', logConnectionError));
 }
 
 /** Keeps a `LISTEN` connection active. Resolves once the connection is closed or lost. */

@@ -3,11 +3,16 @@ import type { Language } from '@lucarne/contracts';
 const en = {
   navigation: 'Operator pages',
   sections: { reports: 'Reports', verifications: 'Verification', accounts: 'Accounts', log: 'Log' },
-  signIn: { title: 'Operator sign-in', message: 'Your actions will be logged under this name:', submit: 'Sign in' },
+  signIn: {
+    title: 'Operator sign-in',
+    message: 'Your actions will be logged under this name:',
+    submit: 'Sign in',
+  },
   signOut: 'Sign out',
   signedOut: {
     title: 'Sign in with an operator link',
-    message: 'A link works once, for 24 hours. To get one, run on the server: npm run admin -- create-operator-link <name>',
+    message:
+      'A link works once, for 24 hours. To get one, run on the server: npm run admin -- create-operator-link <name>',
   },
   back: 'Back',
   actionFailed: 'Nothing was changed',
@@ -22,7 +27,14 @@ const en = {
     spam: 'Spam',
     other: 'Breach of the terms of use',
   },
-  targets: { user: 'Profile', video: 'Video', opportunity: 'Opportunity', message: 'Message', application: 'Text to an applicant', connection: 'Conversation' },
+  targets: {
+    user: 'Profile',
+    video: 'Video',
+    opportunity: 'Opportunity',
+    message: 'Message',
+    application: 'Text to an applicant',
+    connection: 'Conversation',
+  },
   reports: {
     unresolved: 'To review',
     resolved: 'Resolved',
@@ -112,12 +124,22 @@ const en = {
 
 const fr: typeof en = {
   navigation: 'Pages de modération',
-  sections: { reports: 'Signalements', verifications: 'Vérification', accounts: 'Comptes', log: 'Journal' },
-  signIn: { title: 'Connexion à la modération', message: 'Vos actions seront inscrites au journal sous ce nom\u00a0:', submit: 'Se connecter' },
+  sections: {
+    reports: 'Signalements',
+    verifications: 'Vérification',
+    accounts: 'Comptes',
+    log: 'Journal',
+  },
+  signIn: {
+    title: 'Connexion à la modération',
+    message: 'Vos actions seront inscrites au journal sous ce nom\u00a0:',
+    submit: 'Se connecter',
+  },
   signOut: 'Se déconnecter',
   signedOut: {
     title: 'Connectez-vous avec un lien de modération',
-    message: 'Un lien fonctionne une fois, pendant 24 heures. Pour en obtenir un, exécutez sur le serveur\u00a0: npm run admin -- create-operator-link <nom>',
+    message:
+      'Un lien fonctionne une fois, pendant 24 heures. Pour en obtenir un, exécutez sur le serveur\u00a0: npm run admin -- create-operator-link <nom>',
   },
   back: 'Retour',
   actionFailed: 'Rien n’a été modifié',
@@ -132,7 +154,14 @@ const fr: typeof en = {
     spam: 'Spam',
     other: 'Non-respect des conditions d’utilisation',
   },
-  targets: { user: 'Profil', video: 'Vidéo', opportunity: 'Opportunité', message: 'Message', application: 'Texte à un candidat', connection: 'Conversation' },
+  targets: {
+    user: 'Profil',
+    video: 'Vidéo',
+    opportunity: 'Opportunité',
+    message: 'Message',
+    application: 'Texte à un candidat',
+    connection: 'Conversation',
+  },
   reports: {
     unresolved: 'À traiter',
     resolved: 'Traités',
@@ -149,7 +178,8 @@ const fr: typeof en = {
     thread: 'Conversation',
     otherReports: 'Autres signalements de ce compte',
     decision: 'Décision',
-    resolutionHint: 'Classer sans suite efface les copies de la conversation, de la vidéo et de la photo.',
+    resolutionHint:
+      'Classer sans suite efface les copies de la conversation, de la vidéo et de la photo.',
     uphold: 'Déclarer fondé',
     dismiss: 'Classer sans suite',
   },
@@ -189,7 +219,8 @@ const fr: typeof en = {
     birthDate: 'Date de naissance',
     correctBirthDate: 'Corriger la date de naissance',
     createResetLink: 'Créer un lien de réinitialisation',
-    resetLink: 'Envoyez ce lien à l’adresse e-mail du compte. Il fonctionne une fois, pendant 24 heures.',
+    resetLink:
+      'Envoyez ce lien à l’adresse e-mail du compte. Il fonctionne une fois, pendant 24 heures.',
   },
   removals: {
     profile: 'Retirer la photo et le texte du profil',
@@ -198,7 +229,10 @@ const fr: typeof en = {
     message: 'Retirer le message',
     application: 'Retirer les notes et les annonces',
   },
-  fields: { reason: 'Motif, communiqué à l’utilisateur', note: 'Note pour le journal (facultatif)' },
+  fields: {
+    reason: 'Motif, communiqué à l’utilisateur',
+    note: 'Note pour le journal (facultatif)',
+  },
   log: { empty: 'Aucune action pour le moment.', older: 'Entrées précédentes' },
   actions: {
     sign_in: 'Connexion',

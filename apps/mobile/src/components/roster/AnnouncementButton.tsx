@@ -1,4 +1,8 @@
-import { announcementTextSchema, type CreateAnnouncementInput, MAX_ANNOUNCEMENT_LENGTH } from '@lucarne/contracts';
+import {
+  announcementTextSchema,
+  type CreateAnnouncementInput,
+  MAX_ANNOUNCEMENT_LENGTH,
+} from '@lucarne/contracts';
 import { randomUUID } from 'expo-crypto';
 import isEqual from 'lodash/isEqual';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -19,7 +23,11 @@ interface AnnouncementButtonProps {
   onSent: () => void;
 }
 
-export function AnnouncementButton({ opportunityId, applicationIds, onSent }: AnnouncementButtonProps) {
+export function AnnouncementButton({
+  opportunityId,
+  applicationIds,
+  onSent,
+}: AnnouncementButtonProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const [sendAnnouncement, lastRequest] = useSendAnnouncementMutation();
@@ -28,9 +36,16 @@ export function AnnouncementButton({ opportunityId, applicationIds, onSent }: An
 
   async function submitAnnouncement({ body }: Pick<CreateAnnouncementInput, 'body'>) {
     // A failed request can have reached the server: only an identical retry may reuse its ID.
-    const retry = { id: lastRequest.originalArgs?.id, opportunityId, body, applicationIds: dialog.applicationIds };
+    const retry = {
+      id: lastRequest.originalArgs?.id,
+      opportunityId,
+      body,
+      applicationIds: dialog.applicationIds,
+    };
     const isRetry = lastRequest.isError && isEqual(retry, lastRequest.originalArgs);
-    const { recipientCount } = await sendAnnouncement(isRetry ? retry : { ...retry, id: randomUUID() }).unwrap();
+    const { recipientCount } = await sendAnnouncement(
+      isRetry ? retry : { ...retry, id: randomUUID() },
+    ).unwrap();
     toast.showSuccess(t('roster.announcement.success', { count: recipientCount }));
     onSent();
   }

@@ -19,15 +19,25 @@ interface ArrivalTimeButtonProps {
   onSaved: () => void;
 }
 
-export function ArrivalTimeButton({ opportunity, applicationIds, onSaved }: ArrivalTimeButtonProps) {
+export function ArrivalTimeButton({
+  opportunity,
+  applicationIds,
+  onSaved,
+}: ArrivalTimeButtonProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const [setArrivalTime] = useSetArrivalTimeMutation();
   const [dialog, setDialog] = useState({ isOpen: false, applicationIds });
-  const form = useZodForm(formSchema, { defaultValues: { arrivalTime: opportunity.startTime ?? '' } });
+  const form = useZodForm(formSchema, {
+    defaultValues: { arrivalTime: opportunity.startTime ?? '' },
+  });
 
   async function saveArrivalTime({ arrivalTime }: z.output<typeof formSchema>) {
-    const input = { opportunityId: opportunity.id, applicationIds: dialog.applicationIds, arrivalTime };
+    const input = {
+      opportunityId: opportunity.id,
+      applicationIds: dialog.applicationIds,
+      arrivalTime,
+    };
     const { updatedCount } = await setArrivalTime(input).unwrap();
     toast.showSuccess(t('roster.arrivalTime.success', { count: updatedCount, time: arrivalTime }));
     onSaved();

@@ -11,13 +11,28 @@ import { AnnouncementButton } from './AnnouncementButton';
 import { ArrivalTimeButton } from './ArrivalTimeButton';
 import { RosterList, type RosterTabProps } from './RosterList';
 import { PlayerLines } from './RosterRowParts';
-import { GroupChips, type RosterGroup, SelectableRow, SelectionFooter, useRosterSelection } from './RosterSelection';
+import {
+  GroupChips,
+  type RosterGroup,
+  SelectableRow,
+  SelectionFooter,
+  useRosterSelection,
+} from './RosterSelection';
 
 function useInviteGroups(entries: RosterEntry[]): RosterGroup[] {
   const { t } = useTranslation();
-  const entriesByTime = groupBy(entries, (entry) => entry.arrivalTime ?? t('roster.selection.noArrivalTime'));
-  const timeGroups = Object.entries(entriesByTime).map(([label, members]) => ({ label, entries: members }));
-  const firstHalf = { label: t('roster.selection.firstHalf'), entries: entries.slice(0, Math.floor(entries.length / 2)) };
+  const entriesByTime = groupBy(
+    entries,
+    (entry) => entry.arrivalTime ?? t('roster.selection.noArrivalTime'),
+  );
+  const timeGroups = Object.entries(entriesByTime).map(([label, members]) => ({
+    label,
+    entries: members,
+  }));
+  const firstHalf = {
+    label: t('roster.selection.firstHalf'),
+    entries: entries.slice(0, Math.floor(entries.length / 2)),
+  };
 
   return [
     { label: t('roster.selection.all'), entries },
@@ -35,7 +50,11 @@ function InvitationState({ entry }: { entry: RosterEntry }) {
   return (
     <View className="max-w-[40%] items-end">
       {entry.arrivalTime !== null && <Text variant="heading">{entry.arrivalTime}</Text>}
-      <Text variant="caption" color={isConfirmed ? 'primary' : 'foreground-secondary'} className="text-right">
+      <Text
+        variant="caption"
+        color={isConfirmed ? 'primary' : 'foreground-secondary'}
+        className="text-right"
+      >
         {t(isConfirmed ? 'roster.invite.confirmed' : 'roster.invite.unconfirmed')}
       </Text>
     </View>
@@ -60,7 +79,11 @@ export function InviteTab({ opportunity, ...listProps }: RosterTabProps) {
         onSent={clearSelection}
       />
       {!opportunity.isCancelled && !opportunity.isEventPast && (
-        <ArrivalTimeButton opportunity={opportunity} applicationIds={applicationIds} onSaved={clearSelection} />
+        <ArrivalTimeButton
+          opportunity={opportunity}
+          applicationIds={applicationIds}
+          onSaved={clearSelection}
+        />
       )}
     </SelectionFooter>
   );

@@ -8,7 +8,10 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { FormNumberField } from '@/components/form/FormNumberField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Chip } from '@/components/ui/Chip';
-import { firstBibNumberChanged, selectFirstBibNumber } from '@/services/roster/firstBibNumbersSlice';
+import {
+  firstBibNumberChanged,
+  selectFirstBibNumber,
+} from '@/services/roster/firstBibNumbersSlice';
 import { findFreeBibNumber } from '@/services/roster/rosterRules';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
@@ -40,7 +43,9 @@ export function NextBibButton({ opportunityId, entries }: NextBibButtonProps) {
         title={t('roster.bib.numbering')}
         form={form}
         submitLabel={t('common.actions.save')}
-        onSubmit={({ bibNumber }) => Promise.resolve(dispatch(firstBibNumberChanged({ opportunityId, bibNumber })))}
+        onSubmit={({ bibNumber }) =>
+          Promise.resolve(dispatch(firstBibNumberChanged({ opportunityId, bibNumber })))
+        }
         onClose={() => setIsOpen(false)}
       >
         <FormNumberField

@@ -1,4 +1,10 @@
-import { type DecisionNoteInput, decisionNoteInputSchema, MAX_DECISION_NOTE_LENGTH, type RosterItem, type TrialOutcome } from '@lucarne/contracts';
+import {
+  type DecisionNoteInput,
+  decisionNoteInputSchema,
+  MAX_DECISION_NOTE_LENGTH,
+  type RosterItem,
+  type TrialOutcome,
+} from '@lucarne/contracts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +43,12 @@ export function OutcomeButton({ opportunityId, outcome, items, onSent }: Outcome
 
   async function sendOutcome({ note }: DecisionNoteInput) {
     const applicationIds = dialog.items.map(({ id }) => id);
-    const { updatedCount } = await setOutcome({ opportunityId, applicationIds, outcome, note }).unwrap();
+    const { updatedCount } = await setOutcome({
+      opportunityId,
+      applicationIds,
+      outcome,
+      note,
+    }).unwrap();
     toast.showSuccess(t(`roster.outcome.${outcome}.success`, { count: updatedCount }));
     onSent();
   }
@@ -60,8 +71,12 @@ export function OutcomeButton({ opportunityId, outcome, items, onSent }: Outcome
         onClose={() => setDialog({ ...dialog, isOpen: false })}
       >
         <Text color="foreground-secondary">{formatNames(dialog.items)}</Text>
-        {replacedCount > 0 && <Notice tone="warning" message={t('roster.outcome.replaced', { count: replacedCount })} />}
-        {unchangedCount > 0 && <Notice message={t('roster.outcome.unchanged', { count: unchangedCount })} />}
+        {replacedCount > 0 && (
+          <Notice tone="warning" message={t('roster.outcome.replaced', { count: replacedCount })} />
+        )}
+        {unchangedCount > 0 && (
+          <Notice message={t('roster.outcome.unchanged', { count: unchangedCount })} />
+        )}
         <FormTextField
           multiline
           optional

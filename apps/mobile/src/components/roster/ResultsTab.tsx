@@ -15,7 +15,13 @@ import { hasEventStarted } from '@/services/roster/rosterRules';
 import { OutcomeButton } from './OutcomeButton';
 import { RosterList, type RosterTabProps } from './RosterList';
 import { BibTile, PlayerLines } from './RosterRowParts';
-import { GroupChips, type RosterGroup, SelectableRow, SelectionFooter, useRosterSelection } from './RosterSelection';
+import {
+  GroupChips,
+  type RosterGroup,
+  SelectableRow,
+  SelectionFooter,
+  useRosterSelection,
+} from './RosterSelection';
 
 const MIN_TOP_RATING = 4;
 
@@ -29,7 +35,10 @@ function useResultGroups(entries: RosterEntry[]): RosterGroup[] {
       entries: pendingEntries.filter((entry) => (entry.rating ?? 0) >= MIN_TOP_RATING),
     },
     { label: t('roster.selection.noOutcome'), entries: pendingEntries },
-    { label: t('roster.selection.absent'), entries: pendingEntries.filter((entry) => !entry.isCheckedIn) },
+    {
+      label: t('roster.selection.absent'),
+      entries: pendingEntries.filter((entry) => !entry.isCheckedIn),
+    },
   ];
 }
 
@@ -52,7 +61,12 @@ function ResultCells({ entry }: { entry: RosterEntry }) {
         )}
       </PlayerLines>
       {rating !== null && (
-        <View accessible role="img" aria-label={t('roster.rating.value', { rating })} className="flex-row items-center gap-1">
+        <View
+          accessible
+          role="img"
+          aria-label={t('roster.rating.value', { rating })}
+          className="flex-row items-center gap-1"
+        >
           <Icon icon={Star} color="foreground" size={16} />
           <Text variant="subtitle">{rating}</Text>
         </View>
@@ -72,7 +86,13 @@ export function ResultsTab({ opportunity, entries, ...listProps }: RosterTabProp
   const selection = useRosterSelection(rankedEntries);
 
   if (!hasEventStarted(opportunity)) {
-    return <EmptyState icon={Star} title={t('roster.outcome.notOpen.title')} message={t('roster.outcome.notOpen.message')} />;
+    return (
+      <EmptyState
+        icon={Star}
+        title={t('roster.outcome.notOpen.title')}
+        message={t('roster.outcome.notOpen.message')}
+      />
+    );
   }
 
   const footer = (

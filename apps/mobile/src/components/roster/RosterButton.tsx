@@ -6,7 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 /** Renders nothing until an applicant is accepted. */
-export function RosterButton({ opportunity, className }: { opportunity: ClubOpportunity; className?: string }) {
+export function RosterButton({
+  opportunity,
+  className,
+}: {
+  opportunity: ClubOpportunity;
+  className?: string;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (opportunity.applicantCounts.statusCounts.accepted === 0) return null;

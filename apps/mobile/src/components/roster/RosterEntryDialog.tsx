@@ -1,4 +1,10 @@
-import { bibNumberSchema, makeOptional, MAX_PRIVATE_NOTE_LENGTH, privateNoteInputSchema, ratingSchema } from '@lucarne/contracts';
+import {
+  bibNumberSchema,
+  makeOptional,
+  MAX_PRIVATE_NOTE_LENGTH,
+  privateNoteInputSchema,
+  ratingSchema,
+} from '@lucarne/contracts';
 import isEmpty from 'lodash/isEmpty';
 import pickBy from 'lodash/pickBy';
 import { useWatch } from 'react-hook-form';
@@ -40,19 +46,29 @@ export function RosterEntryDialog({ entry, entries, ...dialogProps }: RosterEntr
   const initialValues = { rating, bibNumber, isCheckedIn, privateNote: entry.privateNote ?? '' };
   const form = useZodForm(formSchema, { values: initialValues });
   const { control } = form;
-  const { data: typedBibNumber } = bibNumberSchema.safeParse(useWatch({ control, name: 'bibNumber' }));
-  const otherBibHolder = entries.find((other) => other.id !== id && other.bibNumber === typedBibNumber);
+  const { data: typedBibNumber } = bibNumberSchema.safeParse(
+    useWatch({ control, name: 'bibNumber' }),
+  );
+  const otherBibHolder = entries.find(
+    (other) => other.id !== id && other.bibNumber === typedBibNumber,
+  );
 
   async function saveChanges(values: z.output<typeof formSchema>): Promise<void> {
-    const changes = pickBy(values, (value, name) => value !== initialValues[name as keyof typeof values]);
+    const changes = pickBy(
+      values,
+      (value, name) => value !== initialValues[name as keyof typeof values],
+    );
     if (isEmpty(changes)) return;
-    await dispatch(applicantChangeWrite.enqueue({ id, playerName: player.displayName, ...changes }));
+    await dispatch(
+      applicantChangeWrite.enqueue({ id, playerName: player.displayName, ...changes }),
+    );
   }
 
   /** Undoing a check-in frees its bib. */
   function changeCheckIn(nextIsCheckedIn: boolean): void {
     form.setValue('isCheckedIn', nextIsCheckedIn, { shouldDirty: true });
-    if (isCheckedIn) form.setValue('bibNumber', nextIsCheckedIn ? bibNumber : null, { shouldDirty: true });
+    if (isCheckedIn)
+      form.setValue('bibNumber', nextIsCheckedIn ? bibNumber : null, { shouldDirty: true });
   }
 
   return (
@@ -63,7 +79,10 @@ export function RosterEntryDialog({ entry, entries, ...dialogProps }: RosterEntr
       submitLabel={t('common.actions.save')}
       onSubmit={saveChanges}
     >
-      <OutboxStatus write={applicantChangeWrite} entry={entries.find((other) => other.id === id)?.outboxEntry} />
+      <OutboxStatus
+        write={applicantChangeWrite}
+        entry={entries.find((other) => other.id === id)?.outboxEntry}
+      />
       <FormField control={control} name="rating">
         {({ value, onChange }) => <RatingField value={Number(value)} onChange={onChange} />}
       </FormField>
@@ -76,11 +95,16 @@ export function RosterEntryDialog({ entry, entries, ...dialogProps }: RosterEntr
         characterLimit={MAX_PRIVATE_NOTE_LENGTH}
       />
       <FormField control={control} name="isCheckedIn">
-        {({ value }) => <SwitchRow label={t('roster.checkIn.done')} value={value} onChange={changeCheckIn} />}
+        {({ value }) => (
+          <SwitchRow label={t('roster.checkIn.done')} value={value} onChange={changeCheckIn} />
+        )}
       </FormField>
       <FormNumberField control={control} name="bibNumber" label={t('roster.bib.label')} />
       {otherBibHolder && (
-        <Notice tone="warning" message={t('roster.bib.taken', { name: otherBibHolder.player.displayName })} />
+        <Notice
+          tone="warning"
+          message={t('roster.bib.taken', { name: otherBibHolder.player.displayName })}
+        />
       )}
     </FormDialog>
   );

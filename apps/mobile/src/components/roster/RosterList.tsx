@@ -11,7 +11,6 @@ import { SearchField } from '@/components/ui/SearchField';
 import type { RosterEntry } from '@/services/applicants/rosterChanges';
 import { searchRoster } from '@/services/roster/rosterRules';
 
-
 interface ListState {
   entries: RosterEntry[];
   searchText: string;
@@ -33,7 +32,14 @@ function getItemKey({ id }: RosterItem): string {
   return id;
 }
 
-export function RosterList({ entries, searchText, header, renderRow, onSearch, onRefresh }: RosterListProps) {
+export function RosterList({
+  entries,
+  searchText,
+  header,
+  renderRow,
+  onSearch,
+  onRefresh,
+}: RosterListProps) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(onRefresh);
   const matches = useMemo(() => searchRoster(entries, searchText), [entries, searchText]);
@@ -48,7 +54,9 @@ export function RosterList({ entries, searchText, header, renderRow, onSearch, o
         data={matches}
         keyExtractor={getItemKey}
         renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={matches.length > 0 ? <View className="border-b border-border pb-3">{header}</View> : null}
+        ListHeaderComponent={
+          matches.length > 0 ? <View className="border-b border-border pb-3">{header}</View> : null
+        }
         emptyState={
           <EmptyState
             icon={SearchX}

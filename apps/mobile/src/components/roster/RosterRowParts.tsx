@@ -11,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { RosterEntry } from '@/services/applicants/rosterChanges';
 
-
 /** Deep green once the player is checked in. */
 export function BibTile({ entry: { bibNumber, isCheckedIn } }: { entry: RosterEntry }) {
   const { t } = useTranslation();
@@ -38,7 +37,11 @@ interface PlayerLinesProps extends PropsWithChildren {
   detail?: string | null;
 }
 
-export function PlayerLines({ entry: { player, outboxEntry }, detail, children }: PlayerLinesProps) {
+export function PlayerLines({
+  entry: { player, outboxEntry },
+  detail,
+  children,
+}: PlayerLinesProps) {
   const positions = formatPositions(player.positions, useLanguage());
   return (
     <View className="flex-1">

@@ -7,7 +7,6 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { RosterEntry } from '@/services/applicants/rosterChanges';
 
-
 /** A player who leaves `entries` also leaves the selection. */
 export function useRosterSelection(entries: RosterEntry[]) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
@@ -25,7 +24,8 @@ export function useRosterSelection(entries: RosterEntry[]) {
     selectedEntries: entries.filter(isSelected),
     isSelected,
     toggleEntry,
-    selectEntries: (nextEntries: RosterEntry[]) => setSelectedIds(new Set(nextEntries.map(({ id }) => id))),
+    selectEntries: (nextEntries: RosterEntry[]) =>
+      setSelectedIds(new Set(nextEntries.map(({ id }) => id))),
   };
 }
 
@@ -57,7 +57,11 @@ export function GroupChips({ groups, selection }: SelectionProps & { groups: Ros
   }
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <View role="group" aria-label={t('roster.selection.label')} className="flex-row gap-2 px-4">
         {groups.filter(({ entries }) => entries.length > 0).map(renderChip)}
       </View>
@@ -65,7 +69,11 @@ export function GroupChips({ groups, selection }: SelectionProps & { groups: Ros
   );
 }
 
-export function SelectableRow({ entry, selection, children }: PropsWithChildren<SelectionProps & { entry: RosterEntry }>) {
+export function SelectableRow({
+  entry,
+  selection,
+  children,
+}: PropsWithChildren<SelectionProps & { entry: RosterEntry }>) {
   const isSelected = selection.isSelected(entry);
   return (
     <Pressable
@@ -81,12 +89,20 @@ export function SelectableRow({ entry, selection, children }: PropsWithChildren<
 }
 
 /** The buttons that act on the selection, under its size or `emptyHint`. */
-export function SelectionFooter({ selection, emptyHint, children }: PropsWithChildren<SelectionProps & { emptyHint: string }>) {
+export function SelectionFooter({
+  selection,
+  emptyHint,
+  children,
+}: PropsWithChildren<SelectionProps & { emptyHint: string }>) {
   const { t } = useTranslation();
   const count = selection.selectedEntries.length;
   return (
     <>
-      <Text aria-live="polite" variant="label" color={count > 0 ? 'foreground' : 'foreground-secondary'}>
+      <Text
+        aria-live="polite"
+        variant="label"
+        color={count > 0 ? 'foreground' : 'foreground-secondary'}
+      >
         {count > 0 ? t('roster.selection.count', { count }) : emptyHint}
       </Text>
       <View className="flex-row flex-wrap gap-2">{children}</View>

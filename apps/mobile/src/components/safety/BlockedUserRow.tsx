@@ -41,24 +41,29 @@ export const BlockedUserRow = memo(function BlockedUserRow({ user }: { user: Blo
         description={t('safety.blockedUsers.blockedOn', { date: formatDate(user.blockedAt) })}
       />
       <View className="flex-row flex-wrap gap-2">
-      <Button
-        variant="secondary"
-        icon={Flag}
-        label={t('safety.report.action')}
-        accessibilityHint={name}
-        className="min-w-[40%] grow"
-        onPress={() => setIsReportOpen(true)}
-      />
-      <Button
-        variant="secondary"
-        label={t('safety.unblock.action')}
-        accessibilityHint={name}
-        busy={isLoading && pendingUserId === user.id}
-        className="min-w-[40%] grow"
-        onPress={confirmUnblock}
-      />
+        <Button
+          variant="secondary"
+          icon={Flag}
+          label={t('safety.report.action')}
+          accessibilityHint={name}
+          className="min-w-[40%] grow"
+          onPress={() => setIsReportOpen(true)}
+        />
+        <Button
+          variant="secondary"
+          label={t('safety.unblock.action')}
+          accessibilityHint={name}
+          busy={isLoading && pendingUserId === user.id}
+          className="min-w-[40%] grow"
+          onPress={confirmUnblock}
+        />
       </View>
-      <ReportDialog targetType="user" targetId={user.id} visible={isReportOpen} onClose={() => setIsReportOpen(false)} />
+      <ReportDialog
+        targetType="user"
+        targetId={user.id}
+        visible={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
+      />
     </Card>
   );
 });

@@ -42,9 +42,7 @@ export function ReportDialog({ targetType, targetId, ...dialogProps }: ReportDia
       onSubmit={sendReport}
     >
       <FormField control={form.control} name="reason">
-        {(field) => (
-          <ReportReasonGroup {...field} />
-        )}
+        {(field) => <ReportReasonGroup {...field} />}
       </FormField>
       <FormTextField
         multiline

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { RadioGroup } from '@/components/ui/RadioGroup';
 
-type ReportReasonGroupProps = Omit<ComponentProps<typeof RadioGroup<ReportReason>>, 'label' | 'options'>;
+type ReportReasonGroupProps = Omit<
+  ComponentProps<typeof RadioGroup<ReportReason>>,
+  'label' | 'options'
+>;
 
 export function ReportReasonGroup(props: ReportReasonGroupProps) {
   const { t } = useTranslation();
@@ -12,7 +15,8 @@ export function ReportReasonGroup(props: ReportReasonGroupProps) {
   const options = REPORT_REASONS.map((value) => ({
     value,
     label: t(`safety.reasons.${value}`),
-    description: isChildAtRisk && value === 'child_safety' ? t('safety.report.emergency') : undefined,
+    description:
+      isChildAtRisk && value === 'child_safety' ? t('safety.report.emergency') : undefined,
   }));
 
   return <RadioGroup {...props} label={t('safety.report.reason')} options={options} />;

@@ -26,7 +26,13 @@ interface SafetyMenuProps {
 }
 
 /** The action that reports or blocks a user. Renders nothing signed out, or for oneself. */
-export function SafetyMenu({ userId, displayName, content, keepsScreenOpen, otherActions = [] }: SafetyMenuProps) {
+export function SafetyMenu({
+  userId,
+  displayName,
+  content,
+  keepsScreenOpen,
+  otherActions = [],
+}: SafetyMenuProps) {
   const { t } = useTranslation();
   const account = use(AccountContext);
   const navigation = useAppNavigation();

@@ -37,19 +37,24 @@ export function AddVideoButton({ usedCount }: { usedCount: number }) {
       {usedCount >= MAX_VIDEO_COUNT ? (
         <Notice message={t('videos.manager.full', { maxCount: MAX_VIDEO_COUNT })} />
       ) : (
-        <Button
-          label={t('videos.manager.add')}
-          icon={Plus}
-          busy={isBusy}
-          onPress={openMenu}
-        />
+        <Button label={t('videos.manager.add')} icon={Plus} busy={isBusy} onPress={openMenu} />
       )}
       <ActionMenu
         visible={isMenuVisible}
         title={t('videos.manager.add')}
         actions={[
-          { label: t('videos.manager.cut'), description: t('videos.manager.cutHint'), icon: Scissors, onPress: () => replaceDraft(pickMatch) },
-          { label: t('videos.manager.pick'), description: t('videos.manager.pickHint'), icon: Images, onPress: () => replaceDraft(pickClip) },
+          {
+            label: t('videos.manager.cut'),
+            description: t('videos.manager.cutHint'),
+            icon: Scissors,
+            onPress: () => replaceDraft(pickMatch),
+          },
+          {
+            label: t('videos.manager.pick'),
+            description: t('videos.manager.pickHint'),
+            icon: Images,
+            onPress: () => replaceDraft(pickClip),
+          },
           {
             label: t('videos.manager.record'),
             icon: VideoIcon,

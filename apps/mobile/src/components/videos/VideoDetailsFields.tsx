@@ -24,41 +24,45 @@ export function createFormValues(details: Partial<VideoDetailsInput>): FormValue
   };
 }
 
-export function VideoDetailsFields({ control }: { control: Control<FormValues, unknown, VideoDetailsInput> }) {
+export function VideoDetailsFields({
+  control,
+}: {
+  control: Control<FormValues, unknown, VideoDetailsInput>;
+}) {
   const { t } = useTranslation();
 
   return (
     <>
-        <FormTextField
-          control={control}
-          name="title"
-          label={t('videos.details.title')}
-          placeholder={t('videos.details.titlePlaceholder')}
-          characterLimit={MAX_VIDEO_TITLE_LENGTH}
-        />
-        <FormNumberField
-          optional
-          control={control}
-          name="shirtNumber"
-          label={t('videos.details.shirtNumber')}
-          hint={t('videos.details.shirtNumberHint')}
-        />
-        <FormTextField
-          optional
-          multiline
-          control={control}
-          name="description"
-          label={t('videos.details.description')}
-          placeholder={t('videos.details.descriptionPlaceholder')}
-          characterLimit={MAX_VIDEO_DESCRIPTION_LENGTH}
-        />
-        <FormDateField
-          optional
-          control={control}
-          name="matchDate"
-          label={t('videos.details.matchDate')}
-          maximumDate={dayjs().format('YYYY-MM-DD')}
-        />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('videos.details.title')}
+        placeholder={t('videos.details.titlePlaceholder')}
+        characterLimit={MAX_VIDEO_TITLE_LENGTH}
+      />
+      <FormNumberField
+        optional
+        control={control}
+        name="shirtNumber"
+        label={t('videos.details.shirtNumber')}
+        hint={t('videos.details.shirtNumberHint')}
+      />
+      <FormTextField
+        optional
+        multiline
+        control={control}
+        name="description"
+        label={t('videos.details.description')}
+        placeholder={t('videos.details.descriptionPlaceholder')}
+        characterLimit={MAX_VIDEO_DESCRIPTION_LENGTH}
+      />
+      <FormDateField
+        optional
+        control={control}
+        name="matchDate"
+        label={t('videos.details.matchDate')}
+        maximumDate={dayjs().format('YYYY-MM-DD')}
+      />
     </>
   );
 }

@@ -30,8 +30,17 @@ export function VideoDetailsModal({ visible, video, onClose }: VideoDetailsModal
   });
 
   return (
-    <FullScreenModal visible={visible} title={t('videos.manager.edit')} onClose={requestClose} onClosed={() => form.reset()}>
-      <FormScreen footer={<Button label={t('common.actions.save')} busy={isSubmitting} onPress={submitForm} />}>
+    <FullScreenModal
+      visible={visible}
+      title={t('videos.manager.edit')}
+      onClose={requestClose}
+      onClosed={() => form.reset()}
+    >
+      <FormScreen
+        footer={
+          <Button label={t('common.actions.save')} busy={isSubmitting} onPress={submitForm} />
+        }
+      >
         <VideoDetailsFields control={form.control} />
       </FormScreen>
     </FullScreenModal>

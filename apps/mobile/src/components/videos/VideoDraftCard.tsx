@@ -25,7 +25,8 @@ export function VideoDraftCard() {
   const { source, moments, clip } = draft;
   const facts = compact([
     draft.formValues?.title.trim(),
-    source.durationSec !== null && t('videos.draft.source', { duration: formatDuration(source.durationSec) }),
+    source.durationSec !== null &&
+      t('videos.draft.source', { duration: formatDuration(source.durationSec) }),
     moments.length > 0 && t('moments.count', { count: moments.length }),
   ]);
 
@@ -37,7 +38,11 @@ export function VideoDraftCard() {
 
   return (
     <View className="flex-row items-center border border-dashed border-border-input bg-surface pr-1">
-      <Pressable role="button" className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60" onPress={openDraft}>
+      <Pressable
+        role="button"
+        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+        onPress={openDraft}
+      >
         <Icon icon={Clapperboard} color="primary" size={24} />
         <View className="flex-1 gap-0.5">
           <Text variant="button" color="primary">
@@ -48,7 +53,12 @@ export function VideoDraftCard() {
           </Text>
         </View>
       </Pressable>
-      <IconButton icon={Trash} label={t('videos.discard.draft.action')} color="foreground-secondary" onPress={discardDraft} />
+      <IconButton
+        icon={Trash}
+        label={t('videos.discard.draft.action')}
+        color="foreground-secondary"
+        onPress={discardDraft}
+      />
     </View>
   );
 }

@@ -60,11 +60,7 @@ export function VideoMenu({ visible, video, orderedIds, onClose }: VideoMenuProp
   return (
     <>
       <ActionMenu visible={visible} title={video.title} actions={actions} onClose={onClose} />
-      <VideoDetailsModal
-        visible={isEditing}
-        video={video}
-        onClose={() => setIsEditing(false)}
-      />
+      <VideoDetailsModal visible={isEditing} video={video} onClose={() => setIsEditing(false)} />
     </>
   );
 }

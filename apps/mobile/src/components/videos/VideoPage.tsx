@@ -31,7 +31,9 @@ export function VideoPage({ video, isVisible, shouldAutoPlay }: VideoPageProps) 
   const { formatMegabytes } = useFormatters();
   const isOnline = useIsOnline();
   const preferredResolution = useAppSelector(selectPreferredResolution);
-  const [selectedResolution, setSelectedResolution] = useState(shouldAutoPlay ? preferredResolution : undefined);
+  const [selectedResolution, setSelectedResolution] = useState(
+    shouldAutoPlay ? preferredResolution : undefined,
+  );
   const [status, setStatus] = useState<PlaybackStatus>(shouldAutoPlay ? 'playing' : 'idle');
   const [isLandscape, setIsLandscape] = useState(true);
   const positionRef = useRef(0);

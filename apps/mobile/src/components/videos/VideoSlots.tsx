@@ -11,7 +11,10 @@ export function VideoSlots({ usedCount }: { usedCount: number }) {
   return (
     <View accessible className="gap-2">
       <Text variant="strong">
-        {t('videos.manager.slotCount', { usedCount: Math.min(usedCount, MAX_VIDEO_COUNT), maxCount: MAX_VIDEO_COUNT })}
+        {t('videos.manager.slotCount', {
+          usedCount: Math.min(usedCount, MAX_VIDEO_COUNT),
+          maxCount: MAX_VIDEO_COUNT,
+        })}
       </Text>
       <View className="flex-row gap-1">
         {Array.from({ length: MAX_VIDEO_COUNT }, (_, index) => (

@@ -1,4 +1,8 @@
-import { FILE_SIGNATURE_BYTES, findVideoLimitViolation, isPhotoSignature } from '@lucarne/contracts';
+import {
+  FILE_SIGNATURE_BYTES,
+  findVideoLimitViolation,
+  isPhotoSignature,
+} from '@lucarne/contracts';
 import ceil from 'lodash/ceil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useEffect, useState } from 'react';
@@ -66,7 +70,9 @@ export function useVideoPicker() {
       if (video === null) return undefined;
       if (video.sizeBytes === 0) return { message: t('videos.refusal.unreadable') };
       const signature = await videoFiles.readBytes(video.uri, 0, FILE_SIGNATURE_BYTES);
-      return isPhotoSignature(signature) ? { message: t('videos.refusal.photo') } : openVideo(video);
+      return isPhotoSignature(signature)
+        ? { message: t('videos.refusal.photo') }
+        : openVideo(video);
     });
   }
 

@@ -45,7 +45,8 @@ export const videos = {
       wifiRequired: 'The upload will start when you’re on Wi-Fi.',
     },
     watch: 'Watch before sending',
-    unplayable: 'Your phone can’t play this file. You can still send it, and Lucarne will convert it.',
+    unplayable:
+      'Your phone can’t play this file. You can still send it, and Lucarne will convert it.',
   },
   draft: {
     continue: 'Continue your draft',
@@ -88,7 +89,8 @@ export const videos = {
     segments_invalid:
       'A chosen moment isn’t in this video. Delete it and choose the moments again.',
     upload_expired: 'The upload was stopped for 7 days. Delete this video and add it again.',
-    processing_failed: 'Lucarne couldn’t prepare this video. You can retry without sending it again.',
+    processing_failed:
+      'Lucarne couldn’t prepare this video. You can retry without sending it again.',
     retries_exhausted:
       'The upload was interrupted. It will continue where it stopped in a few minutes, or retry now.',
     file_missing: 'The file is no longer on this phone. Delete this video and add it again.',
@@ -97,8 +99,7 @@ export const videos = {
     title: 'Can’t add this video',
     video_too_long:
       'It lasts {{duration}} and the limit is 3 minutes. Keep only your best moments.',
-    video_too_large:
-      'It takes {{size}} and the limit is 300\u00a0MB. Keep only your best moments.',
+    video_too_large: 'It takes {{size}} and the limit is 300\u00a0MB. Keep only your best moments.',
     unreadable: 'Your phone couldn’t open it. Check that it plays in your gallery, then try again.',
     photo: 'This is a photo, not a video.',
   },

@@ -47,7 +47,8 @@ export const videos: typeof english = {
       wifiRequired: 'L’envoi démarrera dès que vous serez en Wi-Fi.',
     },
     watch: 'Regarder avant l’envoi',
-    unplayable: 'Votre téléphone ne peut pas lire ce fichier. Vous pouvez l’envoyer, Lucarne le convertira.',
+    unplayable:
+      'Votre téléphone ne peut pas lire ce fichier. Vous pouvez l’envoyer, Lucarne le convertira.',
   },
   draft: {
     continue: 'Reprendre le brouillon',
@@ -119,7 +120,8 @@ export const videos: typeof english = {
     permissionMessage: 'Lucarne n’utilise la caméra et le micro que lorsque vous filmez.',
     blockedMessage:
       'La caméra est désactivée pour Lucarne. Activez-la dans les réglages du téléphone.',
-    storageError: 'Lucarne n’a pas pu conserver cette vidéo. Libérez de l’espace sur votre téléphone, puis réessayez.',
+    storageError:
+      'Lucarne n’a pas pu conserver cette vidéo. Libérez de l’espace sur votre téléphone, puis réessayez.',
     errorTitle: 'La caméra s’est arrêtée',
     errorMessage:
       'Fermez les autres applications qui l’utilisent et vérifiez l’espace disponible, puis réessayez.',

@@ -37,7 +37,12 @@ export function MediaGalleryScreen({ route }: StackScreenProps<'MediaGallery'>) 
   );
 
   const pages = videos.map((video, index) => (
-    <VideoPage key={video.id} video={video} isVisible={isFocused && index === pageIndex} shouldAutoPlay={video.id === videoId} />
+    <VideoPage
+      key={video.id}
+      video={video}
+      isVisible={isFocused && index === pageIndex}
+      shouldAutoPlay={video.id === videoId}
+    />
   ));
   if (player.photoUrl !== null) {
     pages.push(<PhotoPage key="photo" uri={player.photoUrl} name={player.displayName} />);

@@ -39,7 +39,12 @@ it('starts with the details of the latest video, except its title', async () => 
   await pickClip({
     videos: [
       createTestVideo({ id: 'a', shirtNumber: 4, createdAt: '2030-01-01T00:00:00.000Z' }),
-      createTestVideo({ id: 'b', shirtNumber: 9, description: 'In red', createdAt: '2030-02-01T00:00:00.000Z' }),
+      createTestVideo({
+        id: 'b',
+        shirtNumber: 9,
+        description: 'In red',
+        createdAt: '2030-02-01T00:00:00.000Z',
+      }),
     ],
   });
 
@@ -61,7 +66,9 @@ it('sends a recording and its typed title after a restart', async () => {
   await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Free kick');
 
   await screen.unmountAsync();
-  const { device, getUploads } = await renderVideoScreens({ context: await restartTestStore(context) });
+  const { device, getUploads } = await renderVideoScreens({
+    context: await restartTestStore(context),
+  });
   await pressButtons(/^Continue your draft/, 'Upload (5 MB)');
 
   expect(getUploads()).toMatchObject([{ details: { title: 'Free kick' } }]);

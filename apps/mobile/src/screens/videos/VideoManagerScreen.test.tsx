@@ -50,7 +50,9 @@ it('re-renders no video card when an upload progresses', async () => {
   expect(renderThumbnail).toHaveBeenCalled();
   renderThumbnail.mockClear();
 
-  act(() => void store.dispatch(uploadProgressed({ videoId: UPLOAD.id, uploadedBytes: 21_000_000 })));
+  act(
+    () => void store.dispatch(uploadProgressed({ videoId: UPLOAD.id, uploadedBytes: 21_000_000 })),
+  );
 
   expect(await screen.findByText('21 MB / 42 MB')).toBeOnTheScreen();
   expect(renderThumbnail).not.toHaveBeenCalled();
@@ -94,7 +96,11 @@ it('says that a picked photo is not a video', async () => {
 });
 
 it('retries a failed encode without another upload', async () => {
-  const video = createTestVideo({ id: randomUUID(), status: 'failed', failureCode: 'processing_failed' });
+  const video = createTestVideo({
+    id: randomUUID(),
+    status: 'failed',
+    failureCode: 'processing_failed',
+  });
   const { server } = await renderManager([video], { handlers: { 'POST /videos': video } });
   server.setHandlers({ 'GET /videos': createTestPage([{ ...video, status: 'processing' }]) });
 

@@ -66,7 +66,10 @@ export function VideoRecorderScreen() {
   if (recording !== null && hasStorageError) {
     return (
       <ScrollScreen header={header}>
-        <ErrorState message={t('videos.recorder.storageError')} onRetry={() => storeRecording(recording)} />
+        <ErrorState
+          message={t('videos.recorder.storageError')}
+          onRetry={() => storeRecording(recording)}
+        />
       </ScrollScreen>
     );
   }

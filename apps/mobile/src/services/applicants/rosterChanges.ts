@@ -32,7 +32,10 @@ export const selectRosterEntries = createSelector(
  * Resolves to the player's bib: the one they have, or else the next free one. It reads the store
  * and not the rendered rows, which a second tap can precede on a slow phone.
  */
-export function checkInPlayer(opportunityId: string, { id, player }: RosterItem): AppThunk<Promise<number>> {
+export function checkInPlayer(
+  opportunityId: string,
+  { id, player }: RosterItem,
+): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
     const entries = selectRosterEntries(getState(), opportunityId);
     const bibNumber =

@@ -12,7 +12,12 @@ import {
   type TestContext,
   type TestStoreOptions,
 } from '../../../testing/createTestStore';
-import { createDeferredHandler, failWithNetworkError, type Handlers, type RecordedRequest } from '../../../testing/fakeServer';
+import {
+  createDeferredHandler,
+  failWithNetworkError,
+  type Handlers,
+  type RecordedRequest,
+} from '../../../testing/fakeServer';
 import { createTestNotification } from '../../../testing/fixtures/application';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { notificationService } from './notificationService';
@@ -65,7 +70,9 @@ describe('in the foreground', () => {
     notificationService.start(context.store, context.device);
     await jest.advanceTimersByTimeAsync(100);
     const listQueries = () =>
-      context.server.getRequests('GET /notifications/unread-count').map(({ query }) => query.toString());
+      context.server
+        .getRequests('GET /notifications/unread-count')
+        .map(({ query }) => query.toString());
     return { ...context, sendResponse, listQueries };
   }
 

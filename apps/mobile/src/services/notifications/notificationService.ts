@@ -64,15 +64,12 @@ export const notificationService: AccountService = {
     const subscription = store.dispatch(getUnreadSummary.initiate());
     const handleSummary = (summary: UnreadSummary) => store.dispatch(handleUnreadSummary(summary));
     let controller = new AbortController();
-    const stopObserving = observeStore(
-      store,
-      selectForegroundNetwork,
-      (network) => {
-        controller.abort();
-        controller = new AbortController();
-        if (network !== null) void watchUnreadSummary(store.dispatch, handleSummary, controller.signal);
-      },
-    );
+    const stopObserving = observeStore(store, selectForegroundNetwork, (network) => {
+      controller.abort();
+      controller = new AbortController();
+      if (network !== null)
+        void watchUnreadSummary(store.dispatch, handleSummary, controller.signal);
+    });
     return () => {
       stopObserving();
       controller.abort();

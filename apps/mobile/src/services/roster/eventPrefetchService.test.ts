@@ -2,7 +2,10 @@ import dayjs from 'dayjs';
 
 import { createTestStore, type TestStoreOptions } from '../../../testing/createTestStore';
 import { createTestAccount } from '../../../testing/fixtures/account';
-import { createTestApplication, createTestClubOpportunity } from '../../../testing/fixtures/application';
+import {
+  createTestApplication,
+  createTestClubOpportunity,
+} from '../../../testing/fixtures/application';
 import { createTestPage } from '../../../testing/fixtures/page';
 import { flushPromises } from '../../../testing/flushPromises';
 import { eventPrefetchService } from './eventPrefetchService';

@@ -30,7 +30,8 @@ function subscribeToRows<Row extends { id: string }>(
     (state) => selectList(state).data,
     (list) => {
       for (const row of list?.pages.flatMap((page) => page.items) ?? []) {
-        if (!rowSubscriptions.get(row.id)?.length) rowSubscriptions.set(row.id, subscribeToRow(row));
+        if (!rowSubscriptions.get(row.id)?.length)
+          rowSubscriptions.set(row.id, subscribeToRow(row));
       }
     },
   );
@@ -48,7 +49,9 @@ function subscribeToPasses(store: AppStore): () => void {
     store.dispatch(listOwnApplications.initiate()),
     listOwnApplications.select(undefined),
     ({ id, status, opportunity }) =>
-      status === 'accepted' && !opportunity.isEventPast ? [store.dispatch(getApplication.initiate(id))] : [],
+      status === 'accepted' && !opportunity.isEventPast
+        ? [store.dispatch(getApplication.initiate(id))]
+        : [],
   );
 }
 

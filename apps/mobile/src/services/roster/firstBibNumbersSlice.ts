@@ -10,7 +10,10 @@ export const firstBibNumbersSlice = createSlice({
   name: 'firstBibNumbers',
   initialState,
   reducers: {
-    firstBibNumberChanged(state, { payload }: PayloadAction<{ opportunityId: string; bibNumber: number }>) {
+    firstBibNumberChanged(
+      state,
+      { payload }: PayloadAction<{ opportunityId: string; bibNumber: number }>,
+    ) {
       state[payload.opportunityId] = payload.bibNumber;
     },
   },

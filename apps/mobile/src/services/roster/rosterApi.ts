@@ -25,7 +25,10 @@ function createPostQuery(path: string) {
     ({ url: `/opportunities/${opportunityId}/${path}`, method: 'POST', body }) as const;
 }
 
-export function updateCachedRoster(applicationIds: string[], changes: Partial<RosterItem>): AppThunk<void> {
+export function updateCachedRoster(
+  applicationIds: string[],
+  changes: Partial<RosterItem>,
+): AppThunk<void> {
   const ids = new Set(applicationIds);
   return updateCachedRows(rosterApi.endpoints.getRoster, (items) =>
     items.map((item) => (ids.has(item.id) ? { ...item, ...changes } : item)),
@@ -56,7 +59,9 @@ export const rosterApi = api.injectEndpoints({
       ),
     }),
     listSentAnnouncements: build.infiniteQuery<Page<SentAnnouncement>, string, Cursor>({
-      ...createPagedQuery((opportunityId: string) => ({ url: `/opportunities/${opportunityId}/announcements` })),
+      ...createPagedQuery((opportunityId: string) => ({
+        url: `/opportunities/${opportunityId}/announcements`,
+      })),
       extraOptions: storeRecent(createPageSchema(sentAnnouncementSchema)),
       providesTags: ['Application'],
     }),

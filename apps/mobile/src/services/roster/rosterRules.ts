@@ -1,4 +1,9 @@
-import { bibNumberSchema, type ClubOpportunity, MAX_BIB_NUMBER, type RosterItem } from '@lucarne/contracts';
+import {
+  bibNumberSchema,
+  type ClubOpportunity,
+  MAX_BIB_NUMBER,
+  type RosterItem,
+} from '@lucarne/contracts';
 import { normalizeSearchText } from '@lucarne/geo';
 import dayjs from 'dayjs';
 import compact from 'lodash/compact';
@@ -20,7 +25,9 @@ export function findFreeBibNumber(items: RosterItem[], firstBibNumber: number): 
 /** In ascending order. */
 export function listDuplicateBibNumbers(items: RosterItem[]): number[] {
   const counts = countBy(compact(items.map((item) => item.bibNumber)));
-  return Object.entries(counts).flatMap(([bibNumber, count]) => (count > 1 ? Number(bibNumber) : []));
+  return Object.entries(counts).flatMap(([bibNumber, count]) =>
+    count > 1 ? Number(bibNumber) : [],
+  );
 }
 
 function normalizeWithoutSpaces(text: string): string {
@@ -39,7 +46,8 @@ export function searchRoster<Item extends RosterItem>(items: Item[], searchText:
   return items.filter(({ player, trialPassCode }) => {
     const name = normalizeWithoutSpaces(player.displayName);
     return (
-      words.every((word) => name.includes(word)) || normalizeWithoutSpaces(trialPassCode) === words.join('')
+      words.every((word) => name.includes(word)) ||
+      normalizeWithoutSpaces(trialPassCode) === words.join('')
     );
   });
 }

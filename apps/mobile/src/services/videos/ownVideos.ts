@@ -14,7 +14,8 @@ import { videoChangeWrite, videoDeletionWrite, videoOrderWrite } from './videoWr
 export interface OwnVideo
   extends
     VideoDetailsInput,
-    Pick<Video, 'id' | 'status' | 'failureCode' | 'durationSec' | 'sizeBytes' | 'thumbUrl'>, Partial<Pick<Video, 'renditions' | 'createdAt'>> {
+    Pick<Video, 'id' | 'status' | 'failureCode' | 'durationSec' | 'sizeBytes' | 'thumbUrl'>,
+    Partial<Pick<Video, 'renditions' | 'createdAt'>> {
   /** Set while the video is in this phone's outbox. */
   upload?: OutboxEntry<QueuedUpload>;
 }
@@ -23,7 +24,16 @@ function convertUpload(upload: OutboxEntry<QueuedUpload>): OwnVideo {
   const { id, details, sizeBytes } = upload.payload;
   const durationSec = getPublishedDurationSec(upload.payload);
   const status = hasFailed(upload) ? 'failed' : 'uploading';
-  return { ...details, id, status, failureCode: null, durationSec, sizeBytes, thumbUrl: null, upload };
+  return {
+    ...details,
+    id,
+    status,
+    failureCode: null,
+    durationSec,
+    sizeBytes,
+    thumbUrl: null,
+    upload,
+  };
 }
 
 /** The uploads, then the other `serverVideos` with their unsent edits, deletions and order. */

@@ -32,7 +32,11 @@ function createWaitSignal(reply: FastifyReply, timeoutSec: number): AbortSignal 
 }
 
 export function registerNotificationRoutes(app: App, context: AppContext): void {
-  const listener = createChannelListener(context.config.databaseUrl, context.logger, NOTIFICATION_CHANNEL);
+  const listener = createChannelListener(
+    context.config.databaseUrl,
+    context.logger,
+    NOTIFICATION_CHANNEL,
+  );
   app.addHook('preClose', (done) => {
     listener.close();
     done();

@@ -18,7 +18,11 @@ const server = await setUpTestServer();
 /** Returns once the server has read the summary for each of `requestCount` requests. */
 async function startWaits(
   user: TestUser,
-  { url = PATH, requestCount = 1, ...query }: { url?: string; requestCount?: number; latestUnreadId?: string } = {},
+  {
+    url = PATH,
+    requestCount = 1,
+    ...query
+  }: { url?: string; requestCount?: number; latestUnreadId?: string } = {},
 ) {
   const getUnreadSummary = vi.spyOn(notificationService, 'getUnreadSummary');
   const requests = Array.from({ length: requestCount }, () =>

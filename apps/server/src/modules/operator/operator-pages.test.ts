@@ -20,7 +20,11 @@ const MARKUP = '"><marquee>Hi</marquee>';
 
 /** A scout writes `text` to a 17-year-old, who answers and reports it. */
 async function createReportedMessage(text = 'Come to Paris') {
-  const scout = await createTestUser(server, { role: 'scout', displayName: text, isVerified: true });
+  const scout = await createTestUser(server, {
+    role: 'scout',
+    displayName: text,
+    isVerified: true,
+  });
   const player = await createTestPlayer(server, { birthDate: '2013-01-10' });
   const connection = await connectTestUsers(scout, player);
   const message = await sendTestMessage(scout, connection.id, text);
@@ -104,7 +108,9 @@ describe('an account', () => {
   it.each(['displayName', 'email', 'id'] as const)('is found by its %s', async (field) => {
     const { account } = await createTestUser(server, { role: 'agent', displayName: 'Zoé Kanté' });
 
-    const { document } = await operator.openPage(`/operator/accounts?query=${encodeURIComponent(account[field].toUpperCase())}`);
+    const { document } = await operator.openPage(
+      `/operator/accounts?query=${encodeURIComponent(account[field].toUpperCase())}`,
+    );
 
     expect(document.querySelector(`a[href^="/operator/accounts/${account.id}"]`)).not.toBeNull();
   });
@@ -134,7 +140,9 @@ it('logs who did what', async () => {
 
   await submitForm(form, { note: 'Visa fraud' });
 
-  expect(getPageText(await operator.openPage('/operator/log'), 'main')).toMatch(/Account suspended\s+Max Faux\s+Visa fraud\s+Nadia/);
+  expect(getPageText(await operator.openPage('/operator/log'), 'main')).toMatch(
+    /Account suspended\s+Max Faux\s+Visa fraud\s+Nadia/,
+  );
 });
 
 it('shows the markup in users’ text as text on every page', async () => {
@@ -153,7 +161,11 @@ it('shows the markup in users’ text as text on every page', async () => {
     '/operator/log',
   ]) {
     const page = await operator.openPage(path);
-    expect({ path, text: getPageText(page, 'main'), element: page.document.querySelector('marquee') }).toEqual({
+    expect({
+      path,
+      text: getPageText(page, 'main'),
+      element: page.document.querySelector('marquee'),
+    }).toEqual({
       path,
       text: expect.stringContaining(MARKUP) as string,
       element: null,

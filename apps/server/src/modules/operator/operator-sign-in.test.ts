@@ -12,7 +12,9 @@ import { createOperatorLink, revokeOperator } from '../moderation/operator-sessi
 
 const server = await setUpTestServer();
 
-const protectedRoutes = (await listRoutes(server)).filter(({ url }) => /^\/operator(?!\/sign-)/.test(url));
+const protectedRoutes = (await listRoutes(server)).filter(({ url }) =>
+  /^\/operator(?!\/sign-)/.test(url),
+);
 
 async function getReportsStatus(cookie: string): Promise<number> {
   return (await openPage(`${server.config.publicUrl}/operator`, { cookie })).status;

@@ -31,7 +31,12 @@ const config = { access: 'public' } as const;
 const confirmationQuerySchema = z.object({ done: z.string().optional() }).catch({});
 const returnPathSchema = z.object({ returnPath: z.string().regex(/^\/operator(\/[\w-]+)*$/) });
 
-function sendOperatorPage(context: AppContext, reply: FastifyReply, viewName: string, data: object) {
+function sendOperatorPage(
+  context: AppContext,
+  reply: FastifyReply,
+  viewName: string,
+  data: object,
+) {
   const { request } = reply;
   const language = getPageLanguage(request);
   const text = OPERATOR_TEXT[language];
@@ -68,7 +73,8 @@ function registerReportPages(pages: App, context: AppContext): void {
   pages.get('/operator/reports/:id/evidence', {
     config,
     schema: { hide: true, params: idParamsSchema },
-    handler: async ({ params }, reply) => sendMediaFile(reply, await getEvidencePath(context, params.id)),
+    handler: async ({ params }, reply) =>
+      sendMediaFile(reply, await getEvidencePath(context, params.id)),
   });
 }
 
@@ -106,7 +112,11 @@ function registerAccountPages(pages: App, context: AppContext): void {
   });
 }
 
-async function handleCommandForm(context: AppContext, request: FastifyRequest, reply: FastifyReply) {
+async function handleCommandForm(
+  context: AppContext,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
   const language = getPageLanguage(request);
   const text = OPERATOR_TEXT[language];
   const returnUrl = `${parseInput(returnPathSchema, request.body).returnPath}?ui_locales=${language}`;
@@ -119,11 +129,18 @@ async function handleCommandForm(context: AppContext, request: FastifyRequest, r
       const message = await createResetLink(operatorContext, resetForm.email);
       return sendMessagePage(context, reply, { title: text.accounts.resetLink, message, link });
     }
-    const action = await runFormCommand(operatorContext, parseInput(commandFormSchema, request.body));
+    const action = await runFormCommand(
+      operatorContext,
+      parseInput(commandFormSchema, request.body),
+    );
     return reply.redirect(`${returnUrl}&done=${action}`, 303);
   } catch (error) {
     if (!(error instanceof CommandError)) throw error;
-    return sendMessagePage(context, reply.code(409), { title: text.actionFailed, message: error.message, link });
+    return sendMessagePage(context, reply.code(409), {
+      title: text.actionFailed,
+      message: error.message,
+      link,
+    });
   }
 }
 

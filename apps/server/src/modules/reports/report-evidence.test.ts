@@ -22,7 +22,12 @@ async function createReportedThread() {
   const { scout, player } = await createTestPair(server);
   const connection = await connectTestUsers(scout, player);
   await sendTestMessage(scout, connection.id, 'Meet me at the station');
-  return { scout, player, connection, reportPath: await createReportPath(player, 'user', scout.account.id) };
+  return {
+    scout,
+    player,
+    connection,
+    reportPath: await createReportPath(player, 'user', scout.account.id),
+  };
 }
 
 async function createReportedVideo() {
@@ -60,14 +65,17 @@ it('keeps the email of a reported user who deletes the account', async () => {
 });
 
 describe('the thread', () => {
-  it.each(['scout', 'player'] as const)('stays, with its later messages, after the %s is purged', async (role) => {
-    const thread = await createReportedThread();
-    await sendTestMessage(thread.scout, thread.connection.id, 'At noon');
+  it.each(['scout', 'player'] as const)(
+    'stays, with its later messages, after the %s is purged',
+    async (role) => {
+      const thread = await createReportedThread();
+      await sendTestMessage(thread.scout, thread.connection.id, 'At noon');
 
-    await purgeAccount(thread[role]);
+      await purgeAccount(thread[role]);
 
-    expect(await readReport(thread.reportPath)).toMatch(/Meet me at the station.*At noon/s);
-  });
+      expect(await readReport(thread.reportPath)).toMatch(/Meet me at the station.*At noon/s);
+    },
+  );
 
   it('stays in an upheld report, which gains no later message', async () => {
     const { scout, connection, reportPath } = await createReportedThread();

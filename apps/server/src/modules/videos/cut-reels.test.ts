@@ -31,13 +31,11 @@ const segmentArbitrary = fc
     durationMs: fc.integer({ min: 1000, max: 2000 }),
     markerOffsetMs: fc.option(fc.integer({ min: 100, max: 999 }), { freq: 2 }),
   })
-  .map(
-    ({ startMs, durationMs, markerOffsetMs }): Segment => ({
-      startMs,
-      endMs: startMs + durationMs,
-      marker: markerOffsetMs === null ? null : { timeMs: startMs + markerOffsetMs, x: 0.5, y: 0.5 },
-    }),
-  );
+  .map(({ startMs, durationMs, markerOffsetMs }): Segment => ({
+    startMs,
+    endMs: startMs + durationMs,
+    marker: markerOffsetMs === null ? null : { timeMs: startMs + markerOffsetMs, x: 0.5, y: 0.5 },
+  }));
 
 function listChosenFrames({ startMs, endMs, marker }: Segment, frameRate: number): number[] {
   const getTimeMs = (number: number) => Math.round((number * 1000) / frameRate);
@@ -167,7 +165,12 @@ describe('the cutter', () => {
   });
 
   it('refuses an edit list that plays two parts of the file', async () => {
-    const file = await convertFile(config, matchFile, ['-c', 'copy', '-f', 'mp4'], ['-itsoffset', '1']);
+    const file = await convertFile(
+      config,
+      matchFile,
+      ['-c', 'copy', '-f', 'mp4'],
+      ['-itsoffset', '1'],
+    );
     // The offset made an empty first edit, whose media time is -1.
     file.writeInt32BE(0, file.indexOf('elst') + 16);
 

@@ -174,7 +174,9 @@ async function inspectOriginal(request: RenditionRequest) {
   const file = await probeFile(request, request.inputPath);
   const packetIndex = await indexPackets(request.config, file, request);
   if (packetIndex.isTruncated || packetIndex.frames.length === 0) refuseVideo('file_corrupted');
-  const frameRate = request.segments ? measureFrameRate(packetIndex.frames) : file.video.r_frame_rate;
+  const frameRate = request.segments
+    ? measureFrameRate(packetIndex.frames)
+    : file.video.r_frame_rate;
   const video = { ...file.video, r_frame_rate: frameRate };
   return { original: { ...file, video, durationSec: packetIndex.durationSec }, packetIndex };
 }

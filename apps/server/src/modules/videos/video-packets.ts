@@ -61,7 +61,9 @@ export function measureFrameRate(frames: Frame[]): number | null {
   const intervals = listFrameIntervals(frames).sort((first, second) => first - second);
   const medianSec = intervals[Math.floor(intervals.length / 2)];
   if (!medianSec) return null;
-  const usualIntervals = intervals.filter((intervalSec) => Math.abs(intervalSec / medianSec - 1) < 0.1);
+  const usualIntervals = intervals.filter(
+    (intervalSec) => Math.abs(intervalSec / medianSec - 1) < 0.1,
+  );
   return Number((usualIntervals.length / calculateSum(usualIntervals)).toPrecision(5));
 }
 

@@ -31,7 +31,12 @@ function MomentOutline({ moment: { startMs, endMs, marker }, number, getX }: Mom
         className="absolute inset-y-1.5 items-start border-2 border-primary"
         style={{ left: getX(startMs), width: getX(endMs) - getX(startMs) }}
       >
-        <Text variant="label" color="background" className="bg-primary px-1" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="label"
+          color="background"
+          className="bg-primary px-1"
+          maxFontSizeMultiplier={1.3}
+        >
           {number}
         </Text>
       </View>
@@ -85,7 +90,10 @@ export function Filmstrip({ playback, editing, frameLoader }: FilmstripProps) {
             <View
               key={timeMs}
               className="absolute inset-y-1.5 overflow-hidden bg-border"
-              style={{ left: getX(timeMs), width: Math.min(TILE_WIDTH - 1, getX(durationMs) - getX(timeMs)) }}
+              style={{
+                left: getX(timeMs),
+                width: Math.min(TILE_WIDTH - 1, getX(durationMs) - getX(timeMs)),
+              }}
             >
               <FrameImage frameLoader={frameLoader} timeMs={timeMs} />
             </View>
@@ -117,7 +125,9 @@ export function Filmstrip({ playback, editing, frameLoader }: FilmstripProps) {
             onChange={(timeMs) => editing.moveMomentEdge(adjustedMoment, edge, timeMs)}
             onDraggingChange={(isDragging) => {
               playback.setScrubbing(isDragging);
-              setEdgeDrag(isDragging ? { momentId: adjustedMoment.id, centerMs: positionMs } : undefined);
+              setEdgeDrag(
+                isDragging ? { momentId: adjustedMoment.id, centerMs: positionMs } : undefined,
+              );
             }}
           >
             <View className="w-4 flex-1 items-center justify-center bg-primary">

@@ -9,7 +9,11 @@ import { type FramePoint, VideoStage } from './VideoStage';
 
 function StageCaption({ text }: { text: string }) {
   return (
-    <Text variant="label" className="bg-black/80 px-3 py-2 text-center text-white" maxFontSizeMultiplier={1.3}>
+    <Text
+      variant="label"
+      className="bg-black/80 px-3 py-2 text-center text-white"
+      maxFontSizeMultiplier={1.3}
+    >
       {text}
     </Text>
   );

@@ -31,7 +31,11 @@ function Instructions() {
     <View className="min-h-[124px] justify-center gap-2 px-4 py-2">
       {(['find', 'keep', 'mark'] as const).map((step, index) => (
         <View key={step} className="flex-row items-center gap-3">
-          <Text variant="label" color="primary" className="min-w-6 bg-primary-tint py-1 text-center">
+          <Text
+            variant="label"
+            color="primary"
+            className="min-w-6 bg-primary-tint py-1 text-center"
+          >
             {index + 1}
           </Text>
           <Text className="flex-1">{t(`moments.instructions.${step}`)}</Text>
@@ -45,7 +49,10 @@ export function MomentEditor({ draft, header }: { draft: VideoDraft; header: Rea
   const { t } = useTranslation();
   const { source, moments } = draft;
   const uri = getSourceUri(useDevice(), source);
-  const playback = usePlayback(uri, { durationSec: source.durationSec, initialPositionMs: draft.positionMs });
+  const playback = usePlayback(uri, {
+    durationSec: source.durationSec,
+    initialPositionMs: draft.positionMs,
+  });
   const editing = useMomentEditing(moments, playback);
   const frameLoader = useFrameLoader(uri);
   const firstFrame = useFrame(frameLoader, 0);
@@ -55,14 +62,23 @@ export function MomentEditor({ draft, header }: { draft: VideoDraft; header: Rea
   const progressFooter = progress !== undefined && (
     <>
       <ProgressBar label={t('moments.preparing')} progress={progress} />
-      <Button label={t('common.actions.cancel')} variant="secondary" className="self-start" onPress={cancelPreparation} />
+      <Button
+        label={t('common.actions.cancel')}
+        variant="secondary"
+        className="self-start"
+        onPress={cancelPreparation}
+      />
     </>
   );
 
   if (playback.hasFailed || (unsupportedReason && source.sizeBytes > MAX_VIDEO_SIZE_BYTES)) {
     return (
       <ScrollScreen header={header} footer={progressFooter}>
-        <UnusableSource source={source} reason={unsupportedReason ?? 'unplayable'} onSendWhole={startPreparation} />
+        <UnusableSource
+          source={source}
+          reason={unsupportedReason ?? 'unplayable'}
+          onSendWhole={startPreparation}
+        />
       </ScrollScreen>
     );
   }
@@ -88,7 +104,11 @@ export function MomentEditor({ draft, header }: { draft: VideoDraft; header: Rea
         contentContainerClassName="grow"
         alwaysBounceVertical={false}
       >
-        <MarkerStage playback={playback} editing={editing} aspectRatio={(cutter ?? firstFrame)?.aspectRatio} />
+        <MarkerStage
+          playback={playback}
+          editing={editing}
+          aspectRatio={(cutter ?? firstFrame)?.aspectRatio}
+        />
         <View className="border-b border-border bg-surface pt-1">
           <Filmstrip playback={playback} editing={editing} frameLoader={frameLoader} />
           <TransportControls playback={playback} moments={moments} />

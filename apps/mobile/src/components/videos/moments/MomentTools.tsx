@@ -37,7 +37,13 @@ function ToolButton({ label, icon, disabled, onPress }: ToolButtonProps) {
 }
 
 /** The actions on the moment under the playhead. Elsewhere, a hint of the same height. */
-export function MomentTools({ editing, positionMs }: { editing: MomentEditing; positionMs: number }) {
+export function MomentTools({
+  editing,
+  positionMs,
+}: {
+  editing: MomentEditing;
+  positionMs: number;
+}) {
   const { t } = useTranslation();
   const { moments, activeMoment: moment } = editing;
 
@@ -78,7 +84,11 @@ export function MomentTools({ editing, positionMs }: { editing: MomentEditing; p
         disabled={index === moments.length - 1}
         onPress={() => editing.reorderMoment(moment, index + 1)}
       />
-      <ToolButton label={t('moments.tools.remove')} icon={Trash} onPress={() => editing.removeMoment(moment)} />
+      <ToolButton
+        label={t('moments.tools.remove')}
+        icon={Trash}
+        onPress={() => editing.removeMoment(moment)}
+      />
     </View>
   );
 }

@@ -30,7 +30,13 @@ function findReelViolation(durationMs: number, sizeBytes: number) {
 }
 
 /** The duration and upload size of the result, and the editor's two main actions. */
-export function ReelFooter({ source, editing, cutter, unsupportedReason, onNext }: ReelFooterProps) {
+export function ReelFooter({
+  source,
+  editing,
+  cutter,
+  unsupportedReason,
+  onNext,
+}: ReelFooterProps) {
   const { t } = useTranslation();
   const { formatMegabytes } = useFormatters();
   const { moments, canKeepMoment } = editing;

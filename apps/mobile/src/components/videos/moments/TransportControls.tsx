@@ -39,7 +39,10 @@ function OverviewBar({ playback, moments }: TransportProps) {
       onChange={playback.seekTo}
       onDraggingChange={playback.setScrubbing}
     >
-      <View className="h-1 bg-border" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} />
+      <View
+        className="h-1 bg-border"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      />
       {moments.map(({ id, startMs, endMs }) => (
         <View
           key={id}
@@ -47,14 +50,19 @@ function OverviewBar({ playback, moments }: TransportProps) {
           style={{ left: getPercentage(startMs), width: getPercentage(endMs - startMs) }}
         />
       ))}
-      <View className="absolute -ml-px h-5 w-0.5 bg-foreground" style={{ left: getPercentage(positionMs) }} />
+      <View
+        className="absolute -ml-px h-5 w-0.5 bg-foreground"
+        style={{ left: getPercentage(positionMs) }}
+      />
     </TimeSlider>
   );
 }
 
 function StepButton({ playback, stepMs }: { playback: Playback; stepMs: number }) {
   const { t } = useTranslation();
-  const duration = t('moments.seconds', { value: useFormatters().formatNumber(Math.abs(stepMs) / 1000, 1) });
+  const duration = t('moments.seconds', {
+    value: useFormatters().formatNumber(Math.abs(stepMs) / 1000, 1),
+  });
 
   return (
     <Pressable
@@ -79,7 +87,11 @@ export function TransportControls({ playback, moments }: TransportProps) {
     <View className="px-4 pb-2">
       <View className="flex-row items-center gap-3">
         {/* A constant length keeps the bar still under the finger. */}
-        <Text variant="strong" style={{ fontVariant: ['tabular-nums'] }} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="strong"
+          style={{ fontVariant: ['tabular-nums'] }}
+          maxFontSizeMultiplier={1.3}
+        >
           {formatDuration(Math.floor(positionMs / 1000)).padStart(totalTime.length, '0')}
         </Text>
         <OverviewBar playback={playback} moments={moments} />

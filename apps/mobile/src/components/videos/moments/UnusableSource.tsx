@@ -23,7 +23,8 @@ export function UnusableSource({ source, reason, onSendWhole }: UnusableSourcePr
   const size = useFormatters().formatMegabytes(source.sizeBytes);
   const violation = findVideoLimitViolation(source);
   const canSendWhole = violation === null && reason !== 'damaged';
-  const advice = violation && reason !== 'damaged' ? t(`moments.unusable.${violation}`, { size }) : '';
+  const advice =
+    violation && reason !== 'damaged' ? t(`moments.unusable.${violation}`, { size }) : '';
 
   async function discardAndLeave() {
     if (await discardDraft()) navigation.popTo('VideoManager');

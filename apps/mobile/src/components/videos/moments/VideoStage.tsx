@@ -43,7 +43,14 @@ interface VideoStageProps extends PropsWithChildren {
 }
 
 /** The picture, letterboxed in its parent. `children` are drawn over it. */
-export function VideoStage({ playback, aspectRatio, spotlight, label, onTap, children }: VideoStageProps) {
+export function VideoStage({
+  playback,
+  aspectRatio,
+  spotlight,
+  label,
+  onTap,
+  children,
+}: VideoStageProps) {
   const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
   const width = Math.min(stageSize.width, stageSize.height * (aspectRatio ?? 0));
   const height = width / (aspectRatio ?? 1);
@@ -69,7 +76,13 @@ export function VideoStage({ playback, aspectRatio, spotlight, label, onTap, chi
         />
       </View>
       <GestureDetector gesture={tap}>
-        <View accessible role="button" aria-label={label} collapsable={false} style={{ width, height }}>
+        <View
+          accessible
+          role="button"
+          aria-label={label}
+          collapsable={false}
+          style={{ width, height }}
+        >
           {spotlight && <Spotlight {...spotlight} width={width} height={height} />}
         </View>
       </GestureDetector>

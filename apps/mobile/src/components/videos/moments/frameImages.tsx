@@ -16,7 +16,8 @@ function createFrameLoader({ videoFiles, videoInspector }: DeviceAdapters, video
       let isCancelled = false;
       queue = queue.then(async () => {
         if (isCancelled) return;
-        const thumbnail = thumbnails.get(timeMs) ?? (await videoInspector.createThumbnail(videoUri, timeMs));
+        const thumbnail =
+          thumbnails.get(timeMs) ?? (await videoInspector.createThumbnail(videoUri, timeMs));
         if (thumbnail === null) return;
         thumbnails.set(timeMs, thumbnail);
         if (!isCancelled) onLoad(thumbnail);
@@ -49,7 +50,10 @@ export function useFrame(frameLoader: FrameLoader, timeMs: number): Thumbnail | 
 }
 
 /** Fills its parent once the frame is decoded. */
-export const FrameImage = memo(function FrameImage(props: { frameLoader: FrameLoader; timeMs: number }) {
+export const FrameImage = memo(function FrameImage(props: {
+  frameLoader: FrameLoader;
+  timeMs: number;
+}) {
   const thumbnail = useFrame(props.frameLoader, props.timeMs);
   return thumbnail && <CachedImage uri={thumbnail.uri} cachePolicy="memory" />;
 });

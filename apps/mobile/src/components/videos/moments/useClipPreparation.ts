@@ -26,7 +26,9 @@ export function useClipPreparation(cutter: VideoCutter | undefined) {
     toast.hideToast();
     setProgress(0);
     try {
-      await dispatch(prepareClip({ cutter, signal, onProgress: (ratio) => setProgress(floor(ratio, 2)) }));
+      await dispatch(
+        prepareClip({ cutter, signal, onProgress: (ratio) => setProgress(floor(ratio, 2)) }),
+      );
       if (!signal.aborted) navigation.navigate('NewVideo');
     } catch {
       if (!signal.aborted) toast.showError(t('moments.cutFailed'));

@@ -33,7 +33,8 @@ export function useCutSizeBytes(cutter: VideoCutter | undefined, moments: Moment
 
   useEffect(() => {
     // A file that cannot be estimated cannot be cut either, which the cut itself reports.
-    const estimateSize = () => void cutter?.estimateSizeBytes(moments).then(setSizeBytes, () => setSizeBytes(0));
+    const estimateSize = () =>
+      void cutter?.estimateSizeBytes(moments).then(setSizeBytes, () => setSizeBytes(0));
     const timer = setTimeout(estimateSize, ESTIMATE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [cutter, moments]);

@@ -62,7 +62,10 @@ async function storeThumbnail(
 ): Promise<string | null> {
   const { startMs, endMs } = moments[0] ?? { startMs: 0, endMs: (source.durationSec ?? 0) * 1000 };
   const timeMs = moments.find(({ marker }) => marker)?.marker?.timeMs ?? (startMs + endMs) / 2;
-  const thumbnail = await device.videoInspector.createThumbnail(getSourceUri(device, source), timeMs);
+  const thumbnail = await device.videoInspector.createThumbnail(
+    getSourceUri(device, source),
+    timeMs,
+  );
   // A missing thumbnail must not keep the video from being sent.
   return thumbnail && device.uploadFiles.storeFile(thumbnail.uri).catch(() => null);
 }

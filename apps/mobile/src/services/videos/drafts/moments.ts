@@ -26,13 +26,24 @@ export function createMoment(moments: Moment[], timeMs: number, durationMs: numb
 }
 
 /** Moves one edge as near to `timeMs` as it can go. It stops at the marker, which is never lost. */
-export function moveEdge(moment: Moment, edge: MomentEdge, timeMs: number, durationMs: number): Moment {
+export function moveEdge(
+  moment: Moment,
+  edge: MomentEdge,
+  timeMs: number,
+  durationMs: number,
+): Moment {
   const { startMs, endMs, marker } = moment;
   if (edge === 'startMs') {
-    const latestMs = Math.min(Math.max(startMs, endMs - MIN_MOMENT_DURATION_MS), marker?.timeMs ?? endMs);
+    const latestMs = Math.min(
+      Math.max(startMs, endMs - MIN_MOMENT_DURATION_MS),
+      marker?.timeMs ?? endMs,
+    );
     return { ...moment, startMs: clamp(Math.round(timeMs), 0, latestMs) };
   }
-  const earliestMs = Math.max(Math.min(endMs, startMs + MIN_MOMENT_DURATION_MS), (marker?.timeMs ?? 0) + 1);
+  const earliestMs = Math.max(
+    Math.min(endMs, startMs + MIN_MOMENT_DURATION_MS),
+    (marker?.timeMs ?? 0) + 1,
+  );
   return { ...moment, endMs: clamp(Math.round(timeMs), earliestMs, durationMs) };
 }
 

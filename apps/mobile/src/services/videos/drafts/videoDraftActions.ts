@@ -19,7 +19,11 @@ import {
 function listFilePaths(draft: VideoDraft | null): string[] {
   if (draft === null) return [];
   const { source, clip } = draft;
-  return compact([source.origin !== 'document' && source.location, clip?.filePath, clip?.thumbnailPath]);
+  return compact([
+    source.origin !== 'document' && source.location,
+    clip?.filePath,
+    clip?.thumbnailPath,
+  ]);
 }
 
 /** Stores `draft`, then deletes the files that only the previous one used, except `keptPaths`. */

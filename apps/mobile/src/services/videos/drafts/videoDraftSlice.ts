@@ -57,7 +57,9 @@ export const videoDraftSlice = createSlice({
   name: 'videoDraft',
   initialState,
   reducers: {
-    videoDraftReplaced: (_state, { payload }: PayloadAction<VideoDraft | null>) => ({ draft: payload }),
+    videoDraftReplaced: (_state, { payload }: PayloadAction<VideoDraft | null>) => ({
+      draft: payload,
+    }),
   },
   selectors: { selectVideoDraft: (state) => state.draft },
 });
