@@ -15,7 +15,6 @@ type RadiusQuery = PlayerSearchQuery & PlayerConditions & { origin: Geo; radiusK
 
 /** The largest radius can contain 30,000 cities, and this one usually fills the page already. */
 const INITIAL_RADIUS_KM = 100;
-const SECOND_RADIUS_KM = 250;
 
 const distanceCursorSchema = z.tuple([cityIdSchema, cursorTimestampSchema, idSchema]);
 
