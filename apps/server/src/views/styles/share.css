@@ -1,5 +1,5 @@
 h1 {
-  font-size: 1.5rem;
+  font-size: clamp(1.25rem, 6.25vw, 1.5rem);
 }
 h3 {
   display: flex;
